@@ -1,0 +1,62 @@
+import { defineConfig, globalIgnores } from 'eslint/config'
+import expo from 'eslint-config-expo/flat.js'
+import importPlugin from 'eslint-plugin-import'
+import tseslint from 'typescript-eslint'
+
+const UNTYPED = ['**/tests/**', 'e2e/**', '**/*.{js,mjs,cjs}']
+
+/** Each layer may import only from those after it. */
+const oneWay = (root, layers) =>
+    layers.slice(1).map((layer, index) => ({
+        target: `${root}/${layer}`,
+        from: layers.slice(0, index + 1).map((above) => `${root}/${above}`),
+    }))
+
+export default defineConfig(
+    globalIgnores(['**/dist', '**/.expo', 'packages/app/android', 'packages/app/ios']),
+    { files: ['packages/app/**'], extends: [expo] },
+    { ignores: ['packages/app/**'], plugins: { import: importPlugin } },
+    tseslint.configs.recommended,
+    {
+        rules: {
+            eqeqeq: 'error',
+            'func-style': 'error',
+            'no-nested-ternary': 'error',
+            'prefer-arrow-callback': 'error',
+            'import/order': [
+                'error',
+                {
+                    'newlines-between': 'always',
+                    alphabetize: { order: 'asc' },
+                    groups: ['builtin', ['external', 'internal'], 'parent', 'sibling'],
+                },
+            ],
+            'import/no-restricted-paths': [
+                'error',
+                {
+                    basePath: import.meta.dirname,
+                    zones: [
+                        ...oneWay('packages/shared/src', ['rules', 'contract']),
+                        ...oneWay('packages/backend/src', ['modules', 'sources', 'common']),
+                        ...oneWay('packages/app/src', ['screens', 'components', 'hooks', 'stores', 'api', 'lib']),
+                        { target: 'packages/shared', from: ['packages/app', 'packages/backend'] },
+                        { target: 'packages/app/src', from: 'packages/backend' },
+                        { target: 'packages/backend/src', from: 'packages/app' },
+                    ],
+                },
+            ],
+        },
+    },
+    {
+        ignores: UNTYPED,
+        extends: [tseslint.configs.recommendedTypeChecked],
+        languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname } },
+        rules: {
+            '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+            '@typescript-eslint/no-unnecessary-condition': 'error',
+            '@typescript-eslint/prefer-nullish-coalescing': 'error',
+            // 0 free spaces is not null.
+            '@typescript-eslint/strict-boolean-expressions': ['error', { allowNumber: false, allowString: false }],
+        },
+    }
+)
