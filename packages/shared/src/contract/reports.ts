@@ -1,0 +1,62 @@
+import { z } from 'zod'
+
+import { answerSchema, instantSchema, latLonSchema } from './basics.ts'
+import { sectionStatesSchema } from './sections.ts'
+
+export const timeWindowSchema = z.object({ startAt: instantSchema, endAt: instantSchema })
+export type TimeWindow = z.infer<typeof timeWindowSchema>
+
+export const laneSchema = z.enum(['open', 'closed', 'oncoming', 'shoulder', 'barrier', 'edge', 'unknown'])
+export type Lane = z.infer<typeof laneSchema>
+
+export const reportKindSchema = z.enum(['warning', 'closure', 'roadworks'])
+export type ReportKind = z.infer<typeof reportKindSchema>
+
+export const reportSubtypeSchema = z
+    .enum(['permanent', 'daily', 'full', 'ramp', 'vehicles', 'jam', 'accident', 'hazard', 'works', 'other'])
+    .describe(
+        'Roadworks: permanent, daily. Closures: full, ramp, vehicles (a weight or truck ban). ' +
+            'Warnings: jam, accident, hazard, works (works or a shut lane), other.'
+    )
+export type ReportSubtype = z.infer<typeof reportSubtypeSchema>
+
+export const reportSchema = z.object({
+    id: z.string().describe("The operator's identifier, unchanged."),
+    roadId: z.string().describe('The road that the operator filed it under.'),
+    kind: reportKindSchema,
+    subtype: reportSubtypeSchema,
+    title: z.string(),
+    subtitle: z.string(),
+    description: z.array(z.string()).describe("The operator's own German text."),
+    ...latLonSchema.shape,
+    extentCoords: z.array(latLonSchema).describe('In the direction of travel.'),
+    extentKind: z
+        .enum(['line', 'ends', 'point'])
+        .describe('Whether extentCoords follows the road, holds only the first and last point, or one point.'),
+    onRamp: z.boolean(),
+    startAt: instantSchema.nullable(),
+    endAt: instantSchema.nullable(),
+    windows: z.array(timeWindowSchema).describe('Sorted and merged. Empty when the start or the end is unknown.'),
+    timeUnreadable: z.boolean().describe('The text names times that were not understood, so it may apply at any time.'),
+    isFuture: z.boolean(),
+    isBlocked: z.boolean().describe('True for a full closure.'),
+    direction: z.object({ from: z.string(), to: z.string() }).nullable(),
+    stretch: z.string().nullable().describe('The junctions, in words: "Kamen-Zentrum – Dortmund/Unna".'),
+    place: z.string().nullable().describe('The one junction to name in a sentence: "Kamen-Zentrum".'),
+    projectId: z.string().nullable(),
+    delayS: z.int().nullable(),
+    averageSpeedKmh: z.number().nullable(),
+    lanes: z.array(laneSchema).describe('The cross-section, left to right.'),
+    lengthM: z.int().nullable(),
+    speedLimitKmh: z.number().nullable(),
+    maxWidthM: z.number().nullable().describe('The whole passage, not one lane.'),
+    maxWeightT: z.number().nullable(),
+    fetchedAt: instantSchema.describe('When this version of the report arrived.'),
+})
+export type Report = z.infer<typeof reportSchema>
+
+export const reportsAnswerSchema = answerSchema.extend({
+    items: z.array(reportSchema).describe('In order along the road.'),
+    sections: sectionStatesSchema,
+})
+export type ReportsAnswer = z.infer<typeof reportsAnswerSchema>

@@ -1,0 +1,16 @@
+import type { SectionState } from '../contract/sections.ts'
+
+import { DAY_MS, MINUTE_MS } from './durations.ts'
+
+export const REPORTS_FRESH_MS = 5 * MINUTE_MS
+export const SERVICES_FRESH_MS = DAY_MS
+const TRUSTED_AGE_MS = 15 * MINUTE_MS
+
+export const isLiveCountStale = (liveUpdatedAt: string, nowMs: number): boolean =>
+    nowMs - Date.parse(liveUpdatedAt) > TRUSTED_AGE_MS
+
+/** Whether the section is too incomplete or too old to call a road clear. */
+export const isUnchecked = (state: SectionState | undefined, nowMs: number): boolean =>
+    state === undefined ||
+    state.status === 'failed' ||
+    (state.fetchedAt !== null && nowMs - Date.parse(state.fetchedAt) > TRUSTED_AGE_MS)
