@@ -1,0 +1,27 @@
+import type { DataSource, FeedEntry, Road, Section, SectionStates } from '@motorway-traffic/shared'
+
+export interface FeedChange {
+    removed: readonly FeedEntry[]
+    added: readonly FeedEntry[]
+}
+
+/**
+ * The whole network's items, in the spec's types. Entries are immutable, and one that has not changed keeps its
+ * identity across refreshes, so that work on it can be cached.
+ */
+export interface Feed {
+    readonly source: DataSource
+    /** In order of number. */
+    roads: () => Promise<Road[]>
+    /**
+     * Waits until these roads' lists have been tried, but never past the cold-start deadline, and tells how they
+     * stand. A road that the operator's list lacks is asked for from now on.
+     */
+    load: (roadIds: readonly string[], sections: readonly Section[]) => Promise<SectionStates>
+    /** Ended reports included. An entry's section follows its own type, not the list that it came in. */
+    entriesOf: (roadId: string) => readonly FeedEntry[]
+    /** Calls the listener with all that is held now, then with every change. */
+    watch: (listener: (change: FeedChange) => void) => void
+    health: () => { feedLoaded: boolean; feedAgeS: number | null }
+    stop: () => Promise<void>
+}
