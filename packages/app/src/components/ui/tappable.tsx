@@ -1,0 +1,31 @@
+import { type BoxProps, createBox } from '@shopify/restyle'
+import { type ReactElement, type ReactNode, useState } from 'react'
+import { Pressable, type PressableProps, type ViewProps } from 'react-native'
+
+import { type Colour, PRESSED_OPACITY, sizes, type Theme } from '../../theme'
+
+type PlainPressableProps = Omit<PressableProps, 'style' | 'children'> & {
+    style?: ViewProps['style']
+    children?: ReactNode
+}
+
+const PressableBox = createBox<Theme, PlainPressableProps>(Pressable)
+
+export type TappableProps = BoxProps<Theme> & PlainPressableProps & { pressedColor?: Colour }
+
+/** Every control is built on this: large enough for a thumb, and it shows that it was pressed. */
+export const Tappable = ({ pressedColor, ...props }: TappableProps): ReactElement => {
+    const [pressed, setPressed] = useState(false)
+    const pressedLook = pressedColor === undefined ? { opacity: PRESSED_OPACITY } : { backgroundColor: pressedColor }
+    return (
+        <PressableBox
+            role="button"
+            minHeight={sizes.touch}
+            minWidth={sizes.touch}
+            {...props}
+            {...(pressed ? pressedLook : {})}
+            onPressIn={() => setPressed(true)}
+            onPressOut={() => setPressed(false)}
+        />
+    )
+}

@@ -1,0 +1,76 @@
+import { type ComponentProps, type ReactElement, type ReactNode, useState } from 'react'
+import { TextInput } from 'react-native'
+
+import { type Colour, fonts, sizes, theme } from '../../theme'
+
+import { Box, Text } from './primitives'
+
+interface TextFieldProps extends ComponentProps<typeof TextInput> {
+    label: string
+    /** For a search field, whose placeholder says it all. Screen readers still get the label. */
+    hideLabel?: boolean
+    error?: string
+    hint?: string
+    leading?: ReactNode
+    trailing?: ReactNode
+}
+
+const inputStyle = {
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.touch,
+    padding: theme.spacing.m,
+    color: theme.colors.text,
+    fontFamily: fonts.regular,
+    fontSize: theme.textVariants.defaults.fontSize,
+    // The frame round it shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+} as const
+
+export const TextField = (props: TextFieldProps): ReactElement => {
+    const { label, hideLabel = false, error, hint, leading, trailing, style, onFocus, onBlur, ...input } = props
+    const [focused, setFocused] = useState(false)
+    const restingEdge: Colour = focused ? 'text' : 'outline'
+    return (
+        <Box gap="xs">
+            {!hideLabel && (
+                <Text variant="label" aria-hidden>
+                    {label}
+                </Text>
+            )}
+            <Box
+                flexDirection="row"
+                alignItems="center"
+                backgroundColor="recessed"
+                borderRadius="input"
+                borderWidth={sizes.hairline}
+                borderColor={error === undefined ? restingEdge : 'errorText'}
+            >
+                {leading !== undefined && <Box paddingLeft="m">{leading}</Box>}
+                <TextInput
+                    aria-label={label}
+                    placeholderTextColor={theme.colors.textQuiet}
+                    keyboardAppearance="dark"
+                    style={[inputStyle, style]}
+                    onFocus={(event) => {
+                        setFocused(true)
+                        onFocus?.(event)
+                    }}
+                    onBlur={(event) => {
+                        setFocused(false)
+                        onBlur?.(event)
+                    }}
+                    {...input}
+                />
+                {trailing}
+            </Box>
+            {error !== undefined && (
+                <Text variant="detail" color="errorText" role="alert">
+                    {error}
+                </Text>
+            )}
+            {hint !== undefined && <Text variant="detail">{hint}</Text>}
+        </Box>
+    )
+}

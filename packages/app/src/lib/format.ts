@@ -1,0 +1,41 @@
+import { BERLIN_ZONE } from '@motorway-traffic/shared'
+import { t } from 'i18next'
+
+import { locale } from './language'
+
+const berlinFormat = (options: Intl.DateTimeFormatOptions): ((instant: number | string) => string) => {
+    const format = new Intl.DateTimeFormat(locale, { timeZone: BERLIN_ZONE, ...options })
+    return (instant) => format.format(new Date(instant))
+}
+
+/** 20:05 */
+export const formatClock = berlinFormat({ hour: '2-digit', minute: '2-digit', hourCycle: 'h23' })
+/** Sat 20 Jun */
+export const formatDay = berlinFormat({ weekday: 'short', day: 'numeric', month: 'short' })
+/** 20 Jun 2026 */
+export const formatDate = berlinFormat({ day: 'numeric', month: 'short', year: 'numeric' })
+
+export const isSameDay = (first: number | string, second: number | string): boolean =>
+    formatDate(first) === formatDate(second)
+
+/** The time, and the day too when it is not that of `reference`. */
+export const formatMoment = (instant: number | string, reference: number | string): string =>
+    isSameDay(instant, reference) ? formatClock(instant) : `${formatDay(instant)}, ${formatClock(instant)}`
+
+const numberFormat = new Intl.NumberFormat(locale, { maximumFractionDigits: 2 })
+
+export const formatNumber = (value: number): string => numberFormat.format(value)
+
+/** Kilometres without the unit, with a decimal below 10. */
+export const formatKilometres = (metres: number): string =>
+    formatNumber(Math.abs(metres) < 10_000 ? Math.round(metres / 100) / 10 : Math.round(metres / 1000))
+
+export const formatDistance = (metres: number): string => `${formatKilometres(metres)} km`
+
+/** Anything over zero is at least a minute. */
+export const formatDuration = (seconds: number): string => {
+    const total = Math.max(Math.round(seconds / 60), Math.sign(seconds))
+    const [hours, minutes] = [Math.floor(total / 60), total % 60]
+    if (hours === 0) return t('common:minutes', { minutes })
+    return minutes === 0 ? t('common:hours', { hours }) : t('common:hoursAndMinutes', { hours, minutes })
+}

@@ -1,0 +1,29 @@
+import type { ChargingStation, ParkingArea, Report, RoutePoint } from '@motorway-traffic/shared'
+import type { NavigatorScreenParams } from '@react-navigation/native'
+import type { NativeStackScreenProps } from '@react-navigation/native-stack'
+
+export type TabParams = Record<'SavedRoutes' | 'Motorways' | 'Services' | 'More', undefined>
+
+// A type, as React Navigation needs an index signature that an interface does not give.
+export type StackParams = {
+    Tabs: NavigatorScreenParams<TabParams> | undefined
+    RouteEditor: { points: RoutePoint[]; savedRouteId?: string } | undefined
+    RouteResult: { points: RoutePoint[]; savedRouteId?: string }
+    MotorwayDetail: { roadId: string }
+    ReportDetail: { report: Report; passAt?: string }
+    RestAreaDetail: { area: ParkingArea }
+    ChargingDetail: { station: ChargingStation }
+    Feedback: undefined
+    About: undefined
+    Licences: undefined
+}
+
+export type StackScreen<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>
+
+declare global {
+    // eslint-disable-next-line @typescript-eslint/no-namespace -- how React Navigation types `useNavigation`
+    namespace ReactNavigation {
+        // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- merges into the library's interface
+        interface RootParamList extends StackParams {}
+    }
+}

@@ -1,0 +1,75 @@
+import { createTheme } from '@shopify/restyle'
+
+export const fonts = { regular: 'IBMPlexSans_400Regular', semibold: 'IBMPlexSans_600SemiBold' }
+
+export const sizes = {
+    touch: 48,
+    floatingButton: 56,
+    hairline: 1,
+    ring: 2,
+    signWidth: 48,
+    signHeight: 28,
+    dialogWidth: 400,
+    glyph: { small: 16, regular: 20, large: 24, hero: 48 },
+}
+
+export const PRESSED_OPACITY = 0.6
+
+export const theme = createTheme({
+    colors: {
+        page: '#25272B',
+        recessed: '#1A1B1E',
+        ink: '#0F1012',
+        scrim: '#0F101266',
+        map: '#212E41',
+        mapRoad: '#4C596B',
+        mapWater: '#223171',
+        mapPark: '#284D4B',
+        white: '#FFFFFF',
+        text: '#F3F4F6',
+        textSoft: '#C6C7C9',
+        textQuiet: '#96989B',
+        hairline: '#3F4144',
+        outline: '#7A7C80',
+        action: '#D63B3B',
+        actionPressed: '#C22020',
+        errorText: '#FF8A80',
+        free: '#13C184',
+        works: '#FACB3F',
+        warning: '#F05044',
+        closed: '#A92725',
+        sign: '#1F5FBF',
+        routeLine: '#7FB2FF',
+        none: 'transparent',
+    },
+    spacing: { none: 0, xs: 4, s: 8, m: 12, l: 16, xl: 24, xxl: 32 },
+    borderRadii: { badge: 4, input: 8, card: 10, sheet: 14, round: 999 },
+    textVariants: {
+        defaults: {
+            color: 'text',
+            fontFamily: fonts.regular,
+            fontSize: 16,
+            lineHeight: 24,
+            fontVariant: ['tabular-nums'],
+        },
+        figure: { fontFamily: fonts.semibold, fontSize: 30, lineHeight: 36 },
+        title: { fontFamily: fonts.semibold, fontSize: 20, lineHeight: 28 },
+        heading: { fontFamily: fonts.semibold, fontSize: 18, lineHeight: 24 },
+        strong: { fontFamily: fonts.semibold },
+        detail: { fontSize: 14, lineHeight: 20, color: 'textSoft' },
+        detailStrong: { fontFamily: fonts.semibold, fontSize: 14, lineHeight: 20 },
+        label: {
+            fontFamily: fonts.semibold,
+            fontSize: 14,
+            lineHeight: 20,
+            letterSpacing: 0.6,
+            textTransform: 'uppercase',
+        },
+        caption: { fontSize: 12, lineHeight: 16, color: 'textQuiet' },
+    },
+})
+
+export const floatingShadow = { boxShadow: `0 2px 12px ${theme.colors.scrim}` }
+
+export type Theme = typeof theme
+export type Colour = keyof Theme['colors']
