@@ -1,0 +1,39 @@
+import type { IncomingMessage } from 'node:http'
+
+import type { MiddlewareHandler } from 'hono'
+
+import { ApiFailure } from '../common/errors.ts'
+
+import type { NodeEnv } from './node-env.ts'
+
+export const MAX_BODY_BYTES = 64 * 1024
+const JSON_TYPE = /^application\/json\s*(;|$)/i
+
+const tooLarge = (): ApiFailure => new ApiFailure('body-too-large', `The body is over ${MAX_BODY_BYTES} bytes.`)
+
+const receive = (incoming: IncomingMessage): Promise<string> =>
+    new Promise((resolve, reject) => {
+        const chunks: Buffer[] = []
+        let size = 0
+        incoming.on('data', (chunk: Buffer) => {
+            size += chunk.length
+            if (size > MAX_BODY_BYTES) reject(tooLarge())
+            else chunks.push(chunk)
+        })
+        incoming.on('end', () => resolve(new TextDecoder().decode(Buffer.concat(chunks))))
+        incoming.on('error', () => reject(new ApiFailure('invalid-request', 'The body was cut off.')))
+    })
+
+/**
+ * Takes in the whole body before any work starts, so that a slow sender holds no place among the requests in progress.
+ * It reads Node's stream itself, since Hono's bodyLimit and c.req.json() first build a web Request and stream.
+ */
+export const jsonBody: MiddlewareHandler<NodeEnv> = async (c, next) => {
+    const { incoming } = c.env
+    if (Number(incoming.headers['content-length']) > MAX_BODY_BYTES) throw tooLarge()
+    if (!JSON_TYPE.test(incoming.headers['content-type'] ?? '')) {
+        throw new ApiFailure('invalid-request', 'Send the body as JSON, with Content-Type: application/json.')
+    }
+    Object.assign(c.req.bodyCache, { text: Promise.resolve(await receive(incoming)) })
+    await next()
+}

@@ -1,0 +1,26 @@
+import { STATUS_CODES } from 'node:http'
+import type { Duplex } from 'node:stream'
+
+import { ERROR_STATUS } from '@motorway-traffic/shared'
+
+import { ApiFailure } from '../common/errors.ts'
+
+import { failureBody } from './failures.ts'
+
+const REASONS: Record<string, string> = {
+    ERR_HTTP_REQUEST_TIMEOUT: 'The request took too long to arrive.',
+    HPE_HEADER_OVERFLOW: 'The address or the headers are too long.',
+}
+
+export const unreadableRequest = (nodeCode = ''): ApiFailure =>
+    new ApiFailure('invalid-request', REASONS[nodeCode] ?? 'The request could not be read. Is the address encoded?')
+
+/** Node gives up on these before the app sees them, and would answer with no body. */
+export const refuseUnreadable = (error: NodeJS.ErrnoException, socket: Duplex): void => {
+    const failure = unreadableRequest(error.code)
+    const status = ERROR_STATUS[failure.code]
+    const body = JSON.stringify(failureBody(failure))
+    const headers = `Content-Type: application/json\r\nContent-Length: ${body.length}\r\nConnection: close`
+    if (socket.writable) socket.write(`HTTP/1.1 ${status} ${STATUS_CODES[status]}\r\n${headers}\r\n\r\n${body}`)
+    socket.destroy()
+}

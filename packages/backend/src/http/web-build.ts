@@ -1,0 +1,32 @@
+import { serveStatic } from '@hono/node-server/serve-static'
+import { Hono, type MiddlewareHandler } from 'hono'
+
+import type { NodeEnv } from './node-env.ts'
+
+const CONTENT_SECURITY_POLICY = [
+    "default-src 'none'",
+    "script-src 'self'",
+    "style-src 'self' 'unsafe-inline'",
+    "img-src 'self' data:",
+    "font-src 'self'",
+    "connect-src 'self'",
+    "base-uri 'none'",
+    "form-action 'none'",
+    "frame-ancestors 'none'",
+].join('; ')
+
+const HASHED_NAME = /[.-][\da-f]{32}[.@]/
+
+export const webBuild = (root: string): Hono<NodeEnv> => {
+    const files: MiddlewareHandler<NodeEnv> = serveStatic<NodeEnv>({
+        root,
+        precompressed: true,
+        onFound: (path, { env: { outgoing } }) => {
+            outgoing.setHeader('Cache-Control', HASHED_NAME.test(path) ? 'max-age=31536000, immutable' : 'no-cache')
+            outgoing.setHeader('Content-Security-Policy', CONTENT_SECURITY_POLICY)
+            outgoing.setHeader('Referrer-Policy', 'no-referrer')
+        },
+    })
+    // Only paths that can name a file, so that an API call never touches the disk.
+    return new Hono<NodeEnv>().on('GET', ['/', '/:file{.+\\.\\w+}'], files)
+}

@@ -1,0 +1,70 @@
+import { once } from 'node:events'
+import { createServer, type IncomingMessage, type RequestListener, type ServerResponse } from 'node:http'
+import { createServer as createTlsServer } from 'node:https'
+import { type AddressInfo, isIPv6 } from 'node:net'
+
+import { getRequestListener } from '@hono/node-server'
+import { SECOND_MS } from '@motorway-traffic/shared'
+import compression from 'compression'
+import type { Hono } from 'hono'
+
+import { failureResponse } from './http/failures.ts'
+import type { NodeEnv } from './http/node-env.ts'
+import { refuseUnreadable, unreadableRequest } from './http/unreadable-requests.ts'
+
+const ARRIVAL_MS = 10 * SECOND_MS
+// Longer than the 60 s for which common proxies keep an idle connection, so that they close it first.
+const IDLE_MS = 65 * SECOND_MS
+const STOP_GRACE_MS = 10 * SECOND_MS
+const MAX_CONNECTIONS = 10_000
+
+export interface Endpoint {
+    host: string
+    port: number
+    tls?: { cert: Buffer; key: Buffer } | undefined
+    /** How long a request may take to arrive. */
+    arrivalMs?: number | undefined
+}
+
+export interface RunningServer {
+    url: string
+    /** Lets the requests in progress finish. */
+    close: () => Promise<void>
+}
+
+type NodeMiddleware = (incoming: IncomingMessage, outgoing: ServerResponse, next: () => void) => void
+
+// Headers and compression are added below Hono: touching an answer there would turn its bytes into a web stream.
+const listenerFor = (app: Hono<NodeEnv>): RequestListener => {
+    const answer = getRequestListener(app.fetch, { errorHandler: () => failureResponse(unreadableRequest()) })
+    const compress = compression({ threshold: '4kb' }) as NodeMiddleware
+    return (incoming, outgoing) => {
+        outgoing.setHeader('Cache-Control', 'no-store')
+        outgoing.setHeader('X-Content-Type-Options', 'nosniff')
+        compress(incoming, outgoing, () => void answer(incoming, outgoing))
+    }
+}
+
+export const serve = async (app: Hono<NodeEnv>, endpoint: Endpoint): Promise<RunningServer> => {
+    const { host, port, tls, arrivalMs = ARRIVAL_MS } = endpoint
+    const limits = { requestTimeout: arrivalMs, keepAliveTimeout: IDLE_MS, connectionsCheckingInterval: SECOND_MS }
+    const server =
+        tls === undefined ? createServer(limits) : createTlsServer({ ...limits, ...tls, handshakeTimeout: arrivalMs })
+    server.maxConnections = MAX_CONNECTIONS
+    server.timeout = IDLE_MS
+    server.on('request', listenerFor(app)).on('clientError', refuseUnreadable)
+    await once(server.listen(port, host), 'listening')
+
+    const hostname = isIPv6(host) ? `[${host}]` : host
+    return {
+        url: `${tls === undefined ? 'http' : 'https'}://${hostname}:${(server.address() as AddressInfo).port}`,
+        close: async () => {
+            // close() ends only the connections that are idle at that moment.
+            const sweep = setInterval(() => server.closeIdleConnections(), 20)
+            const deadline = setTimeout(() => server.closeAllConnections(), STOP_GRACE_MS)
+            await once(server.close(), 'close')
+            clearInterval(sweep)
+            clearTimeout(deadline)
+        },
+    }
+}
