@@ -1,0 +1,61 @@
+import { spawn } from 'node:child_process'
+import { once } from 'node:events'
+import { existsSync } from 'node:fs'
+import { readdir } from 'node:fs/promises'
+import { createRequire } from 'node:module'
+import { dirname, join } from 'node:path'
+import { createInterface } from 'node:readline'
+
+import type { ImportJob } from './import-job.ts'
+
+const CAR_ONLY = {
+    include_pedestrian: false,
+    include_bicycle: false,
+    include_driveways: false,
+}
+
+/** The builder gives no share done, so its stages stand in. */
+const STAGES: [RegExp, string][] = [
+    [/Parsing ways/, 'reading roads'],
+    [/Parsing nodes/, 'reading their points'],
+    [/Creating graph edges/, 'joining roads'],
+    [/Building \d+ tiles/, 'writing tiles'],
+    [/Enhancing local graph/, 'judging junctions'],
+    [/HierarchyBuilder/, 'sorting roads into levels'],
+    [/Creating shortcuts/, 'adding shortcuts'],
+    [/Validating, finishing/, 'checking'],
+]
+
+const findBuilder = (): string => {
+    const packageDir = dirname(createRequire(import.meta.url).resolve('@valhallajs/valhallajs'))
+    const builder = join(packageDir, process.platform, process.arch, 'valhalla_build_tiles')
+    if (!existsSync(builder)) throw new Error(`Valhalla has no build for ${process.platform} on ${process.arch}`)
+    return builder
+}
+
+export const buildTiles = async (file: string, tileDir: string, { onProgress, signal }: ImportJob): Promise<void> => {
+    signal.throwIfAborted()
+    const config = { mjolnir: { tile_dir: tileDir, ...CAR_ONLY }, logging: { type: 'std_err', color: false } }
+    const builder = spawn(findBuilder(), ['--inline-config', JSON.stringify(config), file], {
+        stdio: ['ignore', 'ignore', 'pipe'],
+    })
+    const stop = (): boolean => builder.kill('SIGKILL')
+    signal.addEventListener('abort', stop)
+
+    let lastLine = ''
+    let stagesBegun = 0
+    createInterface({ input: builder.stderr }).on('line', (line) => {
+        lastLine = line.trim() === '' ? lastLine : line.trim()
+        const stage = STAGES.findIndex(([pattern]) => pattern.test(line))
+        if (stage < stagesBegun) return
+        stagesBegun = stage + 1
+        onProgress(`Building the road network, step ${stagesBegun} of ${STAGES.length}: ${STAGES[stage]?.[1]}`)
+    })
+    await once(builder, 'close').finally(() => signal.removeEventListener('abort', stop))
+
+    if (builder.signalCode === 'SIGKILL') throw new Error('the road builder was killed, probably for lack of memory')
+    if (builder.signalCode === 'SIGINT' || builder.signalCode === 'SIGTERM') throw new Error('it was interrupted')
+    if (builder.exitCode !== 0) throw new Error(`the road builder failed (${lastLine})`)
+    const written = await readdir(tileDir, { recursive: true })
+    if (!written.some((name) => name.endsWith('.gph'))) throw new Error('it holds no roads for cars')
+}

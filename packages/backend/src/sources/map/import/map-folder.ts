@@ -1,0 +1,83 @@
+import { randomUUID } from 'node:crypto'
+import { existsSync } from 'node:fs'
+import { mkdir, open, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises'
+import { join } from 'node:path'
+
+import { z } from 'zod'
+
+import { SetupFailure } from '../../../common/errors.ts'
+
+/** Raise it when the tiles' options, the place index's layout or its spelling rules change. */
+const MAP_FORMAT = 0
+const MANIFEST_FILE = 'imported-map.json'
+const IMPORT_FOLDER = /^import-[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/
+
+export interface ImportedMap {
+    tileDir: string
+    placesFile: string
+    mapDate: string | null
+}
+
+const manifestSchema = z.object({
+    format: z.int(),
+    folder: z.string().regex(IMPORT_FOLDER),
+    previousFolder: z.string().nullable(),
+    mapDate: z.string().nullable(),
+    origin: z.object({ address: z.string(), stamp: z.string().nullable(), sha256: z.string() }),
+})
+export type Manifest = z.infer<typeof manifestSchema>
+
+export const mapIn = (mapDir: string, { folder, mapDate }: Pick<Manifest, 'folder' | 'mapDate'>): ImportedMap => ({
+    tileDir: join(mapDir, folder, 'tiles'),
+    placesFile: join(mapDir, folder, 'places.sqlite'),
+    mapDate,
+})
+
+export const readManifest = (mapDir: string): Promise<Manifest | null> =>
+    readFile(join(mapDir, MANIFEST_FILE), 'utf8')
+        .then((text) => manifestSchema.parse(JSON.parse(text)))
+        .catch(() => null)
+
+export const isUsable = (mapDir: string, manifest: Manifest): boolean => {
+    const { tileDir, placesFile } = mapIn(mapDir, manifest)
+    return manifest.format === MAP_FORMAT && existsSync(tileDir) && existsSync(placesFile)
+}
+
+export const findImportedMap = async (mapDir: string): Promise<ImportedMap | null> => {
+    if (!existsSync(join(mapDir, MANIFEST_FILE))) return null
+    const manifest = await readManifest(mapDir)
+    if (manifest !== null && isUsable(mapDir, manifest)) return mapIn(mapDir, manifest)
+    const fault = manifest === null || manifest.format === MAP_FORMAT ? 'is damaged' : 'is from another release'
+    throw new SetupFailure(`The map in ${mapDir} ${fault}. Import it again with --map.`)
+}
+
+export const createImportFolder = async (mapDir: string): Promise<string> => {
+    const folder = `import-${randomUUID()}`
+    await mkdir(join(mapDir, folder))
+    return folder
+}
+
+/** So that a power cut cannot leave a manifest that names half-written files. */
+export const flushFolder = async (folder: string): Promise<void> => {
+    for (const name of await readdir(folder, { recursive: true })) {
+        const file = await open(join(folder, name))
+        await file.sync().finally(() => file.close())
+    }
+}
+
+/** The one step that switches maps, and it is atomic. */
+export const writeManifest = async (mapDir: string, manifest: Omit<Manifest, 'format'>): Promise<void> => {
+    const draft = join(mapDir, manifest.folder, MANIFEST_FILE)
+    await writeFile(draft, JSON.stringify({ ...manifest, format: MAP_FORMAT }), { flush: true })
+    await rename(draft, join(mapDir, MANIFEST_FILE))
+}
+
+/** The previous map stays, since a server that started before the import still reads its tiles. */
+export const removeLeftovers = async (mapDir: string): Promise<void> => {
+    const manifest = await readManifest(mapDir)
+    for (const name of await readdir(mapDir)) {
+        if (IMPORT_FOLDER.test(name) && name !== manifest?.folder && name !== manifest?.previousFolder) {
+            await rm(join(mapDir, name), { recursive: true, force: true, maxRetries: 3 })
+        }
+    }
+}

@@ -1,0 +1,69 @@
+import { createHash } from 'node:crypto'
+import { createReadStream, createWriteStream } from 'node:fs'
+import { stat } from 'node:fs/promises'
+import { join, resolve } from 'node:path'
+import { pipeline } from 'node:stream/promises'
+
+import { beginStep, type ImportJob } from './import-job.ts'
+
+const HEAD_TIMEOUT_MS = 1000
+
+export interface MapSource {
+    /** A digest, since a URL can hold a token. */
+    address: string
+    /** Cheap to get, and changes with the content. Null where a server gives none. */
+    stamp: string | null
+    /** False for a server that gave no answer about the file. */
+    isReachable: boolean
+    obtain: (scratchDir: string, job: ImportJob) => Promise<string>
+}
+
+const digestOf = (text: string): string => createHash('sha256').update(text).digest('hex')
+
+export const digestOfFile = async (file: string, signal: AbortSignal): Promise<string> => {
+    const hash = createHash('sha256')
+    await pipeline(createReadStream(file, { highWaterMark: 1 << 20 }), hash, { signal })
+    return hash.digest('hex')
+}
+
+const download = async (url: string, scratchDir: string, job: ImportJob): Promise<string> => {
+    const report = beginStep(job, 'Downloading the map')
+    const response = await fetch(url, { signal: job.signal })
+    if (!response.ok || response.body === null) throw new Error(`its server answered ${response.status}`)
+    const file = join(scratchDir, 'download.osm.pbf')
+    const target = createWriteStream(file)
+    const size = Number(response.headers.get('content-length'))
+    const reporting = async function* (chunks: AsyncIterable<Uint8Array>): AsyncGenerator<Uint8Array> {
+        for await (const chunk of chunks) {
+            report(target.bytesWritten / size)
+            yield chunk
+        }
+    }
+    await pipeline(response.body, reporting, target)
+    return file
+}
+
+const remoteSource = async (url: string): Promise<MapSource> => {
+    const head = await fetch(url, { method: 'HEAD', signal: AbortSignal.timeout(HEAD_TIMEOUT_MS) }).catch(() => null)
+    const version = head?.ok === true ? (head.headers.get('etag') ?? head.headers.get('last-modified')) : null
+    return {
+        address: digestOf(url),
+        stamp: version === null ? null : `${version} ${head?.headers.get('content-length')}`,
+        isReachable: head !== null && head.status < 500,
+        obtain: (scratchDir, job) => download(url, scratchDir, job),
+    }
+}
+
+const localSource = async (file: string): Promise<MapSource> => {
+    const facts = await stat(file)
+    if (!facts.isFile()) throw new Error('it is not a file')
+    return {
+        address: digestOf(file),
+        stamp: `${facts.size} ${facts.mtimeMs} ${facts.ctimeMs}`,
+        isReachable: true,
+        obtain: () => Promise.resolve(file),
+    }
+}
+
+export const inspectSource = (source: string): Promise<MapSource> =>
+    /^https?:\/\//i.test(source) ? remoteSource(source) : localSource(resolve(source))

@@ -1,0 +1,1 @@
+export { openPlaceIndex, type PlaceIndex } from './place-index.ts'
