@@ -1,16 +1,19 @@
-import './i18n'
-
 import { IBMPlexSans_400Regular } from '@expo-google-fonts/ibm-plex-sans/400Regular'
 import { IBMPlexSans_600SemiBold } from '@expo-google-fonts/ibm-plex-sans/600SemiBold'
-import { ThemeProvider } from '@shopify/restyle'
+import { DarkTheme, NavigationContainer } from '@react-navigation/native'
 import { useFonts } from 'expo-font'
 import type { ReactElement } from 'react'
 import { StatusBar } from 'react-native'
-import { GestureHandlerRootView } from 'react-native-gesture-handler'
-import { SafeAreaProvider } from 'react-native-safe-area-context'
 
 import { RootStack } from './navigation/root-stack'
+import { Providers } from './providers'
 import { fonts, theme } from './theme'
+
+const { page, hairline, text } = theme.colors
+const navigationTheme = {
+    ...DarkTheme,
+    colors: { ...DarkTheme.colors, background: page, card: page, border: hairline, text },
+}
 
 export const Root = (): ReactElement => {
     const [fontsLoaded, fontError] = useFonts({
@@ -18,11 +21,13 @@ export const Root = (): ReactElement => {
         [fonts.semibold]: IBMPlexSans_600SemiBold,
     })
     return (
-        <GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.colors.page }}>
+        <Providers>
             <StatusBar barStyle="light-content" />
-            <SafeAreaProvider>
-                <ThemeProvider theme={theme}>{(fontsLoaded || fontError !== null) && <RootStack />}</ThemeProvider>
-            </SafeAreaProvider>
-        </GestureHandlerRootView>
+            {(fontsLoaded || fontError !== null) && (
+                <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
+                    <RootStack />
+                </NavigationContainer>
+            )}
+        </Providers>
     )
 }

@@ -1,4 +1,3 @@
-import { DarkTheme, NavigationContainer } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import type { ReactElement } from 'react'
 
@@ -11,32 +10,23 @@ import { ReportDetailScreen } from '../screens/report-detail-screen'
 import { RestAreaDetailScreen } from '../screens/rest-area-detail-screen'
 import { RouteEditorScreen } from '../screens/route-editor-screen'
 import { RouteResultScreen } from '../screens/route-result-screen'
-import { theme } from '../theme'
 
 import type { StackParams } from './screen-params'
 import { Tabs } from './tabs'
 
 const { Navigator, Screen } = createNativeStackNavigator<StackParams>()
 
-const { page, hairline, text } = theme.colors
-const navigationTheme = {
-    ...DarkTheme,
-    colors: { ...DarkTheme.colors, background: page, card: page, border: hairline, text },
-}
-
 export const RootStack = (): ReactElement => (
-    <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
-        <Navigator screenOptions={{ headerShown: false }}>
-            <Screen name="Tabs" component={Tabs} />
-            <Screen name="RouteEditor" component={RouteEditorScreen} />
-            <Screen name="RouteResult" component={RouteResultScreen} />
-            <Screen name="MotorwayDetail" component={MotorwayDetailScreen} />
-            <Screen name="ReportDetail" component={ReportDetailScreen} />
-            <Screen name="RestAreaDetail" component={RestAreaDetailScreen} />
-            <Screen name="ChargingDetail" component={ChargingDetailScreen} />
-            <Screen name="Feedback" component={FeedbackScreen} />
-            <Screen name="About" component={AboutScreen} />
-            <Screen name="Licences" component={LicencesScreen} />
-        </Navigator>
-    </NavigationContainer>
+    <Navigator screenOptions={{ headerShown: false }}>
+        <Screen name="Tabs" component={Tabs} />
+        <Screen name="RouteEditor" component={RouteEditorScreen} />
+        <Screen name="RouteResult" component={RouteResultScreen} />
+        <Screen name="MotorwayDetail" component={MotorwayDetailScreen} />
+        <Screen name="ReportDetail" component={ReportDetailScreen} />
+        <Screen name="RestAreaDetail" component={RestAreaDetailScreen} />
+        <Screen name="ChargingDetail" component={ChargingDetailScreen} />
+        <Screen name="Feedback" component={FeedbackScreen} />
+        <Screen name="About" component={AboutScreen} />
+        <Screen name="Licences" component={LicencesScreen} />
+    </Navigator>
 )

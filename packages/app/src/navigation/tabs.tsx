@@ -20,6 +20,7 @@ const { Navigator, Screen } = createBottomTabNavigator<TabParams>()
 
 const tab = (title: string, Icon: LucideIcon): BottomTabNavigationOptions => ({
     title,
+    tabBarAccessibilityLabel: title,
     tabBarIcon: ({ color }) => <Icon color={color} size={sizes.glyph.large} aria-hidden />,
 })
 

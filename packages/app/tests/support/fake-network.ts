@@ -1,0 +1,28 @@
+import { useSyncExternalStore } from 'react'
+
+let state = { isConnected: true }
+const listeners = new Set<(next: typeof state) => void>()
+
+const subscribe = (listener: (next: typeof state) => void) => {
+    listeners.add(listener)
+    return () => void listeners.delete(listener)
+}
+
+/** Airplane mode, for NetInfo and for `fetch` alike. */
+export const network = {
+    isOnline: () => state.isConnected,
+    setOnline: (isConnected: boolean) => {
+        state = { isConnected }
+        listeners.forEach((listener) => listener(state))
+    },
+}
+
+export const netInfo = {
+    configure: jest.fn(),
+    fetch: async () => state,
+    addEventListener: (listener: (next: typeof state) => void) => {
+        listener(state)
+        return subscribe(listener)
+    },
+    useNetInfo: () => useSyncExternalStore(subscribe, () => state),
+}

@@ -1,0 +1,33 @@
+/* eslint-disable @typescript-eslint/no-require-imports -- Jest hoists these factories above any import */
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import { configure } from '@testing-library/react-native'
+import { setUpTests } from 'react-native-reanimated'
+
+import { backend } from './fake-backend'
+import { network } from './fake-network'
+import { restartStores } from './restartable-zustand'
+
+jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }))
+jest.mock('@react-native-async-storage/async-storage', () =>
+    require('@react-native-async-storage/async-storage/jest/async-storage-mock')
+)
+jest.mock('@react-native-community/netinfo', () => require('./fake-network').netInfo)
+jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }))
+jest.mock('expo-font', () => ({ useFonts: () => [true, null] }))
+jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'en' }] }))
+jest.mock('react-native-maps', () => {
+    const { View } = require('react-native')
+    return { __esModule: true, default: View, Marker: View, Polyline: View, PROVIDER_GOOGLE: 'google' }
+})
+jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default)
+jest.mock('zustand', () => require('./restartable-zustand').zustand)
+
+setUpTests()
+configure({ asyncUtilTimeout: 10_000 })
+
+beforeEach(async () => {
+    network.setOnline(true)
+    backend.reset()
+    await AsyncStorage.clear()
+    await restartStores()
+})
