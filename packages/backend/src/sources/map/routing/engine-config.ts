@@ -1,0 +1,91 @@
+import type { ValhallaConfig } from '@valhallajs/valhallajs'
+
+export const MAX_SNAP_DISTANCE_M = 5000
+export const MAX_AVOIDED_PLACES = 200
+
+const MAX_ROUTE_M = 20_000_000
+// Each of libuv's threads holds a cache of its own.
+const TILE_CACHE_BYTES = 150_000_000
+
+const costingLimits = {
+    max_distance: MAX_ROUTE_M,
+    max_locations: 20,
+    max_matrix_distance: 0,
+    max_matrix_location_pairs: 0,
+}
+
+const hierarchyLimits = (regionalM: number): ValhallaConfig => ({
+    hierarchy_limits: {
+        max_up_transitions: { 1: 400, 2: 100 },
+        expand_within_distance: { 0: 100_000_000, 1: regionalM, 2: 5000 },
+    },
+})
+
+/** Valhalla refuses to start without the settings of services that we never call, hence the zeros. */
+export const engineConfig = (tileDir: string): ValhallaConfig => ({
+    // Its log would hold coordinates.
+    logging: { type: '' },
+    mjolnir: { tile_dir: tileDir, max_cache_size: TILE_CACHE_BYTES, use_lru_mem_cache: true },
+    loki: {
+        actions: ['route', 'locate', 'trace_attributes'],
+        use_connectivity: false,
+        service_defaults: {
+            radius: 0,
+            minimum_reachability: 50,
+            search_cutoff: MAX_SNAP_DISTANCE_M,
+            node_snap_tolerance: 5,
+            street_side_tolerance: 5,
+            street_side_max_distance: 1000,
+            heading_tolerance: 60,
+            mvt_min_zoom_road_class: [7, 7, 8, 11, 11, 12, 13, 14],
+            mvt_cache_min_zoom: 11,
+            mvt_max_age: '0',
+        },
+    },
+    thor: {
+        bidirectional_astar: hierarchyLimits(20_000),
+        unidirectional_astar: hierarchyLimits(100_000),
+        costmatrix: hierarchyLimits(20_000),
+    },
+    meili: {
+        mode: 'auto',
+        customizable: [],
+        default: {
+            sigma_z: 4.07,
+            gps_accuracy: 5,
+            beta: 3,
+            max_route_distance_factor: 5,
+            max_route_time_factor: 5,
+            max_search_radius: 100,
+            breakage_distance: 10_000,
+            interpolation_distance: 10,
+            search_radius: 15,
+            turn_penalty_factor: 200,
+        },
+        grid: { size: 500, cache_size: 1000 },
+    },
+    service_limits: {
+        auto: costingLimits,
+        pedestrian: { ...costingLimits, min_multimodal_walking_distance: 0, max_multimodal_walking_distance: 0 },
+        skadi: { max_shape: 0, min_resample: 0 },
+        isochrone: { max_contours: 0, max_time_contour: 0, max_distance: 0, max_locations: 0, max_distance_contour: 0 },
+        trace: {
+            max_distance: MAX_ROUTE_M,
+            max_shape: 1_000_000,
+            max_gps_accuracy: 100,
+            max_search_radius: 100,
+            max_alternates: 0,
+            max_alternates_shape: 0,
+        },
+        status: { allow_verbose: false },
+        max_exclude_locations: MAX_AVOIDED_PLACES,
+        max_reachability: 100,
+        max_radius: 200,
+        max_timedep_distance: 0,
+        max_alternates: 0,
+        max_exclude_polygons_length: 0,
+        max_exclude_polygons_vertices: 0,
+        min_linear_cost_factor: 1,
+        max_linear_cost_edges: 0,
+    },
+})
