@@ -1,5 +1,8 @@
 import type { DataSource, FeedEntry, Road, Section, SectionStates } from '@motorway-traffic/shared'
 
+/** The longest that a request waits for the operator, which leaves time to answer within 8 s. */
+export const COLD_START_WAIT_MS = 6500
+
 export interface FeedChange {
     removed: readonly FeedEntry[]
     added: readonly FeedEntry[]
@@ -11,13 +14,13 @@ export interface FeedChange {
  */
 export interface Feed {
     readonly source: DataSource
-    /** In order of number. */
+    /** In order of number. Empty while the operator's list cannot be had. */
     roads: () => Promise<Road[]>
     /**
      * Waits until these roads' lists have been tried, but never past the cold-start deadline, and tells how they
      * stand. A road that the operator's list lacks is asked for from now on.
      */
-    load: (roadIds: readonly string[], sections: readonly Section[]) => Promise<SectionStates>
+    load: (roadIds: readonly string[], sections: readonly Section[], maxWaitMs?: number) => Promise<SectionStates>
     /** Ended reports included. An entry's section follows its own type, not the list that it came in. */
     entriesOf: (roadId: string) => readonly FeedEntry[]
     /** Calls the listener with all that is held now, then with every change. */

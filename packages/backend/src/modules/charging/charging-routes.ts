@@ -1,0 +1,13 @@
+import { type ChargingAnswer, roadQuerySchema } from '@motorway-traffic/shared'
+import { Hono } from 'hono'
+
+import { answerStamp } from '../../common/answer-stamp.ts'
+import { validated } from '../../common/validated.ts'
+import { type FeedDependencies, lookUpRoad } from '../roads/index.ts'
+
+export const chargingRoutes = ({ feed, clock }: FeedDependencies): Hono =>
+    new Hono().get('/charging', validated('query', roadQuerySchema), async (context) => {
+        const { entries, sections } = await lookUpRoad(feed, context.req.valid('query').roadId, ['charging'])
+        const items = entries.filter((entry) => entry.section === 'charging').map(({ item }) => item)
+        return context.json<ChargingAnswer>({ ...answerStamp(feed.source, clock()), items, sections })
+    })

@@ -1,0 +1,1 @@
+export { chargingRoutes } from './charging-routes.ts'

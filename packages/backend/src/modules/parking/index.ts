@@ -1,0 +1,1 @@
+export { parkingRoutes } from './parking-routes.ts'

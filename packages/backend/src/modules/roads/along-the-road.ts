@@ -1,0 +1,60 @@
+import type { FeedEntry, LatLon } from '@motorway-traffic/shared'
+import CheapRuler from 'cheap-ruler'
+
+interface Spot {
+    entry: FeedEntry
+    x: number
+    y: number
+    /** To the nearest spot that is already linked, squared. */
+    gap: number
+    /** From the start, through the links. */
+    distance: number
+}
+
+const ruler = new CheapRuler(51, 'meters')
+
+/** Links each entry to its nearest neighbour outwards from `start` (a minimum spanning tree), which traces the road. */
+const byDistanceFrom = (start: FeedEntry, entries: readonly FeedEntry[]): FeedEntry[] => {
+    const spots = entries.map((entry): Spot => {
+        const { lat, lon } = entry.item
+        return { entry, x: lon * ruler.kx, y: lat * ruler.ky, gap: Infinity, distance: 0 }
+    })
+    const unlinked = new Set(spots)
+    for (let last = spots[entries.indexOf(start)]; last !== undefined;) {
+        unlinked.delete(last)
+        let nearest: Spot | undefined
+        for (const spot of unlinked) {
+            const gap = (spot.x - last.x) ** 2 + (spot.y - last.y) ** 2
+            if (gap < spot.gap) {
+                spot.gap = gap
+                spot.distance = last.distance + Math.sqrt(gap)
+            }
+            if (nearest === undefined || spot.gap < nearest.gap) nearest = spot
+        }
+        last = nearest
+    }
+    return spots.sort((first, second) => first.distance - second.distance).map(({ entry }) => entry)
+}
+
+/** As the operator counts: odd numbers run from the south, even ones from the west. */
+const progressOf = (roadId: string, { lat, lon }: LatLon): number => (/[13579]\D?$/.test(roadId) ? lat : lon)
+
+const order = (entries: readonly FeedEntry[]): readonly FeedEntry[] => {
+    const [any] = entries
+    if (any === undefined) return entries
+    const oneEnd = byDistanceFrom(any, entries).at(-1) ?? any
+    const fromOneEnd = byDistanceFrom(oneEnd, entries)
+    const otherEnd = fromOneEnd.at(-1) ?? any
+    const { roadId } = any.item
+    const isForward = progressOf(roadId, oneEnd.item) <= progressOf(roadId, otherEnd.item)
+    return isForward ? fromOneEnd : byDistanceFrom(otherEnd, entries)
+}
+
+const ordered = new WeakMap<readonly FeedEntry[], readonly FeedEntry[]>()
+
+/** By position alone, since the operator's own order number is missing on ramps, chargers and older items. */
+export const alongTheRoad = (entries: readonly FeedEntry[]): readonly FeedEntry[] => {
+    const result = ordered.get(entries) ?? order(entries)
+    ordered.set(entries, result)
+    return result
+}

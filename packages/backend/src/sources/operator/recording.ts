@@ -1,0 +1,40 @@
+import { existsSync, readdirSync, readFileSync, statSync } from 'node:fs'
+import { join } from 'node:path'
+
+import { toRoadId } from '@motorway-traffic/shared'
+
+import { SetupFailure } from '../../common/errors.ts'
+
+import { readRoadIds } from './adapter/read-road-ids.ts'
+import { reasonOf } from './failure-reason.ts'
+import type { LocalReplies } from './local-feed.ts'
+
+const readJson = (file: string): unknown => (existsSync(file) ? JSON.parse(readFileSync(file, 'utf8')) : undefined)
+
+const listedRoadIds = (file: string): string[] => {
+    try {
+        return existsSync(file) ? readRoadIds(readJson(file)) : []
+    } catch (error) {
+        throw new SetupFailure(`The recording's list of roads cannot be read (${reasonOf(error)}): ${file}`)
+    }
+}
+
+/** A folder with roads.json, parking-live.json and a `<road>/<service>.json` for each list, all optional. */
+export const recordedReplies = (folder: string): LocalReplies => {
+    if (statSync(folder, { throwIfNoEntry: false })?.isDirectory() !== true) {
+        throw new SetupFailure(`The feed is neither an http(s) address nor a folder: ${folder}`)
+    }
+    const names = readdirSync(folder)
+    const roadIds = [...listedRoadIds(join(folder, 'roads.json')), ...names.flatMap((name) => toRoadId(name) ?? [])]
+    if (roadIds.length === 0) {
+        throw new SetupFailure(`This is no recording, as it has no roads.json and no folder such as A1: ${folder}`)
+    }
+    return {
+        roadIds: () => roadIds,
+        list: (roadId, service) => {
+            const file = join(folder, names.find((name) => toRoadId(name) === roadId) ?? roadId, `${service}.json`)
+            return existsSync(file) ? readJson(file) : { [service]: [] }
+        },
+        truckCounts: () => readJson(join(folder, 'parking-live.json')) ?? [],
+    }
+}
