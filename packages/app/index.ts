@@ -1,3 +1,5 @@
+import './src/lib/zod-settings'
+
 import { registerRootComponent } from 'expo'
 
 import { Root } from './src/root'
