@@ -10,6 +10,9 @@ export const sizes = {
     signWidth: 48,
     signHeight: 28,
     dialogWidth: 400,
+    roomyForm: 440,
+    fieldWithSuggestions: 340,
+    messageField: 160,
     glyph: { small: 16, regular: 20, large: 24, hero: 48 },
 }
 
