@@ -1,4 +1,5 @@
-import { existsSync, readdirSync, readFileSync, statSync } from 'node:fs'
+import { existsSync, readFileSync } from 'node:fs'
+import { readdir } from 'node:fs/promises'
 import { join } from 'node:path'
 
 import { toRoadId } from '@motorway-traffic/shared'
@@ -20,11 +21,10 @@ const listedRoadIds = (file: string): string[] => {
 }
 
 /** A folder with roads.json, parking-live.json and a `<road>/<service>.json` for each list, all optional. */
-export const recordedReplies = (folder: string): LocalReplies => {
-    if (statSync(folder, { throwIfNoEntry: false })?.isDirectory() !== true) {
-        throw new SetupFailure(`The feed is neither an http(s) address nor a folder: ${folder}`)
-    }
-    const names = readdirSync(folder)
+export const recordedReplies = async (folder: string): Promise<LocalReplies> => {
+    const names = await readdir(folder).catch(() => {
+        throw new SetupFailure(`The feed is neither an http(s) address nor a folder that can be read: ${folder}`)
+    })
     const roadIds = [...listedRoadIds(join(folder, 'roads.json')), ...names.flatMap((name) => toRoadId(name) ?? [])]
     if (roadIds.length === 0) {
         throw new SetupFailure(`This is no recording, as it has no roads.json and no folder such as A1: ${folder}`)

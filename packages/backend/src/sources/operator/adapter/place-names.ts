@@ -21,7 +21,7 @@ const TITLE_PAIR = new RegExp(`^${ROAD} \\| ([^|]+?) - ([^|]+)$`)
 const TITLE_NAME = new RegExp(`^${ROAD} \\| (?!Verkehrs|Baustelle|Sperrung|Warnung|${ROAD} )([^|]+)$`)
 // The format of 2021 has no place line, and names a ramp in the title.
 const TITLE_RAMP = new RegExp(
-    `\\| ${ROAD} .+? Richtung .+? (?:(?:Einfahrt|Ausfahrt)(?: zu[mr]| vo[mn](?: der)?)? (.+?)(?: von .+)?` +
+    `\\| ${ROAD} .+? Richtung .+? (?:(?:Einfahrt|Ausfahrt)(?: zu[mr]| vo[mn](?: der)?)? (.+?)(?: (?:von|zur) .+)?` +
         '|((?:Kreuz|Dreieck|Rastplatz|Raststätte) .+?|\\S+ (?:Kreuz|Dreieck))(?: Überleitung .+)?)$'
 )
 
@@ -29,13 +29,14 @@ const ARROW = /^([^,()]+?) -> ([^,]+)$/
 const TOWARDS = /^([^,()]+?) Richtung ([^,()]+)$/
 const LINE_ARROW = new RegExp(`${ROAD}: ([^,:]+?) -> ([^,]+)`)
 const TITLE_TOWARDS = new RegExp(
-    `\\| ${ROAD} (?:[^,]+, )?(.+?) Richtung (.+?) (?:Einfahrt|Ausfahrt|Kreuz|Dreieck|Rastplatz|Raststätte|\\S+er Kreuz) `
+    `\\| ${ROAD} (?:[^,]+, )?([^,:]+?) Richtung ([^,]+?)` +
+        ' (?:Einfahrt|Ausfahrt|Kreuz|Dreieck|Rastplatz|Raststätte|\\S+er Kreuz) '
 )
 
 export const isPlaceLine = (line: string): boolean => MAIN_LINE.test(line) || RAMP_LINE.test(line)
 
 /** "AS Pansdorf (17)" is Pansdorf. */
-const toName = (junction: string): string => junction.replace(/^(?:AS|AK|AD) | \(\d+[a-z]?\)$/g, '').trim()
+const toName = (junction: string): string => junction.replace(/^(?:AS|AK|AD) | \(\d+[a-zA-Z]?\)$/g, '').trim()
 
 const namesIn = (lines: readonly string[], pattern: RegExp): string[] =>
     firstMatch(lines, pattern)

@@ -1,0 +1,137 @@
+import { setTimeout as sleep } from 'node:timers/promises'
+
+import type { SectionState } from '@motorway-traffic/shared'
+import PQueue from 'p-queue'
+
+import type { Clock } from '../../../common/clock.ts'
+import type { Logger } from '../../../common/logger.ts'
+import { reasonOf } from '../failure-reason.ts'
+
+import { Refusal } from './fetch-reply.ts'
+import { KeptReply, type ReplySource } from './kept-reply.ts'
+import { createOperatorClient } from './operator-client.ts'
+import { nextDelayMs, type Pace } from './pace.ts'
+import { openSavedCopies } from './saved-copies.ts'
+
+const MAX_PARALLEL_REQUESTS = 6
+const WAITED_FOR = 100
+/** Lists that hang must not keep the working ones from their turn. */
+const FAILED_BEFORE = -100
+
+export interface Subscription extends ReplySource {
+    refreshMs: number
+    /** The higher, the earlier in the queue. */
+    priority: number
+    /** How long users wait for the first reply. */
+    patienceMs: number
+    keepsCopy: boolean
+    /** After each try, with the time of the operator's answer unless it failed. */
+    onTried?: (answeredMs: number | null) => void
+}
+
+export interface Polled {
+    readonly kept: KeptReply
+    readonly isTried: boolean
+    readonly status: SectionState['status']
+    /** Puts the first try at the head of the queue. Null once there is nothing to wait for, or no more patience. */
+    hurry: () => Promise<void> | null
+}
+
+export interface Poller {
+    subscribe: (subscription: Subscription) => Polled
+    stop: () => Promise<void>
+}
+
+export interface PollerOptions {
+    base: URL
+    dataDir: string
+    pace: Pace
+    clock: Clock
+    log: Logger
+}
+
+/** Keeps replies fresh on a schedule of its own. Users can change the order of first tries, never their number. */
+export const startPoller = ({ base, dataDir, pace, clock, log }: PollerOptions): Poller => {
+    const client = createOperatorClient(base, pace)
+    const copies = openSavedCopies(dataDir, base, log)
+    const requests = new PQueue({ concurrency: MAX_PARALLEL_REQUESTS })
+    // One at a time, so that users are answered in between.
+    const restores = new PQueue({ concurrency: 1 })
+    let isStopped = false
+
+    const subscribe = (subscription: Subscription): Polled => {
+        const { name, refreshMs, priority, patienceMs, keepsCopy, onTried } = subscription
+        const kept = new KeptReply(subscription, { client, copies: keepsCopy ? copies : null, clock })
+        let phase: 'queued' | 'asked' | 'tried' = 'queued'
+        let failures = 0
+        let waiting: Promise<void> | null | undefined
+        let endWaiting: (() => void) | undefined
+
+        const refresh = async (): Promise<void> => {
+            let retryAfterMs = 0
+            try {
+                await kept.refresh()
+                if (failures > 0) log.info('feed-list-recovered', { list: name })
+                failures = 0
+            } catch (error) {
+                if (failures === 0 && !isStopped) log.warn('feed-list-failed', { list: name, reason: reasonOf(error) })
+                failures += 1
+                if (error instanceof Refusal) retryAfterMs = error.retryAfterMs ?? 0
+            }
+            phase = 'tried'
+            onTried?.(failures === 0 ? (kept.stamp?.answeredMs ?? null) : null)
+            endWaiting?.()
+            const delayMs = Math.max(nextDelayMs(refreshMs, pace.firstRetryMs, failures), Math.ceil(retryAfterMs))
+            setTimeout(() => enqueue(refresh, failures === 0 ? 0 : FAILED_BEFORE), delayMs).unref()
+        }
+
+        const tryFirst = async (): Promise<void> => {
+            if (phase !== 'queued') return
+            phase = 'asked'
+            await refresh()
+        }
+
+        const enqueue = (task: () => Promise<void>, extraPriority: number): void => {
+            if (!isStopped) void requests.add(task, { priority: priority + extraPriority })
+        }
+
+        const waitForFirstTry = async (): Promise<void> => {
+            void kept.restore()
+            enqueue(tryFirst, WAITED_FOR)
+            await Promise.race([
+                new Promise<void>((resolve) => (endWaiting = resolve)),
+                sleep(patienceMs, undefined, { ref: false }),
+            ])
+            waiting = null
+        }
+
+        void restores.add(() => kept.restore(), { priority })
+        enqueue(tryFirst, 0)
+        return {
+            kept,
+            get isTried() {
+                return phase === 'tried'
+            },
+            get status() {
+                if (kept.stamp === null) return 'failed'
+                return phase === 'tried' && failures === 0 ? 'ok' : 'stale'
+            },
+            hurry: () => {
+                if (phase === 'tried') return null
+                if (waiting === undefined) waiting = waitForFirstTry()
+                return waiting
+            },
+        }
+    }
+
+    return {
+        subscribe,
+        stop: async () => {
+            isStopped = true
+            requests.clear()
+            restores.clear()
+            client.close()
+            await Promise.all([requests.onIdle(), restores.onIdle()])
+        },
+    }
+}
