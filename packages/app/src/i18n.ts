@@ -1,6 +1,9 @@
 import { use as withPlugin } from 'i18next'
 import { initReactI18next } from 'react-i18next'
 
+import { mapStrings } from './components/map/map.i18n'
+import { reportStrings } from './components/reports/reports.i18n'
+import { verdictStrings } from './components/verdict/verdict.i18n'
 import { commonStrings } from './lib/common.i18n'
 import { language } from './lib/language'
 import { navigationStrings } from './navigation/navigation.i18n'
@@ -8,6 +11,9 @@ import { navigationStrings } from './navigation/navigation.i18n'
 const features = {
     common: commonStrings,
     navigation: navigationStrings,
+    map: mapStrings,
+    reports: reportStrings,
+    verdict: verdictStrings,
 }
 
 declare module 'i18next' {

@@ -14,6 +14,8 @@ export const sizes = {
     fieldWithSuggestions: 340,
     messageField: 160,
     glyph: { small: 16, regular: 20, large: 24, hero: 48 },
+    disc: { small: 22, regular: 28, large: 36 },
+    map: { line: 4, stretch: 5, point: 16, pointRing: 4, sideRoom: 72, nameRoom: 34, nameWidth: 160, smallHeight: 168 },
 }
 
 export const PRESSED_OPACITY = 0.6
@@ -25,6 +27,8 @@ export const theme = createTheme({
         ink: '#0F1012',
         scrim: '#0F101266',
         map: '#212E41',
+        mapAbroad: '#171F2D',
+        halo: '#FFFFFF4D',
         mapRoad: '#4C596B',
         mapWater: '#223171',
         mapPark: '#284D4B',
@@ -73,6 +77,7 @@ export const theme = createTheme({
 })
 
 export const floatingShadow = { boxShadow: `0 2px 12px ${theme.colors.scrim}` }
+export const mapNameShadow = { textShadowColor: theme.colors.mapAbroad, textShadowRadius: 3 }
 
 export type Theme = typeof theme
 export type Colour = keyof Theme['colors']

@@ -12,6 +12,10 @@ const berlinFormat = (options: Intl.DateTimeFormatOptions): ((instant: number | 
 export const formatClock = berlinFormat({ hour: '2-digit', minute: '2-digit', hourCycle: 'h23' })
 /** Sat 20 Jun */
 export const formatDay = berlinFormat({ weekday: 'short', day: 'numeric', month: 'short' })
+/** Sat */
+export const formatWeekday = berlinFormat({ weekday: 'short' })
+/** 20 Jun */
+export const formatDayOfMonth = berlinFormat({ day: 'numeric', month: 'short' })
 /** 20 Jun 2026 */
 export const formatDate = berlinFormat({ day: 'numeric', month: 'short', year: 'numeric' })
 

@@ -1,0 +1,83 @@
+import type { LatLon } from '@motorway-traffic/shared'
+
+import { sizes } from '../../theme'
+
+const WORLD_POINTS_AT_ZOOM_0 = 256
+const MIN_ZOOM = 3
+const MAX_ZOOM = 16
+const DEGREE = Math.PI / 180
+
+export interface Xy {
+    x: number
+    y: number
+}
+
+/** Looks at a place on the Mercator unit square. Zoom levels are Google's. */
+export interface Camera extends Xy {
+    zoom: number
+}
+
+/** The map's size, and how much of it is covered by what floats over it. */
+export interface Frame {
+    width: number
+    height: number
+    top: number
+    bottom: number
+}
+
+export const toWorld = ({ lat, lon }: LatLon): Xy => ({
+    x: lon / 360 + 0.5,
+    y: 0.5 - Math.atanh(Math.sin(lat * DEGREE)) / (2 * Math.PI),
+})
+
+export const fromWorld = ({ x, y }: Xy): LatLon => ({
+    lat: Math.atan(Math.sinh((0.5 - y) * 2 * Math.PI)) / DEGREE,
+    lon: (x - 0.5) * 360,
+})
+
+export const scaleAt = (zoom: number): number => WORLD_POINTS_AT_ZOOM_0 * 2 ** zoom
+
+const clamp = (value: number, least: number, most: number): number => Math.min(Math.max(value, least), most)
+
+export const centreOf = ({ width, height, top, bottom }: Frame): Xy => ({
+    x: width / 2,
+    y: (top + height - bottom) / 2,
+})
+
+export const toScreen = (world: Xy, camera: Camera, frame: Frame): Xy => ({
+    x: centreOf(frame).x + (world.x - camera.x) * scaleAt(camera.zoom),
+    y: centreOf(frame).y + (world.y - camera.y) * scaleAt(camera.zoom),
+})
+
+export const isInView = ({ x, y }: Xy, { width, height, top, bottom }: Frame, margin = 0): boolean =>
+    x >= -margin && x <= width + margin && y >= top - margin && y <= height - bottom + margin
+
+export const panBy = (camera: Camera, drag: Xy): Camera => ({
+    x: clamp(camera.x - drag.x / scaleAt(camera.zoom), 0, 1),
+    y: clamp(camera.y - drag.y / scaleAt(camera.zoom), 0, 1),
+    zoom: camera.zoom,
+})
+
+/** What lies under `anchor` on the screen stays there. */
+export const zoomBy = (camera: Camera, levels: number, frame: Frame, anchor: Xy = centreOf(frame)): Camera => {
+    const zoom = clamp(camera.zoom + levels, MIN_ZOOM, MAX_ZOOM)
+    const shrink = 1 - 2 ** (zoom - camera.zoom)
+    const centre = centreOf(frame)
+    return panBy({ ...camera, zoom }, { x: (anchor.x - centre.x) * shrink, y: (anchor.y - centre.y) * shrink })
+}
+
+const rangeOf = (values: readonly number[]): { middle: number; span: number } => {
+    const least = values.reduce((first, second) => Math.min(first, second), 1)
+    const most = values.reduce((first, second) => Math.max(first, second), 0)
+    return { middle: (least + most) / 2, span: Math.abs(most - least) }
+}
+
+/** Shows all positions in the uncovered part, clear of the buttons at the side and with room for names. */
+export const fitCamera = (positions: readonly LatLon[], frame: Frame, closestZoom: number): Camera => {
+    const world = positions.map(toWorld)
+    const [across, down] = [rangeOf(world.map(({ x }) => x)), rangeOf(world.map(({ y }) => y))]
+    const width = Math.max(frame.width - 2 * sizes.map.sideRoom, sizes.touch)
+    const height = Math.max(frame.height - frame.top - frame.bottom - 2 * sizes.map.nameRoom, sizes.touch)
+    const zoom = Math.log2(Math.min(width / across.span, height / down.span) / WORLD_POINTS_AT_ZOOM_0)
+    return { x: across.middle, y: down.middle, zoom: clamp(zoom, MIN_ZOOM, closestZoom) }
+}

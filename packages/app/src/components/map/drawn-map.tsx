@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react'
+import type { ViewStyle } from 'react-native'
+
+import { mapNameShadow, sizes } from '../../theme'
+import { Box, Text } from '../ui/primitives'
+import { Tappable } from '../ui/tappable'
+
+import { isInView, toScreen, toWorld, type Xy } from './camera'
+import { DrawnLines } from './drawn-lines'
+import { MapGestures } from './map-gestures'
+import { MarkerFace, PointFace } from './marker-face'
+import { placeNames } from './place-names'
+import { clusterLabel, type SurfaceProps } from './surface'
+
+const centredOn = ({ x, y }: Xy, width: number, height = width): ViewStyle => ({
+    position: 'absolute',
+    left: 0,
+    top: 0,
+    width,
+    transform: [{ translateX: x - width / 2 }, { translateY: y - height / 2 }],
+})
+
+/** The map of the web build, and of a phone that cannot show Google's. */
+export const DrawnMap = ({ scene, clusters, camera, frame, controls }: SurfaceProps): ReactElement => {
+    const shown = clusters
+        .map((cluster) => ({ cluster, ...toScreen(cluster, camera, frame) }))
+        .filter((at) => isInView(at, frame))
+    const picture = (
+        <>
+            <DrawnLines lines={scene.lines} camera={camera} frame={frame} />
+            {scene.points.map((point, index) => (
+                <Box key={index} style={centredOn(toScreen(toWorld(point), camera, frame), sizes.map.point)}>
+                    <PointFace isLast={index === scene.points.length - 1} />
+                </Box>
+            ))}
+            {placeNames(scene.points, shown, camera, frame).map((name, index) => (
+                <Box
+                    key={name.isTown ? name.label : index}
+                    style={centredOn(name, name.width, name.height)}
+                    aria-hidden
+                >
+                    <Text
+                        variant={name.isTown ? 'caption' : 'detailStrong'}
+                        textAlign="center"
+                        numberOfLines={1}
+                        allowFontScaling={false}
+                        style={mapNameShadow}
+                    >
+                        {name.label}
+                    </Text>
+                </Box>
+            ))}
+            {shown.map(({ cluster, ...at }) => (
+                <Box key={cluster.lead.key} style={centredOn(at, sizes.touch)}>
+                    {controls === undefined ? (
+                        <MarkerFace cluster={cluster} />
+                    ) : (
+                        <Tappable aria-label={clusterLabel(cluster)} onPress={() => controls.onChoose(cluster)}>
+                            <MarkerFace cluster={cluster} />
+                        </Tappable>
+                    )}
+                </Box>
+            ))}
+        </>
+    )
+    return controls === undefined ? (
+        picture
+    ) : (
+        <MapGestures frame={frame} onMove={controls.onMove}>
+            {picture}
+        </MapGestures>
+    )
+}

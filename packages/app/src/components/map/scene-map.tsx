@@ -1,0 +1,76 @@
+import type { LatLon } from '@motorway-traffic/shared'
+import RefreshCw from 'lucide-react-native/icons/refresh-cw'
+import { type ReactElement, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { hasMapsKey } from '../../lib/maps-key'
+import { mapNameShadow, theme } from '../../theme'
+import { Button } from '../ui/button'
+import { Box, Text } from '../ui/primitives'
+
+import { type Frame, zoomBy } from './camera'
+import { type Cluster, clusterMarkers } from './clusters'
+import { DrawnMap } from './drawn-map'
+import { GoogleMap } from './google-map'
+import { MapButtons } from './map-buttons'
+import type { MapScene } from './map-scene'
+import { useCamera } from './use-camera'
+
+// Our drawing has only towns to go by, so it stays further out than Google's map.
+const CLOSEST_FIT = { google: 13, drawn: 10, drawnStill: 7.5 }
+const CLUSTER_ZOOM_STEP = 0.25
+const OPENING_LEVELS = 1.5
+
+interface SceneMapProps {
+    scene: MapScene
+    frame: Frame
+    /** The part to show in place of the whole scene. Each new array moves the map. */
+    focus?: readonly LatLon[]
+    selectedKey?: string
+    /** Without it the map is a still picture. */
+    onSelect?: (key: string) => void
+}
+
+export const SceneMap = ({ scene, frame, focus, selectedKey, onSelect }: SceneMapProps): ReactElement => {
+    const { t } = useTranslation('map')
+    const [googleFailed, setGoogleFailed] = useState(false)
+    const usesGoogle = hasMapsKey() && !googleFailed
+    const drawnFit = onSelect === undefined ? CLOSEST_FIT.drawnStill : CLOSEST_FIT.drawn
+    const { camera, move, showAll } = useCamera(scene, focus, frame, usesGoogle ? CLOSEST_FIT.google : drawnFit)
+    const clusterZoom = Math.floor(camera.zoom / CLUSTER_ZOOM_STEP) * CLUSTER_ZOOM_STEP
+    const clusters = clusterMarkers(scene.markers, clusterZoom, selectedKey)
+
+    const onChoose = ({ lead, count, x, y }: Cluster): void => {
+        onSelect?.(lead.key)
+        if (count > 1) move(({ zoom }) => zoomBy({ x, y, zoom }, OPENING_LEVELS, frame))
+    }
+    const controls = onSelect === undefined ? undefined : { onMove: move, onChoose }
+    const surface = { scene, clusters, camera, frame, controls }
+
+    return (
+        <Box flex={1} overflow="hidden" backgroundColor="mapAbroad" role="group" aria-label={t('map')}>
+            {usesGoogle ? <GoogleMap {...surface} onFail={() => setGoogleFailed(true)} /> : <DrawnMap {...surface} />}
+            <Box position="absolute" right={theme.spacing.m} bottom={frame.bottom + theme.spacing.xl}>
+                {controls !== undefined && (
+                    <MapButtons onZoom={(levels) => move((from) => zoomBy(from, levels, frame))} onShowAll={showAll} />
+                )}
+            </Box>
+            <Box position="absolute" right={theme.spacing.m} bottom={frame.bottom + theme.spacing.xs}>
+                <Text variant="caption" maxFontSizeMultiplier={1.3} style={mapNameShadow}>
+                    {t('credit')}
+                </Text>
+            </Box>
+            {googleFailed && (
+                <Box position="absolute" left={theme.spacing.m} top={frame.top + theme.spacing.s}>
+                    <Button
+                        look="outlined"
+                        backgroundColor="page"
+                        icon={RefreshCw}
+                        label={t('failed')}
+                        onPress={() => setGoogleFailed(false)}
+                    />
+                </Box>
+            )}
+        </Box>
+    )
+}
