@@ -13,10 +13,18 @@ interface IconButtonProps extends Omit<TappableProps, 'children'> {
     label: string
     /** On a card of its own, for use over the map. */
     floating?: boolean
+    /** Smaller and dimmer, for use inside a field. */
+    quiet?: boolean
 }
 
-export const IconButton = ({ icon, label, floating = false, ...props }: IconButtonProps): ReactElement => (
+export const IconButton = ({
+    icon,
+    label,
+    floating = false,
+    quiet = false,
+    ...props
+}: IconButtonProps): ReactElement => (
     <Tappable aria-label={label} alignItems="center" justifyContent="center" {...(floating ? FLOATING : {})} {...props}>
-        <Glyph icon={icon} color="text" size="large" />
+        {quiet ? <Glyph icon={icon} color="textQuiet" /> : <Glyph icon={icon} color="text" size="large" />}
     </Tappable>
 )

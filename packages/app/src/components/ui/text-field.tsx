@@ -1,4 +1,4 @@
-import { type ComponentProps, type ReactElement, type ReactNode, useState } from 'react'
+import { type ComponentProps, type ReactElement, type ReactNode, type Ref, useState } from 'react'
 import { TextInput } from 'react-native'
 
 import { type Colour, fonts, sizes, theme } from '../../theme'
@@ -6,6 +6,7 @@ import { type Colour, fonts, sizes, theme } from '../../theme'
 import { Box, Text } from './primitives'
 
 interface TextFieldProps extends ComponentProps<typeof TextInput> {
+    ref?: Ref<TextInput>
     label: string
     /** For a search field, whose placeholder says it all. Screen readers still get the label. */
     hideLabel?: boolean
@@ -47,12 +48,16 @@ export const TextField = (props: TextFieldProps): ReactElement => {
                 borderWidth={sizes.hairline}
                 borderColor={error === undefined ? restingEdge : 'errorText'}
             >
-                {leading !== undefined && <Box paddingLeft="m">{leading}</Box>}
+                {leading !== undefined && (
+                    <Box minWidth={sizes.touch} alignItems="center">
+                        {leading}
+                    </Box>
+                )}
                 <TextInput
                     aria-label={label}
                     placeholderTextColor={theme.colors.textQuiet}
                     keyboardAppearance="dark"
-                    style={[inputStyle, style]}
+                    style={[inputStyle, leading !== undefined && { paddingLeft: 0 }, style]}
                     onFocus={(event) => {
                         setFocused(true)
                         onFocus?.(event)
@@ -70,7 +75,11 @@ export const TextField = (props: TextFieldProps): ReactElement => {
                     {error}
                 </Text>
             )}
-            {hint !== undefined && <Text variant="detail">{hint}</Text>}
+            {hint !== undefined && (
+                <Text variant="detail" aria-live="polite">
+                    {hint}
+                </Text>
+            )}
         </Box>
     )
 }
