@@ -5,7 +5,7 @@ import { type Command, readCommand } from './command/command-line.ts'
 import { DEFAULT_DATA_DIR } from './command/data-dir.ts'
 import { HELP } from './command/help.ts'
 import { printFeedback } from './command/print-feedback.ts'
-import { runServer } from './command/run-server.ts'
+import { checkStart, runServer } from './command/run-server.ts'
 import { SetupFailure } from './common/errors.ts'
 import { createLogger } from './common/logger.ts'
 
@@ -15,6 +15,7 @@ const run = async (command: Command): Promise<void> => {
     if (command.name === 'help') console.log(HELP)
     else if (command.name === 'version') console.log(version)
     else if (command.name === 'feedback') await printFeedback(command.flags['data-dir'] ?? DEFAULT_DATA_DIR, log)
+    else if (command.name === 'check') await checkStart(command.flags)
     else await runServer(command.flags, log)
 }
 

@@ -5,7 +5,7 @@ import { SetupFailure } from './common/errors.ts'
 import type { Logger } from './common/logger.ts'
 import { findImportedMap, type ImportedMap, importMap } from './sources/map/import/index.ts'
 import type { Feed } from './sources/operator/feed.ts'
-import { DEFAULT_FEED_ADDRESS, openFeed } from './sources/operator/index.ts'
+import { DEFAULT_FEED_ADDRESS, openFeed, type Pace } from './sources/operator/index.ts'
 import { openStandIn, type StandIn } from './sources/stand-in/index.ts'
 
 export interface SourceSettings {
@@ -13,6 +13,7 @@ export interface SourceSettings {
     map?: string | undefined
     feed?: string | undefined
     sample?: boolean | undefined
+    pace?: Pace | undefined
     clock: Clock
     log: Logger
     onProgress: (line: string) => void
@@ -25,21 +26,27 @@ export interface Sources {
     standIn: StandIn | null
 }
 
+export const mapDirIn = (dataDir: string): string => join(dataDir, 'map')
+
 const realMap = async ({ dataDir, map, onProgress, signal }: SourceSettings): Promise<ImportedMap | null> => {
-    const mapDir = join(dataDir, 'map')
+    const mapDir = mapDirIn(dataDir)
     return map === undefined ? findImportedMap(mapDir) : importMap({ source: map, mapDir, onProgress, signal })
 }
 
-/** A real map goes with a real feed, and the schematic one with the sample feed. They are never mixed. */
+/** Real reports on the schematic map would give wrong answers. */
+export const checkFeedHasMap = async (settings: Pick<SourceSettings, 'dataDir' | 'map' | 'feed'>): Promise<void> => {
+    const { dataDir, map, feed } = settings
+    if (feed !== undefined && map === undefined && (await findImportedMap(mapDirIn(dataDir))) === null) {
+        throw new SetupFailure('--feed needs a real map, and none has been imported: add --map with an .osm.pbf file.')
+    }
+}
+
 export const openSources = async (settings: SourceSettings): Promise<Sources> => {
-    const { dataDir, feed, clock, log, onProgress } = settings
+    const { dataDir, feed, pace, clock, log, onProgress } = settings
     const map = settings.sample === true ? null : await realMap(settings)
     if (map !== null) {
         const address = feed ?? DEFAULT_FEED_ADDRESS
-        return { map, feed: await openFeed({ address, dataDir, clock, log }), standIn: null }
-    }
-    if (feed !== undefined) {
-        throw new SetupFailure('--feed needs a real map, and none has been imported: add --map with an .osm.pbf file.')
+        return { map, feed: await openFeed({ address, dataDir, pace, clock, log }), standIn: null }
     }
     const standIn = await openStandIn({ dataDir, clock, log, onProgress })
     return { map: standIn.map, feed: standIn.feed, standIn }

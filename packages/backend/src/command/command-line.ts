@@ -4,7 +4,7 @@ import { SetupFailure } from '../common/errors.ts'
 
 import { FLAGS, type Flags, flagsSchema } from './flags.ts'
 
-export type Command = { name: 'help' } | { name: 'version' } | { name: 'serve' | 'feedback'; flags: Flags }
+export type Command = { name: 'help' } | { name: 'version' } | { name: 'serve' | 'check' | 'feedback'; flags: Flags }
 
 const OPTIONS: ParseArgsConfig['options'] = {
     ...Object.fromEntries(FLAGS.map(({ name, value }) => [name, { type: value === undefined ? 'boolean' : 'string' }])),
@@ -41,11 +41,8 @@ export const readCommand = (args: string[], environment: NodeJS.ProcessEnv): Com
     if ('help' in values) return { name: 'help' }
     if ('version' in values) return { name: 'version' }
 
-    const words = positionals.join(' ')
-    if (words !== '' && words !== 'feedback') {
-        throw new SetupFailure(
-            `Unexpected ${JSON.stringify(words)}. With npm, flags follow "npm start --". See --help.`
-        )
-    }
-    return { name: words === 'feedback' ? words : 'serve', flags: readFlags(values, environment) }
+    const name = positionals.join(' ')
+    if (name === '') return { name: 'serve', flags: readFlags(values, environment) }
+    if (name === 'check' || name === 'feedback') return { name, flags: readFlags(values, environment) }
+    throw new SetupFailure(`Unexpected ${JSON.stringify(name)}. With npm, flags follow "npm start --". See --help.`)
 }

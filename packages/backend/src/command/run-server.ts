@@ -27,11 +27,17 @@ const stopSignal = (): AbortSignal => {
     return stop.signal
 }
 
+// The backend is imported late, so that an unsupported platform gets one line and not a stack trace.
+export const checkStart = async (flags: Flags): ReturnType<typeof checkedSettings> => {
+    await loadNativeParts()
+    const settings = await checkedSettings(flags)
+    await (await import('../open-sources.ts')).checkFeedHasMap(settings)
+    return settings
+}
+
 /** Serves until the process is asked to stop. */
 export const runServer = async (flags: Flags, log: Logger): Promise<void> => {
-    const settings = await checkedSettings(flags)
-    await loadNativeParts()
-    // Imported only now, so that an unsupported platform gets the line above and not a stack trace.
+    const settings = await checkStart(flags)
     const { startBackend } = await import('../backend.ts')
 
     const signal = stopSignal()

@@ -7,13 +7,12 @@ import { ApiFailure } from '../common/errors.ts'
 
 import { failureBody } from './failures.ts'
 
-const REASONS: Record<string, string> = {
-    ERR_HTTP_REQUEST_TIMEOUT: 'The request took too long to arrive.',
-    HPE_HEADER_OVERFLOW: 'The address or the headers are too long.',
+export const unreadableRequest = (nodeCode?: string): ApiFailure => {
+    if (nodeCode === 'ERR_HTTP_REQUEST_TIMEOUT')
+        return new ApiFailure('request-timeout', 'The request came too slowly.')
+    const reason = nodeCode === 'HPE_HEADER_OVERFLOW' ? 'is too long' : 'is malformed or not percent-encoded'
+    return new ApiFailure('invalid-request', `The address or a header ${reason}.`)
 }
-
-export const unreadableRequest = (nodeCode = ''): ApiFailure =>
-    new ApiFailure('invalid-request', REASONS[nodeCode] ?? 'The request could not be read. Is the address encoded?')
 
 /** Node gives up on these before the app sees them, and would answer with no body. */
 export const refuseUnreadable = (error: NodeJS.ErrnoException, socket: Duplex): void => {

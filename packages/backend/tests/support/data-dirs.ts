@@ -5,6 +5,7 @@ import { basename, join, resolve } from 'node:path'
 import { lock } from 'proper-lockfile'
 
 import { createLogger } from '../../src/common/logger.ts'
+import { mapDirIn } from '../../src/open-sources.ts'
 import { type ImportedMap, importMap } from '../../src/sources/map/import/index.ts'
 import { openStandIn } from '../../src/sources/stand-in/index.ts'
 
@@ -29,16 +30,21 @@ export const cachedMap = (file: string): Promise<ImportedMap & { mapDir: string 
 
 export const emptyDir = (): Promise<string> => mkdtemp(join(tmpdir(), 'motorway-traffic-'))
 
+let standInImported: Promise<void> | undefined
+
+const importStandIn = async (dataDir: string): Promise<void> => {
+    const { feed } = await openStandIn({ dataDir, clock: Date.now, log: createLogger(ignore), onProgress: ignore })
+    await feed.stop()
+}
+
 /** A new data folder in which this map, or else the stand-in's, is already imported. */
 export const preparedDataDir = async (mapFile?: string): Promise<string> => {
     const dataDir = await emptyDir()
-    if (mapFile !== undefined) await symlink((await cachedMap(mapFile)).mapDir, join(dataDir, 'map'))
-    else {
-        await inCache('stand-in', async (dir) => {
-            const log = createLogger(ignore)
-            await (await openStandIn({ dataDir: dir, clock: Date.now, log, onProgress: ignore })).feed.stop()
-            await cp(dir, dataDir, { recursive: true, preserveTimestamps: true, verbatimSymlinks: true })
-        })
+    if (mapFile === undefined) {
+        await (standInImported ??= inCache('stand-in', importStandIn))
+        await inCache('stand-in', (dir) => cp(dir, dataDir, { recursive: true }))
+    } else {
+        await symlink((await cachedMap(mapFile)).mapDir, mapDirIn(dataDir))
     }
     return dataDir
 }

@@ -1,12 +1,12 @@
 import { existsSync } from 'node:fs'
-import { mkdir, open, readdir, readFile } from 'node:fs/promises'
+import { mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
 
 import type { FeedbackRequest } from '@motorway-traffic/shared'
 import PQueue from 'p-queue'
-import writeFileAtomic from 'write-file-atomic'
 
 import { ApiFailure } from '../../common/errors.ts'
+import { flush } from '../../common/flush.ts'
 import type { Logger } from '../../common/logger.ts'
 
 import { fileNameOf, type StoredFeedback, storedFeedbackSchema, toStored } from './stored-feedback.ts'
@@ -20,9 +20,14 @@ export interface FeedbackStore {
     readAll: () => Promise<StoredFeedback[]>
 }
 
-const syncFolder = async (path: string): Promise<void> => {
-    const folder = await open(path, 'r')
-    await folder.sync().finally(() => folder.close())
+const writeWhole = async (file: string, content: string): Promise<void> => {
+    const draft = `${file}.${process.pid}`
+    try {
+        await writeFile(draft, content, { mode: 0o600, flush: true })
+        await rename(draft, file)
+    } finally {
+        await rm(draft, { force: true })
+    }
 }
 
 /** One file for each message, which appears whole or not at all. */
@@ -33,7 +38,7 @@ export const openFeedbackStore = (dataDir: string, log: Logger): FeedbackStore =
     const storedNames = async (): Promise<string[]> => (await readdir(dir)).filter((name) => name.endsWith('.json'))
 
     const write = async (feedback: StoredFeedback): Promise<void> => {
-        if ((await mkdir(dir, { recursive: true, mode: 0o700 })) !== undefined) await syncFolder(dataDir)
+        if ((await mkdir(dir, { recursive: true, mode: 0o700 })) !== undefined) await flush(dataDir)
         const names = await storedNames()
         const name = fileNameOf(feedback)
         if (!names.includes(name)) {
@@ -41,9 +46,9 @@ export const openFeedbackStore = (dataDir: string, log: Logger): FeedbackStore =
                 log.warn('feedback-full', { stored: names.length })
                 throw new ApiFailure('feedback-full', 'There is no room for more feedback. Try again later.')
             }
-            await writeFileAtomic(join(dir, name), `${JSON.stringify(feedback)}\n`, { mode: 0o600, fsync: true })
+            await writeWhole(join(dir, name), `${JSON.stringify(feedback)}\n`)
         }
-        await syncFolder(dir)
+        await flush(dir)
     }
 
     return {

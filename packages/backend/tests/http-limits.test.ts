@@ -1,0 +1,71 @@
+import { connect } from 'node:net'
+
+import { expect, onTestFinished, test } from 'vitest'
+
+import { MAX_IN_PROGRESS } from '../src/http/in-progress-limit.ts'
+import { MAX_BODY_BYTES } from '../src/http/json-body.ts'
+
+import { backendForFile, backendForTest } from './support/index.ts'
+import { FEEDBACK, KOELN_TO_BERLIN, rawRequest, refusalOf } from './support/requests.ts'
+
+const backend = await backendForFile()
+const postHead = (length) =>
+    `POST /route-check HTTP/1.1\r\nHost: a\r\nContent-Type: application/json\r\nContent-Length: ${length}\r\n\r\n`
+const postBody = (body) =>
+    backend.request('/feedback', {
+        method: 'POST',
+        headers: { 'Content-Type': 'application/json' },
+        body,
+        duplex: 'half',
+    })
+
+test.each([
+    ['with its length', (text) => text],
+    ['in chunks', (text) => new Blob([text]).stream()],
+])('a body sent %s is taken up to the limit and not a byte more', async (_, wrap) => {
+    const padded = (size) => wrap(JSON.stringify(FEEDBACK).padEnd(size))
+    expect((await postBody(padded(MAX_BODY_BYTES))).status).toBe(201)
+    expect(refusalOf(await postBody(padded(MAX_BODY_BYTES + 1)))).toEqual([413, 'body-too-large'])
+})
+
+test('a huge body is refused before it is sent', async () => {
+    expect(refusalOf(await rawRequest(backend.url, postHead(1e9)))).toEqual([413, 'body-too-large'])
+})
+
+test('too many points and too long a query are refused', async () => {
+    const points = Array.from({ length: 8 }, (_, index) => KOELN_TO_BERLIN.points[index % 2])
+    expect(refusalOf(await backend.post('/route-check', { points }))).toEqual([400, 'invalid-request'])
+    expect(refusalOf(await backend.get(`/places?q=${'a'.repeat(201)}`))).toEqual([400, 'invalid-request'])
+})
+
+test.each([
+    ['its headers', 'GET /roads HTTP/1.1\r\nHost: a\r\n'],
+    ['its body', `${postHead(100)}{"points"`],
+])('a client that stalls in %s is sent away', async (_, bytes) => {
+    const impatient = await backendForTest({ arrivalMs: 200 })
+    expect(refusalOf(await rawRequest(impatient.url, bytes))).toEqual([408, 'request-timeout'])
+    expect(impatient.logs.join()).not.toContain('request-failed')
+})
+
+test('slow senders hold no place among the checks in progress', async () => {
+    const sockets = Array.from({ length: MAX_IN_PROGRESS + 1 }, () => connect(+new URL(backend.url).port, '127.0.0.1'))
+    onTestFinished(() => sockets.forEach((socket) => socket.destroy()))
+    await Promise.all(sockets.map((socket) => new Promise((sent) => socket.write(postHead(100), sent))))
+
+    expect((await backend.post('/route-check', KOELN_TO_BERLIN)).status).toBe(200)
+})
+
+test('checks beyond the limit are shed while the others finish, and the places come free again', async () => {
+    const busy = await backendForTest()
+    await busy.setSwitches({ delaysMs: { warnings: 5000 } })
+
+    const checks = Array.from({ length: MAX_IN_PROGRESS + 10 }, () => busy.post('/route-check', KOELN_TO_BERLIN))
+    const first = await Promise.race(checks)
+
+    expect(refusalOf(first)).toEqual([503, 'overloaded'])
+    expect(first.headers.get('Retry-After')).toBe('1')
+    expect((await busy.post('/feedback', FEEDBACK)).status).toBe(201)
+    expect((await Promise.all(checks)).filter(({ status }) => status === 200)).toHaveLength(MAX_IN_PROGRESS)
+    await busy.setSwitches({})
+    expect((await busy.post('/route-check', KOELN_TO_BERLIN)).status).toBe(200)
+})

@@ -1,0 +1,42 @@
+import { buildWeb } from './build-web.ts'
+import { browser, data, type Need } from './needs.ts'
+import { APP_DIR, tool } from './paths.ts'
+import { checkPhoneBundles } from './phone-bundles.ts'
+import { succeeds } from './processes.ts'
+
+export interface Check {
+    name: string
+    needs?: Need[]
+    passes: () => Promise<boolean>
+}
+
+const TYPE_PROJECTS = ['.', 'packages/shared', 'packages/backend', 'packages/app']
+
+const typesHold = async (): Promise<boolean> => {
+    const results = []
+    for (const project of TYPE_PROJECTS) results.push(await succeeds(tool('tsc'), ['--project', project]))
+    return results.every(Boolean)
+}
+
+const suite = (name: string, needs: Need[] = []): Check => ({
+    name,
+    needs,
+    passes: async () => {
+        if (needs.includes(browser)) await buildWeb()
+        return succeeds(tool('vitest'), ['run', '--project', name])
+    },
+})
+
+export const CHECKS: Check[] = [
+    { name: 'format', passes: () => succeeds(tool('prettier'), ['--check', '.']) },
+    { name: 'lint', passes: () => succeeds(tool('eslint'), ['--max-warnings', '0', '.']) },
+    { name: 'types', passes: typesHold },
+    suite('shared'),
+    suite('backend'),
+    suite('real-data', [data]),
+    { name: 'app', passes: () => succeeds(tool('jest'), [], { cwd: APP_DIR }) },
+    { name: 'phone-bundles', passes: checkPhoneBundles },
+    suite('browser', [browser]),
+    suite('browser-real-data', [browser, data]),
+    suite('installed'),
+]

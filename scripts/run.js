@@ -1,0 +1,21 @@
+// Plain JavaScript, because it runs before anything is installed: `node scripts/run.js NAME` runs scripts/NAME.ts.
+import { spawnSync } from 'node:child_process'
+import { existsSync, readFileSync } from 'node:fs'
+
+const root = new URL('..', import.meta.url)
+const packagesIn = (lockfile) => JSON.parse(readFileSync(lockfile, 'utf8')).packages
+
+const record = new URL('node_modules/.package-lock.json', root)
+const installed = existsSync(record) ? packagesIn(record) : {}
+const isMissing = ([path, { version, optional }]) => path !== '' && !optional && installed[path]?.version !== version
+
+if (Object.entries(packagesIn(new URL('package-lock.json', root))).some(isMissing)) {
+    const command = existsSync(record) ? 'install' : 'ci'
+    const flags = '--include=dev --ignore-scripts --global=false --no-audit --no-fund'
+    const { status } = spawnSync(`npm ${command} ${flags}`, { cwd: root, shell: true, stdio: ['ignore', 2, 2] })
+    if (status !== 0) process.exit(1)
+}
+
+const [name] = process.argv.splice(2, 1)
+;(await import('tsx/esm/api')).register()
+await import(`./${name}.ts`)
