@@ -3,8 +3,8 @@ import type { IncomingMessage } from 'node:http'
 import ipaddr from 'ipaddr.js'
 import proxyAddress from 'proxy-addr'
 
-// Some load balancers append the client's port, which is new for each connection.
-const withoutPort = (address: string): string => address.replace(/^(?:\[(.+)\]|([\d.]+)):\d+$/, '$1$2')
+// Some load balancers append the client's port, which is new for each connection. A closed socket has no address.
+const withoutPort = (address = ''): string => address.replace(/^(?:\[(.+)\]|([\d.]+)):\d+$/, '$1$2')
 
 /** One IPv6 subscriber holds a whole /64, so that is what counts as a client. */
 const networkOf = (address: string): string => {
@@ -16,6 +16,5 @@ const networkOf = (address: string): string => {
 /** Tells clients apart. X-Forwarded-For is read from the right, and only as far as trusted proxies wrote it. */
 export const clientKeyBehind = (trustedProxies: string[]): ((incoming: IncomingMessage) => string) => {
     const isTrusted = proxyAddress.compile(trustedProxies)
-    // A socket that has already closed has no address.
-    return (incoming) => networkOf(withoutPort((proxyAddress(incoming, isTrusted) as string | undefined) ?? ''))
+    return (incoming) => networkOf(withoutPort(proxyAddress(incoming, isTrusted)))
 }
