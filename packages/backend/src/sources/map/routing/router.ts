@@ -56,15 +56,19 @@ export const openRouter = (tileDir: string): Router => {
 
     // A route's manoeuvres leave out motorways and say nothing of ramps; its edges have both.
     const traceLeg = async ({ shape, summary }: Leg): Promise<TracedLeg> => {
-        if (summary.length === 0) return { shape, edges: [] }
+        if (summary.length === 0) return { shape, edges: [], lengthKm: 0 }
         const answer = await engine.traceAttributes({
             encoded_polyline: shape,
             costing: 'auto',
-            shape_match: 'edge_walk',
+            // Walking the edges is quick, but fails on about one route in 200 that starts or ends in a town.
+            shape_match: 'walk_or_snap',
             format: 'pbf',
             filters: { action: 'include', attributes: TRACED_ATTRIBUTES },
         })
-        return readTracedLeg(answer as Uint8Array)
+        const traced = readTracedLeg(answer as Uint8Array)
+        // A trace that breaks off would hide whatever lies on the rest of the route.
+        if (traced.lengthKm < summary.length * 0.99 - 0.2) throw new Error('The route could not be traced to its end')
+        return traced
     }
 
     const isOnMap = async (point: LatLon): Promise<boolean> => {

@@ -1,0 +1,62 @@
+import type { LatLon } from '@motorway-traffic/shared'
+
+import { agreement, METRES_PER_DEGREE, metresPerDegreeEast, type Vector } from './plane.ts'
+import type { MeasuredEdge, Patch, RouteLine } from './route-line.ts'
+import { pieceAt } from './segments.ts'
+
+/** A route, and the part of it that comes near one item. */
+export interface Vicinity {
+    line: RouteLine
+    patches: readonly Patch[]
+}
+
+/** Where one pass of the route comes closest to a point. */
+export interface Approach {
+    alongM: number
+    distanceM: number
+    /** How far the point lies to the driver's right; negative on the left. */
+    rightM: number
+    heading: Vector
+    edge: MeasuredEdge
+}
+
+const isSamePass = (earlier: Approach, alongM: number, heading: Vector, radiusM: number): boolean =>
+    alongM - earlier.alongM <= 2 * radiusM && agreement(earlier.heading, heading) > 0
+
+/** One for each time that the route comes within the radius, in driving order: an out-and-back trip has two. */
+export const approachesTo = (
+    { line, patches }: Vicinity,
+    { lat, lon }: LatLon,
+    radiusM: number,
+    accepts?: (edge: MeasuredEdge) => boolean
+): Approach[] => {
+    const metresEast = metresPerDegreeEast(lat)
+    const approaches: Approach[] = []
+    for (const { minX, minY, maxX, maxY, segments } of patches) {
+        if (lon < minX || lon > maxX || lat < minY || lat > maxY) continue
+        for (const { from, heading, startM, lengthM } of segments) {
+            const x = (lon - from.lon) * metresEast
+            const y = (lat - from.lat) * METRES_PER_DEGREE
+            const aheadM = (x * heading.x + y * heading.y) / lengthM
+            if (aheadM < -radiusM || aheadM > lengthM + radiusM) continue
+
+            const rightM = (x * heading.y - y * heading.x) / lengthM
+            const onSegmentM = Math.min(lengthM, Math.max(0, aheadM))
+            const distanceM = Math.sqrt(rightM ** 2 + (aheadM - onSegmentM) ** 2)
+            if (distanceM > radiusM) continue
+
+            const alongM = startM + onSegmentM
+            const last = approaches.at(-1)
+            const continues = last !== undefined && isSamePass(last, alongM, heading, radiusM)
+            if (continues && last.distanceM <= distanceM) continue
+
+            const edge = pieceAt(line.edges, startM + lengthM / 2)
+            if (accepts?.(edge) === false) continue
+            approaches[approaches.length - Number(continues)] = { alongM, distanceM, rightM, heading, edge }
+        }
+    }
+    return approaches
+}
+
+export const closest = (approaches: readonly Approach[]): Approach | undefined =>
+    approaches.toSorted((first, second) => first.distanceM - second.distanceM)[0]

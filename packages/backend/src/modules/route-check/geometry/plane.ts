@@ -1,0 +1,48 @@
+import type { LatLon } from '@motorway-traffic/shared'
+
+/** Metres east and north. Over a few kilometres the earth is flat enough. */
+export interface Vector {
+    x: number
+    y: number
+}
+
+export interface Bounds {
+    minX: number
+    minY: number
+    maxX: number
+    maxY: number
+}
+
+export const METRES_PER_DEGREE = 111_250
+
+export const metresPerDegreeEast = (lat: number): number => METRES_PER_DEGREE * Math.cos((lat * Math.PI) / 180)
+
+export const vectorBetween = (from: LatLon, to: LatLon): Vector => ({
+    x: (to.lon - from.lon) * metresPerDegreeEast((from.lat + to.lat) / 2),
+    y: (to.lat - from.lat) * METRES_PER_DEGREE,
+})
+
+export const lengthOf = ({ x, y }: Vector): number => Math.sqrt(x * x + y * y)
+
+export const distanceBetween = (from: LatLon, to: LatLon): number => lengthOf(vectorBetween(from, to))
+
+/** The cosine of the angle: 1 for the same direction, -1 for the opposite, NaN when either has no length. */
+export const agreement = (first: Vector, second: Vector): number =>
+    (first.x * second.x + first.y * second.y) / (lengthOf(first) * lengthOf(second))
+
+export const pointBetween = (from: LatLon, to: LatLon, share: number): LatLon => ({
+    lat: from.lat + (to.lat - from.lat) * share,
+    lon: from.lon + (to.lon - from.lon) * share,
+})
+
+export const boundsAround = (points: readonly LatLon[], marginM: number): Bounds => {
+    let [minX, minY, maxX, maxY] = [Infinity, Infinity, -Infinity, -Infinity]
+    for (const { lat, lon } of points) {
+        minX = Math.min(minX, lon)
+        maxX = Math.max(maxX, lon)
+        minY = Math.min(minY, lat)
+        maxY = Math.max(maxY, lat)
+    }
+    const [marginX, marginY] = [marginM / metresPerDegreeEast(maxY), marginM / METRES_PER_DEGREE]
+    return { minX: minX - marginX, minY: minY - marginY, maxX: maxX + marginX, maxY: maxY + marginY }
+}

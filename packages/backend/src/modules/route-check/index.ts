@@ -1,0 +1,1 @@
+export { routeCheckRoutes } from './route-check-routes.ts'

@@ -1,0 +1,88 @@
+import type { Report } from '@motorway-traffic/shared'
+
+import { type Approach, approachesTo, type Vicinity } from '../geometry/approaches.ts'
+import { agreement } from '../geometry/plane.ts'
+
+import type { Encounter } from './encounter.ts'
+import { samplesOf } from './line-samples.ts'
+
+// The operator's lines and the map agree to a few metres, except where a road has been rebuilt.
+const SAME_ROADWAY_M = 8
+const REBUILT_M = 60
+const SAME_HEADING = Math.cos(Math.PI / 4)
+// Roadways that fork or merge lie on top of each other for a while.
+const FORK_M = 100
+const WIDE_FORK_M = 800
+const MIN_RAMP_M = 20
+const NEARLY_ALL = 0.8
+const MAX_DRIFT_M = 300
+
+/** A sample of the report's line that the route passes. */
+interface Touch {
+    atM: number
+    approach: Approach
+}
+
+const isExact = ({ approach }: Touch): boolean => approach.distanceM <= SAME_ROADWAY_M
+const isOnRamp = ({ approach }: Touch): boolean => approach.edge.kind === 'ramp'
+const spanOf = (touches: readonly Touch[]): number => (touches.at(-1)?.atM ?? 0) - (touches[0]?.atM ?? 0)
+
+const mayBeRebuilt = (report: Report, { edge }: Approach): boolean =>
+    report.onRamp ? edge.kind === 'ramp' : edge.roadIds.includes(report.roadId)
+
+/** Splits touches into one run for each pass: along a run, the route and the line advance at the same pace. */
+const runsOf = (touches: readonly Touch[], sense: 1 | -1): Touch[][] => {
+    const runs: Touch[][] = []
+    for (const touch of touches) {
+        const run = runs.find((candidate) => {
+            const last = candidate.at(-1) ?? touch
+            const drivenM = sense * (touch.approach.alongM - last.approach.alongM)
+            return Math.abs(drivenM - (touch.atM - last.atM)) <= MAX_DRIFT_M
+        })
+        if (run === undefined) runs.push([touch])
+        else run.push(touch)
+    }
+    return runs
+}
+
+const drivesMainLine = (run: readonly Touch[], lengthM: number): boolean =>
+    spanOf(run) >= Math.min(WIDE_FORK_M, NEARLY_ALL * lengthM) || spanOf(run.filter(isExact)) >= FORK_M
+
+// The operator often draws a ramp's line partly or wholly on the main carriageway, which stays open.
+const drivesRamp = (run: readonly Touch[], lengthM: number): boolean => {
+    const onRamp = run.filter(isOnRamp)
+    const followsToEnd = spanOf(run) >= NEARLY_ALL * lengthM && spanOf(onRamp) >= Math.min(MIN_RAMP_M, lengthM / 2)
+    return followsToEnd || spanOf(onRamp.filter(isExact)) >= FORK_M
+}
+
+const toEncounter = (run: readonly Touch[], side: Encounter['side'], lengthM: number): Encounter => {
+    const passedM = run.map(({ approach }) => approach.alongM)
+    return { startM: Math.min(...passedM), endM: Math.max(...passedM), side, share: spanOf(run) / lengthM }
+}
+
+/** Matches a report's line to the route by overlap and heading. */
+export const encountersByLine = (vicinity: Vicinity, report: Report): Encounter[] => {
+    const samples = samplesOf(report.extentCoords)
+    const lengthM = samples.at(-1)?.atM ?? 0
+    const along: Touch[] = []
+    const against: Touch[] = []
+    for (const sample of samples) {
+        for (const approach of approachesTo(vicinity, sample, REBUILT_M)) {
+            const touch = { atM: sample.atM, approach }
+            const heading = agreement(sample.heading, approach.heading)
+            if (heading >= SAME_HEADING && (isExact(touch) || mayBeRebuilt(report, approach))) along.push(touch)
+            else if (heading <= -SAME_HEADING && approach.edge.kind === 'motorway' && !report.onRamp)
+                against.push(touch)
+        }
+    }
+
+    const runs = runsOf(along, 1)
+    const driven = report.onRamp
+        ? runs.filter((run) => drivesRamp(run, lengthM)).map((run) => run.filter(isOnRamp))
+        : runs.filter((run) => drivesMainLine(run, lengthM))
+    const faced = runsOf(against, -1).filter((run) => spanOf(run) >= Math.min(FORK_M, lengthM / 2))
+    return [
+        ...driven.map((run) => toEncounter(run, 'ours', lengthM)),
+        ...faced.map((run) => toEncounter(run, 'opposite', lengthM)),
+    ]
+}

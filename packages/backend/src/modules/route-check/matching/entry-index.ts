@@ -1,0 +1,60 @@
+import { type FeedEntry, isReportEntry } from '@motorway-traffic/shared'
+import RBush from 'rbush'
+
+import type { FeedChange } from '../../../sources/operator/feed.ts'
+import { type Bounds, boundsAround, distanceBetween } from '../geometry/plane.ts'
+import type { Patch, RouteLine } from '../geometry/route-line.ts'
+
+interface Indexed extends Bounds {
+    entry: FeedEntry
+}
+
+export interface EntryIndex {
+    apply: (change: FeedChange) => void
+    /** Grows with every change. */
+    revision: () => number
+    /** The entries that may be near the route, each with the part of the route that it is near. */
+    near: (line: RouteLine) => Map<FeedEntry, Patch[]>
+}
+
+const boundsOf = (entry: FeedEntry): Bounds => {
+    if (!isReportEntry(entry)) return boundsAround([entry.item], 0)
+    const { extentCoords, extentKind } = entry.item
+    // Between two bare end points, the road may swing wide of the straight line.
+    const swingM = extentKind === 'ends' ? distanceBetween(entry.item, extentCoords.at(-1) ?? entry.item) / 2 : 0
+    return boundsAround([entry.item, ...extentCoords], swingM)
+}
+
+/** The whole network by position, because a report may lie on another road than the one it is filed under. */
+export const createEntryIndex = (): EntryIndex => {
+    const tree = new RBush<Indexed>()
+    const held = new Map<FeedEntry, Indexed>()
+    let revision = 0
+    return {
+        apply: ({ removed, added }) => {
+            for (const entry of removed) {
+                const indexed = held.get(entry)
+                if (indexed !== undefined) tree.remove(indexed)
+                held.delete(entry)
+            }
+            for (const entry of added) {
+                const indexed = { ...boundsOf(entry), entry }
+                held.set(entry, indexed)
+                tree.insert(indexed)
+            }
+            revision += 1
+        },
+        revision: () => revision,
+        near: ({ patches }) => {
+            const found = new Map<FeedEntry, Patch[]>()
+            for (const patch of patches) {
+                for (const { entry } of tree.search(patch)) {
+                    const known = found.get(entry)
+                    if (known === undefined) found.set(entry, [patch])
+                    else known.push(patch)
+                }
+            }
+            return found
+        },
+    }
+}

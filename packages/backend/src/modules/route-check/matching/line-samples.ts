@@ -1,0 +1,42 @@
+import type { LatLon } from '@motorway-traffic/shared'
+
+import type { Vector } from '../geometry/plane.ts'
+import { endOf, pieceAt, positionOn, segmentsOf } from '../geometry/segments.ts'
+
+export interface Sample extends LatLon {
+    /** From the start of the report's line. */
+    atM: number
+    heading: Vector
+}
+
+const MIN_SAMPLES = 8
+const FINE_STEP_M = 20
+const COARSE_STEP_M = 200
+const STEP_GROWTH = 0.3
+
+const sampleLine = (line: readonly LatLon[]): Sample[] => {
+    const segments = segmentsOf(line)
+    const lengthM = endOf(segments.at(-1))
+    if (lengthM === 0) return []
+
+    // Dense at both ends, where a few metres decide whether we turn off before a closure or drive into it.
+    const fineM = Math.min(FINE_STEP_M, lengthM / MIN_SAMPLES)
+    const distances: number[] = []
+    for (let atM = 0; atM < lengthM;) {
+        distances.push(atM)
+        atM += Math.max(fineM, Math.min(COARSE_STEP_M, STEP_GROWTH * Math.min(atM, lengthM - atM)))
+    }
+    return [...distances, lengthM].map((atM) => {
+        const segment = pieceAt(segments, atM)
+        const { lat, lon } = positionOn(segment, atM)
+        return { lat, lon, atM, heading: segment.heading }
+    })
+}
+
+const sampled = new WeakMap<readonly LatLon[], Sample[]>()
+
+export const samplesOf = (line: readonly LatLon[]): Sample[] => {
+    const samples = sampled.get(line) ?? sampleLine(line)
+    sampled.set(line, samples)
+    return samples
+}

@@ -1,0 +1,65 @@
+import { type FeedEntry, isReportEntry, type PlacedEntry, type Relevance, type Report } from '@motorway-traffic/shared'
+
+import { approachesTo, closest, type Vicinity } from '../geometry/approaches.ts'
+import { NEARBY_M, type RouteLine, secondsAt } from '../geometry/route-line.ts'
+import { pieceAt } from '../geometry/segments.ts'
+
+import type { TownFinder } from './by-direction.ts'
+import { encountersByEnds, encountersEndToEnd } from './by-ends.ts'
+import { encountersByLine } from './by-line.ts'
+import { encountersAtJunction, encountersByPoint, encountersWithSite } from './by-point.ts'
+import { type Encounter, encounterAt } from './encounter.ts'
+
+const encountersWithReport = (vicinity: Vicinity, report: Report, findTown: TownFinder): Encounter[] => {
+    if (report.extentKind === 'line') {
+        const found = encountersByLine(vicinity, report)
+        // A motorway that was moved after the map was made is still the same motorway.
+        return found.length > 0 || report.onRamp ? found : encountersEndToEnd(vicinity, report, NEARBY_M, report.roadId)
+    }
+    if (report.onRamp) return encountersAtJunction(vicinity, report)
+    return report.extentKind === 'ends'
+        ? encountersByEnds(vicinity, report)
+        : encountersByPoint(vicinity, report, findTown)
+}
+
+const drivenRoadAt = (line: RouteLine, atM: number, filedRoadId: string): string | null => {
+    const { roadIds } = pieceAt(line.edges, atM)
+    return roadIds.includes(filedRoadId) ? filedRoadId : (roadIds[0] ?? null)
+}
+
+const placed = (
+    line: RouteLine,
+    entry: FeedEntry,
+    { startM, endM, share, side }: Encounter,
+    relevance: Relevance
+): PlacedEntry => ({
+    ...entry,
+    alongM: Math.round(startM),
+    untilM: Math.round(endM),
+    enterS: Math.round(secondsAt(line, startM)),
+    leaveS: Math.round(secondsAt(line, endM)),
+    share: Math.round(share * 100) / 100,
+    drivenRoadId: drivenRoadAt(line, (startM + endM) / 2, entry.item.roadId),
+    directionUnknown: side === 'unknown',
+    relevance,
+})
+
+/**
+ * Once for each time that the route drives the item. An item that is not driven is listed if it starts within
+ * 500 m and is filed under a motorway of the route. Times play no part yet, so all that is on our way `affects`.
+ */
+export const placeEntry = (vicinity: Vicinity, entry: FeedEntry, findTown: TownFinder): PlacedEntry[] => {
+    const { line } = vicinity
+    const encounters = isReportEntry(entry)
+        ? encountersWithReport(vicinity, entry.item, findTown)
+        : encountersWithSite(vicinity, entry.item, findTown)
+    const driven = encounters.filter(({ side }) => side !== 'opposite')
+    if (driven.length > 0) return driven.map((encounter) => placed(line, entry, encounter, 'affects'))
+
+    const nearest = line.roads.includes(entry.item.roadId)
+        ? closest(approachesTo(vicinity, entry.item, NEARBY_M))
+        : undefined
+    if (nearest === undefined) return []
+    const alongside = { ...encounterAt(nearest.alongM, 'opposite'), share: 0 }
+    return [placed(line, entry, alongside, encounters.length > 0 ? 'other-direction' : 'not-passed')]
+}

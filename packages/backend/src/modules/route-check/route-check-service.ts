@@ -1,0 +1,93 @@
+import { createHash } from 'node:crypto'
+
+import {
+    judgeTrip,
+    type LatLon,
+    type RouteCheckAnswer,
+    type RouteCheckRequest,
+    SECTIONS,
+    type TripContext,
+} from '@motorway-traffic/shared'
+
+import { answerStamp } from '../../common/answer-stamp.ts'
+import { type Clock, toInstant } from '../../common/clock.ts'
+import type { PlaceIndex } from '../../sources/map/places/index.ts'
+import { MAX_SNAP_DISTANCE_M, type Router } from '../../sources/map/routing/index.ts'
+import { COLD_START_WAIT_MS, type Feed } from '../../sources/operator/feed.ts'
+
+import { createEntryIndex } from './matching/entry-index.ts'
+import { createRoutePlanner, type PlannedRoute, pointsKey } from './route-planner.ts'
+import { createTownFinder } from './town-finder.ts'
+import { pointFailure, pointsToDrive, type TripPoint, wantedDeparture } from './trip-request.ts'
+import { findWayRound, type Trip } from './way-round.ts'
+
+export interface RouteCheckParts {
+    router: Router
+    feed: Feed
+    places: PlaceIndex
+    clock: Clock
+}
+
+type CheckedTrip = Trip & TripContext & Pick<PlannedRoute, 'polyline'>
+
+export const createRouteCheck = ({
+    router,
+    feed,
+    places,
+    clock,
+}: RouteCheckParts): ((request: RouteCheckRequest) => Promise<RouteCheckAnswer>) => {
+    const index = createEntryIndex()
+    feed.watch(index.apply)
+    const plan = createRoutePlanner(router, index, createTownFinder(places))
+
+    const refuse = async (points: readonly TripPoint[]): Promise<never> => {
+        const { pointIndex, isOffMap } = await router.findFault(points)
+        throw isOffMap
+            ? pointFailure(
+                  'point-off-map',
+                  points[pointIndex],
+                  `is more than ${MAX_SNAP_DISTANCE_M / 1000} km from a road on our map`
+              )
+            : pointFailure('point-unreachable', points[pointIndex], 'cannot be reached by road')
+    }
+
+    return async (request) => {
+        const points = pointsToDrive(request)
+        const wantedMs = wantedDeparture(request, clock())
+        // One deadline for the usual route and all ways round, so that a cold start still answers in time.
+        const deadlineMs = performance.now() + COLD_START_WAIT_MS
+
+        const check = async (avoid?: readonly LatLon[]): Promise<CheckedTrip | null> => {
+            const planned = await plan(points, avoid)
+            if (planned === null) return null
+            const { line, polyline } = planned
+            const sections = await feed.load(line.roads, SECTIONS, Math.max(0, deadlineMs - performance.now()))
+            const nowMs = clock()
+            const context = { roads: line.roads, sections, nowMs, departMs: Math.max(wantedMs, nowMs) }
+            return { line, polyline, ...context, ...judgeTrip(planned.entries(), context) }
+        }
+
+        const usual = (await check()) ?? (await refuse(points))
+        const { trip, detour } =
+            request.avoidClosures === true ? await findWayRound(usual, check) : { trip: usual, detour: null }
+        const { line, polyline, verdict, items, sections, nowMs, departMs } = trip
+        const durationS = Math.round(line.durationS)
+        return {
+            route: {
+                polyline,
+                routeKey: createHash('sha256').update(pointsKey(points)).digest('hex').slice(0, 16),
+                distanceM: Math.round(line.lengthM),
+                durationS,
+                durationTrafficS: durationS + verdict.delayS,
+                roads: line.roads,
+                fetchedAt: toInstant(nowMs),
+            },
+            ...answerStamp(feed.source, nowMs),
+            departAt: toInstant(departMs),
+            verdict,
+            detour,
+            sections,
+            items,
+        }
+    }
+}

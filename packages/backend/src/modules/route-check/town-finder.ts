@@ -1,0 +1,21 @@
+import type { Place } from '@motorway-traffic/shared'
+import { LRUCache } from 'lru-cache'
+
+import type { PlaceIndex } from '../../sources/map/places/index.ts'
+
+import { distanceBetween } from './geometry/plane.ts'
+import type { TownFinder } from './matching/by-direction.ts'
+
+const MAX_SIGNED_DISTANCE_M = 300_000
+
+/** The search forgives typos, which would turn "Arnheim" into some German village. */
+const bearsName = ({ kind, label }: Place, name: string): boolean =>
+    kind === 'town' && `${label} `.startsWith(`${name} `)
+
+export const createTownFinder = (places: Pick<PlaceIndex, 'search'>): TownFinder => {
+    const towns = new LRUCache<string, Place[]>({
+        max: 5000,
+        memoMethod: (name) => places.search(name).filter((place) => bearsName(place, name)),
+    })
+    return (name, near) => towns.memo(name).find((town) => distanceBetween(town, near) <= MAX_SIGNED_DISTANCE_M) ?? null
+}

@@ -1,0 +1,73 @@
+import {
+    blocksTheWay,
+    type Detour,
+    isReportEntry,
+    type JudgedTrip,
+    type LatLon,
+    positionKey,
+} from '@motorway-traffic/shared'
+
+import { positionAt, type RouteLine, type Stretch } from './geometry/route-line.ts'
+import { endOf } from './geometry/segments.ts'
+
+export interface Trip extends JudgedTrip {
+    line: RouteLine
+}
+
+const MAX_ROUNDS = 6
+const MARK_SPACING_M = 1500
+const MARKS_PER_CLOSURE = { min: 3, max: 8 }
+const MIN_DEVIATION_M = 300
+
+/** Points on the stretch that we would drive. The closure's own first point often lies on another roadway. */
+const closedPlaces = ({ line, items }: Trip): LatLon[] =>
+    items
+        .filter((entry) => entry.relevance === 'affects' && isReportEntry(entry) && blocksTheWay(entry.item))
+        .flatMap(({ alongM, untilM }) => {
+            const wanted = Math.ceil((untilM - alongM) / MARK_SPACING_M)
+            const count = Math.min(MARKS_PER_CLOSURE.max, Math.max(MARKS_PER_CLOSURE.min, wanted))
+            return Array.from({ length: count }, (_, mark) =>
+                positionAt(line, alongM + ((untilM - alongM) * (mark + 1)) / (count + 1))
+            )
+        })
+
+const deviationsFrom = (usual: RouteLine, line: RouteLine): Stretch[] => {
+    const usualVertices = new Set(usual.segments.map(({ to }) => positionKey(to)))
+    const deviations: Stretch[] = []
+    for (const segment of line.segments.filter(({ to }) => !usualVertices.has(positionKey(to)))) {
+        const last = deviations.at(-1)
+        if (last?.endM === segment.startM) last.endM = endOf(segment)
+        else deviations.push({ startM: segment.startM, endM: endOf(segment) })
+    }
+    return deviations.filter(({ startM, endM }) => endM - startM >= MIN_DEVIATION_M)
+}
+
+const secondsOf = ({ line, verdict }: Trip): number => Math.round(line.durationS) + verdict.delayS
+
+const compare = (usual: Trip, round: Trip): Detour => ({
+    status: 'found',
+    extraM: Math.round(round.line.lengthM) - Math.round(usual.line.lengthM),
+    extraS: secondsOf(round) - secondsOf(usual),
+    via: deviationsFrom(usual.line, round.line).map(({ startM, endM }) => {
+        const middleM = (startM + endM) / 2
+        const afterPoint = round.line.legStartsM.findLastIndex((legStartM) => legStartM <= middleM)
+        return { ...positionAt(round.line, middleM), afterPoint }
+    }),
+})
+
+/** A way round may meet further closures at its own times, so each is checked in turn. */
+export const findWayRound = async <Checked extends Trip>(
+    usual: Checked,
+    checkAvoiding: (places: readonly LatLon[]) => Promise<Checked | null>
+): Promise<{ trip: Checked; detour: Detour }> => {
+    if (usual.verdict.level !== 'closed') return { trip: usual, detour: { status: 'not-needed' } }
+
+    let avoid = closedPlaces(usual)
+    for (let round = 0; round < MAX_ROUNDS; round += 1) {
+        const trip = await checkAvoiding(avoid)
+        if (trip === null) break
+        if (trip.verdict.level !== 'closed') return { trip, detour: compare(usual, trip) }
+        avoid = [...avoid, ...closedPlaces(trip)]
+    }
+    return { trip: usual, detour: { status: 'no-way' } }
+}
