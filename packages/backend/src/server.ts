@@ -47,7 +47,13 @@ const listenerFor = (app: Hono<NodeEnv>): RequestListener => {
 
 export const serve = async (app: Hono<NodeEnv>, endpoint: Endpoint): Promise<RunningServer> => {
     const { host, port, tls, arrivalMs = ARRIVAL_MS } = endpoint
-    const limits = { requestTimeout: arrivalMs, keepAliveTimeout: IDLE_MS, connectionsCheckingInterval: SECOND_MS }
+    const limits = {
+        requestTimeout: arrivalMs,
+        keepAliveTimeout: IDLE_MS,
+        connectionsCheckingInterval: SECOND_MS,
+        // Hono's adapter refuses such a request too, and in our format.
+        requireHostHeader: false,
+    }
     const server =
         tls === undefined ? createServer(limits) : createTlsServer({ ...limits, ...tls, handshakeTimeout: arrivalMs })
     server.maxConnections = MAX_CONNECTIONS

@@ -10,10 +10,15 @@ const referenceTo = (id: string): string => `#/components/schemas/${id}`
 
 const asJson = (schema: SchemaName): object => ({ 'application/json': { schema: { $ref: referenceTo(schema) } } })
 
+const dropSafeRange = ({ jsonSchema }: { jsonSchema: z.core.JSONSchema.BaseSchema }): void => {
+    if (jsonSchema.minimum === Number.MIN_SAFE_INTEGER) delete jsonSchema.minimum
+    if (jsonSchema.maximum === Number.MAX_SAFE_INTEGER) delete jsonSchema.maximum
+}
+
 const components = (): object => {
     const registry = z.registry<{ id: string }>()
     for (const [id, schema] of Object.entries(SCHEMAS)) registry.add(schema, { id })
-    const { schemas } = z.toJSONSchema(registry, { io: 'input', uri: referenceTo })
+    const { schemas } = z.toJSONSchema(registry, { io: 'input', uri: referenceTo, override: dropSafeRange })
     // zod writes each as a document of its own.
     for (const schema of Object.values(schemas)) Object.assign(schema, { $id: undefined, $schema: undefined })
     return { schemas }

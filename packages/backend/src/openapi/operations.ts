@@ -73,7 +73,7 @@ export const OPERATIONS: Operation[] = [
         path: '/stand-in',
         summary: "Sets the stand-in's switches; not there on a real map",
         body: 'StandInSwitches',
-        answer: 'Answer',
+        answer: 'StandInAnswer',
         refusals: [...WRITE, 'not-found'],
     },
 ]

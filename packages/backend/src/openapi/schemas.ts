@@ -27,6 +27,7 @@ export const SCHEMAS = {
     RouteItem: contract.routeItemSchema,
     RouteResult: contract.routeResultSchema,
     SectionStates: contract.sectionStatesSchema,
+    StandInAnswer: contract.answerSchema.extend({ switches: contract.standInSwitchesSchema }),
     StandInSwitches: contract.standInSwitchesSchema,
     Verdict: contract.verdictSchema,
 }
