@@ -1,10 +1,8 @@
-const path = require('node:path')
-
 // Neither UTC nor Berlin, so that code that leans on the phone's zone fails.
 process.env.TZ = 'Europe/London'
 process.env.EXPO_PUBLIC_API_URL = 'https://backend.test'
 
-const icons = path.join(path.dirname(require.resolve('lucide-react-native')), 'icons')
+const icons = require.resolve('lucide-react-native').replace(/[\w.-]+$/, 'icons')
 
 const project = (os) => ({
     displayName: os,

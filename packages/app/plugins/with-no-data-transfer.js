@@ -1,3 +1,4 @@
+/* eslint-disable @typescript-eslint/no-require-imports -- Expo loads a plugin as CommonJS */
 const { mkdir, writeFile } = require('node:fs/promises')
 const { join } = require('node:path')
 

@@ -1,8 +1,15 @@
 import { use as withPlugin } from 'i18next'
 import { initReactI18next } from 'react-i18next'
 
+import { feedbackStrings } from './components/feedback/feedback.i18n'
+import { handOffStrings } from './components/hand-off/hand-off.i18n'
 import { mapStrings } from './components/map/map.i18n'
+import { moreStrings } from './components/more/more.i18n'
 import { reportStrings } from './components/reports/reports.i18n'
+import { routeEditorStrings } from './components/route-editor/route-editor.i18n'
+import { savedRoutesStrings } from './components/saved-routes/saved-routes.i18n'
+import { servicesStrings } from './components/services/services.i18n'
+import { statusStrings } from './components/status/status.i18n'
 import { verdictStrings } from './components/verdict/verdict.i18n'
 import { commonStrings } from './lib/common.i18n'
 import { language } from './lib/language'
@@ -10,7 +17,14 @@ import { navigationStrings } from './navigation/navigation.i18n'
 
 const features = {
     common: commonStrings,
+    feedback: feedbackStrings,
+    more: moreStrings,
     navigation: navigationStrings,
+    routeEditor: routeEditorStrings,
+    status: statusStrings,
+    savedRoutes: savedRoutesStrings,
+    handOff: handOffStrings,
+    services: servicesStrings,
     map: mapStrings,
     reports: reportStrings,
     verdict: verdictStrings,

@@ -1,6 +1,20 @@
 import { bilingual } from '../lib/strings'
 
 export const navigationStrings = bilingual(
-    { routeCheck: 'Route check', motorways: 'Motorways', services: 'Services', more: 'More' },
-    { routeCheck: 'Routencheck', motorways: 'Autobahnen', services: 'Rasten', more: 'Mehr' }
+    {
+        routeCheck: 'Route check',
+        motorways: 'Motorways',
+        services: 'Services',
+        more: 'More',
+        crashTitle: 'Something went wrong',
+        crashText: 'This screen could not be shown. Your saved routes are not affected.',
+    },
+    {
+        routeCheck: 'Routencheck',
+        motorways: 'Autobahnen',
+        services: 'Rasten',
+        more: 'Mehr',
+        crashTitle: 'Etwas ist schiefgegangen',
+        crashText: 'Diese Ansicht konnte nicht angezeigt werden. Gespeicherte Routen sind nicht betroffen.',
+    }
 )

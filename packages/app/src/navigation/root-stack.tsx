@@ -11,13 +11,17 @@ import { RestAreaDetailScreen } from '../screens/rest-area-detail-screen'
 import { RouteEditorScreen } from '../screens/route-editor-screen'
 import { RouteResultScreen } from '../screens/route-result-screen'
 
+import { ScreenGuard } from './screen-guard'
 import type { StackParams } from './screen-params'
 import { Tabs } from './tabs'
 
 const { Navigator, Screen } = createNativeStackNavigator<StackParams>()
 
 export const RootStack = (): ReactElement => (
-    <Navigator screenOptions={{ headerShown: false }}>
+    <Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ route, children }) => <ScreenGuard isTab={route.name === 'Tabs'}>{children}</ScreenGuard>}
+    >
         <Screen name="Tabs" component={Tabs} />
         <Screen name="RouteEditor" component={RouteEditorScreen} />
         <Screen name="RouteResult" component={RouteResultScreen} />

@@ -14,6 +14,7 @@ import { SavedRoutesScreen } from '../screens/saved-routes-screen'
 import { ServicesScreen } from '../screens/services-screen'
 import { fonts, sizes, theme } from '../theme'
 
+import { ScreenGuard } from './screen-guard'
 import type { TabParams } from './screen-params'
 
 const { Navigator, Screen } = createBottomTabNavigator<TabParams>()
@@ -30,6 +31,7 @@ export const Tabs = (): ReactElement => {
     const { colors, textVariants } = theme
     return (
         <Navigator
+            screenLayout={({ children }) => <ScreenGuard isTab>{children}</ScreenGuard>}
             screenOptions={{
                 headerShown: false,
                 tabBarActiveTintColor: colors.text,

@@ -27,7 +27,7 @@ export const Chip = ({ label, active, ...props }: ChipProps): ReactElement => (
             backgroundColor={active ? 'hairline' : 'none'}
         >
             {active && <Glyph icon={Check} color="text" size="small" />}
-            <Text variant="detail" color={active ? 'text' : 'textSoft'}>
+            <Text variant="detail" color={active ? 'text' : 'textSoft'} style={{ flexShrink: 1 }}>
                 {label}
             </Text>
         </Box>

@@ -3,9 +3,10 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { Button } from './button'
+import { ErrorText } from './error-text'
 import { Glyph } from './glyph'
 import { InsetCard } from './inset-card'
-import { Box, Text } from './primitives'
+import { Box } from './primitives'
 
 interface RetryCardProps {
     message: string
@@ -19,9 +20,7 @@ export const RetryCard = ({ message, onRetry, busy }: RetryCardProps): ReactElem
         <InsetCard gap="m">
             <Box flexDirection="row" gap="s">
                 <Glyph icon={CircleAlert} color="errorText" />
-                <Text variant="detail" color="errorText" role="alert" style={{ flexShrink: 1 }}>
-                    {message}
-                </Text>
+                <ErrorText style={{ flexShrink: 1 }}>{message}</ErrorText>
             </Box>
             <Button look="outlined" label={t('retry')} onPress={onRetry} busy={busy} />
         </InsetCard>

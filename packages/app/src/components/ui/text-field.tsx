@@ -3,6 +3,7 @@ import { TextInput } from 'react-native'
 
 import { type Colour, fonts, sizes, theme } from '../../theme'
 
+import { ErrorText } from './error-text'
 import { Box, Text } from './primitives'
 
 interface TextFieldProps extends ComponentProps<typeof TextInput> {
@@ -70,11 +71,7 @@ export const TextField = (props: TextFieldProps): ReactElement => {
                 />
                 {trailing}
             </Box>
-            {error !== undefined && (
-                <Text variant="detail" color="errorText" role="alert">
-                    {error}
-                </Text>
-            )}
+            {error !== undefined && <ErrorText>{error}</ErrorText>}
             {hint !== undefined && (
                 <Text variant="detail" aria-live="polite">
                     {hint}

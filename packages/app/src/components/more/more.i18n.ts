@@ -1,0 +1,60 @@
+import { bilingual } from '../../lib/strings'
+
+export const moreStrings = bilingual(
+    {
+        about: 'About and data sources',
+        licences: 'Open-source licences',
+        version: 'Version {{version}}',
+        noLicenceText: 'This package names its licence, {{licence}}, and comes without the text.',
+        topic: {
+            app: {
+                title: 'This app',
+                text: 'It shows what you will meet on a German motorway route: on your side of the road, at the time you get there. It is free, and has no adverts and no accounts.\n\nThis is not the official app of Die Autobahn GmbH des Bundes, and is not connected with it. Reports can be late or incomplete. Signs on the road always come first.',
+            },
+            traffic: {
+                title: 'Traffic data',
+                text: 'Warnings, closures, roadworks, rest areas and charging stations come from Die Autobahn GmbH des Bundes (autobahn.de). Its own descriptions are in German. All times are German local time.',
+            },
+            maps: {
+                title: 'Routes and maps',
+                text: 'Routes and place search: © OpenStreetMap contributors, under the Open Database Licence (ODbL), openstreetmap.org/copyright.\n\nThe map is drawn by Google Maps where the app was built with it. The simple map takes Germany’s outline from the world-countries data set (github.com/mledoze/countries), also under the ODbL.',
+            },
+            sent: {
+                title: 'What is sent',
+                text: 'The app’s server receives what you type into a place field, the points and departure time of a route to check it, and the motorway that you open. It stores none of these. Your position is one of those points only if the route has “My location” in it.\n\nFeedback is stored with its category and time, the app’s version, the name of the operating system and, if you give one, your reply address.\n\nWhere Google draws the map, Google learns which area you look at. A navigation app receives the points that you hand to it.',
+            },
+            kept: {
+                title: 'What stays on this device',
+                text: 'Your list of saved routes, their names and your settings. They are also left out of backups. There is no tracking, and no identifier for you or your device.',
+            },
+        },
+    },
+    {
+        about: 'Über die App und Datenquellen',
+        licences: 'Open-Source-Lizenzen',
+        version: 'Version {{version}}',
+        noLicenceText: 'Dieses Paket nennt seine Lizenz, {{licence}}, enthält aber den Text nicht.',
+        topic: {
+            app: {
+                title: 'Diese App',
+                text: 'Sie zeigt, was auf einer Autobahnroute zu erwarten ist: in der eigenen Fahrtrichtung und zur Zeit der Durchfahrt. Sie ist kostenlos, werbefrei und braucht kein Konto.\n\nDies ist nicht die offizielle App der Autobahn GmbH des Bundes, und es besteht keine Verbindung zu ihr. Meldungen können verspätet oder unvollständig sein. Die Beschilderung vor Ort hat immer Vorrang.',
+            },
+            traffic: {
+                title: 'Verkehrsdaten',
+                text: 'Warnungen, Sperrungen, Baustellen, Rastanlagen und Ladestationen stammen von der Autobahn GmbH des Bundes (autobahn.de). Alle Zeiten sind deutsche Ortszeit.',
+            },
+            maps: {
+                title: 'Routen und Karten',
+                text: 'Routen und Ortssuche: © OpenStreetMap-Mitwirkende, unter der Open Database License (ODbL), openstreetmap.org/copyright.\n\nDie Karte stammt von Google Maps, sofern die App damit erstellt wurde. Die einfache Karte nutzt den Umriss Deutschlands aus dem Datensatz world-countries (github.com/mledoze/countries), ebenfalls unter der ODbL.',
+            },
+            sent: {
+                title: 'Was gesendet wird',
+                text: 'Der Server der App erhält Eingaben in der Ortssuche, die Orte und die Abfahrtszeit einer Route zum Prüfen sowie die geöffnete Autobahn. Nichts davon wird dort gespeichert. Der Standort gehört nur dazu, wenn „Mein Standort“ Teil der Route ist.\n\nFeedback wird mit Kategorie, Zeitpunkt, App-Version, dem Namen des Betriebssystems und, falls angegeben, der Antwortadresse gespeichert.\n\nStammt die Karte von Google, erfährt Google den angezeigten Ausschnitt. Eine Navigations-App erhält die Orte, die an sie übergeben werden.',
+            },
+            kept: {
+                title: 'Was auf dem Gerät bleibt',
+                text: 'Die Liste der gespeicherten Routen, ihre Namen und die Einstellungen. Sie sind auch von Backups ausgenommen. Es gibt kein Tracking und keine Kennung für Person oder Gerät.',
+            },
+        },
+    }
+)

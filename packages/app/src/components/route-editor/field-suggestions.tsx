@@ -1,0 +1,38 @@
+import LocateFixed from 'lucide-react-native/icons/locate-fixed'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { queryProblem } from '../../api/places'
+import type { RouteDraft } from '../../stores/route-draft'
+import type { RouteField } from '../../stores/route-fields'
+import { Glyph } from '../ui/glyph'
+import { ListRow } from '../ui/list-row'
+import { Box } from '../ui/primitives'
+
+import { PlaceMatches } from './place-matches'
+
+interface FieldSuggestionsProps {
+    draft: RouteDraft
+    field: RouteField
+    label: string
+}
+
+export const FieldSuggestions = ({ draft, field, label }: FieldSuggestionsProps): ReactElement => {
+    const { t } = useTranslation('routeEditor')
+    const query = field.text.trim()
+    return (
+        <Box role="group" aria-label={t('suggestions', { field: label })}>
+            <ListRow
+                title={t('myLocation')}
+                badge={<Glyph icon={LocateFixed} color="routeLine" />}
+                trailing={null}
+                paddingVertical="s"
+                disabled={field.locating}
+                onPress={() => void draft.locate(field.id)}
+            />
+            {field.place === undefined && queryProblem(query) === undefined && (
+                <PlaceMatches query={query} onChoose={(place) => draft.choose(field.id, place)} />
+            )}
+        </Box>
+    )
+}

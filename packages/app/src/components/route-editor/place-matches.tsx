@@ -1,0 +1,70 @@
+import type { Place } from '@motorway-traffic/shared'
+import type { LucideIcon } from 'lucide-react-native'
+import Building from 'lucide-react-native/icons/building'
+import Crosshair from 'lucide-react-native/icons/crosshair'
+import House from 'lucide-react-native/icons/house'
+import LandPlot from 'lucide-react-native/icons/land-plot'
+import Mailbox from 'lucide-react-native/icons/mailbox'
+import Milestone from 'lucide-react-native/icons/milestone'
+import Plane from 'lucide-react-native/icons/plane'
+import TrainFront from 'lucide-react-native/icons/train-front'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { usePlaceSuggestions } from '../../hooks/use-place-suggestions'
+import { failureMessage } from '../status/failure-message'
+import { Glyph } from '../ui/glyph'
+import { ListRow } from '../ui/list-row'
+import { Box, Text } from '../ui/primitives'
+import { RetryCard } from '../ui/retry-card'
+
+const ICONS: Record<Place['kind'], LucideIcon> = {
+    town: Building,
+    district: LandPlot,
+    street: Milestone,
+    address: House,
+    postcode: Mailbox,
+    station: TrainFront,
+    airport: Plane,
+    coordinates: Crosshair,
+}
+
+interface PlaceMatchesProps {
+    query: string
+    onChoose: (place: Place) => void
+}
+
+export const PlaceMatches = ({ query, onChoose }: PlaceMatchesProps): ReactElement => {
+    const { t } = useTranslation('routeEditor')
+    const { places, failure, searching, retry } = usePlaceSuggestions(query)
+    if (failure !== undefined) {
+        return (
+            <Box paddingTop="s">
+                <RetryCard message={failureMessage(failure)} onRetry={retry} busy={searching} />
+            </Box>
+        )
+    }
+    if (places.length === 0) {
+        return (
+            <Text variant="detail" role="status" paddingHorizontal="l" paddingVertical="m">
+                {t(searching ? 'searching' : 'problem.noMatch')}
+            </Text>
+        )
+    }
+    return (
+        <>
+            {places.map((place) => (
+                <ListRow
+                    key={place.placeId}
+                    title={place.label}
+                    detail={place.detail}
+                    aria-label={[place.label, place.detail, t(`kind.${place.kind}`)].filter(Boolean).join(', ')}
+                    badge={<Glyph icon={ICONS[place.kind]} />}
+                    trailing={null}
+                    paddingVertical="s"
+                    onPress={() => onChoose(place)}
+                />
+            ))}
+        </>
+    )
+}
