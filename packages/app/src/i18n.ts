@@ -7,6 +7,7 @@ import { mapStrings } from './components/map/map.i18n'
 import { moreStrings } from './components/more/more.i18n'
 import { reportStrings } from './components/reports/reports.i18n'
 import { routeEditorStrings } from './components/route-editor/route-editor.i18n'
+import { routeResultStrings } from './components/route-result/route-result.i18n'
 import { savedRoutesStrings } from './components/saved-routes/saved-routes.i18n'
 import { servicesStrings } from './components/services/services.i18n'
 import { statusStrings } from './components/status/status.i18n'
@@ -20,6 +21,7 @@ const features = {
     feedback: feedbackStrings,
     more: moreStrings,
     navigation: navigationStrings,
+    routeResult: routeResultStrings,
     routeEditor: routeEditorStrings,
     status: statusStrings,
     savedRoutes: savedRoutesStrings,

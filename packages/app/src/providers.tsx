@@ -5,12 +5,16 @@ import type { ReactElement, ReactNode } from 'react'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 
+import { useDeviceState } from './hooks/use-device-state'
 import { theme } from './theme'
 
-export const Providers = ({ children }: { children: ReactNode }): ReactElement => (
-    <GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.colors.page }}>
-        <SafeAreaProvider>
-            <ThemeProvider theme={theme}>{children}</ThemeProvider>
-        </SafeAreaProvider>
-    </GestureHandlerRootView>
-)
+export const Providers = ({ children }: { children: ReactNode }): ReactElement => {
+    const restored = useDeviceState()
+    return (
+        <GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.colors.page }}>
+            <SafeAreaProvider>
+                <ThemeProvider theme={theme}>{restored && children}</ThemeProvider>
+            </SafeAreaProvider>
+        </GestureHandlerRootView>
+    )
+}

@@ -3,8 +3,9 @@ import NetInfo from '@react-native-community/netinfo'
 import type { z } from 'zod'
 
 import { adoptBackendTime } from '../lib/backend-clock'
+import { parseJson } from '../lib/parse-json'
 
-import { backendAddress } from './backend-address'
+import { backendAddress, refuseInsecureAddress } from './backend-address'
 import { RequestFailure } from './request-failure'
 
 const TIME_LIMIT_MS = 10 * SECOND_MS
@@ -19,8 +20,8 @@ interface Call<Result> {
 
 const isKnownCode = (code: string): code is ErrorCode => Object.hasOwn(ERROR_STATUS, code)
 
-const refusalIn = (body: unknown): RequestFailure => {
-    const error = failureSchema.safeParse(body).data?.error
+const refusalIn = (text: string): RequestFailure => {
+    const error = parseJson(text, failureSchema)?.error
     return error !== undefined && isKnownCode(error.code)
         ? new RequestFailure(error.code, error.pointIndex)
         : new RequestFailure('unavailable')
@@ -42,21 +43,13 @@ const exchange = async <Result>({ path, query, body }: Call<Result>): Promise<{ 
     }
 }
 
-const parseJson = (text: string): unknown => {
-    try {
-        return JSON.parse(text)
-    } catch {
-        return null
-    }
-}
-
 /** The app's only way to the network. It rejects with a RequestFailure. */
 export const callBackend = async <Result extends Answer>(call: Call<Result>): Promise<Result> => {
+    refuseInsecureAddress()
     const { ok, text } = await exchange(call)
-    const body = parseJson(text)
-    if (!ok) throw refusalIn(body)
-    const answer = call.schema.safeParse(body).data
+    if (!ok) throw refusalIn(text)
+    const answer = parseJson(text, call.schema)
     if (answer === undefined) throw new RequestFailure('bad-answer')
-    adoptBackendTime(answer)
+    adoptBackendTime(answer, backendAddress())
     return answer
 }

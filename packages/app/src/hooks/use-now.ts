@@ -1,15 +1,4 @@
-import { SECOND_MS } from '@motorway-traffic/shared'
-import { useEffect, useState } from 'react'
+import { useBackendClock } from '../lib/backend-clock'
 
-import { backendNow } from '../lib/backend-clock'
-
-const TICK_MS = 30 * SECOND_MS
-
-export const useNow = (): number => {
-    const [now, setNow] = useState(backendNow)
-    useEffect(() => {
-        const timer = setInterval(() => setNow(backendNow()), TICK_MS)
-        return () => clearInterval(timer)
-    }, [])
-    return now
-}
+/** The backend's time. It moves every half minute, with every answer and on a return to the foreground. */
+export const useNow = (): number => useBackendClock(({ nowMs }) => nowMs)

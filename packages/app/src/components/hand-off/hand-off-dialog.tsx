@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import type { HandOffSession } from '../../hooks/use-hand-off'
+import { appsOn, type NavigationApp } from '../../lib/hand-off/apps'
+import { coordinates } from '../../lib/hand-off/links'
+import { type Leg, type Plan, planHandOff } from '../../lib/hand-off/plan'
+import { Button } from '../ui/button'
+import { Chip } from '../ui/chip'
+import { Dialog } from '../ui/dialog'
+import { InsetCard } from '../ui/inset-card'
+import { Box, Text } from '../ui/primitives'
+
+import { PlanButtons } from './plan-buttons'
+
+interface HandOffDialogProps {
+    session: HandOffSession
+    onSwitchApp: (app: NavigationApp) => void
+    onOpen: (plan: Plan, leg: Leg) => void
+    onClose: () => void
+}
+
+export const HandOffDialog = ({ session, onSwitchApp, onOpen, onClose }: HandOffDialogProps): ReactElement => {
+    const { t } = useTranslation(['handOff', 'common'])
+    const plan = planHandOff(session.app, session, session.device)
+    return (
+        <Dialog title={t('choice')} onClose={onClose}>
+            <Box role="radiogroup" aria-label={t('another')} flexDirection="row" flexWrap="wrap" columnGap="s">
+                {appsOn(session.device.platform).map((app) => (
+                    <Chip
+                        key={app}
+                        role="radio"
+                        label={t(`app.${app}`)}
+                        active={app === session.app}
+                        onPress={() => onSwitchApp(app)}
+                    />
+                ))}
+            </Box>
+            {plan === undefined ? (
+                <InsetCard>
+                    <Text variant="detail" color="errorText" role="alert">
+                        {t('nothingOpens')}
+                    </Text>
+                    {session.points.map((point, index) => (
+                        <Box key={index}>
+                            {point.label !== '' && <Text variant="detail">{point.label}</Text>}
+                            <Text selectable>{coordinates(point)}</Text>
+                        </Box>
+                    ))}
+                </InsetCard>
+            ) : (
+                <PlanButtons session={session} plan={plan} onOpen={onOpen} />
+            )}
+            <Button look="plain" label={t('common:close')} onPress={onClose} />
+        </Dialog>
+    )
+}

@@ -1,0 +1,25 @@
+import { t } from 'i18next'
+
+import type { HandOffSession } from '../../hooks/use-hand-off'
+import type { Plan } from '../../lib/hand-off/plan'
+
+/** Whatever will be different in the other app from what the user sees here. */
+export const handOffNotes = (session: HandOffSession, plan: Plan): string[] => {
+    const { refused, points } = session
+    const app = t(`handOff:app.${plan.target}`)
+    const fellBack = session.app !== 'system' && session.app !== plan.target && session.app !== refused
+    const splitNote =
+        plan.maxStops === 0
+            ? t('handOff:oneDestination', { app })
+            : t('handOff:fewStops', { app, stops: plan.maxStops })
+    return [
+        fellBack && t('handOff:missing', { app: t(`handOff:app.${session.app}`) }),
+        refused !== undefined && t('handOff:refused', { app: t(`handOff:app.${refused}`) }),
+        plan.legs.length > 1 && splitNote,
+        plan.ignoresStart &&
+            !session.startsAtPhone &&
+            t('handOff:ignoresStart', { app, start: points[0]?.label ?? '' }),
+        plan.losesDetour && t('handOff:losesDetour', { app }),
+        session.usedSavedPosition && t('status:savedPosition'),
+    ].filter((note) => note !== false)
+}

@@ -1,0 +1,37 @@
+import { type ReactElement, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Platform } from 'react-native'
+
+import { appsOn } from '../../lib/hand-off/apps'
+import { changeSetting, useSettings } from '../../stores/settings'
+import { OptionRow } from '../ui/option-row'
+import { Box, Text } from '../ui/primitives'
+
+/** A labelled group of rows that runs from edge to edge. */
+export const NavigationAppChoice = (): ReactElement => {
+    const { t } = useTranslation('handOff')
+    const preferred = useSettings((settings) => settings.preferredNavApp)
+    const [stored, setStored] = useState(true)
+    return (
+        <Box>
+            <Text variant="label" role="heading" paddingHorizontal="l" paddingTop="xl" paddingBottom="s">
+                {t('choice')}
+            </Text>
+            <Box role="radiogroup" aria-label={t('choice')}>
+                {appsOn(Platform.OS).map((app) => (
+                    <OptionRow
+                        key={app}
+                        title={t(`app.${app}`)}
+                        chosen={app === preferred}
+                        onPress={() => void changeSetting('preferredNavApp', app).then(setStored)}
+                    />
+                ))}
+            </Box>
+            {!stored && (
+                <Text variant="detail" color="errorText" role="alert" padding="l">
+                    {t('notStored')}
+                </Text>
+            )}
+        </Box>
+    )
+}

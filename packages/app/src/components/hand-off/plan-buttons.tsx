@@ -1,0 +1,62 @@
+import Check from 'lucide-react-native/icons/check'
+import Info from 'lucide-react-native/icons/info'
+import Navigation from 'lucide-react-native/icons/navigation'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import type { HandOffSession } from '../../hooks/use-hand-off'
+import { type Leg, type Plan, wholeRouteInstead } from '../../lib/hand-off/plan'
+import { Button } from '../ui/button'
+import { Glyph } from '../ui/glyph'
+import { Box, Text } from '../ui/primitives'
+
+import { handOffNotes } from './hand-off-notes'
+
+interface PlanButtonsProps {
+    session: HandOffSession
+    plan: Plan
+    onOpen: (plan: Plan, leg: Leg) => void
+}
+
+export const PlanButtons = ({ session, plan, onOpen }: PlanButtonsProps): ReactElement => {
+    const { t } = useTranslation('handOff')
+    const { points, reached, device } = session
+    const next = plan.legs.find(({ to }) => to > reached) ?? plan.legs[0]
+    const whole = wholeRouteInstead(plan, session, device)
+    const labelOf = ({ from, to }: Leg, index: number): string =>
+        plan.legs.length === 1
+            ? t('openIn', { app: t(`app.${plan.target}`) })
+            : t('leg', { number: index + 1, from: points[from]?.label ?? '', to: points[to]?.label ?? '' })
+    const opened = (leg: Leg): boolean => next !== undefined && leg.to <= next.from
+    return (
+        <Box gap="s">
+            {handOffNotes(session, plan).map((note) => (
+                <Box key={note} flexDirection="row" gap="s" paddingBottom="xs">
+                    <Glyph icon={Info} color="works" />
+                    <Text variant="detail" style={{ flexShrink: 1 }}>
+                        {note}
+                    </Text>
+                </Box>
+            ))}
+            {plan.legs.map((leg, index) => (
+                <Button
+                    key={leg.from}
+                    label={labelOf(leg, index)}
+                    {...(leg === next
+                        ? { icon: Navigation, accessibilityHint: plan.legs.length > 1 ? t('nextLeg') : undefined }
+                        : { look: 'outlined', icon: opened(leg) ? Check : undefined })}
+                    onPress={() => onOpen(plan, leg)}
+                />
+            ))}
+            {whole?.legs.map((leg) => (
+                <Button
+                    key={whole.target}
+                    look="outlined"
+                    marginTop="s"
+                    label={t('wholeRoute', { app: t(`app.${whole.target}`) })}
+                    onPress={() => onOpen(whole, leg)}
+                />
+            ))}
+        </Box>
+    )
+}

@@ -1,0 +1,54 @@
+import { type ReactElement, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { MAX_ROUTE_NAME_LENGTH, routeNameProblem, tidyRouteName } from '../../lib/saved-route'
+import { Button } from '../ui/button'
+import { Dialog } from '../ui/dialog'
+import { Box } from '../ui/primitives'
+import { TextField } from '../ui/text-field'
+
+interface RouteNameDialogProps {
+    title: string
+    initialName: string
+    /** The dialog closes once this resolves, and keeps the name if it rejects. */
+    onSave: (name: string) => Promise<void>
+    onClose: () => void
+}
+
+export const RouteNameDialog = ({ title, initialName, onSave, onClose }: RouteNameDialogProps): ReactElement => {
+    const { t } = useTranslation(['savedRoutes', 'common'])
+    const [typed, setTyped] = useState(initialName)
+    const [progress, setProgress] = useState<'typing' | 'refused' | 'saving' | 'failed'>('typing')
+    const name = tidyRouteName(typed)
+    const problem = routeNameProblem(name)
+
+    const submit = (): void => {
+        if (progress === 'saving') return
+        setProgress(problem === undefined ? 'saving' : 'refused')
+        if (problem === undefined) onSave(name).then(onClose, () => setProgress('failed'))
+    }
+    const error = (): string | undefined => {
+        if (problem === undefined) return progress === 'failed' ? t('saveFailed') : undefined
+        const tellNow = problem === 'tooLong' || progress === 'refused'
+        return tellNow ? t(`nameProblem.${problem}`, { max: MAX_ROUTE_NAME_LENGTH }) : undefined
+    }
+    return (
+        <Dialog title={title} onClose={onClose}>
+            <TextField
+                label={t('name')}
+                value={typed}
+                onChangeText={setTyped}
+                onSubmitEditing={submit}
+                error={error()}
+                autoFocus
+                selectTextOnFocus
+                returnKeyType="done"
+                submitBehavior="submit"
+            />
+            <Box flexDirection="row" flexWrap="wrap" gap="s">
+                <Button flexGrow={1} look="outlined" label={t('common:cancel')} onPress={onClose} />
+                <Button flexGrow={1} label={t('confirmSave')} busy={progress === 'saving'} onPress={submit} />
+            </Box>
+        </Dialog>
+    )
+}

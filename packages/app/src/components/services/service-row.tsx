@@ -1,0 +1,41 @@
+import type { ReactElement, ReactNode } from 'react'
+
+import { SECTION_LOOKS } from '../reports/section-looks'
+import { Disc } from '../ui/disc'
+import { ListRow } from '../ui/list-row'
+import { Text } from '../ui/primitives'
+
+import { joinFacts, keyFacts, type ServiceEntry, whereabouts } from './service-words'
+import { TruckBadge } from './truck-badge'
+
+interface ServiceRowProps {
+    entry: ServiceEntry
+    onPress: () => void
+    /** Goes before the motorway and direction, such as the kilometre on a route. */
+    lead?: string
+    note?: string
+    selected?: boolean
+    /** In place of the chevron; null for nothing. */
+    trailing?: ReactNode
+}
+
+export const ServiceRow = ({ entry, lead, note, selected = false, ...row }: ServiceRowProps): ReactElement => {
+    const facts = keyFacts(entry)
+    return (
+        <ListRow
+            title={entry.item.name}
+            detail={joinFacts(lead, whereabouts(entry.item))}
+            badge={<Disc {...SECTION_LOOKS[entry.section]} />}
+            backgroundColor={selected ? 'recessed' : 'none'}
+            {...row}
+        >
+            {facts !== '' && <Text variant="detail">{facts}</Text>}
+            {entry.section === 'parking' && <TruckBadge area={entry.item} />}
+            {note !== undefined && (
+                <Text variant="detail" color="textQuiet">
+                    {note}
+                </Text>
+            )}
+        </ListRow>
+    )
+}
