@@ -5,6 +5,7 @@ import { feedbackStrings } from './components/feedback/feedback.i18n'
 import { handOffStrings } from './components/hand-off/hand-off.i18n'
 import { mapStrings } from './components/map/map.i18n'
 import { moreStrings } from './components/more/more.i18n'
+import { motorwaysStrings } from './components/motorways/motorways.i18n'
 import { reportStrings } from './components/reports/reports.i18n'
 import { routeEditorStrings } from './components/route-editor/route-editor.i18n'
 import { routeResultStrings } from './components/route-result/route-result.i18n'
@@ -26,6 +27,7 @@ const features = {
     status: statusStrings,
     savedRoutes: savedRoutesStrings,
     handOff: handOffStrings,
+    motorways: motorwaysStrings,
     services: servicesStrings,
     map: mapStrings,
     reports: reportStrings,

@@ -9,16 +9,21 @@ export const sizes = {
     ring: 2,
     signWidth: 48,
     signHeight: 28,
+    swipeAction: 96,
     dialogWidth: 400,
     roomyForm: 440,
     fieldWithSuggestions: 340,
     messageField: 160,
-    glyph: { small: 16, regular: 20, large: 24, hero: 48 },
+    glyph: { tiny: 12, small: 16, regular: 20, large: 24, hero: 48 },
+    placeColumn: 68,
+    lane: { width: 44, height: 72, barrier: 6 },
+    sheet: { lip: 20, grip: 36, low: 96, footer: 65 },
     disc: { small: 22, regular: 28, large: 36 },
     map: { line: 4, stretch: 5, point: 16, pointRing: 4, sideRoom: 72, nameRoom: 34, nameWidth: 160, smallHeight: 168 },
 }
 
 export const PRESSED_OPACITY = 0.6
+export const DISABLED_OPACITY = 0.3
 
 export const theme = createTheme({
     colors: {

@@ -38,8 +38,12 @@ const SAME_WAY_M = 200
 const takesSameWay = ({ route: first }: CheckedTrip, { route: second }: CheckedTrip): boolean =>
     Math.abs(first.distanceM - second.distanceM) <= SAME_WAY_M && first.roads.join() === second.roads.join()
 
+/** Begins the key of every check of these points, for any departure. */
+export const routeCheckKeyPrefix = (points: readonly RoutePoint[]): string =>
+    cacheKey('/route-check', tripKey(points), '')
+
 export const routeCheckCall = (trip: Trip): CachedCall<CheckedTrip> => ({
-    key: cacheKey('/route-check', tripKey(trip.points), trip.departAt ?? 'now', String(trip.avoidClosures === true)),
+    key: `${routeCheckKeyPrefix(trip.points)}${trip.departAt ?? 'now'}${trip.avoidClosures === true ? '|detour' : ''}`,
     schema: checkedTripSchema,
     ask: () => check(trip),
     freshMs: REPORTS_FRESH_MS,

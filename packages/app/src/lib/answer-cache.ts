@@ -58,3 +58,9 @@ export const cacheAnswer = (name: string, answer: unknown, favoured: ReadonlySet
         await AsyncStorage.setItem(`${PREFIX}${(slots[0]?.sequence ?? 0) + 1}:${bytes}:${name}`, text)
         await removeKeys(slots.filter((slot) => slot.name === name).map(({ key }) => key))
     }).catch(() => undefined)
+
+export const dropCachedAnswers = (namePrefix: string): Promise<void> =>
+    inTurn(async () => {
+        const slots = await newestFirst()
+        await removeKeys(slots.filter(({ name }) => name.startsWith(namePrefix)).map(({ key }) => key))
+    }).catch(() => undefined)

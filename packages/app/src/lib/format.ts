@@ -43,3 +43,7 @@ export const formatDuration = (seconds: number): string => {
     if (hours === 0) return t('common:minutes', { minutes })
     return minutes === 0 ? t('common:hours', { hours }) : t('common:hoursAndMinutes', { hours, minutes })
 }
+
+/** "12 free · 14:05", leaving out what is missing. */
+export const joinFacts = (...facts: (string | false | null | undefined)[]): string =>
+    facts.filter((fact) => typeof fact === 'string' && fact !== '').join(' · ')

@@ -10,6 +10,7 @@ import { ReportDetailScreen } from '../screens/report-detail-screen'
 import { RestAreaDetailScreen } from '../screens/rest-area-detail-screen'
 import { RouteEditorScreen } from '../screens/route-editor-screen'
 import { RouteResultScreen } from '../screens/route-result-screen'
+import { ServiceScopeScreen } from '../screens/service-scope-screen'
 
 import { ScreenGuard } from './screen-guard'
 import type { StackParams } from './screen-params'
@@ -29,6 +30,7 @@ export const RootStack = (): ReactElement => (
         <Screen name="ReportDetail" component={ReportDetailScreen} />
         <Screen name="RestAreaDetail" component={RestAreaDetailScreen} />
         <Screen name="ChargingDetail" component={ChargingDetailScreen} />
+        <Screen name="ServiceScope" component={ServiceScopeScreen} />
         <Screen name="Feedback" component={FeedbackScreen} />
         <Screen name="About" component={AboutScreen} />
         <Screen name="Licences" component={LicencesScreen} />

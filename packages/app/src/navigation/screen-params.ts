@@ -10,9 +10,10 @@ export type StackParams = {
     RouteEditor: { points: RoutePoint[]; savedRouteId?: string } | undefined
     RouteResult: { points: RoutePoint[]; savedRouteId?: string }
     MotorwayDetail: { roadId: string }
-    ReportDetail: { report: Report; passAt?: string }
+    ReportDetail: { report: Report; passing?: { at: string; isMet: boolean } }
     RestAreaDetail: { area: ParkingArea }
     ChargingDetail: { station: ChargingStation }
+    ServiceScope: undefined
     Feedback: undefined
     About: undefined
     Licences: undefined

@@ -1,5 +1,45 @@
 import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
 
-import { Page } from '../components/ui/page'
+import { ServicePage } from '../components/services/service-page'
+import { FactLine } from '../components/ui/fact-line'
+import { InsetCard } from '../components/ui/inset-card'
+import { Box, Text } from '../components/ui/primitives'
+import { formatNumber } from '../lib/format'
+import { coordinates } from '../lib/hand-off/links'
+import type { StackScreen } from '../navigation/screen-params'
 
-export const ChargingDetailScreen = (): ReactElement => <Page title="ChargingDetail" />
+export const ChargingDetailScreen = ({ route }: StackScreen<'ChargingDetail'>): ReactElement => {
+    const { t } = useTranslation('services')
+    const { station } = route.params
+    const { provider, address, chargePointCount, connectors } = station
+    const reported = (value: string | undefined): { value: string; color?: 'textQuiet' } =>
+        value === undefined || value === '' ? { value: t('notReported'), color: 'textQuiet' } : { value }
+    return (
+        <ServicePage entry={{ section: 'charging', item: station }}>
+            <InsetCard>
+                <FactLine label={t('provider')} {...reported(provider)} />
+                <FactLine
+                    label={t(address === null ? 'location' : 'address')}
+                    value={address ?? coordinates(station)}
+                />
+                <FactLine label={t('chargePoints')} {...reported(chargePointCount?.toString())} />
+            </InsetCard>
+            <Box gap="s">
+                <Text variant="label" role="heading">
+                    {t('plugs')}
+                </Text>
+                <InsetCard>
+                    {connectors.length === 0 && <Text color="textQuiet">{t('notReported')}</Text>}
+                    {connectors.map(({ plugType, powerKw }, index) => (
+                        <FactLine
+                            key={index}
+                            label={plugType}
+                            {...reported(powerKw === null ? undefined : t('power', { power: formatNumber(powerKw) }))}
+                        />
+                    ))}
+                </InsetCard>
+            </Box>
+        </ServicePage>
+    )
+}

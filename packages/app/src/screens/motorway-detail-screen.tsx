@@ -1,5 +1,29 @@
 import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
 
+import { reportsCall } from '../api/roads'
+import { MotorwayReports } from '../components/motorways/motorway-reports'
+import { RoadSign } from '../components/roads/road-sign'
+import { RefreshButton } from '../components/status/refresh-button'
 import { Page } from '../components/ui/page'
+import { useResource } from '../hooks/use-resource'
+import type { StackScreen } from '../navigation/screen-params'
 
-export const MotorwayDetailScreen = (): ReactElement => <Page title="MotorwayDetail" />
+export const MotorwayDetailScreen = ({ route, navigation }: StackScreen<'MotorwayDetail'>): ReactElement => {
+    const { t } = useTranslation('motorways')
+    const { roadId } = route.params
+    const resource = useResource(reportsCall(roadId))
+    return (
+        <Page
+            title={t('road', { number: roadId.slice(1) })}
+            badge={<RoadSign roadId={roadId} />}
+            actions={<RefreshButton refreshing={resource.refreshing} refresh={resource.refresh} />}
+        >
+            <MotorwayReports
+                roadId={roadId}
+                resource={resource}
+                onOpen={(report) => navigation.navigate('ReportDetail', { report })}
+            />
+        </Page>
+    )
+}

@@ -1,5 +1,50 @@
-import type { ReactElement } from 'react'
+import { useNavigation } from '@react-navigation/native'
+import SquareParking from 'lucide-react-native/icons/square-parking'
+import { type ReactElement, useState } from 'react'
+import { useTranslation } from 'react-i18next'
 
+import { ScopeButton } from '../components/services/scope-button'
+import { ServiceList } from '../components/services/service-list'
+import { useServiceListing } from '../components/services/use-service-listing'
+import { RefreshButton } from '../components/status/refresh-button'
+import { EmptyState } from '../components/ui/empty-state'
 import { Page } from '../components/ui/page'
+import { Box } from '../components/ui/primitives'
+import { SegmentedControl } from '../components/ui/segmented-control'
+import { useSavedRoute } from '../stores/saved-routes'
+import { useSettings } from '../stores/settings'
 
-export const ServicesScreen = (): ReactElement => <Page title="Services" />
+const KINDS = ['parking', 'charging'] as const
+
+export const ServicesScreen = (): ReactElement => {
+    const { t } = useTranslation(['services', 'navigation'])
+    const navigation = useNavigation()
+    const [section, setSection] = useState<(typeof KINDS)[number]>('parking')
+    const { lastRoadId, servicesRouteId } = useSettings()
+    const route = useSavedRoute(servicesRouteId ?? undefined)
+    const listing = useServiceListing(section, route, lastRoadId)
+    const { refreshing, refresh } = listing.resource
+    const scope = route?.id ?? lastRoadId
+    return (
+        <Page
+            isTab
+            title={t('navigation:services')}
+            actions={scope !== null && <RefreshButton refreshing={refreshing} refresh={refresh} />}
+        >
+            <Box paddingHorizontal="l" paddingTop="m" paddingBottom="xs" gap="s">
+                <ScopeButton route={route} roadId={lastRoadId} onPress={() => navigation.navigate('ServiceScope')} />
+                <SegmentedControl
+                    label={t('kind')}
+                    options={KINDS.map((value) => ({ value, label: t(value) }))}
+                    value={section}
+                    onChange={setSection}
+                />
+            </Box>
+            {scope === null ? (
+                <EmptyState icon={SquareParking} title={t('nothingChosen')} hint={t('chooseHint')} />
+            ) : (
+                <ServiceList key={`${scope} ${section}`} section={section} {...listing} />
+            )}
+        </Page>
+    )
+}

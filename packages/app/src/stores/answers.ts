@@ -12,20 +12,23 @@ import { useSavedRoutes } from './saved-routes'
 
 const MAX_UNWATCHED_ANSWERS = 6
 
-export interface AnswerState<Result> {
+interface Outcome<Result> {
     data?: Result
     failure?: RequestFailure
+}
+
+export interface AnswerState<Result> extends Outcome<Result> {
     /** The reading of the device's cache, once begun. */
     restoring?: Promise<void>
     /** The request under way. */
-    asking?: Promise<void>
+    asking?: Promise<Outcome<Result>>
     watchers?: number
 }
 
 /** Least recently changed first. */
 export const useAnswers = create<{ byKey: Record<string, AnswerState<Answer>> }>(() => ({ byKey: {} }))
 
-export const answerTo = <Result extends Answer>({ key }: CachedCall<Result>): AnswerState<Result> =>
+const answerTo = <Result extends Answer>({ key }: CachedCall<Result>): AnswerState<Result> =>
     (useAnswers.getState().byKey[key] ?? {}) as AnswerState<Result>
 
 const amend = (key: string, change: (state: AnswerState<Answer>) => AnswerState<Answer>): void =>
@@ -54,7 +57,7 @@ const restore = <Result extends Answer>(call: CachedCall<Result>): Promise<void>
 const savedRouteKeys = (): Set<string> =>
     new Set(useSavedRoutes.getState().routes.map(({ points }) => routeCheckCall({ points }).key))
 
-const askAndKeep = async <Result extends Answer>(call: CachedCall<Result>): Promise<void> => {
+const askAndKeep = async <Result extends Answer>(call: CachedCall<Result>): Promise<Outcome<Result>> => {
     try {
         await restore(call)
         const next = await call.ask()
@@ -63,14 +66,16 @@ const askAndKeep = async <Result extends Answer>(call: CachedCall<Result>): Prom
         const data = continues ? (call.succeed?.(next, previous) ?? next) : next
         amend(call.key, () => ({ data, failure: undefined, asking: undefined }))
         void cacheAnswer(call.key, data, savedRouteKeys())
+        return { data }
     } catch (error) {
         const failure = error instanceof RequestFailure ? error : new RequestFailure('bad-answer')
         amend(call.key, () => ({ failure, asking: undefined }))
+        return { failure }
     }
 }
 
 /** Never rejects: a failure is kept beside the last good answer. Joins a request that is under way. */
-export const refreshAnswer = <Result extends Answer>(call: CachedCall<Result>): Promise<void> => {
+export const refreshAnswer = <Result extends Answer>(call: CachedCall<Result>): Promise<Outcome<Result>> => {
     const asking = answerTo(call).asking ?? askAndKeep(call)
     amend(call.key, () => ({ asking }))
     return asking

@@ -2,8 +2,11 @@ import { answerSchema, judgeAgain, type RouteCheckAnswer, verdictSchema } from '
 import { z } from 'zod'
 import { create } from 'zustand'
 
-import { routeCheckCall } from '../api/route-check'
+import { routeCheckCall, routeCheckKeyPrefix } from '../api/route-check'
+import { dropCachedAnswers } from '../lib/answer-cache'
+import { useBackendClock } from '../lib/backend-clock'
 import { dataTimeOf } from '../lib/data-age'
+import type { SavedRoute } from '../lib/saved-route'
 import { CACHE_PREFIX, keysUnder, readRecords, removeKeys, storedRecord } from '../lib/storage'
 
 import { findSavedRoute, markRouteChecked } from './saved-routes'
@@ -22,7 +25,7 @@ const lastCheckSchema = answerSchema.extend({
 })
 export type LastCheck = z.infer<typeof lastCheckSchema>
 
-export const useLastChecks = create<{ byRouteId: Record<string, LastCheck> }>(() => ({ byRouteId: {} }))
+const useLastChecks = create<{ byRouteId: Record<string, LastCheck> }>(() => ({ byRouteId: {} }))
 
 export const restoreLastChecks = (): Promise<void> =>
     keysUnder(PREFIX)
@@ -31,10 +34,22 @@ export const restoreLastChecks = (): Promise<void> =>
         .then((byRouteId) => useLastChecks.setState({ byRouteId }))
         .catch(() => undefined)
 
-export const forgetLastChecks = (routeIds: readonly string[]): Promise<void> => {
+/** Undefined if the route was edited since, or the check came from another backend or source. */
+export const useLastCheck = ({ id, points }: SavedRoute): LastCheck | undefined => {
+    const check = useLastChecks(({ byRouteId }) => byRouteId[id])
+    const source = useBackendClock((clock) => clock.source)
+    return check?.callKey === routeCheckCall({ points }).key && check.source === source ? check : undefined
+}
+
+const forgetLastChecks = (routeIds: readonly string[]): Promise<void> => {
     const kept = Object.entries(useLastChecks.getState().byRouteId).filter(([id]) => !routeIds.includes(id))
     useLastChecks.setState({ byRouteId: Object.fromEntries(kept) })
     return removeKeys(routeIds.map((id) => `${PREFIX}${id}`)).catch(() => undefined)
+}
+
+/** A deleted route leaves no trace of where it led. */
+export const forgetChecksOf = async ({ id, points }: SavedRoute): Promise<void> => {
+    await Promise.all([forgetLastChecks([id]), dropCachedAnswers(routeCheckKeyPrefix(points))])
 }
 
 const oldestBeyondLimit = (): string[] =>

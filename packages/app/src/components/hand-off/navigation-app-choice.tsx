@@ -4,6 +4,7 @@ import { Platform } from 'react-native'
 
 import { appsOn } from '../../lib/hand-off/apps'
 import { changeSetting, useSettings } from '../../stores/settings'
+import { GroupHeading } from '../ui/group-heading'
 import { OptionRow } from '../ui/option-row'
 import { Box, Text } from '../ui/primitives'
 
@@ -14,9 +15,7 @@ export const NavigationAppChoice = (): ReactElement => {
     const [stored, setStored] = useState(true)
     return (
         <Box>
-            <Text variant="label" role="heading" paddingHorizontal="l" paddingTop="xl" paddingBottom="s">
-                {t('choice')}
-            </Text>
+            <GroupHeading title={t('choice')} />
             <Box role="radiogroup" aria-label={t('choice')}>
                 {appsOn(Platform.OS).map((app) => (
                     <OptionRow

@@ -2,10 +2,9 @@ import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { MAX_ROUTE_NAME_LENGTH, routeNameProblem, tidyRouteName } from '../../lib/saved-route'
-import { Button } from '../ui/button'
-import { Dialog } from '../ui/dialog'
-import { Box } from '../ui/primitives'
 import { TextField } from '../ui/text-field'
+
+import { ConfirmDialog } from './confirm-dialog'
 
 interface RouteNameDialogProps {
     title: string
@@ -16,7 +15,7 @@ interface RouteNameDialogProps {
 }
 
 export const RouteNameDialog = ({ title, initialName, onSave, onClose }: RouteNameDialogProps): ReactElement => {
-    const { t } = useTranslation(['savedRoutes', 'common'])
+    const { t } = useTranslation('savedRoutes')
     const [typed, setTyped] = useState(initialName)
     const [progress, setProgress] = useState<'typing' | 'refused' | 'saving' | 'failed'>('typing')
     const name = tidyRouteName(typed)
@@ -33,7 +32,13 @@ export const RouteNameDialog = ({ title, initialName, onSave, onClose }: RouteNa
         return tellNow ? t(`nameProblem.${problem}`, { max: MAX_ROUTE_NAME_LENGTH }) : undefined
     }
     return (
-        <Dialog title={title} onClose={onClose}>
+        <ConfirmDialog
+            title={title}
+            confirmLabel={t('confirmSave')}
+            busy={progress === 'saving'}
+            onConfirm={submit}
+            onClose={onClose}
+        >
             <TextField
                 label={t('name')}
                 value={typed}
@@ -45,10 +50,6 @@ export const RouteNameDialog = ({ title, initialName, onSave, onClose }: RouteNa
                 returnKeyType="done"
                 submitBehavior="submit"
             />
-            <Box flexDirection="row" flexWrap="wrap" gap="s">
-                <Button flexGrow={1} look="outlined" label={t('common:cancel')} onPress={onClose} />
-                <Button flexGrow={1} label={t('confirmSave')} busy={progress === 'saving'} onPress={submit} />
-            </Box>
-        </Dialog>
+        </ConfirmDialog>
     )
 }

@@ -32,7 +32,8 @@ export const savedRoutesStrings = bilingual(
         notChecked: 'Not checked yet',
         justNow: 'just now',
         ago: '{{duration}} ago',
-        checked: 'Checked {{age}}',
+        drive: '{{duration}} drive',
+        checked: 'checked {{age}}',
         fromSavedPosition: 'from the saved position',
         was: {
             closed: 'There was a closure',
@@ -75,7 +76,8 @@ export const savedRoutesStrings = bilingual(
         notChecked: 'Noch nicht geprüft',
         justNow: 'gerade eben',
         ago: 'vor {{duration}}',
-        checked: 'Geprüft {{age}}',
+        drive: '{{duration}} Fahrt',
+        checked: '{{age}} geprüft',
         fromSavedPosition: 'ab gespeicherter Position',
         was: {
             closed: 'Es gab eine Sperrung',

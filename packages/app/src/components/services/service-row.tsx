@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from 'react'
 
+import { joinFacts } from '../../lib/format'
 import { SECTION_LOOKS } from '../reports/section-looks'
 import { Disc } from '../ui/disc'
 import { ListRow } from '../ui/list-row'
 import { Text } from '../ui/primitives'
 
-import { joinFacts, keyFacts, type ServiceEntry, whereabouts } from './service-words'
+import { keyFacts, type ServiceEntry, whereabouts } from './service-words'
 import { TruckBadge } from './truck-badge'
 
 interface ServiceRowProps {

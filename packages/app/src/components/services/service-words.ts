@@ -7,12 +7,9 @@ import {
 } from '@motorway-traffic/shared'
 import { t } from 'i18next'
 
-import { formatNumber } from '../../lib/format'
+import { formatNumber, joinFacts } from '../../lib/format'
 
 export type ServiceEntry = Extract<FeedEntry, { section: 'parking' | 'charging' }>
-
-export const joinFacts = (...facts: (string | false | undefined)[]): string =>
-    facts.filter((fact) => typeof fact === 'string' && fact !== '').join(' · ')
 
 /** "A 1 towards Bremen" */
 export const whereabouts = ({ roadId, direction }: ServiceEntry['item']): string =>

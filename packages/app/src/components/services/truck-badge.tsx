@@ -4,11 +4,11 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { useNow } from '../../hooks/use-now'
-import { formatMoment } from '../../lib/format'
+import { formatMoment, joinFacts } from '../../lib/format'
 import { Glyph } from '../ui/glyph'
 import { Box, Text } from '../ui/primitives'
 
-import { joinFacts, liveCountOf } from './service-words'
+import { liveCountOf } from './service-words'
 
 export const TruckBadge = ({ area }: { area: ParkingArea }): ReactElement | null => {
     const { t } = useTranslation('services')

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { sizes } from '../../theme'
+import { Glyph } from '../ui/glyph'
+import { Box, Text } from '../ui/primitives'
+import { Tappable } from '../ui/tappable'
+
+import { ROUTE_ACTIONS, type RouteAction } from './route-actions'
+
+interface SwipeActionsProps {
+    revealed: boolean
+    onAction: (action: RouteAction) => void
+}
+
+export const SwipeActions = ({ revealed, onAction }: SwipeActionsProps): ReactElement => {
+    const { t } = useTranslation('savedRoutes')
+    return (
+        <Box flexDirection="row" aria-hidden={!revealed}>
+            {ROUTE_ACTIONS.map(({ name, icon }) => (
+                <Tappable
+                    key={name}
+                    tabIndex={revealed ? 0 : -1}
+                    onPress={() => onAction(name)}
+                    width={sizes.swipeAction}
+                    alignItems="center"
+                    justifyContent="center"
+                    gap="xs"
+                    backgroundColor={name === 'delete' ? 'action' : 'recessed'}
+                >
+                    <Glyph icon={icon} color="white" />
+                    <Text variant="caption" color="white" textAlign="center">
+                        {t(name)}
+                    </Text>
+                </Tappable>
+            ))}
+        </Box>
+    )
+}
