@@ -4,7 +4,8 @@ export interface MapMarker {
     key: string
     section: Section
     position: LatLon
-    label: string
+    /** Its name for screen readers, worded only for the few markers that are drawn. */
+    describe: () => string
     /** Nearby, but not on the way. */
     muted: boolean
 }
@@ -17,6 +18,13 @@ export interface MapLine {
 
 export interface MapPoint extends LatLon {
     label: string
+}
+
+/** A part of the scene to move to. */
+export interface MapFocus {
+    /** The map moves when this changes, and not when the positions are worked out again. */
+    id: unknown
+    positions: readonly LatLon[]
 }
 
 /** All that a map shows, whoever draws it. */

@@ -1,4 +1,3 @@
-import type { LatLon } from '@motorway-traffic/shared'
 import RefreshCw from 'lucide-react-native/icons/refresh-cw'
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -13,7 +12,7 @@ import { type Cluster, clusterMarkers } from './clusters'
 import { DrawnMap } from './drawn-map'
 import { GoogleMap } from './google-map'
 import { MapButtons } from './map-buttons'
-import type { MapScene } from './map-scene'
+import type { MapFocus, MapScene } from './map-scene'
 import { useCamera } from './use-camera'
 
 // Our drawing has only towns to go by, so it stays further out than Google's map.
@@ -24,8 +23,7 @@ const OPENING_LEVELS = 1.5
 interface SceneMapProps {
     scene: MapScene
     frame: Frame
-    /** The part to show in place of the whole scene. Each new array moves the map. */
-    focus?: readonly LatLon[]
+    focus?: MapFocus
     selectedKey?: string
     /** Without it the map is a still picture. */
     onSelect?: (key: string) => void

@@ -9,12 +9,13 @@ import { SceneMap } from './scene-map'
 
 const sceneOf = (entry: FeedEntry): MapScene => {
     const { id, lat, lon } = entry.item
+    const name = isReportEntry(entry) ? entry.item.title : entry.item.name
     const isDrawn = isReportEntry(entry) && entry.item.extentKind === 'line'
     return {
         id,
         extent: [{ lat, lon }, ...(isReportEntry(entry) ? entry.item.extentCoords : [])],
         lines: isDrawn ? [{ kind: entry.section, positions: entry.item.extentCoords }] : [],
-        markers: [{ key: id, section: entry.section, position: { lat, lon }, label: '', muted: false }],
+        markers: [{ key: id, section: entry.section, position: { lat, lon }, describe: () => name, muted: false }],
         points: [],
     }
 }

@@ -40,4 +40,4 @@ export const STROKES: Record<MapLine['kind'], Stroke[]> = {
 }
 
 export const clusterLabel = ({ lead, count }: Cluster): string =>
-    count === 1 ? lead.label : t('map:cluster', { label: lead.label, more: count - 1 })
+    count === 1 ? lead.describe() : t('map:cluster', { label: lead.describe(), more: count - 1 })

@@ -1,0 +1,38 @@
+import { holdsUpTraffic, type Report } from '@motorway-traffic/shared'
+import { t } from 'i18next'
+
+import { formatClock, formatDate, formatDuration, formatNumber, formatWeekday } from '../../lib/format'
+
+import { directionText, stretchBeyondTitle } from './report-facts'
+
+interface Fact {
+    label: string
+    value: string
+}
+
+const inUnit = (value: number | null, unit: string): string => (value === null ? '' : `${formatNumber(value)} ${unit}`)
+
+/** Start, end and direction are always given, if only as not reported; the rest only where it is known. */
+export const detailFacts = (report: Report): Fact[] => {
+    const missing = t('reports:detail.notReported')
+    const moment = (at: string | null): string =>
+        at === null ? missing : `${formatWeekday(at)} ${formatDate(at)}, ${formatClock(at)}`
+    const unknownDelay = holdsUpTraffic(report) ? missing : ''
+    const direction = directionText(report)
+    const facts = [
+        ['delay', report.delayS === null || report.delayS === 0 ? unknownDelay : `+${formatDuration(report.delayS)}`],
+        ['averageSpeed', inUnit(report.averageSpeedKmh, 'km/h')],
+        ['direction', direction === '' ? missing : direction],
+        ['stretch', stretchBeyondTitle(report)],
+        ['start', moment(report.startAt)],
+        ['end', moment(report.endAt)],
+        ['length', inUnit(report.lengthM === null ? null : report.lengthM / 1000, 'km')],
+        ['speedLimit', inUnit(report.speedLimitKmh, 'km/h')],
+        ['width', inUnit(report.maxWidthM, 'm')],
+        ['weight', inUnit(report.maxWeightT, 't')],
+        ['position', `${report.lat.toFixed(5)}, ${report.lon.toFixed(5)}`],
+    ] as const
+    return facts
+        .filter(([, value]) => value !== '')
+        .map(([name, value]) => ({ label: t(`reports:detail.${name}`), value }))
+}

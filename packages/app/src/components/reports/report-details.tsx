@@ -1,0 +1,78 @@
+import { hasEnded, periodInForce, type Report, SECTION_OF_KIND } from '@motorway-traffic/shared'
+import type { ReactElement, ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { useNow } from '../../hooks/use-now'
+import { formatMoment } from '../../lib/format'
+import { SmallMap } from '../map/small-map'
+import { FactLine } from '../ui/fact-line'
+import { InsetCard } from '../ui/inset-card'
+import { Box, Text } from '../ui/primitives'
+
+import { detailFacts } from './detail-facts'
+import { LaneDrawing } from './lane-drawing'
+import { scheduleLines } from './schedule-text'
+
+const Labelled = ({ label, children }: { label: string; children: ReactNode }): ReactElement => (
+    <Box gap="s">
+        <Text variant="label" role="heading">
+            {label}
+        </Text>
+        {children}
+    </Box>
+)
+
+interface ReportDetailsProps {
+    report: Report
+    /** When the route that it was opened from gets there, and whether it is met then. */
+    passing?: { at: string; isMet: boolean }
+}
+
+export const ReportDetails = ({ report, passing }: ReportDetailsProps): ReactElement => {
+    const { t } = useTranslation('reports')
+    const nowMs = useNow()
+    const applies = passing?.isMet ?? periodInForce(report, nowMs) !== undefined
+    const state =
+        passing === undefined
+            ? t(applies ? 'inForce' : 'notInForce')
+            : t(applies ? 'inForceOnPassing' : 'notInForceOnPassing', { time: formatMoment(passing.at, nowMs) })
+    return (
+        <>
+            <SmallMap entry={{ section: SECTION_OF_KIND[report.kind], item: report }} />
+            <Box gap="xs">
+                <Text variant="heading">{report.title}</Text>
+                <Text variant="detailStrong" color={applies ? 'works' : 'textSoft'}>
+                    {report.timeUnreadable ? t('timeUnreadable') : state}
+                </Text>
+            </Box>
+            {report.windows.length > 1 && !hasEnded(report, nowMs) && (
+                <Labelled label={t('detail.windows')}>
+                    <InsetCard>
+                        {scheduleLines(report, nowMs).map((line, index) => (
+                            <Text key={index}>{line}</Text>
+                        ))}
+                    </InsetCard>
+                </Labelled>
+            )}
+            <InsetCard>
+                {detailFacts(report).map((fact) => (
+                    <FactLine key={fact.label} {...fact} />
+                ))}
+            </InsetCard>
+            {report.lanes.length > 0 && (
+                <Labelled label={t('detail.lanes')}>
+                    <InsetCard gap="m">
+                        <LaneDrawing lanes={report.lanes} />
+                    </InsetCard>
+                </Labelled>
+            )}
+            {report.description.length > 0 && (
+                <Labelled label={t('detail.operatorText')}>
+                    <Text variant="detail" selectable accessibilityLanguage="de">
+                        {report.description.join('\n')}
+                    </Text>
+                </Labelled>
+            )}
+        </>
+    )
+}

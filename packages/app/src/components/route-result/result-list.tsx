@@ -1,0 +1,61 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list'
+import { type ReactElement, useEffect, useEffectEvent, useRef } from 'react'
+
+import { PlaceholderRows } from '../ui/placeholder-rows'
+
+import { type ResultRow, showsItem } from './list-rows'
+import { ResultRowView } from './result-row-view'
+import type { ListActions } from './use-list-state'
+import type { Trip } from './use-trip'
+
+const NO_ANCHORING = { disabled: true }
+
+interface ResultListProps {
+    trip: Trip
+    header: ReactElement
+    rows: readonly ResultRow[]
+    selectedKey: string | undefined
+    reveal: { key: string } | undefined
+    nowMs: number
+    actions: ListActions
+}
+
+export const ResultList = ({
+    trip,
+    header,
+    rows,
+    selectedKey,
+    reveal,
+    nowMs,
+    actions,
+}: ResultListProps): ReactElement => {
+    const list = useRef<FlashListRef<ResultRow>>(null)
+    const scrollTo = useEffectEvent((key: string) => {
+        const index = rows.findIndex((row) => showsItem(row, key))
+        if (index >= 0) void list.current?.scrollToIndex({ index })
+    })
+    useEffect(() => {
+        if (reveal !== undefined) scrollTo(reveal.key)
+    }, [reveal])
+    useEffect(() => list.current?.scrollToOffset({ offset: 0 }), [trip.id])
+
+    const { data, failure } = trip.check
+    return (
+        <FlashList
+            ref={list}
+            testID="result-list"
+            data={rows}
+            keyExtractor={({ key }) => key}
+            getItemType={(row) => (row.type === 'item' ? row.entry.section : row.type)}
+            renderItem={({ item: row }) => (
+                <ResultRowView row={row} selected={showsItem(row, selectedKey)} nowMs={nowMs} actions={actions} />
+            )}
+            maintainVisibleContentPosition={NO_ANCHORING}
+            ListHeaderComponent={header}
+            ListEmptyComponent={data === undefined && failure === undefined ? <PlaceholderRows /> : null}
+            // The bar's button shows the progress, also of a refresh that nobody pulled for.
+            refreshing={false}
+            onRefresh={trip.refresh}
+        />
+    )
+}

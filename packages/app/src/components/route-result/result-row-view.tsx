@@ -1,0 +1,99 @@
+import { isOnOurWay, isReportEntry, type RouteItem } from '@motorway-traffic/shared'
+import { useNavigation } from '@react-navigation/native'
+import ChevronDown from 'lucide-react-native/icons/chevron-down'
+import ChevronUp from 'lucide-react-native/icons/chevron-up'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { sizes } from '../../theme'
+import { ServiceRow } from '../services/service-row'
+import { Glyph } from '../ui/glyph'
+import { ListRow } from '../ui/list-row'
+import { Text } from '../ui/primitives'
+
+import type { ResultRow } from './list-rows'
+import { PlacedRow } from './placed-row'
+import { RouteReportRow } from './route-report-row'
+import { remarkText } from './row-text'
+import type { ListActions } from './use-list-state'
+
+interface ResultRowViewProps {
+    row: ResultRow
+    selected: boolean
+    nowMs: number
+    actions: ListActions
+}
+
+export const ResultRowView = ({ row, selected, nowMs, actions }: ResultRowViewProps): ReactElement => {
+    const { t } = useTranslation('routeResult')
+    const navigation = useNavigation()
+    const openDetail = (entry: RouteItem): void => {
+        const passing = { at: entry.passAt, isMet: entry.relevance === 'affects' }
+        if (entry.section === 'parking') navigation.navigate('RestAreaDetail', { area: entry.item })
+        else if (entry.section === 'charging') navigation.navigate('ChargingDetail', { station: entry.item })
+        else
+            navigation.navigate('ReportDetail', {
+                report: entry.item,
+                passing: isOnOurWay(entry) ? passing : undefined,
+            })
+    }
+
+    switch (row.type) {
+        case 'filtered':
+            return (
+                <Text variant="detail" color="textQuiet" paddingHorizontal="l" paddingVertical="m">
+                    {t('filteredOut', { count: row.count })}
+                </Text>
+            )
+        case 'nearby':
+            return (
+                <ListRow
+                    title={t('nearby', { count: row.count })}
+                    detail={t('nearbyHint')}
+                    aria-expanded={row.open}
+                    onPress={actions.toggleNearby}
+                    trailing={<Glyph icon={row.open ? ChevronUp : ChevronDown} />}
+                    borderTopWidth={sizes.hairline}
+                    borderBottomWidth={0}
+                />
+            )
+        case 'project':
+            return (
+                <PlacedRow
+                    entry={row.parts[0]}
+                    selected={selected}
+                    isPart={false}
+                    onShowOnMap={() => actions.showOnMap(row.parts)}
+                >
+                    <RouteReportRow
+                        parts={row.parts}
+                        open={row.open}
+                        nowMs={nowMs}
+                        onPress={() => actions.toggleProject(row.key)}
+                    />
+                </PlacedRow>
+            )
+        case 'item': {
+            const { entry } = row
+            return (
+                <PlacedRow
+                    entry={entry}
+                    selected={selected}
+                    isPart={row.isPart}
+                    onShowOnMap={() => actions.showOnMap([entry])}
+                >
+                    {isReportEntry(entry) ? (
+                        <RouteReportRow parts={[entry]} nowMs={nowMs} onPress={() => openDetail(entry)} />
+                    ) : (
+                        <ServiceRow
+                            entry={entry}
+                            note={entry.relevance === 'affects' && !entry.directionUnknown ? undefined : remarkText(entry)}
+                            trailing={null}
+                            onPress={() => openDetail(entry)}
+                        />
+                    )}
+                </PlacedRow>
+            )
+        }
+    }
+}

@@ -1,0 +1,82 @@
+import { type ReactElement, useState } from 'react'
+import { StyleSheet } from 'react-native'
+
+import { useSettings } from '../../stores/settings'
+import { sizes, theme } from '../../theme'
+import { Box } from '../ui/primitives'
+
+import { listRows, shownItems } from './list-rows'
+import { ResultList } from './result-list'
+import { ResultSheet, type SheetStop } from './result-sheet'
+import { RouteMap } from './route-map'
+import { type ListActions, useListState } from './use-list-state'
+import type { Trip } from './use-trip'
+
+const HALF_SHARE = 0.6
+const NO_ITEMS: never[] = []
+
+interface ResultStageProps {
+    trip: Trip
+    nowMs: number
+    width: number
+    height: number
+    /** Where the bar that floats over the map ends. */
+    top: number
+    summary: ReactElement
+}
+
+/** The map and the sheet over it, which show the same items and follow each other's selection. */
+export const ResultStage = ({ trip, nowMs, width, height, top, summary }: ResultStageProps): ReactElement => {
+    const [stop, setStop] = useState<SheetStop>('half')
+    const [{ nearbyOpen, openProjects, selectedKey, focus, reveal }, listActions] = useListState(trip.id)
+    const sections = useSettings((settings) => settings.shownSections)
+    const items = trip.check.data?.items ?? NO_ITEMS
+
+    const actions: ListActions = {
+        ...listActions,
+        showOnMap: (entries) => {
+            setStop('half')
+            listActions.showOnMap(entries)
+        },
+    }
+    const showInList = (key: string): void => {
+        setStop('half')
+        listActions.showInList(key)
+    }
+
+    const half = Math.round(height * HALF_SHARE)
+    const heights = {
+        low: Math.min(sizes.sheet.low, half - 1),
+        half,
+        full: Math.max(height - top - theme.spacing.xxl, half + 1),
+    }
+    const bottom = stop === 'low' ? heights.low : half
+    return (
+        <>
+            <Box style={StyleSheet.absoluteFill}>
+                <RouteMap
+                    tripId={trip.id}
+                    points={trip.check.points}
+                    route={trip.check.data?.route}
+                    bypassed={trip.isOnWayRound ? trip.usual.data?.route.polyline : undefined}
+                    items={shownItems(items, sections, nearbyOpen)}
+                    frame={{ width, height, top, bottom }}
+                    focus={focus}
+                    selectedKey={selectedKey}
+                    onSelect={showInList}
+                />
+            </Box>
+            <ResultSheet stageHeight={height} heights={heights} stop={stop} onStop={setStop}>
+                <ResultList
+                    trip={trip}
+                    header={summary}
+                    rows={listRows(items, { sections, nearbyOpen, openProjects })}
+                    selectedKey={selectedKey}
+                    reveal={reveal}
+                    nowMs={nowMs}
+                    actions={actions}
+                />
+            </ResultSheet>
+        </>
+    )
+}

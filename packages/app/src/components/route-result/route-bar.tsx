@@ -1,0 +1,56 @@
+import type { RoutePoint } from '@motorway-traffic/shared'
+import { useNavigation } from '@react-navigation/native'
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down'
+import ChevronLeft from 'lucide-react-native/icons/chevron-left'
+import Pencil from 'lucide-react-native/icons/pencil'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { floatingShadow } from '../../theme'
+import { RefreshButton } from '../status/refresh-button'
+import { Glyph } from '../ui/glyph'
+import { IconButton } from '../ui/icon-button'
+import { Box, Text } from '../ui/primitives'
+import { Tappable } from '../ui/tappable'
+
+interface RouteBarProps {
+    points: readonly RoutePoint[]
+    refreshing: boolean
+    onEdit: () => void
+    onReverse: () => void
+    onRefresh: () => void
+}
+
+export const RouteBar = ({ points, refreshing, onEdit, onReverse, onRefresh }: RouteBarProps): ReactElement => {
+    const { t } = useTranslation(['common', 'routeResult'])
+    const navigation = useNavigation()
+    const names = points.map(({ label }) => label)
+    const stops = points.length > 2 ? ` · ${t('routeResult:stops', { count: points.length - 2 })}` : ''
+    return (
+        <Box flexDirection="row" alignItems="center" backgroundColor="page" borderRadius="card" style={floatingShadow}>
+            <IconButton icon={ChevronLeft} label={t('back')} onPress={() => navigation.goBack()} />
+            <Tappable
+                aria-label={t('routeResult:editLabel', { points: names.join(', ') })}
+                onPress={onEdit}
+                flex={1}
+                flexDirection="row"
+                alignItems="center"
+                gap="xs"
+                paddingRight="m"
+            >
+                <Box flex={1}>
+                    <Text variant="detail" numberOfLines={1}>
+                        {names[0]}
+                        {stops}
+                    </Text>
+                    <Text variant="detailStrong" numberOfLines={1}>
+                        → {names.at(-1)}
+                    </Text>
+                </Box>
+                <Glyph icon={Pencil} color="text" />
+            </Tappable>
+            <IconButton icon={ArrowUpDown} label={t('routeResult:reverse')} onPress={onReverse} />
+            <RefreshButton refreshing={refreshing} refresh={onRefresh} />
+        </Box>
+    )
+}
