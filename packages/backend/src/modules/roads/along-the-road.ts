@@ -11,6 +11,9 @@ interface Spot {
     distance: number
 }
 
+/** An item that is filed under the wrong road can lie hours away, and must not pass for this one's end. */
+const LONGEST_COUNTED_LINK_M = 10_000
+
 const ruler = new CheapRuler(51, 'meters')
 
 /** Links each entry to its nearest neighbour outwards from `start` (a minimum spanning tree), which traces the road. */
@@ -27,7 +30,7 @@ const byDistanceFrom = (start: FeedEntry, entries: readonly FeedEntry[]): FeedEn
             const gap = (spot.x - last.x) ** 2 + (spot.y - last.y) ** 2
             if (gap < spot.gap) {
                 spot.gap = gap
-                spot.distance = last.distance + Math.sqrt(gap)
+                spot.distance = last.distance + Math.min(Math.sqrt(gap), LONGEST_COUNTED_LINK_M)
             }
             if (nearest === undefined || spot.gap < nearest.gap) nearest = spot
         }

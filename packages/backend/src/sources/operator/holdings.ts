@@ -18,7 +18,7 @@ interface RoadHolding {
 }
 
 /** The network's entries in memory, however the replies were obtained. */
-export interface Holdings extends Pick<Feed, 'entriesOf' | 'watch'> {
+interface Holdings extends Pick<Feed, 'entriesOf' | 'watch'> {
     /** Gives the number of entries. Throws, and keeps what it has, if the reply is of no use. */
     take: (list: ListName, body: unknown, arrivedMs: number) => number
     drop: (list: ListName) => void

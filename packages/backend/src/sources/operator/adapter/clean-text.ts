@@ -1,6 +1,6 @@
 // The operator's own templates leak these where a value is missing.
 const LEAKED_WORD = /\b(?:undefined|null)\b/g
-const LEAKED_ZERO = /(?<=^|\| |-> |Richtung )0(?=$| \|| ->| Richtung|,)/g
+const LEAKED_ZERO = /(?<=^|\| |-> |Richtung )0(?=$| \|| Richtung|, )|(?<=^|\s)0(?= ->)/g
 const LEFTOVER = /^(?:[|>\s-]*|Richtung|[^:]*:)$/
 
 /** Longer lines are prose. Patterns that backtrack are kept away from them. */

@@ -51,7 +51,7 @@ const firstFound = (sources: readonly [readonly string[], RegExp][]): string[] =
     return []
 }
 
-export type PlaceNames = Pick<Report, 'direction' | 'stretch' | 'place' | 'onRamp'>
+type PlaceNames = Pick<Report, 'direction' | 'stretch' | 'place' | 'onRamp'>
 
 export const readPlaceNames = ({ title, subtitle }: RawItem, lines: readonly string[]): PlaceNames => {
     const placeLine = lines.filter(isPlaceLine).slice(0, 1)

@@ -22,10 +22,10 @@ const MAX_ITEMS = 20_000
 
 const envelopeSchema = z.record(z.string(), z.unknown())
 
-const toEntry = (item: unknown, digest: string, { roadId, section }: ListName, arrivedMs: number): FeedEntry | null => {
-    const raw = rawItemSchema.safeParse(item).data
-    const position = raw === undefined ? undefined : positionOf(raw)
-    if (raw === undefined || position === undefined) return null
+const toEntry = (item: unknown, digest: string, { roadId, section }: ListName, arrivedMs: number): FeedEntry => {
+    const raw = rawItemSchema.parse(item)
+    const position = positionOf(raw)
+    if (position === undefined) throw new Error('The item has no position')
 
     const located = { id: raw.identifier === '' ? digest : raw.identifier, roadId, ...position }
     if (section === 'parking') return { section, item: toParkingArea(raw, located) }
@@ -49,10 +49,12 @@ export const readList = (
     const entries = new Map<string, FeedEntry>()
     let unplaced = 0
     for (const item of items as unknown[]) {
-        const digest = digestOf(JSON.stringify(item ?? null))
-        const entry = earlier?.get(digest) ?? toEntry(item, digest, list, arrivedMs)
-        if (entry === null) unplaced += 1
-        else entries.set(digest, entry)
+        try {
+            const digest = digestOf(JSON.stringify(item))
+            entries.set(digest, earlier?.get(digest) ?? toEntry(item, digest, list, arrivedMs))
+        } catch {
+            unplaced += 1
+        }
     }
     if (unplaced > 0 && entries.size === 0) throw new Error(`None of the ${unplaced} items has a position`)
     return { entries, unplaced }

@@ -38,7 +38,7 @@ const weightOfType = (type: string): number | null =>
 
 const toLane = (symbol: string): Lane => LANE_OF_SYMBOL.find(([prefix]) => symbol.startsWith(prefix))?.[1] ?? 'unknown'
 
-export type ReportFigures = Pick<
+type ReportFigures = Pick<
     Report,
     'delayS' | 'averageSpeedKmh' | 'lanes' | 'lengthM' | 'speedLimitKmh' | 'maxWidthM' | 'maxWeightT'
 >

@@ -11,7 +11,7 @@ import { toRoads } from '../road-list.ts'
 import { SERVICE_OF_SECTION } from '../services.ts'
 
 import { type Polled, type PollerOptions, startPoller } from './poller.ts'
-import { distrustedFromMs } from './warning-silence.ts'
+import { watchWarningSilence } from './warning-silence.ts'
 
 const oldestAnswerMs = (lists: readonly Polled[]): number =>
     lists.reduce((oldest, { kept }) => Math.min(oldest, kept.stamp?.answeredMs ?? Infinity), Infinity)
@@ -27,28 +27,23 @@ export const openLiveFeed = (options: PollerOptions): Feed => {
     const holdings = createHoldings(log)
     const poller = startPoller(options)
     const lists = new Map<string, Record<Section, Polled>>()
-    const warningsEmptySince = new Map<string, number | null>()
     let listedIds: string[] = []
-    let warningsDistrustedFromMs: number | undefined
     let counts: TruckCounts = new Map()
+    const silence = watchWarningSilence(() => listedIds.map((id) => [id, listsOf(id).warnings]), clock, log)
 
     const subscribeToList = (roadId: string, section: Section): Polled =>
         poller.subscribe({
             name: `${roadId}.${SERVICE_OF_SECTION[section]}`,
             path: `${roadId}/services/${SERVICE_OF_SECTION[section]}`,
             refreshMs: pace.refreshMs[section],
-            priority: -SECTIONS.indexOf(section),
+            rank: SECTIONS.indexOf(section),
             patienceMs: pace.coldStartMs,
             keepsCopy: true,
             take: (body, arrivedMs) => {
                 const size = holdings.take({ roadId, section }, body, arrivedMs)
-                if (section !== 'warnings') return
-                warningsEmptySince.set(roadId, size > 0 ? null : (warningsEmptySince.get(roadId) ?? arrivedMs))
-                warningsDistrustedFromMs = undefined
+                if (section === 'warnings') silence.noteList(roadId, size, arrivedMs)
             },
-            onTried: () => {
-                warningsDistrustedFromMs = undefined
-            },
+            onTried: silence.noteTry,
         })
 
     const listsOf = (roadId: string): Record<Section, Polled> => {
@@ -63,7 +58,7 @@ export const openLiveFeed = (options: PollerOptions): Feed => {
         name: 'roads',
         path: '',
         refreshMs: pace.refreshMs.roads,
-        priority: 1,
+        rank: 0,
         patienceMs: pace.coldStartMs,
         keepsCopy: true,
         take: (body) => {
@@ -76,7 +71,7 @@ export const openLiveFeed = (options: PollerOptions): Feed => {
         name: 'truck-counts',
         path: '../parking',
         refreshMs: pace.refreshMs.counts,
-        priority: 0,
+        rank: 0,
         // The counts are an extra, and not worth holding up a route check for.
         patienceMs: pace.coldStartMs / 4,
         keepsCopy: false,
@@ -85,18 +80,6 @@ export const openLiveFeed = (options: PollerOptions): Feed => {
         },
         onTried: (answeredMs) => holdings.takeCounts(answeredMs === null ? new Map() : counts, answeredMs ?? 0),
     })
-
-    const areWarningsDistrusted = (): boolean => {
-        warningsDistrustedFromMs ??= distrustedFromMs(
-            listedIds.flatMap((roadId) => {
-                const { kept, isTried } = listsOf(roadId).warnings
-                const emptySinceMs = warningsEmptySince.get(roadId) ?? null
-                if (kept.stamp === null) return isTried ? [] : { emptySinceMs: null, answeredMs: clock() }
-                return { emptySinceMs, answeredMs: kept.stamp.answeredMs }
-            })
-        )
-        return clock() > warningsDistrustedFromMs
-    }
 
     return {
         source: 'live',
@@ -117,7 +100,7 @@ export const openLiveFeed = (options: PollerOptions): Feed => {
 
             const judge = (section: Section): SectionState => {
                 const state = stateOf(listsIn(section), clock())
-                return section === 'warnings' && areWarningsDistrusted() ? { ...state, status: 'failed' } : state
+                return section === 'warnings' && silence.isTooLong() ? { ...state, status: 'failed' } : state
             }
             return Object.fromEntries(sections.map((section) => [section, judge(section)]))
         },

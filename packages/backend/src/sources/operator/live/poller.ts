@@ -14,14 +14,14 @@ import { nextDelayMs, type Pace } from './pace.ts'
 import { openSavedCopies } from './saved-copies.ts'
 
 const MAX_PARALLEL_REQUESTS = 6
-const WAITED_FOR = 100
+const WAITED_FOR_RANK = -1000
 /** Lists that hang must not keep the working ones from their turn. */
-const FAILED_BEFORE = -100
+const FAILED_BEFORE_RANK = 30
 
-export interface Subscription extends ReplySource {
+interface Subscription extends ReplySource {
     refreshMs: number
-    /** The higher, the earlier in the queue. */
-    priority: number
+    /** Each step lets more urgent lists overtake this one for as long as a reply may take. None waits for ever. */
+    rank: number
     /** How long users wait for the first reply. */
     patienceMs: number
     keepsCopy: boolean
@@ -37,7 +37,7 @@ export interface Polled {
     hurry: () => Promise<void> | null
 }
 
-export interface Poller {
+interface Poller {
     subscribe: (subscription: Subscription) => Polled
     stop: () => Promise<void>
 }
@@ -60,7 +60,7 @@ export const startPoller = ({ base, dataDir, pace, clock, log }: PollerOptions):
     let isStopped = false
 
     const subscribe = (subscription: Subscription): Polled => {
-        const { name, refreshMs, priority, patienceMs, keepsCopy, onTried } = subscription
+        const { name, refreshMs, rank, patienceMs, keepsCopy, onTried } = subscription
         const kept = new KeptReply(subscription, { client, copies: keepsCopy ? copies : null, clock })
         let phase: 'queued' | 'asked' | 'tried' = 'queued'
         let failures = 0
@@ -82,7 +82,7 @@ export const startPoller = ({ base, dataDir, pace, clock, log }: PollerOptions):
             onTried?.(failures === 0 ? (kept.stamp?.answeredMs ?? null) : null)
             endWaiting?.()
             const delayMs = Math.max(nextDelayMs(refreshMs, pace.firstRetryMs, failures), Math.ceil(retryAfterMs))
-            setTimeout(() => enqueue(refresh, failures === 0 ? 0 : FAILED_BEFORE), delayMs).unref()
+            setTimeout(() => enqueue(refresh, failures === 0 ? 0 : FAILED_BEFORE_RANK), delayMs).unref()
         }
 
         const tryFirst = async (): Promise<void> => {
@@ -91,13 +91,14 @@ export const startPoller = ({ base, dataDir, pace, clock, log }: PollerOptions):
             await refresh()
         }
 
-        const enqueue = (task: () => Promise<void>, extraPriority: number): void => {
-            if (!isStopped) void requests.add(task, { priority: priority + extraPriority })
+        const enqueue = (task: () => Promise<void>, extraRank: number): void => {
+            const turnMs = performance.now() + (rank + extraRank) * pace.replyMs
+            if (!isStopped) void requests.add(task, { priority: -turnMs })
         }
 
         const waitForFirstTry = async (): Promise<void> => {
             void kept.restore()
-            enqueue(tryFirst, WAITED_FOR)
+            enqueue(tryFirst, WAITED_FOR_RANK)
             await Promise.race([
                 new Promise<void>((resolve) => (endWaiting = resolve)),
                 sleep(patienceMs, undefined, { ref: false }),
@@ -105,7 +106,7 @@ export const startPoller = ({ base, dataDir, pace, clock, log }: PollerOptions):
             waiting = null
         }
 
-        void restores.add(() => kept.restore(), { priority })
+        void restores.add(() => kept.restore(), { priority: -rank })
         enqueue(tryFirst, 0)
         return {
             kept,

@@ -1,18 +1,54 @@
 import { HOUR_MS } from '@motorway-traffic/shared'
 
-export interface WarningList {
-    /** Null while it holds a warning. */
-    emptySinceMs: number | null
-    answeredMs: number
+import type { Clock } from '../../../common/clock.ts'
+import type { Logger } from '../../../common/logger.ts'
+
+import type { Polled } from './poller.ts'
+
+interface WarningSilence {
+    noteList: (roadId: string, size: number, arrivedMs: number) => void
+    noteTry: () => void
+    isTooLong: () => boolean
 }
 
-/**
- * Germany is never without a warning for long, but the operator has sent empty lists for weeks on end. Gives the
- * time from which that is the likelier explanation. A list that has been stuck for an hour proves nothing.
- */
-export const distrustedFromMs = (lists: readonly WarningList[]): number => {
-    const newestMs = Math.max(...lists.map(({ answeredMs }) => answeredMs))
-    const current = lists.filter(({ answeredMs }) => newestMs - answeredMs <= HOUR_MS)
-    if (current.length === 0) return Infinity
-    return Math.max(...current.map(({ emptySinceMs }) => emptySinceMs ?? Infinity)) + HOUR_MS
+/** Germany is never without a warning for long, but the operator has sent empty lists for weeks on end. */
+export const watchWarningSilence = (
+    listsByRoad: () => [string, Polled][],
+    clock: Clock,
+    log: Logger
+): WarningSilence => {
+    const emptySinceMs = new Map<string, number>()
+    let silentSinceMs: number | undefined
+    let wasTooLong = false
+
+    // A list that has been stuck for an hour proves nothing, whatever it holds.
+    const findSilentSinceMs = (): number => {
+        const lists = listsByRoad()
+        if (lists.some(([, { kept, isTried }]) => !isTried && kept.stamp === null)) return Infinity
+        const answeredMs = ([, { kept }]: [string, Polled]): number => kept.stamp?.answeredMs ?? -Infinity
+        const newestMs = Math.max(...lists.map(answeredMs))
+        const current = lists.filter((list) => newestMs - answeredMs(list) <= HOUR_MS)
+        if (current.length === 0) return Infinity
+        return Math.max(...current.map(([roadId]) => emptySinceMs.get(roadId) ?? Infinity))
+    }
+
+    const noteTry = (): void => {
+        silentSinceMs = undefined
+    }
+
+    return {
+        noteTry,
+        noteList: (roadId, size, arrivedMs) => {
+            if (size > 0) emptySinceMs.delete(roadId)
+            else if (!emptySinceMs.has(roadId)) emptySinceMs.set(roadId, arrivedMs)
+            noteTry()
+        },
+        isTooLong: () => {
+            silentSinceMs ??= findSilentSinceMs()
+            const isTooLong = clock() - silentSinceMs > HOUR_MS
+            if (isTooLong && !wasTooLong) log.warn('feed-warnings-silent')
+            wasTooLong = isTooLong
+            return isTooLong
+        },
+    }
 }
