@@ -1,0 +1,124 @@
+import { readdirSync, readFileSync } from 'node:fs'
+
+import {
+    chargingStationSchema,
+    type FeedEntry,
+    isReportEntry,
+    KNOWN_FACILITIES,
+    parkingAreaSchema,
+    reportSchema,
+} from '@motorway-traffic/shared'
+import { describe, expect, it, vi } from 'vitest'
+
+import { createLogger } from '../../src/common/logger.ts'
+import { lookUpRoad } from '../../src/modules/roads/index.ts'
+import { openFeed } from '../../src/sources/operator/index.ts'
+import { realData } from '../support/index.ts'
+
+interface Recorded {
+    identifier: string
+    description: string[]
+    startTimestamp?: string
+    startLcPosition?: string
+    geometry?: unknown
+}
+
+const open = async (name: string) => {
+    const address = realData('operator', name)
+    const logs: string[] = []
+    const feed = await openFeed({
+        address,
+        dataDir: address,
+        clock: () => 0,
+        log: createLogger((line) => logs.push(line)),
+    })
+    const watcher = vi.fn()
+    feed.watch(watcher)
+    const recorded = new Map(
+        readdirSync(address, { recursive: true, encoding: 'utf8' })
+            .filter((file) => /\/.*\.json$/.test(file))
+            .flatMap((file) =>
+                Object.values<Recorded[]>(JSON.parse(readFileSync(`${address}/${file}`, 'utf8')))
+                    .flat()
+                    .map((item) => [`${file.split('/')[0]} ${item.identifier}`, item] as const)
+            )
+    )
+    const entries: FeedEntry[] = watcher.mock.calls[0][0].added
+    const rawOf = ({ roadId, id }: FeedEntry['item']) => recorded.get(`${roadId} ${id}`)!
+    return { feed, logs, entries, recorded, rawOf, reports: entries.filter(isReportEntry).map(({ item }) => item) }
+}
+
+describe.each(['recorded', 'recorded-july', 'recorded-2021', 'recorded-jams-2025', 'recorded-jams-2026'])(
+    '%s',
+    async (name) => {
+        const { logs, entries, recorded, rawOf, reports } = await open(name)
+
+        it('gives every item, true to the contract and free of placeholders', () => {
+            expect(logs).toEqual([])
+            expect(entries.map(({ item }) => `${item.roadId} ${item.id}`).sort()).toEqual([...recorded.keys()].sort())
+            const schemas: Record<string, typeof reportSchema> = {
+                parking: parkingAreaSchema,
+                charging: chargingStationSchema,
+            }
+            for (const { section, item } of entries) {
+                expect((schemas[section] ?? reportSchema).parse(item)).toEqual(item)
+                expect(JSON.stringify({ ...item, id: '' })).not.toContain('undefined')
+            }
+        })
+
+        it('understands every time line', () => {
+            for (const report of reports) {
+                const { description, startTimestamp } = rawOf(report)
+                const timeText = description.join('\n').split('\n\n')[0]
+                expect(report.timeUnreadable, timeText).toBe(!/\d/.test(timeText))
+                expect(report.windows.length > 0, timeText).toBe(/Ende: | bis /.test(timeText))
+                if (startTimestamp !== undefined) expect(Date.parse(report.startAt!)).toBe(Date.parse(startTimestamp))
+            }
+        })
+
+        it('finds the line, the limits and the place wherever the operator gives them', () => {
+            for (const report of reports) {
+                const { description, geometry } = rawOf(report)
+                const text = description.join('\n')
+                expect(report.extentKind === 'line').toBe(geometry !== undefined)
+                expect(report.speedLimitKmh !== null, text).toBe(/^(Länge.*)?Max\. [1-9]\d* km\/h/m.test(text))
+                expect(report.maxWidthM !== null, text).toBe(/^(Länge|Max).*Durchfahrtsbreite: [1-9]/m.test(text))
+                if (/^(Von )?A\d+: .* -> /m.test(text))
+                    expect([report.direction, report.place], text).not.toContain(null)
+            }
+        })
+    }
+)
+
+describe('the main recording', async () => {
+    const { feed, entries, rawOf, reports } = await open('recorded')
+
+    it('marks as ramps what the operator numbers as one', () => {
+        const ramps = reports.filter((report) => rawOf(report).startLcPosition === '1000' || report.subtype === 'ramp')
+        expect(reports.filter(({ onRamp }) => onRamp)).toEqual(ramps)
+    })
+
+    it('knows every facility, and counts every charge point', () => {
+        const facilities = entries.flatMap((entry) => (entry.section === 'parking' ? entry.item.facilities : []))
+        expect(KNOWN_FACILITIES).toEqual(expect.arrayContaining([...new Set(facilities)]))
+        const chargers = entries.flatMap((entry) => (entry.section === 'charging' ? entry.item : []))
+        expect(chargers.reduce((sum, { chargePointCount }) => sum + chargePointCount!, 0)).toBe(1115)
+        expect(
+            chargers.filter(
+                ({ connectors }) => connectors.length === 0 || connectors.some(({ powerKw }) => powerKw === null)
+            )
+        ).toEqual([])
+    })
+
+    it.each(['A1', 'A2', 'A3'])(
+        "orders the %s as the operator's own numbers do, give or take a junction",
+        async (roadId) => {
+            const positions = (await lookUpRoad(feed, roadId, [])).entries
+                .filter(isReportEntry)
+                .filter(({ item }) => !item.onRamp && item.description.some((line) => line.startsWith(`${roadId}: `)))
+                .map(({ item }) => Number(rawOf(item).startLcPosition))
+            expect(positions.length).toBeGreaterThan(50)
+            expect(positions.filter((position, index) => position < positions[index - 1] - 2)).toEqual([])
+        }
+    )
+})
