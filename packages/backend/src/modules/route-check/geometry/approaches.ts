@@ -1,7 +1,7 @@
 import type { LatLon } from '@motorway-traffic/shared'
 
 import { agreement, METRES_PER_DEGREE, metresPerDegreeEast, type Vector } from './plane.ts'
-import type { MeasuredEdge, Patch, RouteLine } from './route-line.ts'
+import { type MeasuredEdge, NEARBY_M, type Patch, type RouteLine } from './route-line.ts'
 import { pieceAt } from './segments.ts'
 
 /** A route, and the part of it that comes near one item. */
@@ -19,6 +19,8 @@ export interface Approach {
     heading: Vector
     edge: MeasuredEdge
 }
+
+const ABREAST_M = 30
 
 const isSamePass = (earlier: Approach, alongM: number, heading: Vector, radiusM: number): boolean =>
     alongM - earlier.alongM <= 2 * radiusM && agreement(earlier.heading, heading) > 0
@@ -57,6 +59,12 @@ export const approachesTo = (
     }
     return approaches
 }
+
+/** The passes on this motorway that have the point beside them, not ahead of where they leave it. */
+export const approachesAbreast = (vicinity: Vicinity, point: LatLon, roadId: string): Approach[] =>
+    approachesTo(vicinity, point, NEARBY_M, ({ roadIds }) => roadIds.includes(roadId)).filter(
+        ({ distanceM, rightM }) => distanceM ** 2 - rightM ** 2 <= Math.max(ABREAST_M, distanceM / 2) ** 2
+    )
 
 export const closest = (approaches: readonly Approach[]): Approach | undefined =>
     approaches.toSorted((first, second) => first.distanceM - second.distanceM)[0]

@@ -54,7 +54,7 @@ const distancesAt = (segments: readonly Segment[], vertices: readonly number[]):
 }
 
 export const measureRoute = ({ path, edges, durationS, legStarts }: Route): RouteLine => {
-    const segments = edges.length === 0 ? [] : segmentsOf(path)
+    const segments = segmentsOf(path)
     const lengthM = endOf(segments.at(-1))
     const startsM = distancesAt(
         segments,

@@ -1,15 +1,17 @@
 import type { LatLon, Report } from '@motorway-traffic/shared'
 
-import { approachesTo, type Vicinity } from '../geometry/approaches.ts'
+import { type Approach, approachesAbreast, approachesTo, type Vicinity } from '../geometry/approaches.ts'
 import { distanceBetween } from '../geometry/plane.ts'
 import { positionAt, type RouteLine, type Stretch, stretchesOn } from '../geometry/route-line.ts'
 
 import type { Encounter } from './encounter.ts'
 
 const ON_MOTORWAY_M = 60
-// How much longer than the straight line the road between the two ends may be.
+// The road between the two ends, against the straight line.
+const MIN_WINDING = 0.8
 const MAX_WINDING = 1.6
 const MIN_SHARED_M = 300
+const MIN_APART_M = 100
 
 interface Ends {
     first: LatLon
@@ -17,35 +19,23 @@ interface Ends {
     apartM: number
 }
 
-const endsOf = ({ extentCoords }: Report): Ends | null => {
-    const [first, last] = [extentCoords[0], extentCoords.at(-1)]
-    return first === undefined || last === undefined ? null : { first, last, apartM: distanceBetween(first, last) }
+const endsOf = (report: Report): Ends => {
+    const [first, last] = [report.extentCoords[0] ?? report, report.extentCoords.at(-1) ?? report]
+    return { first, last, apartM: distanceBetween(first, last) }
 }
 
-const passingsOf = (vicinity: Vicinity, point: LatLon, radiusM: number, roadId?: string): number[] =>
-    approachesTo(vicinity, point, radiusM, ({ kind, roadIds }) =>
-        roadId === undefined ? kind === 'motorway' : roadIds.includes(roadId)
-    ).map(({ alongM }) => alongM)
-
-/** Passes that go from one end to the other. With `roadId`, only those on that motorway. */
-export const encountersEndToEnd = (
-    vicinity: Vicinity,
-    report: Report,
-    radiusM: number,
-    roadId?: string
-): Encounter[] => {
-    const ends = endsOf(report)
-    if (ends === null) return []
+/** Passes that go from one end to the other, where `approaches` says what counts as passing a point. */
+const endToEnd = (ends: Ends, approaches: (end: LatLon) => Approach[]): Encounter[] => {
     const passings = [
-        ...passingsOf(vicinity, ends.first, radiusM, roadId).map((atM) => ({ atM, isFirst: true })),
-        ...passingsOf(vicinity, ends.last, radiusM, roadId).map((atM) => ({ atM, isFirst: false })),
+        ...approaches(ends.first).map(({ alongM }) => ({ atM: alongM, isFirst: true })),
+        ...approaches(ends.last).map(({ alongM }) => ({ atM: alongM, isFirst: false })),
     ].sort((one, other) => one.atM - other.atM)
 
     return passings.flatMap(({ atM: startM, isFirst }, index): Encounter[] => {
         const next = passings[index + 1]
         if (next === undefined || next.isFirst === isFirst) return []
         const winding = (next.atM - startM) / ends.apartM
-        if (!(winding >= 0.8 && winding <= MAX_WINDING)) return []
+        if (!(winding >= MIN_WINDING && winding <= MAX_WINDING)) return []
         return [{ startM, endM: next.atM, side: isFirst ? 'ours' : 'opposite', share: 1 }]
     })
 }
@@ -60,10 +50,11 @@ const partOn = (line: RouteLine, stretch: Stretch, ends: Ends, passings: readonl
         const [fromFirstM, toLastM] = distancesAt(atM)
         return Math.max(fromFirstM, toLastM) < ends.apartM && fromFirstM + toLastM <= MAX_WINDING * ends.apartM
     }
-    const marks = [
-        ...passings.filter((atM) => atM >= stretch.startM && atM <= stretch.endM),
-        ...[stretch.startM, stretch.endM].filter(liesBetween),
-    ]
+    const isOnStretch = (atM: number): boolean => atM >= stretch.startM && atM <= stretch.endM
+    // The feed of 2021 can put the far end well off the road, so it is also sought by its distance.
+    const reachM = MIN_WINDING * ends.apartM
+    const candidates = [stretch.startM, stretch.endM, ...passings.flatMap((atM) => [atM - reachM, atM + reachM])]
+    const marks = [...passings.filter(isOnStretch), ...candidates.filter(isOnStretch).filter(liesBetween)]
     const [startM, endM] = [Math.min(...marks), Math.max(...marks)]
     if (endM - startM < Math.min(MIN_SHARED_M, ends.apartM / 2)) return []
 
@@ -73,14 +64,22 @@ const partOn = (line: RouteLine, stretch: Stretch, ends: Ends, passings: readonl
     return [{ startM, endM, side: isOurs ? 'ours' : 'opposite', share: (endM - startM) / (endM - startM + missedM) }]
 }
 
-/** Matches a report that has only its first and last point. Their order gives its direction. */
+/** Passes on the report's own motorway that have both of its ends beside them, even at some distance. */
+export const encountersEndToEnd = (vicinity: Vicinity, report: Report): Encounter[] =>
+    endToEnd(endsOf(report), (end) => approachesAbreast(vicinity, end, report.roadId))
+
+/** Whether the two ends are far enough apart for their order to give a direction. */
+export const hasDistinctEnds = (report: Report): boolean => endsOf(report).apartM >= MIN_APART_M
+
+/** Matches a report that has only its first and last point. */
 export const encountersByEnds = (vicinity: Vicinity, report: Report): Encounter[] => {
     const ends = endsOf(report)
-    if (ends === null) return []
-    const whole = encountersEndToEnd(vicinity, report, ON_MOTORWAY_M)
+    const whole = endToEnd(ends, (end) => approachesTo(vicinity, end, ON_MOTORWAY_M, ({ kind }) => kind === 'motorway'))
     const isTaken = (stretch: Stretch): boolean =>
         whole.some(({ startM, endM }) => startM < stretch.endM && endM > stretch.startM)
-    const passings = [ends.first, ends.last].flatMap((end) => passingsOf(vicinity, end, ON_MOTORWAY_M, report.roadId))
+    const passings = [ends.first, ends.last]
+        .flatMap((end) => approachesAbreast(vicinity, end, report.roadId))
+        .map(({ alongM }) => alongM)
     const parts = stretchesOn(vicinity.line, report.roadId)
         .filter((stretch) => !isTaken(stretch))
         .flatMap((stretch) => partOn(vicinity.line, stretch, ends, passings))

@@ -27,8 +27,9 @@ const isExact = ({ approach }: Touch): boolean => approach.distanceM <= SAME_ROA
 const isOnRamp = ({ approach }: Touch): boolean => approach.edge.kind === 'ramp'
 const spanOf = (touches: readonly Touch[]): number => (touches.at(-1)?.atM ?? 0) - (touches[0]?.atM ?? 0)
 
-const mayBeRebuilt = (report: Report, { edge }: Approach): boolean =>
-    report.onRamp ? edge.kind === 'ramp' : edge.roadIds.includes(report.roadId)
+// A short ramp has neighbours just like it, so it is given less leeway.
+const mayBeRebuilt = (report: Report, lengthM: number, { edge, distanceM }: Approach): boolean =>
+    report.onRamp ? edge.kind === 'ramp' && distanceM <= lengthM / 3 : edge.roadIds.includes(report.roadId)
 
 /** Splits touches into one run for each pass: along a run, the route and the line advance at the same pace. */
 const runsOf = (touches: readonly Touch[], sense: 1 | -1): Touch[][] => {
@@ -48,11 +49,13 @@ const runsOf = (touches: readonly Touch[], sense: 1 | -1): Touch[][] => {
 const drivesMainLine = (run: readonly Touch[], lengthM: number): boolean =>
     spanOf(run) >= Math.min(WIDE_FORK_M, NEARLY_ALL * lengthM) || spanOf(run.filter(isExact)) >= FORK_M
 
-// The operator often draws a ramp's line partly or wholly on the main carriageway, which stays open.
+// The operator often draws a ramp's line partly on the road that it leaves or joins, which stays open.
 const drivesRamp = (run: readonly Touch[], lengthM: number): boolean => {
     const onRamp = run.filter(isOnRamp)
-    const followsToEnd = spanOf(run) >= NEARLY_ALL * lengthM && spanOf(onRamp) >= Math.min(MIN_RAMP_M, lengthM / 2)
-    return followsToEnd || spanOf(onRamp.filter(isExact)) >= FORK_M
+    if (spanOf(onRamp.filter(isExact)) >= FORK_M) return true
+    const touchesMotorway = run.some(({ approach }) => approach.edge.kind === 'motorway')
+    const takesRamp = touchesMotorway ? spanOf(onRamp) >= MIN_RAMP_M : onRamp.length > 0
+    return takesRamp && spanOf(run) >= NEARLY_ALL * lengthM
 }
 
 const toEncounter = (run: readonly Touch[], side: Encounter['side'], lengthM: number): Encounter => {
@@ -70,7 +73,8 @@ export const encountersByLine = (vicinity: Vicinity, report: Report): Encounter[
         for (const approach of approachesTo(vicinity, sample, REBUILT_M)) {
             const touch = { atM: sample.atM, approach }
             const heading = agreement(sample.heading, approach.heading)
-            if (heading >= SAME_HEADING && (isExact(touch) || mayBeRebuilt(report, approach))) along.push(touch)
+            if (heading >= SAME_HEADING && (isExact(touch) || mayBeRebuilt(report, lengthM, approach)))
+                along.push(touch)
             else if (heading <= -SAME_HEADING && approach.edge.kind === 'motorway' && !report.onRamp)
                 against.push(touch)
         }

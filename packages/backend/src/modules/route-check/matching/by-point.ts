@@ -1,7 +1,6 @@
-import type { ChargingStation, LatLon, ParkingArea, Report } from '@motorway-traffic/shared'
+import type { ChargingStation, ParkingArea, Report } from '@motorway-traffic/shared'
 
-import { type Approach, approachesTo, type Vicinity } from '../geometry/approaches.ts'
-import { NEARBY_M } from '../geometry/route-line.ts'
+import { type Approach, approachesAbreast, approachesTo, type Vicinity } from '../geometry/approaches.ts'
 
 import { sideByDirection, type TownFinder } from './by-direction.ts'
 import { type Encounter, encounterAt, type Side } from './encounter.ts'
@@ -9,14 +8,7 @@ import { type Encounter, encounterAt, type Side } from './encounter.ts'
 const ON_CARRIAGEWAY_M = 5
 const ACROSS_MEDIAN_M = 8
 const MOTORWAY_WIDTH_M = 60
-// Further than this past the end of our stretch, a point is no longer beside it.
-const ABREAST_M = 30
 const SAME_JUNCTION_M = 150
-
-const approachesAbreast = (vicinity: Vicinity, item: LatLon & { roadId: string }): Approach[] =>
-    approachesTo(vicinity, item, NEARBY_M, ({ roadIds }) => roadIds.includes(item.roadId)).filter(
-        ({ distanceM, rightM }) => distanceM ** 2 - rightM ** 2 <= Math.max(ABREAST_M, distanceM / 2) ** 2
-    )
 
 const carriagewayOf = ({ rightM }: Approach): Side => {
     if (Math.abs(rightM) > MOTORWAY_WIDTH_M) return 'unknown'
@@ -31,7 +23,7 @@ const weigh = (first: Side, second: Side): Side => {
 
 /** A report at one point is judged by its carriageway and its direction text. When they disagree, nothing is known. */
 export const encountersByPoint = (vicinity: Vicinity, report: Report, findTown: TownFinder): Encounter[] =>
-    approachesAbreast(vicinity, report).map((approach) => {
+    approachesAbreast(vicinity, report, report.roadId).map((approach) => {
         const named = sideByDirection(vicinity.line, approach.alongM, report.direction, findTown)
         return encounterAt(approach.alongM, weigh(carriagewayOf(approach), named))
     })
@@ -53,7 +45,7 @@ export const encountersWithSite = (
     site: ParkingArea | ChargingStation,
     findTown: TownFinder
 ): Encounter[] =>
-    approachesAbreast(vicinity, site).map((approach) => {
+    approachesAbreast(vicinity, site, site.roadId).map((approach) => {
         const named = sideByDirection(vicinity.line, approach.alongM, { from: '', to: site.direction }, findTown)
         return encounterAt(approach.alongM, weigh(roadsideOf(approach), named))
     })

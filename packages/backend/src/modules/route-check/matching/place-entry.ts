@@ -5,7 +5,7 @@ import { NEARBY_M, type RouteLine, secondsAt } from '../geometry/route-line.ts'
 import { pieceAt } from '../geometry/segments.ts'
 
 import type { TownFinder } from './by-direction.ts'
-import { encountersByEnds, encountersEndToEnd } from './by-ends.ts'
+import { encountersByEnds, encountersEndToEnd, hasDistinctEnds } from './by-ends.ts'
 import { encountersByLine } from './by-line.ts'
 import { encountersAtJunction, encountersByPoint, encountersWithSite } from './by-point.ts'
 import { type Encounter, encounterAt } from './encounter.ts'
@@ -14,12 +14,10 @@ const encountersWithReport = (vicinity: Vicinity, report: Report, findTown: Town
     if (report.extentKind === 'line') {
         const found = encountersByLine(vicinity, report)
         // A motorway that was moved after the map was made is still the same motorway.
-        return found.length > 0 || report.onRamp ? found : encountersEndToEnd(vicinity, report, NEARBY_M, report.roadId)
+        return found.length > 0 || report.onRamp ? found : encountersEndToEnd(vicinity, report)
     }
     if (report.onRamp) return encountersAtJunction(vicinity, report)
-    return report.extentKind === 'ends'
-        ? encountersByEnds(vicinity, report)
-        : encountersByPoint(vicinity, report, findTown)
+    return hasDistinctEnds(report) ? encountersByEnds(vicinity, report) : encountersByPoint(vicinity, report, findTown)
 }
 
 const drivenRoadAt = (line: RouteLine, atM: number, filedRoadId: string): string | null => {

@@ -3,21 +3,13 @@ import type { LatLon } from '@motorway-traffic/shared'
 import { Actor, type Query } from '@valhallajs/valhallajs'
 
 import { engineConfig, MAX_AVOIDED_PLACES } from './engine-config.ts'
+import { isEngineError } from './engine-errors.ts'
 import type { Route, Router } from './route.ts'
-import { readTracedLeg, TRACED_ATTRIBUTES, type TracedLeg } from './traced-leg.ts'
+import { type Leg, traceLeg } from './trace-leg.ts'
+import type { TracedLeg } from './trace-reader.ts'
 
-const NO_ROAD_NEARBY = 171
-const NO_PATH = 442
 const SHAPE_PRECISION = 6
 const MOTORWAY_SEARCH_M = 200_000
-
-interface Leg {
-    shape: string
-    summary: { time: number; length: number }
-}
-
-const isNoWay = (error: unknown): boolean =>
-    error instanceof Error && 'code' in error && (error.code === NO_ROAD_NEARBY || error.code === NO_PATH)
 
 const toLocation = ({ lat, lon }: LatLon): LatLon => ({ lat, lon })
 
@@ -49,26 +41,9 @@ export const openRouter = (tileDir: string): Router => {
             })
             return (answer as { trip: { legs: Leg[] } }).trip.legs
         } catch (error) {
-            if (isNoWay(error)) return null
+            if (isEngineError(error, 'noRoadNearby') || isEngineError(error, 'noPath')) return null
             throw error
         }
-    }
-
-    // A route's manoeuvres leave out motorways and say nothing of ramps; its edges have both.
-    const traceLeg = async ({ shape, summary }: Leg): Promise<TracedLeg> => {
-        if (summary.length === 0) return { shape, edges: [], lengthKm: 0 }
-        const answer = await engine.traceAttributes({
-            encoded_polyline: shape,
-            costing: 'auto',
-            // Walking the edges is quick, but fails on about one route in 200 that starts or ends in a town.
-            shape_match: 'walk_or_snap',
-            format: 'pbf',
-            filters: { action: 'include', attributes: TRACED_ATTRIBUTES },
-        })
-        const traced = readTracedLeg(answer as Uint8Array)
-        // A trace that breaks off would hide whatever lies on the rest of the route.
-        if (traced.lengthKm < summary.length * 0.99 - 0.2) throw new Error('The route could not be traced to its end')
-        return traced
     }
 
     const isOnMap = async (point: LatLon): Promise<boolean> => {
@@ -85,7 +60,7 @@ export const openRouter = (tileDir: string): Router => {
         route: async (points, avoid) => {
             const legs = await findLegs(points.map(toLocation), avoid)
             if (legs === null) return null
-            const traced = legs.map(async (leg) => ({ ...(await traceLeg(leg)), durationS: leg.summary.time }))
+            const traced = legs.map(async (leg) => ({ ...(await traceLeg(engine, leg)), durationS: leg.summary.time }))
             return joinLegs(await Promise.all(traced))
         },
         findFault: async (points) => {

@@ -1,0 +1,40 @@
+import type { Actor } from '@valhallajs/valhallajs'
+
+import { isEngineError } from './engine-errors.ts'
+import { readTracedLeg, TRACED_ATTRIBUTES, type TracedLeg } from './trace-reader.ts'
+
+export interface Leg {
+    shape: string
+    summary: { time: number; length: number }
+}
+
+// Walking the edges is quick, but now and then fails or stops short where a leg begins or ends. Snapping is slow.
+const METHODS = ['edge_walk', 'map_snap']
+const MIN_TRACED_KM = 0.01
+const MAX_MISSING_KM = 0.05
+const MAX_MISSING_SHARE = 0.01
+
+const trace = async (engine: Actor, shape: string, method: string): Promise<TracedLeg | null> => {
+    try {
+        const filters = { action: 'include', attributes: TRACED_ATTRIBUTES }
+        const query = { encoded_polyline: shape, costing: 'auto', shape_match: method, format: 'pbf', filters }
+        return readTracedLeg((await engine.traceAttributes(query)) as Uint8Array)
+    } catch (error) {
+        if (isEngineError(error, 'edgeWalkFailed')) return null
+        throw error
+    }
+}
+
+/** A route's manoeuvres leave out motorways and say nothing of ramps; its edges have both. */
+export const traceLeg = async (engine: Actor, { shape, summary }: Leg): Promise<TracedLeg> => {
+    if (summary.length < MIN_TRACED_KM) {
+        return { shape, edges: [{ firstVertex: 0, startS: 0, kind: 'other', roadIds: [] }], lengthKm: summary.length }
+    }
+    for (const method of METHODS) {
+        const traced = await trace(engine, shape, method)
+        const missingKm = summary.length - (traced?.lengthKm ?? 0)
+        if (traced !== null && missingKm <= MAX_MISSING_KM + MAX_MISSING_SHARE * summary.length) return traced
+    }
+    // A trace that breaks off would hide whatever lies on the rest of the route.
+    throw new Error('The route could not be traced to its end')
+}
