@@ -9,10 +9,13 @@ const project = (os) => ({
     preset: `jest-expo/${os}`,
     roots: ['<rootDir>/src', '<rootDir>/tests'],
     testMatch: ['<rootDir>/tests/**/*.test.ts?(x)'],
+    testPathIgnorePatterns: ['<rootDir>/tests/prebuild/'],
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/tests/support/set-up.ts'],
     moduleNameMapper: { '^lucide-react-native/icons/(.*)$': `${icons}/$1.js` },
 })
 
-module.exports = { projects: [project('ios'), project('android')], testTimeout: 60_000 }
+const prebuild = { displayName: 'prebuild', roots: ['<rootDir>/tests/prebuild'] }
+
+module.exports = { projects: [project('ios'), project('android'), prebuild], testTimeout: 60_000 }

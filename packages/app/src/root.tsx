@@ -3,8 +3,9 @@ import { IBMPlexSans_600SemiBold } from '@expo-google-fonts/ibm-plex-sans/600Sem
 import { DarkTheme, NavigationContainer } from '@react-navigation/native'
 import { useFonts } from 'expo-font'
 import type { ReactElement } from 'react'
-import { StatusBar } from 'react-native'
+import { Platform, StatusBar } from 'react-native'
 
+import { language } from './lib/language'
 import { RootStack } from './navigation/root-stack'
 import { Providers } from './providers'
 import { fonts, theme } from './theme'
@@ -14,6 +15,8 @@ const navigationTheme = {
     ...DarkTheme,
     colors: { ...DarkTheme.colors, background: page, card: page, border: hairline, text },
 }
+
+if (Platform.OS === 'web') document.documentElement.lang = language
 
 export const Root = (): ReactElement => {
     const [fontsLoaded, fontError] = useFonts({

@@ -1,4 +1,4 @@
-import LocateFixed from 'lucide-react-native/icons/locate-fixed'
+import Navigation from 'lucide-react-native/icons/navigation'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
@@ -24,7 +24,7 @@ export const FieldSuggestions = ({ draft, field, label }: FieldSuggestionsProps)
         <Box role="group" aria-label={t('suggestions', { field: label })}>
             <ListRow
                 title={t('myLocation')}
-                badge={<Glyph icon={LocateFixed} color="routeLine" />}
+                badge={<Glyph icon={Navigation} color="routeLine" />}
                 trailing={null}
                 paddingVertical="s"
                 disabled={field.locating}

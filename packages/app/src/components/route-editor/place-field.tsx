@@ -88,7 +88,9 @@ export const PlaceField = ({ store, id, onCheck, ref }: PlaceFieldProps): ReactE
                 }
             />
             {active && <FieldSuggestions draft={draft} field={field} label={label} />}
-            {active && isStop && <StopMoves index={index} count={count} onMove={(to) => draft.moveStop(id, to)} />}
+            {active && isStop && field.place !== undefined && (
+                <StopMoves index={index} count={count} onMove={(to) => draft.moveStop(id, to)} />
+            )}
         </View>
     )
 }
