@@ -1,4 +1,5 @@
 // Plain JavaScript, because it runs before anything is installed: `node scripts/run.js NAME` runs scripts/NAME.ts.
+// package.json starts the long-running ones with `exec`, or the shell in between would swallow npm's signals.
 import { spawnSync } from 'node:child_process'
 import { existsSync, readFileSync } from 'node:fs'
 

@@ -1,4 +1,5 @@
 import { buildWeb } from './build-web.ts'
+import { checkLicenceList } from './licence-list.ts'
 import { browser, data, type Need } from './needs.ts'
 import { APP_DIR, tool } from './paths.ts'
 import { checkPhoneBundles } from './phone-bundles.ts'
@@ -36,6 +37,7 @@ export const CHECKS: Check[] = [
     suite('real-data', [data]),
     { name: 'app', passes: () => succeeds(tool('jest'), [], { cwd: APP_DIR }) },
     { name: 'phone-bundles', passes: checkPhoneBundles },
+    { name: 'licences', passes: checkLicenceList },
     suite('browser', [browser]),
     suite('browser-real-data', [browser, data]),
     suite('installed'),

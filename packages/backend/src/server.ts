@@ -34,10 +34,14 @@ export interface RunningServer {
 
 type NodeMiddleware = (incoming: IncomingMessage, outgoing: ServerResponse, next: () => void) => void
 
+// The web build's files are compressed when it is built.
+const isApiAnswer = (_: IncomingMessage, outgoing: ServerResponse): boolean =>
+    outgoing.getHeader('Content-Type') === 'application/json'
+
 // Headers and compression are added below Hono: touching an answer there would turn its bytes into a web stream.
 const listenerFor = (app: Hono<NodeEnv>): RequestListener => {
     const answer = getRequestListener(app.fetch, { errorHandler: () => failureResponse(unreadableRequest()) })
-    const compress = compression({ threshold: '4kb' }) as NodeMiddleware
+    const compress = compression({ threshold: '4kb', filter: isApiAnswer }) as NodeMiddleware
     return (incoming, outgoing) => {
         outgoing.setHeader('Cache-Control', 'no-store')
         outgoing.setHeader('X-Content-Type-Options', 'nosniff')

@@ -1,4 +1,5 @@
-import { cp, mkdir, mkdtemp, symlink } from 'node:fs/promises'
+import { cpSync } from 'node:fs'
+import { mkdir, mkdtemp, symlink } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
 import { basename, join, resolve } from 'node:path'
 
@@ -42,7 +43,7 @@ export const preparedDataDir = async (mapFile?: string): Promise<string> => {
     const dataDir = await emptyDir()
     if (mapFile === undefined) {
         await (standInImported ??= inCache('stand-in', importStandIn))
-        await inCache('stand-in', (dir) => cp(dir, dataDir, { recursive: true }))
+        await inCache('stand-in', async (dir) => cpSync(dir, dataDir, { recursive: true }))
     } else {
         await symlink((await cachedMap(mapFile)).mapDir, mapDirIn(dataDir))
     }
