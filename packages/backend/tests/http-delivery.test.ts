@@ -58,6 +58,11 @@ test('files with a hash in their name come precompressed and are cached for good
     expect(packed.headers.get('Cache-Control')).toContain('immutable')
 })
 
+test('a range past the end gets the whole file', async () => {
+    const answer = await fetch((await withWebBuild()).url, { headers: { Range: 'bytes=9999-' } })
+    expect([answer.status, await answer.text()]).toEqual([200, '<p>app'])
+})
+
 test.each(['/js/gone-0123456789abcdef0123456789abcdef.js', '/../beside.txt', '/..%2fbeside.txt'])(
     '%s is not found',
     async (path) => {

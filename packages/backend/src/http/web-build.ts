@@ -6,6 +6,7 @@ import type { NodeEnv } from './node-env.ts'
 const CONTENT_SECURITY_POLICY = [
     "default-src 'none'",
     "script-src 'self'",
+    // react-native-web and expo-font add style elements at run time, so no list of hashes would hold.
     "style-src 'self' 'unsafe-inline'",
     "img-src 'self' data:",
     "font-src 'self'",
@@ -16,6 +17,12 @@ const CONTENT_SECURITY_POLICY = [
 ].join('; ')
 
 const HASHED_NAME = /[.-][\da-f]{32}[.@]/
+
+// serveStatic throws on a range past the end of a file, and a server is free to ignore ranges.
+const ignoreRange: MiddlewareHandler = (c, next) => {
+    c.req.raw.headers.delete('Range')
+    return next()
+}
 
 export const webBuild = (root: string): Hono<NodeEnv> => {
     const files: MiddlewareHandler<NodeEnv> = serveStatic<NodeEnv>({
@@ -28,5 +35,5 @@ export const webBuild = (root: string): Hono<NodeEnv> => {
         },
     })
     // Only paths that can name a file, so that an API call never touches the disk.
-    return new Hono<NodeEnv>().on('GET', ['/', '/:file{.+\\.\\w+}'], files)
+    return new Hono<NodeEnv>().on('GET', ['/', '/:file{.+\\.\\w+}'], ignoreRange, files)
 }
