@@ -2,7 +2,7 @@ import { type Answer, type DataSource, dataSourceSchema } from '@motorway-traffi
 import { z } from 'zod'
 import { create } from 'zustand'
 
-import { storedRecord } from './storage'
+import { CACHE_PREFIX, storedRecord } from './storage'
 
 interface BackendClock {
     /** What the backend last said that it serves; null until it has answered once. */
@@ -13,7 +13,7 @@ interface BackendClock {
 }
 
 const record = storedRecord(
-    'backend-clock:1',
+    `${CACHE_PREFIX}backend-clock:1`,
     z.object({ address: z.string(), source: dataSourceSchema, offsetMs: z.number() })
 )
 

@@ -21,7 +21,7 @@ export const ChargingDetailScreen = ({ route }: StackScreen<'ChargingDetail'>): 
                 <FactLine label={t('provider')} {...reported(provider)} />
                 <FactLine
                     label={t(address === null ? 'location' : 'address')}
-                    value={address ?? coordinates(station)}
+                    value={address ?? coordinates(station).replace(',', ', ')}
                 />
                 <FactLine label={t('chargePoints')} {...reported(chargePointCount?.toString())} />
             </InsetCard>

@@ -6,10 +6,10 @@ import { routeCheckCall, routeCheckKeyPrefix } from '../api/route-check'
 import { dropCachedAnswers } from '../lib/answer-cache'
 import { useBackendClock } from '../lib/backend-clock'
 import { dataTimeOf } from '../lib/data-age'
-import type { SavedRoute } from '../lib/saved-route'
+import { type SavedRoute, tripKey } from '../lib/saved-route'
 import { CACHE_PREFIX, keysUnder, readRecords, removeKeys, storedRecord } from '../lib/storage'
 
-import { findSavedRoute, markRouteChecked } from './saved-routes'
+import { findSavedRoute, markRouteChecked, useSavedRoutes } from './saved-routes'
 
 const PREFIX = `${CACHE_PREFIX}last-check:1:`
 const MAX_LAST_CHECKS = 500
@@ -47,9 +47,11 @@ const forgetLastChecks = (routeIds: readonly string[]): Promise<void> => {
     return removeKeys(routeIds.map((id) => `${PREFIX}${id}`)).catch(() => undefined)
 }
 
-/** A deleted route leaves no trace of where it led. */
+/** For a deleted route. Its results stay only if another saved route takes the same trip. */
 export const forgetChecksOf = async ({ id, points }: SavedRoute): Promise<void> => {
-    await Promise.all([forgetLastChecks([id]), dropCachedAnswers(routeCheckKeyPrefix(points))])
+    await forgetLastChecks([id])
+    const isShared = useSavedRoutes.getState().routes.some((route) => tripKey(route.points) === tripKey(points))
+    if (!isShared) await dropCachedAnswers(routeCheckKeyPrefix(points))
 }
 
 const oldestBeyondLimit = (): string[] =>

@@ -8,6 +8,7 @@ import { type Leg, type Plan, planHandOff } from '../../lib/hand-off/plan'
 import { Button } from '../ui/button'
 import { Chip } from '../ui/chip'
 import { Dialog } from '../ui/dialog'
+import { ErrorText } from '../ui/error-text'
 import { InsetCard } from '../ui/inset-card'
 import { Box, Text } from '../ui/primitives'
 
@@ -38,9 +39,7 @@ export const HandOffDialog = ({ session, onSwitchApp, onOpen, onClose }: HandOff
             </Box>
             {plan === undefined ? (
                 <InsetCard>
-                    <Text variant="detail" color="errorText" role="alert">
-                        {t('nothingOpens')}
-                    </Text>
+                    <ErrorText>{t('nothingOpens')}</ErrorText>
                     {session.points.map((point, index) => (
                         <Box key={index}>
                             {point.label !== '' && <Text variant="detail">{point.label}</Text>}

@@ -4,9 +4,10 @@ import { Platform } from 'react-native'
 
 import { appsOn } from '../../lib/hand-off/apps'
 import { changeSetting, useSettings } from '../../stores/settings'
+import { ErrorText } from '../ui/error-text'
 import { GroupHeading } from '../ui/group-heading'
 import { OptionRow } from '../ui/option-row'
-import { Box, Text } from '../ui/primitives'
+import { Box } from '../ui/primitives'
 
 /** A labelled group of rows that runs from edge to edge. */
 export const NavigationAppChoice = (): ReactElement => {
@@ -26,11 +27,7 @@ export const NavigationAppChoice = (): ReactElement => {
                     />
                 ))}
             </Box>
-            {!stored && (
-                <Text variant="detail" color="errorText" role="alert" padding="l">
-                    {t('notStored')}
-                </Text>
-            )}
+            {!stored && <ErrorText padding="l">{t('notStored')}</ErrorText>}
         </Box>
     )
 }

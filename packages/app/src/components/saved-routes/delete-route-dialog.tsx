@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import type { SavedRoute } from '../../lib/saved-route'
 import { forgetChecksOf } from '../../stores/last-checks'
 import { deleteRoute } from '../../stores/saved-routes'
+import { ErrorText } from '../ui/error-text'
 import { Text } from '../ui/primitives'
 
 import { ConfirmDialog } from './confirm-dialog'
@@ -24,11 +25,7 @@ export const DeleteRouteDialog = ({ route, onClose }: { route: SavedRoute; onClo
             onClose={onClose}
         >
             <Text variant="detail">{t('deleteWarning')}</Text>
-            {failed && (
-                <Text variant="detail" color="errorText" role="alert">
-                    {t('deleteFailed')}
-                </Text>
-            )}
+            {failed && <ErrorText>{t('deleteFailed')}</ErrorText>}
         </ConfirmDialog>
     )
 }

@@ -29,7 +29,9 @@ export const RouteSummary = ({ route, progress }: { route: SavedRoute; progress:
                 <Disc icon={check === undefined ? Route : History} fill="recessed" ink="textSoft" muted />
             )}
             <Box flex={1}>
-                <Text variant="heading">{route.name}</Text>
+                <Text variant="heading" paddingRight="xxl">
+                    {route.name}
+                </Text>
                 <Text variant="detail">{routeLine(route.points)}</Text>
                 <Box paddingTop="xs">
                     {lines !== undefined && (

@@ -5,7 +5,7 @@ import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/R
 
 import type { CheckProgress } from '../../hooks/use-route-refresh'
 import type { SavedRoute } from '../../lib/saved-route'
-import { sizes } from '../../theme'
+import { sizes, theme } from '../../theme'
 import { IconButton } from '../ui/icon-button'
 import { Box } from '../ui/primitives'
 import { Tappable } from '../ui/tappable'
@@ -41,23 +41,15 @@ export const SavedRouteRow = ({ route, progress, onAction }: SavedRouteRowProps)
             onSwipeableClose={() => setSwipedId(undefined)}
             renderRightActions={() => <SwipeActions revealed={revealed} onAction={act} />}
         >
-            <Box
-                flexDirection="row"
-                alignItems="flex-start"
-                paddingRight="xs"
-                backgroundColor="page"
-                borderBottomWidth={sizes.hairline}
-                borderColor="hairline"
-            >
+            <Box backgroundColor="page" borderBottomWidth={sizes.hairline} borderColor="hairline">
                 <Tappable
                     // With a mouse, the end of a swipe is a press too.
                     onPress={() => !revealed && onAction('open')}
                     accessibilityActions={ROUTE_ACTIONS.map(({ name }) => ({ name, label: t(name) }))}
                     onAccessibilityAction={({ nativeEvent }) => onAction(nativeEvent.actionName as RouteAction)}
-                    flex={1}
                     flexDirection="row"
                     gap="m"
-                    paddingLeft="l"
+                    paddingHorizontal="l"
                     paddingVertical="m"
                 >
                     <RouteSummary route={route} progress={progress} />
@@ -66,6 +58,9 @@ export const SavedRouteRow = ({ route, progress, onAction }: SavedRouteRowProps)
                     icon={EllipsisVertical}
                     label={t('options', { name: route.name })}
                     onPress={() => act('options')}
+                    position="absolute"
+                    top={0}
+                    right={theme.spacing.xs}
                 />
             </Box>
         </Swipeable>

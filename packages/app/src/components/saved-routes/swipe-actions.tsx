@@ -22,7 +22,8 @@ export const SwipeActions = ({ revealed, onAction }: SwipeActionsProps): ReactEl
                     key={name}
                     tabIndex={revealed ? 0 : -1}
                     onPress={() => onAction(name)}
-                    width={sizes.swipeAction}
+                    minWidth={sizes.swipeAction}
+                    paddingHorizontal="xs"
                     alignItems="center"
                     justifyContent="center"
                     gap="xs"

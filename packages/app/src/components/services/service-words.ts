@@ -26,7 +26,7 @@ const chargerFacts = ({ connectors }: ChargingStation): string => {
     const powers = connectors.flatMap(({ powerKw }) => powerKw ?? [])
     return joinFacts(
         powers.length > 0 && t('services:topPower', { power: formatNumber(Math.max(...powers)) }),
-        [...new Set(connectors.map(({ plugType }) => plugType))].join(', ')
+        [...new Set(connectors.map(({ plugType }) => plugType.replaceAll(' ', '\u00A0')))].join(', ')
     )
 }
 

@@ -7,7 +7,7 @@ export const statusStrings = bilingual(
         offline: 'No connection',
         feedLate: 'The motorway operator is not answering.',
         sectionsFailed: '{{sections}} could not be loaded.',
-        keptFrom: 'What is shown of it is from {{time}}.',
+        keptFrom: 'The last data is from {{time}}.',
         and: 'and',
         source: { sample: 'Sample data, not real traffic', recorded: 'Recorded data: partial and not current' },
         savedPosition: 'Your location is not available, so the saved position was used.',
@@ -35,7 +35,7 @@ export const statusStrings = bilingual(
         offline: 'Keine Verbindung',
         feedLate: 'Der Autobahnbetreiber antwortet nicht.',
         sectionsFailed: '{{sections}}: Daten konnten nicht geladen werden.',
-        keptFrom: 'Angezeigt wird der Stand von {{time}}.',
+        keptFrom: 'Letzter Stand: {{time}}.',
         and: 'und',
         source: {
             sample: 'Beispieldaten, kein echter Verkehr',

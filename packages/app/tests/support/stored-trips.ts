@@ -1,0 +1,94 @@
+import {
+    judgeTrip,
+    MINUTE_MS,
+    type PlacedEntry,
+    type Report,
+    type RoutePoint,
+    type Section,
+    SECTION_OF_KIND,
+    SECTIONS,
+} from '@motorway-traffic/shared'
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import { act } from '@testing-library/react-native'
+
+import { tickBackendClock } from '../../src/lib/backend-clock'
+
+const realNow = Date.now
+
+/** Moves the phone's clock on. */
+export const letPass = (minutes: number) => {
+    const before = Date.now
+    Date.now = () => before() + minutes * MINUTE_MS
+    act(tickBackendClock)
+}
+afterEach(() => void (Date.now = realNow))
+
+export const inMinutes = (minutes: number) => new Date(Date.now() + minutes * MINUTE_MS).toISOString()
+
+export const pointsThrough = (...labels: string[]): RoutePoint[] =>
+    labels.map((label, order) => ({
+        label,
+        order,
+        placeId: `place-${label}`,
+        lat: 50 + order / 8,
+        lon: 7 + label.length / 8,
+    }))
+
+export const storeRoute = (name: string, points = pointsThrough('Köln', 'Aachen')) => {
+    const createdAt = inMinutes(0)
+    const route = { id: name, name, points, createdAt, updatedAt: createdAt, lastCheckedAt: null }
+    return AsyncStorage.setItem(`route:1:${name}`, JSON.stringify(route))
+}
+
+const UNKNOWN =
+    'startAt endAt direction stretch projectId delayS averageSpeedKmh lengthM speedLimitKmh maxWidthM maxWeightT'
+
+export const closureAt = (place: string, change: Partial<Report> = {}) =>
+    ({
+        ...Object.fromEntries(UNKNOWN.split(' ').map((field) => [field, null])),
+        ...{ id: place, roadId: 'A4', kind: 'closure', subtype: 'full', title: `A 4 at ${place}`, subtitle: '', place },
+        ...{ lat: 50, lon: 7, extentCoords: [], extentKind: 'point', onRamp: false, description: [], lanes: [] },
+        ...{ windows: [], timeUnreadable: false, isFuture: false, isBlocked: true, fetchedAt: inMinutes(0) },
+        ...change,
+    }) as Report
+
+export const listingOf = <Item>(items: Item[], failed: Section[] = []) => ({
+    now: inMinutes(0),
+    items,
+    sections: Object.fromEntries(
+        SECTIONS.map((section) => [
+            section,
+            failed.includes(section)
+                ? { status: 'failed', fetchedAt: null }
+                : { status: 'ok', fetchedAt: inMinutes(0) },
+        ])
+    ) as Record<Section, { status: 'ok' | 'failed'; fetchedAt: string | null }>,
+})
+
+/** A route check's answer for leaving now, on a way that meets these reports after ten minutes. */
+export const tripMeeting = (reports: Report[] = [], failed: Section[] = []) => {
+    const placement = { alongM: 15_000, untilM: 16_000, enterS: 600, leaveS: 640, share: 1, drivenRoadId: 'A4' }
+    const placed = reports.map((item): PlacedEntry => {
+        return {
+            ...placement,
+            directionUnknown: false,
+            relevance: 'affects',
+            section: SECTION_OF_KIND[item.kind],
+            item,
+        }
+    })
+    const { now, sections } = listingOf([], failed)
+    const route = {
+        ...{
+            routeKey: 'key',
+            distanceM: 70_000,
+            durationS: 2700,
+            durationTrafficS: 2700,
+            roads: ['A4'],
+            fetchedAt: now,
+        },
+        polyline: pointsThrough('Köln', 'Aachen').map(({ lat, lon }) => ({ lat, lon })),
+    }
+    const judged = judgeTrip(placed, { roads: route.roads, sections, departMs: Date.now(), nowMs: Date.now() })
+    return { now, sections, route, departAt: now, detour: null, ...judged }
+}
