@@ -1,8 +1,7 @@
-import Database from 'libsql'
-import { createOSMStream } from 'osm-pbf-parser-node'
-
+import { buildPlaces } from './build-places.ts'
 import { buildTiles } from './build-tiles.ts'
 import type { ImportJob } from './import-job.ts'
+import { openPbfFile } from './pbf/pbf-file.ts'
 
 interface MapFiles {
     file: string
@@ -11,17 +10,21 @@ interface MapFiles {
     placesFile: string
 }
 
-export const buildMap = async ({ file, tileDir, placesFile }: MapFiles, job: ImportJob): Promise<string | null> => {
-    await buildTiles(file, tileDir, job)
-    const db = new Database(placesFile)
-    db.exec('CREATE TABLE places (label, lat, lon, population); BEGIN')
-    const insert = db.prepare('INSERT INTO places VALUES (?, ?, ?, ?)')
-    for await (const item of createOSMStream(file)) {
-        const { tags, lat, lon } = item as { tags?: Record<string, string>; lat?: number; lon?: number }
-        if (tags?.place !== undefined && lat !== undefined)
-            insert.run(tags.name, lat, lon, Number(tags.population ?? 0))
+/** Builds tiles and places side by side, and returns the map's date. Nothing is still running when it settles. */
+export const buildMap = async ({ file, tileDir, ...paths }: MapFiles, job: ImportJob): Promise<string | null> => {
+    const pbfFile = await openPbfFile(file)
+    const failure = new AbortController()
+    const fail = (error: unknown): void => failure.abort(error)
+    const both = { ...job, signal: AbortSignal.any([job.signal, failure.signal]) }
+
+    let tiles = Promise.resolve()
+    // Valhalla starts second, because it crashes on a bad file without saying what is wrong.
+    const onSound = (): void => {
+        tiles = buildTiles(file, tileDir, both).catch(fail)
     }
-    db.exec('COMMIT')
-    db.close()
-    return null
+    await buildPlaces({ file: pbfFile, ...paths, onSound }, both).catch(fail)
+    await tiles
+    await pbfFile.close()
+    both.signal.throwIfAborted()
+    return pbfFile.mapDate
 }

@@ -8,10 +8,12 @@ import { createInterface } from 'node:readline'
 
 import type { ImportJob } from './import-job.ts'
 
-const CAR_ONLY = {
+const OPTIONS = {
     include_pedestrian: false,
     include_bicycle: false,
     include_driveways: false,
+    // We build no database of countries, and Valhalla would conclude that traffic keeps left.
+    data_processing: { use_admin_db: false },
 }
 
 /** The builder gives no share done, so its stages stand in. */
@@ -35,7 +37,7 @@ const findBuilder = (): string => {
 
 export const buildTiles = async (file: string, tileDir: string, { onProgress, signal }: ImportJob): Promise<void> => {
     signal.throwIfAborted()
-    const config = { mjolnir: { tile_dir: tileDir, ...CAR_ONLY }, logging: { type: 'std_err', color: false } }
+    const config = { mjolnir: { tile_dir: tileDir, ...OPTIONS }, logging: { type: 'std_err', color: false } }
     const builder = spawn(findBuilder(), ['--inline-config', JSON.stringify(config), file], {
         stdio: ['ignore', 'ignore', 'pipe'],
     })

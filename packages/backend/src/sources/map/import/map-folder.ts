@@ -1,14 +1,15 @@
 import { randomUUID } from 'node:crypto'
 import { existsSync } from 'node:fs'
-import { mkdir, open, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises'
+import { mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
 
 import { z } from 'zod'
 
 import { SetupFailure } from '../../../common/errors.ts'
+import { flush } from '../../../common/flush.ts'
 
 /** Raise it when the tiles' options, the place index's layout or its spelling rules change. */
-const MAP_FORMAT = 0
+const MAP_FORMAT = 1
 const MANIFEST_FILE = 'imported-map.json'
 const IMPORT_FOLDER = /^import-[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/
 
@@ -59,10 +60,7 @@ export const createImportFolder = async (mapDir: string): Promise<string> => {
 
 /** So that a power cut cannot leave a manifest that names half-written files. */
 export const flushFolder = async (folder: string): Promise<void> => {
-    for (const name of await readdir(folder, { recursive: true })) {
-        const file = await open(join(folder, name))
-        await file.sync().finally(() => file.close())
-    }
+    for (const name of await readdir(folder, { recursive: true })) await flush(join(folder, name))
 }
 
 /** The one step that switches maps, and it is atomic. */

@@ -1,5 +1,7 @@
 import type { Place } from '@motorway-traffic/shared'
-import Database from 'libsql'
+
+import { openIndexReader } from './index-reader.ts'
+import { suggestPlaces } from './search/suggest.ts'
 
 export interface PlaceIndex {
     search: (query: string) => Place[]
@@ -7,8 +9,6 @@ export interface PlaceIndex {
 }
 
 export const openPlaceIndex = (placesFile: string): PlaceIndex => {
-    const db = new Database(placesFile)
-    const select = db.prepare(`SELECT 'p' || rowid AS placeId, label, '' AS detail, 'town' AS kind, lat, lon
-        FROM places WHERE label LIKE ? || '%' ORDER BY population DESC LIMIT 8`)
-    return { search: (query) => select.all(query) as Place[], close: () => void db.close() }
+    const index = openIndexReader(placesFile)
+    return { search: (query) => suggestPlaces(index, query), close: index.close }
 }

@@ -1,0 +1,79 @@
+import type { Entry } from '../entry.ts'
+import { kmBetween } from '../geometry.ts'
+import type { IndexReader } from '../index-reader.ts'
+import { isPostcode } from '../spelling.ts'
+
+import { expressionsFor } from './expressions.ts'
+import { type Match, matchEntry } from './match.ts'
+import type { QueryWord } from './query-words.ts'
+import { asFinished, plainReadings, postcodeReadings, type Reading } from './readings.ts'
+import { typoReadings } from './typos.ts'
+
+/** Under this score a single word may be a slip for a better-known place. */
+const DOUBTFUL_SCORE = { whole: 5.4, begun: 4.2 }
+const MAX_WORDS_DROPPED = 3
+const MAX_TOWNS_OF_POSTCODE = 8
+const DISTANCE_COST = { perKm: 0.1, most: 1.5 }
+
+export type Hit = Match & { entry: Entry }
+
+const hitsAmong = (entries: Entry[], words: QueryWord[], readings: Reading[]): Hit[] =>
+    entries.flatMap((entry) => {
+        const match = matchEntry(entry, words, readings)
+        return match === null ? [] : [{ ...match, entry }]
+    })
+
+const lookUp = (index: IndexReader, words: QueryWord[], readings: Reading[]): Hit[] =>
+    hitsAmong(index.find(expressionsFor(words, readings, index.vocabulary)), words, readings)
+
+const lookUpWithTypos = (index: IndexReader, words: QueryWord[], postcodeTowns: string[]): Hit[] => {
+    const readings = [...plainReadings(words, index.vocabulary), ...postcodeReadings(words, postcodeTowns)]
+    const hits = lookUp(index, words, readings)
+    const isConvincing = ({ score, isWholeName }: Hit): boolean =>
+        words.length > 1 || score >= DOUBTFUL_SCORE[isWholeName ? 'whole' : 'begun']
+    if (hits.some(isConvincing)) return hits
+    const typos = typoReadings(words, readings, index.vocabulary)
+    if (typos.length === 0) return hits
+    return [...hits, ...lookUp(index, words, words.length === 1 ? typos : [...readings, ...typos])]
+}
+
+/** "Hotel Adler Köln" and "Köln Innenhof 3" hold a whole name among words that the map does not have. */
+const lookUpPart = (index: IndexReader, words: QueryWord[], postcodeTowns: string[]): Hit[] => {
+    for (let dropped = 1; dropped <= MAX_WORDS_DROPPED && dropped < words.length; dropped++) {
+        const hits = [words.slice(0, -dropped), words.slice(dropped)].flatMap((part) => {
+            const finished = asFinished(plainReadings(part, index.vocabulary))
+            const isTelling = part.filter(({ isOptional }) => !isOptional).length > 1
+            return lookUp(index, part, [...finished, ...postcodeReadings(part, postcodeTowns)]).filter(
+                ({ isWholeName, entry }) => isWholeName && (isTelling || ['town', 'postcode'].includes(entry.kind))
+            )
+        })
+        if (hits.length > 0) return hits
+    }
+    return []
+}
+
+const orElse = (hits: Hit[], next: () => Hit[]): Hit[] => (hits.length > 0 ? hits : next())
+
+/** A postcode stands for its towns and favours what is near: maps lack it on many streets, and people misremember it. */
+const lookUpNear = (index: IndexReader, words: QueryWord[], postcode: QueryWord): Hit[] => {
+    const plainly = (some: QueryWord[]): Reading[] => plainReadings(some, index.vocabulary)
+    const areas = index.find([`"${postcode.text}"`]).filter(({ kind }) => kind === 'postcode')
+    const towns = [...new Set(areas.flatMap((area) => area.towns.map((town) => town.join(''))))].slice(
+        0,
+        MAX_TOWNS_OF_POSTCODE
+    )
+    const others = words.filter((word) => word !== postcode)
+
+    let hits = orElse(hitsAmong(areas, words, plainly(words)), () => lookUpWithTypos(index, words, towns))
+    if (others.length > 1) hits = orElse(hits, () => lookUp(index, others, plainly(others)))
+    return orElse(hits, () => lookUpPart(index, words, towns)).map((hit) => {
+        const costs = areas.map((area) => kmBetween(area, hit.entry) * DISTANCE_COST.perKm)
+        return { ...hit, score: hit.score - Math.min(...costs, DISTANCE_COST.most) }
+    })
+}
+
+export const findHits = (index: IndexReader, words: QueryWord[]): Hit[] => {
+    const postcode = words.find(({ text }) => isPostcode(text))
+    if (postcode !== undefined && words.length > 1) return lookUpNear(index, words, postcode)
+    return orElse(lookUpWithTypos(index, words, []), () => lookUpPart(index, words, []))
+}

@@ -1,0 +1,37 @@
+import { isNumber, isSlight, spelledOut, withoutUmlauts, wordSet } from '../spelling.ts'
+
+const MAX_WORDS = 12
+/** A house number with its letter, another number, or a word with its full stop. */
+const QUERY_WORD = /(?<!\d)(\d{1,4})(?:([a-z])| ([a-h]))(?![\p{L}.])|(\d+)|(\p{L}+)(\.)?/gu
+/** Pasted addresses end in these, and no map repeats them on each street. */
+const COUNTRY = /(?<=[\p{L}\d.])[\s,]+(deutschland|germany)\W*$|\bde?-(?=\d{5})/gu
+
+/** People add these to a town's name whether or not the map does. */
+const REGIONS = wordSet(
+    'allgau anhalt baden bayern brandenburg franken hessen holstein mecklenburg niederbayern niedersachsen nordrhein ' +
+        'nrw oberbayern oberpfalz ostfriesland pfalz rheinland saarland sachsen schleswig thuringen vorpommern ' +
+        'westf westfalen wurttemberg'
+)
+
+export interface QueryWord {
+    text: string
+    /** With its umlauts, as "ue". */
+    spelled: string
+    /** The last word, or one with a full stop. */
+    mayGoOn: boolean
+    isOptional: boolean
+}
+
+export const readWords = (query: string): QueryWord[] => {
+    const found = [...spelledOut(query).replace(COUNTRY, '').matchAll(QUERY_WORD)].slice(0, MAX_WORDS)
+    const words = found.map(
+        ([, house = '', letter = '', spacedLetter = '', number = '', letters = '', stop], index) => {
+            const spelled = house + letter + spacedLetter + number + letters
+            const text = isNumber(spelled) ? spelled : withoutUmlauts(spelled)
+            const isLast = index === found.length - 1
+            const isOptional = isSlight(text) ? !isLast || isNumber(text) : index > 0 && REGIONS.has(text)
+            return { text, spelled, mayGoOn: isLast || stop !== undefined, isOptional }
+        }
+    )
+    return words.every(({ isOptional }) => isOptional) ? words.map((word) => ({ ...word, isOptional: false })) : words
+}

@@ -1,0 +1,91 @@
+import { MAX_POINT_LABEL_LENGTH, MIN_PLACE_QUERY_LENGTH, type Place, positionKey } from '@motorway-traffic/shared'
+
+import { kmBetween } from '../geometry.ts'
+import { findHouse } from '../houses.ts'
+import type { IndexReader } from '../index-reader.ts'
+import { spelledOut, withoutUmlauts } from '../spelling.ts'
+
+import { readCoordinates } from './coordinates.ts'
+import { findHits, type Hit } from './find-hits.ts'
+import { WHOLE_NAME } from './match.ts'
+import { type QueryWord, readWords } from './query-words.ts'
+
+const MAX_SUGGESTIONS = 8
+const MAX_FAVOURED_NAMESAKES = 3
+const SMALL_PLACE_IMPORTANCE = 3.6
+const SAME_PLACE_KM = 1.5
+const BONUS = { knownHouse: 0.4, codeInCapitals: 4 }
+const SPELLING_COST = { umlautTyped: 1.2, umlautLeftOut: 0.7 }
+
+type Suggestion = Omit<Place, 'placeId'>
+
+/** The index knows no umlauts, so Löhne and Lohne are told apart here. */
+const spellingCost = ({ entry }: Hit, words: QueryWord[]): number => {
+    const written = spelledOut(entry.label + entry.detail).replace(/\W/g, '')
+    const differing = words.find(
+        ({ spelled, text }) => !written.includes(spelled) && withoutUmlauts(written).includes(text)
+    )
+    if (differing === undefined) return 0
+    return differing.spelled === differing.text ? SPELLING_COST.umlautLeftOut : SPELLING_COST.umlautTyped
+}
+
+const toSuggestion = (index: IndexReader, { entry, houseNumber }: Hit): Suggestion => {
+    const isAddress = houseNumber !== undefined && entry.kind === 'street'
+    const house = isAddress ? findHouse(index.housesOf(entry), houseNumber, entry) : null
+    const { lat, lon, postcode = '' } = house ?? entry
+    const label = house === null ? entry.label : `${entry.label} ${houseNumber}`
+    return {
+        label,
+        detail: `${postcode} ${entry.detail}`.trim(),
+        kind: house === null ? entry.kind : 'address',
+        lat,
+        lon,
+    }
+}
+
+/** Drops a second record of one place. Two places that would still read the same get their coordinates. */
+const distinct = (suggestions: Suggestion[]): Suggestion[] => {
+    const kept: Suggestion[] = []
+    const twinsOf = (one: Suggestion): Suggestion[] =>
+        kept.filter(({ label, detail, kind }) => label === one.label && detail === one.detail && kind === one.kind)
+    for (const suggestion of suggestions) {
+        if (kept.length === MAX_SUGGESTIONS) break
+        if (twinsOf(suggestion).every((twin) => kmBetween(twin, suggestion) > SAME_PLACE_KM)) kept.push(suggestion)
+    }
+    return kept.map((one) =>
+        twinsOf(one).length === 1
+            ? one
+            : { ...one, detail: `${one.detail} (${one.lat.toFixed(2)}, ${one.lon.toFixed(2)})`.trim() }
+    )
+}
+
+const bestFirst = (a: { score: number }, b: { score: number }): number => b.score - a.score
+
+const suggestions = (index: IndexReader, query: string): Suggestion[] => {
+    const position = readCoordinates(query)
+    if (position !== null) {
+        return [{ label: `${position.lat}, ${position.lon}`, detail: '', kind: 'coordinates', ...position }]
+    }
+    if ((query.match(/[\p{L}\d]/gu)?.length ?? 0) < MIN_PLACE_QUERY_LENGTH) return []
+    const words = readWords(query)
+    const scored = findHits(index, words).map((hit) => {
+        const suggestion = toSuggestion(index, hit)
+        const bonus =
+            (suggestion.kind === 'address' ? BONUS.knownHouse : 0) +
+            (hit.entry.code === query.trim() ? BONUS.codeInCapitals : 0)
+        return { suggestion, hit, score: hit.score + bonus - spellingCost(hit, words) }
+    })
+    // Otherwise eight hamlets named Berg would push out Bergisch Gladbach while it is being typed.
+    const namesakes = scored
+        .filter(({ hit }) => hit.isWholeName && hit.entry.importance < SMALL_PLACE_IMPORTANCE)
+        .sort(bestFirst)
+    if (words.length === 1) for (const each of namesakes.slice(MAX_FAVOURED_NAMESAKES)) each.score -= WHOLE_NAME
+    return distinct(scored.sort(bestFirst).map(({ suggestion }) => suggestion))
+}
+
+/** An id is made of what the place is, not of its row, so that it outlasts the next import. */
+export const suggestPlaces = (index: IndexReader, query: string): Place[] =>
+    suggestions(index, query).map((place) => ({
+        placeId: `${place.kind}:${positionKey(place)}:${place.label}`.slice(0, MAX_POINT_LABEL_LENGTH),
+        ...place,
+    }))

@@ -1,0 +1,29 @@
+import { readdir } from 'node:fs/promises'
+import { join } from 'node:path'
+
+import { findImportedMap, importMap } from '../../src/sources/map/import/index.ts'
+import { openPlaceIndex } from '../../src/sources/map/places/index.ts'
+import { dirForTest } from '../support/index.ts'
+
+import { saveOneTown } from './invented-map.ts'
+
+export const setUpImports = async () => {
+    const dir = await dirForTest()
+    const mapDir = join(dir, 'map')
+    const lines: string[] = []
+    return {
+        dir,
+        mapDir,
+        lines,
+        fileWith: (town: string) => saveOneTown(join(dir, `${town}.osm.pbf`), town),
+        run: (source: string, options = {}) =>
+            importMap({ source, mapDir, onProgress: (line) => lines.push(line), ...options }),
+        importFolders: async () => (await readdir(mapDir)).filter((name) => /^import-\w{8}-/.test(name)),
+        townInUse: async () => {
+            const places = openPlaceIndex((await findImportedMap(mapDir))!.placesFile)
+            const [{ detail }] = places.search('Dorfstraße')
+            places.close()
+            return detail
+        },
+    }
+}

@@ -1,0 +1,184 @@
+import { rm, writeFile } from 'node:fs/promises'
+import { join } from 'node:path'
+
+import { MAX_PLACE_QUERY_LENGTH, placesAnswerSchema } from '@motorway-traffic/shared'
+import fc from 'fast-check'
+import { afterAll, describe, expect, test } from 'vitest'
+
+import { emptyDir } from '../support/data-dirs.ts'
+import { backendForFile } from '../support/index.ts'
+
+import { saveTaggedRegion } from './tagged-region.ts'
+
+const dataDir = await emptyDir()
+afterAll(() => rm(dataDir, { recursive: true }))
+const map = await saveTaggedRegion(join(dataDir, 'region.osm.pbf'))
+await writeFile(join(dataDir, 'roads.json'), '{"roads":["A1"]}')
+const backend = await backendForFile({ map, dataDir, feed: dataDir })
+
+const ask = (query: string) => backend.get(`/places?${new URLSearchParams({ q: query })}`)
+const suggest = async (query: string) => placesAnswerSchema.parse((await ask(query)).body).items
+const first = async (query: string) => (await suggest(query))[0]
+const near = (lat: number, lon: number) => ({ lat: expect.closeTo(lat, 3), lon: expect.closeTo(lon, 3) })
+
+const CITY = 'Mühlbrück am Fluß'
+
+describe('towns', () => {
+    test.each([
+        ...['Mü', 'mühlbrück', 'MUEHLBRUECK', 'Muhlbruck am Fluss', 'Mühlbrück'.normalize('NFD')],
+        ...['Mühlbrück a.F.', 'Mühlbrück/Fluß', 'Mühl Brück', 'Mühlbrück, Hessen, Deutschland'],
+        ...['Millbridge', 'Altfurt', 'Mühlbürck', 'Mülbrück', 'Mühllbrück', 'Nühlbrück', 'Hotel Krone Mühlbrück'],
+    ])('%s finds the city', async (query) => {
+        expect(await first(query)).toMatchObject({ label: CITY, kind: 'town', ...near(50, 8) })
+    })
+
+    test.each([
+        ['St. Orlen', 'Sankt Orlen'],
+        ['Quellheim', 'Bad Quellheim vor der Höhe'],
+        ['Bad Quellheim v.d.H.', 'Bad Quellheim vor der Höhe'],
+        ['Lohnau', 'Lohnau'],
+        ['Loehnau', 'Löhnau'],
+        ['Fernau', 'Fernau'],
+        ['Mühlbrück-Norderfeld', 'Norderfeld'],
+        ['Zwei Zeilen', 'Zwei Zeilen "Eck"'],
+    ])('%s finds %s', async (query, label) => {
+        expect((await first(query)).label).toBe(label)
+    })
+
+    test('a town and its municipality are one suggestion', async () => {
+        expect(await suggest('Bad Quell')).toHaveLength(1)
+    })
+
+    test('namesakes come largest first, each with the way to a city', async () => {
+        expect((await suggest('Neuwinkel')).slice(0, 2).map(({ detail }) => detail)).toEqual([
+            'Mühlbrück 33 km',
+            'Mühlbrück 56 km',
+        ])
+    })
+})
+
+describe('streets and addresses', () => {
+    test.each([
+        'Erlenbacher Straße 12, 61001 Mühlbrück',
+        '61001 Mühlbrück, Erlenbacher Str. 12',
+        'erlenbacherstr12 muehlbrueck',
+        '12 Erlenbacher Strasse Millbridge',
+        'Erlenbacher Strase 12 Mühlbrück',
+        'Poststraße 12',
+    ])('%s finds the building', async (query) => {
+        const building = { label: 'Erlenbacher Straße 12', detail: `61001 ${CITY}`, kind: 'address' }
+        expect(await first(query)).toMatchObject({ ...building, ...near(50.0025, 7.999) })
+    })
+
+    test.each([
+        ['Erlenbacher Straße 12a', 50.0025, 8.001],
+        ['Erlenbacher Straße 12 a Mühlbrück', 50.0025, 8.001],
+        ['Erlenbacher Straße 22', 50.0025, 8.003],
+        ['Erlenbacher Straße 90', 50.0025, 8.006],
+        ['Straße des 3. Mai 7', 50.0032, 8.002],
+        ['Kirch Straße 5 Mühlbrück', 50.0612, 8],
+    ])('%s is a known house', async (query, lat, lon) => {
+        expect(await first(query)).toMatchObject({ kind: 'address', ...near(lat, lon) })
+    })
+
+    test('a house keeps a postcode that differs from its street', async () => {
+        expect((await first('Erlenbacher Straße 90')).detail).toBe(`61002 ${CITY}`)
+    })
+
+    test('an unknown number gives the street, once for all its pieces', async () => {
+        expect(await suggest('Erlenbacher Straße 13')).toMatchObject([{ label: 'Erlenbacher Straße', kind: 'street' }])
+    })
+
+    test('a road with no address gets its town from its neighbours, or else by nearness', async () => {
+        expect((await first('Grenzweg')).detail).toBe(CITY)
+        expect(await first('Kirchstr. St. Orlen')).toMatchObject({ detail: 'Sankt Orlen', ...near(50.001, 8.14) })
+    })
+
+    test('streets of one name can be told apart, within a town and between namesake towns', async () => {
+        expect((await suggest('Kirchstraße')).map(({ detail }) => detail).sort()).toEqual([
+            `61009 ${CITY} · Norderfeld`,
+            `${CITY} · Altstadt`,
+            'Neuwinkel · Mühlbrück 33 km',
+            'Neuwinkel · Mühlbrück 56 km',
+            'Sankt Orlen',
+        ])
+    })
+
+    test('a postcode picks the street near it, and a wrong one does not lose the street', async () => {
+        expect(await first('Kirchstraße 61001')).toMatchObject(near(50.004, 8))
+        expect(await first('Kirchstraße 61009')).toMatchObject(near(50.061, 8))
+        expect(await first('Grenzweg 99999 Mühlbrück')).toMatchObject({ label: 'Grenzweg' })
+    })
+
+    test.each(['Trampelpfad', 'Abgeschnittene Straße', 'Kirchstraße Xanthippia'])('%s finds nothing', async (query) => {
+        expect(await suggest(query)).toEqual([])
+    })
+})
+
+describe('other kinds', () => {
+    test.each([
+        ['61009', 'postcode', 50.0612, 8],
+        ['3700', 'postcode', 51.0002, 9],
+        ['37001 Fernau', 'postcode', 51.0002, 9],
+        ['Mühlbrück Hbf', 'station', 49.995, 8],
+        ['Bahnhof Sankt Orlen', 'station', 50.002, 8.141],
+        ['Flughafen Mühlbrück', 'airport', 49.91, 8.11],
+        ['MBK', 'airport', 49.91, 8.11],
+        ['Flughafen Neuwinkel', 'airport', 50.32, 8.03],
+        ...[
+            '50.94, 6.96',
+            '50.94,6.96',
+            '50,94 6,96',
+            '50,94, 6,96',
+            '(50.94; 6.96)',
+            'N 50.94° E 6.96°',
+            `50°56'24"N 6°57'36"O`,
+        ].map((query) => [query, 'coordinates', 50.94, 6.96]),
+    ])('%s is a %s', async (query, kind, lat, lon) => {
+        expect(await first(query)).toMatchObject({ kind, ...near(lat, lon) })
+    })
+})
+
+describe('odd queries', () => {
+    test.each(['', 'M', ' ü ', 'u\u0308', '...', '"*"', '😀😀', '\0\0', '95.5, 6.96'])(
+        '%j finds nothing',
+        async (query) => {
+            expect(await suggest(query)).toEqual([])
+        }
+    )
+
+    test.each(['"Mühlbrück', 'Mühlbrück*', '^Mühlbrück:', 'Mühlbrück 😀', 'Mühlbrück OR NEAR(', '_Mühlbrück'])(
+        '%s is only text',
+        async (query) => {
+            expect((await first(query)).label).toBe(CITY)
+        }
+    )
+
+    test('a missing or overlong query is refused', async () => {
+        for (const answer of [await backend.get('/places'), await ask('a'.repeat(MAX_PLACE_QUERY_LENGTH + 1))]) {
+            expect(answer).toMatchObject({ status: 400, body: { error: { code: 'invalid-request' } } })
+        }
+    })
+
+    test('any text gets an answer whose suggestions differ', async () => {
+        const piece = fc.constantFrom(
+            'Kirch',
+            'str.',
+            ' ',
+            ' ',
+            'Mühlbrück',
+            '12',
+            '61001',
+            'am',
+            '"',
+            'a',
+            'constructor'
+        )
+        const pieces = fc.array(fc.oneof(piece, piece, fc.string({ unit: 'binary', maxLength: 2 })), { maxLength: 16 })
+        const property = fc.asyncProperty(pieces, async (parts) => {
+            const items = await suggest(parts.join(''))
+            expect(new Set(items.map(({ placeId }) => placeId)).size).toBe(items.length)
+        })
+        await fc.assert(property, { seed: 1, numRuns: 300 })
+    })
+})
