@@ -119,6 +119,7 @@ describe('other kinds', () => {
     test.each([
         ['61009', 'postcode', 50.0612, 8],
         ['3700', 'postcode', 51.0002, 9],
+        ['61500 St. Orlen', 'postcode', 50, 8.14],
         ['37001 Fernau', 'postcode', 51.0002, 9],
         ['Mühlbrück Hbf', 'station', 49.995, 8],
         ['Bahnhof Sankt Orlen', 'station', 50.002, 8.141],

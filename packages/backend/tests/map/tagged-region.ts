@@ -15,7 +15,7 @@ export const saveTaggedRegion = (file: string) => {
     node([50, 8], { place: 'city', ...names, population: '412.000' })
     node([50.001, 8.001], { place: 'suburb', name: 'Altstadt' })
     node([50.06, 8], { place: 'suburb', name: 'Norderfeld' })
-    node([50, 8.14], { place: 'town', name: 'Sankt Orlen', population: '9000' })
+    node([50, 8.14], { place: 'town', name: 'Sankt Orlen', population: '9000', postal_code: '61500' })
     node([50.3, 8], { place: 'town', name: 'Neuwinkel', population: '20000' })
     node([49.5, 8], { place: 'town', name: 'Neuwinkel', population: '6000' })
     node([50.5, 8.5], { place: 'town', name: 'Löhnau', population: '30000' })

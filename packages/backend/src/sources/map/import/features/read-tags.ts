@@ -9,7 +9,7 @@ const STREET_TYPES = new Set(['trunk', 'primary', 'secondary', 'tertiary', ...SM
 const LOCAL_RAILWAYS = ['subway', 'light_rail', 'funicular', 'miniature', 'monorail']
 
 export const WANTED_KEYS: ReadonlySet<string> = new Set([
-    ...['name', ...OTHER_NAME_KEYS, 'place', 'population', 'highway', 'railway', 'station'],
+    ...['name', ...OTHER_NAME_KEYS, 'place', 'population', 'postal_code', 'highway', 'railway', 'station'],
     ...['aeroway', 'iata', 'aerodrome', 'aerodrome:type'],
     ...['addr:street', 'addr:place', 'addr:housenumber', 'addr:postcode', 'addr:city', 'addr:suburb'],
 ])
@@ -54,10 +54,11 @@ export const readRoad = (tags: Tags): StreetMark | null => {
 
 export const readAddress = (tags: Tags): StreetMark | null => {
     const street = cleaned(tags['addr:street'] ?? tags['addr:place'])
-    const postcode = POSTCODE.exec(tags['addr:postcode'] ?? '')?.[0]
+    const ofPlace: Tags = PLACE_TYPES.includes(tags.place ?? '') ? tags : {}
+    const postcode = POSTCODE.exec(tags['addr:postcode'] ?? ofPlace.postal_code ?? '')?.[0]
     if (street === undefined && postcode === undefined) return null
-    const [number, city, suburb] = [tags['addr:housenumber'], tags['addr:city'], tags['addr:suburb']].map(cleaned)
-    return { street, number, postcode, city, suburb }
+    const city = cleaned(tags['addr:city'] ?? ofPlace.name)
+    return { street, postcode, city, number: cleaned(tags['addr:housenumber']), suburb: cleaned(tags['addr:suburb']) }
 }
 
 const isPublicAirport = (tags: Tags, name: string): boolean =>
