@@ -31,6 +31,8 @@ const delaysMet = (entries: readonly PlacedEntry[], trip: TripContext): Delay[] 
     let counted: Delay[] = []
     for (const entry of entries) {
         if (!isReportEntry(entry) || entry.item.delayS === null || !isOnOurWay(entry)) continue
+        // Works may last, but the delay that was measured at them does not.
+        if (entry.item.endAt === null && !areJamsCurrent(trip)) continue
         if (!isMet(entry.item, passageOf(entry, trip.departMs, counted), trip)) continue
         met.push({ alongM: entry.alongM, untilM: entry.untilM, delayS: entry.item.delayS * entry.share })
         counted = countedDelays(met)

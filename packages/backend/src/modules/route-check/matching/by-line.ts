@@ -47,7 +47,8 @@ const runsOf = (touches: readonly Touch[], sense: 1 | -1): Touch[][] => {
 }
 
 const drivesMainLine = (run: readonly Touch[], lengthM: number): boolean =>
-    spanOf(run) >= Math.min(WIDE_FORK_M, NEARLY_ALL * lengthM) || spanOf(run.filter(isExact)) >= FORK_M
+    spanOf(run) >= Math.min(WIDE_FORK_M, NEARLY_ALL * lengthM) ||
+    spanOf(run.filter((touch) => isExact(touch) && !isOnRamp(touch))) >= FORK_M
 
 // The operator often draws a ramp's line partly on the road that it leaves or joins, which stays open.
 const drivesRamp = (run: readonly Touch[], lengthM: number): boolean => {

@@ -57,7 +57,7 @@ export const engineConfig = (tileDir: string): ValhallaConfig => ({
             max_route_distance_factor: 5,
             max_route_time_factor: 5,
             max_search_radius: 100,
-            breakage_distance: 10_000,
+            breakage_distance: 100_000,
             interpolation_distance: 10,
             search_radius: 15,
             turn_penalty_factor: 200,

@@ -1,0 +1,39 @@
+import { readFileSync } from 'node:fs'
+
+import { realData } from './real-data.ts'
+
+/** The moment at which each recording was made. */
+const RECORDED_AT = {
+    recorded: '2026-06-13T19:46:00+02:00',
+    'recorded-jams-2025': '2025-06-01T13:55:00+02:00',
+    'recorded-jams-2026': '2026-10-25T16:35:00+01:00',
+}
+
+/** Settings for a backend on the real map with this recording at its own time. */
+export const onRecording = (name: keyof typeof RECORDED_AT) => ({
+    map: realData('map/germany.osm.pbf'),
+    feed: realData('operator', name),
+    now: RECORDED_AT[name],
+})
+
+export const readCases = (name: string) => JSON.parse(readFileSync(realData('cases', `${name}.json`), 'utf8'))
+
+interface RoadDistance {
+    fromLatLon: [number, number]
+    toLatLon: [number, number]
+    km: number
+    disputed: boolean
+}
+
+export interface CityPair {
+    points: { lat: number; lon: number }[]
+    km: number
+    disputed: boolean
+}
+
+export const cityPairs = (): CityPair[] =>
+    readCases('road-distances').routes.map(({ fromLatLon, toLatLon, km, disputed }: RoadDistance) => ({
+        points: [fromLatLon, toLatLon].map(([lat, lon]) => ({ lat, lon })),
+        km,
+        disputed,
+    }))
