@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs'
 import { join } from 'node:path'
 
 import type { Clock } from './common/clock.ts'
@@ -6,6 +7,7 @@ import type { Logger } from './common/logger.ts'
 import { findImportedMap, type ImportedMap, importMap } from './sources/map/import/index.ts'
 import type { Feed } from './sources/operator/feed.ts'
 import { DEFAULT_FEED_ADDRESS, openFeed, type Pace } from './sources/operator/index.ts'
+import { recordedReplies } from './sources/operator/recording.ts'
 import { openStandIn, type StandIn } from './sources/stand-in/index.ts'
 
 export interface SourceSettings {
@@ -33,12 +35,18 @@ const realMap = async ({ dataDir, map, onProgress, signal }: SourceSettings): Pr
     return map === undefined ? findImportedMap(mapDir) : importMap({ source: map, mapDir, onProgress, signal })
 }
 
-/** Real reports on the schematic map would give wrong answers. */
-export const checkFeedHasMap = async (settings: Pick<SourceSettings, 'dataDir' | 'map' | 'feed'>): Promise<void> => {
-    const { dataDir, map, feed } = settings
-    if (feed !== undefined && map === undefined && (await findImportedMap(mapDirIn(dataDir))) === null) {
+/** What is wrong with the feed and can be told before the import. */
+export const checkFeed = async ({
+    dataDir,
+    map,
+    feed,
+}: Pick<SourceSettings, 'dataDir' | 'map' | 'feed'>): Promise<void> => {
+    if (feed === undefined) return
+    // Real reports on the schematic map would give wrong answers.
+    if (map === undefined && (await findImportedMap(mapDirIn(dataDir))) === null) {
         throw new SetupFailure('--feed needs a real map, and none has been imported: add --map with an .osm.pbf file.')
     }
+    if (existsSync(feed)) await recordedReplies(feed)
 }
 
 export const openSources = async (settings: SourceSettings): Promise<Sources> => {

@@ -9,13 +9,13 @@ import compression from 'compression'
 import type { Hono } from 'hono'
 
 import { failureResponse } from './http/failures.ts'
+import { gracefulClose } from './http/graceful-close.ts'
 import type { NodeEnv } from './http/node-env.ts'
 import { refuseUnreadable, unreadableRequest } from './http/unreadable-requests.ts'
 
 const ARRIVAL_MS = 10 * SECOND_MS
 // Longer than the 60 s for which common proxies keep an idle connection, so that they close it first.
 const IDLE_MS = 65 * SECOND_MS
-const STOP_GRACE_MS = 10 * SECOND_MS
 const MAX_CONNECTIONS = 10_000
 
 export interface Endpoint {
@@ -63,18 +63,12 @@ export const serve = async (app: Hono<NodeEnv>, endpoint: Endpoint): Promise<Run
     server.maxConnections = MAX_CONNECTIONS
     server.timeout = IDLE_MS
     server.on('request', listenerFor(app)).on('clientError', refuseUnreadable)
+    const close = gracefulClose(server)
     await once(server.listen(port, host), 'listening')
 
     const hostname = isIPv6(host) ? `[${host}]` : host
     return {
         url: `${tls === undefined ? 'http' : 'https'}://${hostname}:${(server.address() as AddressInfo).port}`,
-        close: async () => {
-            // close() ends only the connections that are idle at that moment.
-            const sweep = setInterval(() => server.closeIdleConnections(), 20)
-            const deadline = setTimeout(() => server.closeAllConnections(), STOP_GRACE_MS)
-            await once(server.close(), 'close')
-            clearInterval(sweep)
-            clearTimeout(deadline)
-        },
+        close,
     }
 }

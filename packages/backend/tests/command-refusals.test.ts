@@ -1,5 +1,7 @@
 import { once } from 'node:events'
+import { mkdir } from 'node:fs/promises'
 import { createServer } from 'node:net'
+import { join } from 'node:path'
 
 import { expect, onTestFinished, test } from 'vitest'
 
@@ -28,7 +30,7 @@ test.each([
     [['check', '--feed', 'docs'], '--map'],
     [['--sample', '--feed', 'docs'], '--sample'],
     [['--map', 'no-such.osm.pbf', '--feed', 'docs'], 'no-such.osm.pbf'],
-    [['--map', 'package.json', '--feed', 'docs'], 'package.json'],
+    [['--map', 'package.json', '--feed', 'docs'], 'docs'],
     [['--map', 'package.json', '--feed', 'no-such-folder'], 'no-such-folder'],
     [['--data-dir', 'package.json/data'], '--data-dir'],
     [['--web-dir', 'docs'], '--web-dir'],
@@ -37,6 +39,12 @@ test.each([
     [['--tls-cert', 'package.json', '--tls-key', 'package.json'], 'PEM'],
     [['feedback', '--data-dir', 'no-such-folder'], 'no-such-folder'],
 ])('%j gets one line that names %s', (args, cause) => expectOneLine(args, cause))
+
+test('a file that is no map is named', async () => {
+    const recording = await dirForTest()
+    await mkdir(join(recording, 'A1'))
+    await expectOneLine(['--map', 'package.json', '--feed', recording], 'package.json')
+})
 
 test('a bad environment variable is named', () => expectOneLine([], 'MOTORWAY_NOW', { env: { MOTORWAY_NOW: '1' } }))
 

@@ -2,6 +2,7 @@ import { DEFAULT_DATA_DIR } from './data-dir.ts'
 import { FLAGS } from './flags.ts'
 
 const GERMANY_EXTRACT = 'https://download.geofabrik.de/europe/germany-latest.osm.pbf'
+const NPM_COMMANDS: Record<string, string> = { start: 'npm start --', app: 'npm run app --' }
 
 const flagLines = FLAGS.map(
     ({ name, value = '', variable, description }) =>
@@ -26,7 +27,7 @@ To go live:
   motorway-traffic --map ${GERMANY_EXTRACT}`
 
 export const sampleNotice = (environment: NodeJS.ProcessEnv): string => {
-    const command = environment.npm_lifecycle_event === 'start' ? 'npm start --' : 'motorway-traffic'
+    const command = NPM_COMMANDS[environment.npm_lifecycle_event ?? ''] ?? 'motorway-traffic'
     return `This is the stand-in: a schematic map and sample data, not real traffic. To go live:
   ${command} --map ${GERMANY_EXTRACT}`
 }

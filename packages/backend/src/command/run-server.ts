@@ -31,7 +31,7 @@ const stopSignal = (): AbortSignal => {
 export const checkStart = async (flags: Flags): ReturnType<typeof checkedSettings> => {
     await loadNativeParts()
     const settings = await checkedSettings(flags)
-    await (await import('../open-sources.ts')).checkFeedHasMap(settings)
+    await (await import('../open-sources.ts')).checkFeed(settings)
     return settings
 }
 
@@ -43,6 +43,7 @@ export const runServer = async (flags: Flags, log: Logger): Promise<void> => {
     const signal = stopSignal()
     const backend = await startBackend({ ...settings, log, onProgress: console.log, signal })
     console.log(`Listening on ${backend.url}\n${NOTICES[backend.source]}`)
+    if (settings.webDir === undefined) console.log('Only the API is served: "npm run build" adds the web app.')
     if (!signal.aborted) await once(signal, 'abort')
     await backend.close()
 }
