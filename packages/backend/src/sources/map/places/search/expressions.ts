@@ -9,9 +9,9 @@ const MAX_COMPLETIONS = 32
 /** Terms hold only letters and digits, so nothing that was typed can act as FTS5 syntax. */
 const phrasesFor = (term: string, isPrefix: boolean, vocabulary: Vocabulary): string[] => {
     if (!isPrefix) return vocabulary.has(term) ? [`"${term}"`] : []
-    // For a prefix that it has not indexed, FTS5 would read every row of every completion before giving the first.
+    // FTS5 would read every row of a prefix that it has not indexed, so a long one is spelled out or cut short.
     const completions = vocabulary.completions(term, term.length > LONGEST_INDEXED_PREFIX ? MAX_COMPLETIONS : 0)
-    return completions?.map((each) => `"${each}"`) ?? [`"${term}"*`]
+    return completions?.map((each) => `"${each}"`) ?? [`"${term.slice(0, LONGEST_INDEXED_PREFIX)}"*`]
 }
 
 /** Null where nothing can match. */

@@ -1,7 +1,7 @@
 import type { Entry } from '../entry.ts'
 import { kmBetween } from '../geometry.ts'
 import type { IndexReader } from '../index-reader.ts'
-import { isPostcode } from '../spelling.ts'
+import { isPostcode, isStreetWord, longFormOf } from '../spelling.ts'
 
 import { expressionsFor } from './expressions.ts'
 import { type Match, matchEntry } from './match.ts'
@@ -42,7 +42,8 @@ const lookUpPart = (index: IndexReader, words: QueryWord[], postcodeTowns: strin
     for (let dropped = 1; dropped <= MAX_WORDS_DROPPED && dropped < words.length; dropped++) {
         const hits = [words.slice(0, -dropped), words.slice(dropped)].flatMap((part) => {
             const finished = asFinished(plainReadings(part, index.vocabulary))
-            const isTelling = part.filter(({ isOptional }) => !isOptional).length > 1
+            const isTelling =
+                part.filter(({ text, isOptional }) => !isOptional && !isStreetWord(longFormOf(text))).length > 1
             return lookUp(index, part, [...finished, ...postcodeReadings(part, postcodeTowns)]).filter(
                 ({ isWholeName, entry }) => isWholeName && (isTelling || ['town', 'postcode'].includes(entry.kind))
             )

@@ -5,7 +5,7 @@ import type { QueryWord } from './query-words.ts'
 import type { Reading } from './readings.ts'
 
 // All in the units of importance: 1 is worth ten times the people.
-export const WHOLE_NAME = 2
+const WHOLE_NAME = 2
 const COST = {
     otherName: 0.5,
     code: 2.2,

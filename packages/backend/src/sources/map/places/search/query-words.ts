@@ -1,8 +1,10 @@
 import { isNumber, isSlight, spelledOut, withoutUmlauts, wordSet } from '../spelling.ts'
 
 const MAX_WORDS = 12
+/** Each word that may go on makes the search slower. */
+const MAX_FULL_STOPS = 2
 /** A house number with its letter, another number, or a word with its full stop. */
-const QUERY_WORD = /(?<!\d)(\d{1,4})(?:([a-z])| ([a-h]))(?![\p{L}.])|(\d+)|(\p{L}+)(\.)?/gu
+const QUERY_WORD = /\d{1,4}(?:[a-z]| [a-h])(?![\p{L}.])|\d+|\p{L}+\.?/gu
 /** Pasted addresses end in these, and no map repeats them on each street. */
 const COUNTRY = /(?<=[\p{L}\d.])[\s,]+(deutschland|germany)\W*$|\bde?-(?=\d{5})/gu
 
@@ -23,15 +25,14 @@ export interface QueryWord {
 }
 
 export const readWords = (query: string): QueryWord[] => {
-    const found = [...spelledOut(query).replace(COUNTRY, '').matchAll(QUERY_WORD)].slice(0, MAX_WORDS)
-    const words = found.map(
-        ([, house = '', letter = '', spacedLetter = '', number = '', letters = '', stop], index) => {
-            const spelled = house + letter + spacedLetter + number + letters
-            const text = isNumber(spelled) ? spelled : withoutUmlauts(spelled)
-            const isLast = index === found.length - 1
-            const isOptional = isSlight(text) ? !isLast || isNumber(text) : index > 0 && REGIONS.has(text)
-            return { text, spelled, mayGoOn: isLast || stop !== undefined, isOptional }
-        }
-    )
+    const found = (spelledOut(query).replace(COUNTRY, '').match(QUERY_WORD) ?? []).slice(0, MAX_WORDS)
+    const clipped = found.flatMap((word, index) => (/..\./.test(word) ? [index] : [])).slice(0, MAX_FULL_STOPS)
+    const words = found.map((word, index) => {
+        const spelled = word.replace(/[ .]/, '')
+        const text = isNumber(spelled) ? spelled : withoutUmlauts(spelled)
+        const isLast = index === found.length - 1
+        const isOptional = isSlight(text) ? !isLast || isNumber(text) : index > 0 && REGIONS.has(text)
+        return { text, spelled, mayGoOn: isLast || clipped.includes(index), isOptional }
+    })
     return words.every(({ isOptional }) => isOptional) ? words.map((word) => ({ ...word, isOptional: false })) : words
 }

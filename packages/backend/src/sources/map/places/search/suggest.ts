@@ -7,12 +7,10 @@ import { spelledOut, withoutUmlauts } from '../spelling.ts'
 
 import { readCoordinates } from './coordinates.ts'
 import { findHits, type Hit } from './find-hits.ts'
-import { WHOLE_NAME } from './match.ts'
 import { type QueryWord, readWords } from './query-words.ts'
 
 const MAX_SUGGESTIONS = 8
-const MAX_FAVOURED_NAMESAKES = 3
-const SMALL_PLACE_IMPORTANCE = 3.6
+const NAMESAKES = { favoured: 3, costOfOthers: 1.4 }
 const SAME_PLACE_KM = 1.5
 const BONUS = { knownHouse: 0.4, codeInCapitals: 4 }
 const SPELLING_COST = { umlautTyped: 1.2, umlautLeftOut: 0.7 }
@@ -75,11 +73,9 @@ const suggestions = (index: IndexReader, query: string): Suggestion[] => {
             (hit.entry.code === query.trim() ? BONUS.codeInCapitals : 0)
         return { suggestion, hit, score: hit.score + bonus - spellingCost(hit, words) }
     })
-    // Otherwise eight hamlets named Berg would push out Bergisch Gladbach while it is being typed.
-    const namesakes = scored
-        .filter(({ hit }) => hit.isWholeName && hit.entry.importance < SMALL_PLACE_IMPORTANCE)
-        .sort(bestFirst)
-    if (words.length === 1) for (const each of namesakes.slice(MAX_FAVOURED_NAMESAKES)) each.score -= WHOLE_NAME
+    // Otherwise eight villages named Berg would push out Bergisch Gladbach while it is being typed.
+    const namesakes = scored.filter(({ hit }) => hit.isWholeName).sort(bestFirst)
+    if (words.length === 1) for (const each of namesakes.slice(NAMESAKES.favoured)) each.score -= NAMESAKES.costOfOthers
     return distinct(scored.sort(bestFirst).map(({ suggestion }) => suggestion))
 }
 

@@ -19,7 +19,11 @@ const suspectWords = (words: QueryWord[], readings: Reading[], vocabulary: Vocab
         .filter(({ text }) => vocabulary.has(text))
         .flatMap(({ start, end }) => words.slice(start, end))
     const unknown = long.filter((word) => !known.includes(word))
-    const suspects = unknown.length > 0 ? unknown : long
+    // A word just begun matches so much that trying every slip beside it would be slow.
+    const isJustBegun = words.some(
+        ({ text, mayGoOn, isOptional }) => mayGoOn && !isOptional && text.length < WORD_LENGTH.min - 1
+    )
+    const suspects = unknown.length > 0 || isJustBegun ? unknown : long
     return suspects.length > MAX_SUSPECT_WORDS ? [] : suspects
 }
 
