@@ -11,7 +11,8 @@ import { pointsThrough, storeRoute, tripMeeting } from './support/stored-trips'
 
 const points = pointsThrough('Bonn', 'Siegen')
 
-const press = async (name: string | RegExp) => fireEvent.press(await screen.findByRole('button', { name }))
+// The last, as a dialog lies above the rest.
+const press = async (name: string | RegExp) => fireEvent.press((await screen.findAllByRole('button', { name })).at(-1)!)
 
 const openResult = async () => {
     backend.on('/route-check', () => tripMeeting())

@@ -15,6 +15,10 @@ jest.mock('@react-native-community/netinfo', () => require('./fake-network').net
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }))
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }))
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'en' }] }))
+// As Metro does: in the compiled copy, Babel does not recognise the gestures' worklets.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+    require('react-native-gesture-handler/src/components/ReanimatedSwipeable')
+)
 jest.mock('react-native-maps', () => {
     const { View } = require('react-native')
     return { __esModule: true, default: View, Marker: View, Polyline: View, PROVIDER_GOOGLE: 'google' }

@@ -1,6 +1,5 @@
 import type { Detour, LatLon, RoutePoint } from '@motorway-traffic/shared'
 import ChevronUp from 'lucide-react-native/icons/chevron-up'
-import Navigation from 'lucide-react-native/icons/navigation'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
@@ -23,7 +22,7 @@ export const HandOffButton = (props: HandOffButtonProps): ReactElement => {
     const { session, busy, start, choose, switchApp, openLeg, close } = useHandOff(points, via)
     return (
         <Box flexDirection="row" gap="s">
-            <Button flex={1} label={t('open')} icon={Navigation} busy={busy} onPress={start} />
+            <Button flex={1} label={t('open')} paddingHorizontal="s" busy={busy} onPress={start} />
             <IconButton
                 icon={ChevronUp}
                 label={t('another')}

@@ -6,9 +6,13 @@ import { useTranslation } from 'react-i18next'
 
 import { tripKey } from '../../lib/saved-route'
 import { saveRoute, updateRoute, useSavedRoute } from '../../stores/saved-routes'
-import { Button } from '../ui/button'
+import { sizes } from '../../theme'
+import { Dialog } from '../ui/dialog'
+import { Glyph } from '../ui/glyph'
+import { Text } from '../ui/primitives'
+import { Tappable } from '../ui/tappable'
 
-import { RouteNameDialog } from './route-name-dialog'
+import { RouteNameForm } from './route-name-form'
 import { suggestedName } from './route-words'
 
 interface SaveRouteButtonProps {
@@ -25,22 +29,28 @@ export const SaveRouteButton = ({ points, savedRouteId, onSaved }: SaveRouteButt
     const saved = opened !== undefined && tripKey(opened.points) === tripKey(points) ? opened : undefined
     const save = (name: string): Promise<void> =>
         saved === undefined ? saveRoute(name, points).then(onSaved) : updateRoute(saved.id, { name })
+    const close = (): void => setNaming(false)
     return (
         <>
-            <Button
-                look="outlined"
-                {...(saved === undefined
-                    ? { icon: Bookmark, label: t('save') }
-                    : { icon: BookmarkCheck, label: t('saved'), 'aria-label': t('savedAs', { name: saved.name }) })}
+            <Tappable
+                aria-label={saved === undefined ? t('save') : t('savedAs', { name: saved.name })}
                 onPress={() => setNaming(true)}
-            />
+                alignItems="center"
+                justifyContent="center"
+                paddingHorizontal="xs"
+                borderRadius="card"
+                borderWidth={sizes.hairline}
+                borderColor="outline"
+            >
+                <Glyph icon={saved === undefined ? Bookmark : BookmarkCheck} color="text" />
+                <Text variant="caption" color="text">
+                    {t(saved === undefined ? 'confirmSave' : 'saved')}
+                </Text>
+            </Tappable>
             {naming && (
-                <RouteNameDialog
-                    title={saved === undefined ? t('save') : t('renameTitle')}
-                    initialName={saved?.name ?? suggestedName(points)}
-                    onSave={save}
-                    onClose={() => setNaming(false)}
-                />
+                <Dialog title={t(saved === undefined ? 'save' : 'renameTitle')} onClose={close}>
+                    <RouteNameForm initialName={saved?.name ?? suggestedName(points)} onSave={save} onClose={close} />
+                </Dialog>
             )}
         </>
     )

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react'
+import type { ComponentProps, ReactElement } from 'react'
 
 import { joinFacts } from '../../lib/format'
 import { SECTION_LOOKS } from '../reports/section-looks'
@@ -9,25 +9,21 @@ import { Text } from '../ui/primitives'
 import { keyFacts, type ServiceEntry, whereabouts } from './service-words'
 import { TruckBadge } from './truck-badge'
 
-interface ServiceRowProps {
+interface ServiceRowProps extends Pick<ComponentProps<typeof ListRow>, 'trailing' | 'borderBottomWidth'> {
     entry: ServiceEntry
     onPress: () => void
     /** Goes before the motorway and direction, such as the kilometre on a route. */
     lead?: string
     note?: string
-    selected?: boolean
-    /** In place of the chevron; null for nothing. */
-    trailing?: ReactNode
 }
 
-export const ServiceRow = ({ entry, lead, note, selected = false, ...row }: ServiceRowProps): ReactElement => {
+export const ServiceRow = ({ entry, lead, note, ...row }: ServiceRowProps): ReactElement => {
     const facts = keyFacts(entry)
     return (
         <ListRow
             title={entry.item.name}
             detail={joinFacts(lead, whereabouts(entry.item))}
             badge={<Disc {...SECTION_LOOKS[entry.section]} />}
-            backgroundColor={selected ? 'recessed' : 'none'}
             {...row}
         >
             {facts !== '' && <Text variant="detail">{facts}</Text>}

@@ -7,9 +7,9 @@ import { deleteRoute } from '../../stores/saved-routes'
 import { ErrorText } from '../ui/error-text'
 import { Text } from '../ui/primitives'
 
-import { ConfirmDialog } from './confirm-dialog'
+import { ConfirmButtons } from './confirm-buttons'
 
-export const DeleteRouteDialog = ({ route, onClose }: { route: SavedRoute; onClose: () => void }): ReactElement => {
+export const DeleteRouteForm = ({ route, onClose }: { route: SavedRoute; onClose: () => void }): ReactElement => {
     const { t } = useTranslation('savedRoutes')
     const [failed, setFailed] = useState(false)
     const remove = (): void => {
@@ -18,14 +18,10 @@ export const DeleteRouteDialog = ({ route, onClose }: { route: SavedRoute; onClo
             .then(onClose, () => setFailed(true))
     }
     return (
-        <ConfirmDialog
-            title={t('deleteTitle', { name: route.name })}
-            confirmLabel={t('delete')}
-            onConfirm={remove}
-            onClose={onClose}
-        >
+        <>
             <Text variant="detail">{t('deleteWarning')}</Text>
             {failed && <ErrorText>{t('deleteFailed')}</ErrorText>}
-        </ConfirmDialog>
+            <ConfirmButtons label={t('delete')} onConfirm={remove} onCancel={onClose} />
+        </>
     )
 }

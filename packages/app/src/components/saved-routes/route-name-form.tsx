@@ -4,17 +4,16 @@ import { useTranslation } from 'react-i18next'
 import { MAX_ROUTE_NAME_LENGTH, routeNameProblem, tidyRouteName } from '../../lib/saved-route'
 import { TextField } from '../ui/text-field'
 
-import { ConfirmDialog } from './confirm-dialog'
+import { ConfirmButtons } from './confirm-buttons'
 
-interface RouteNameDialogProps {
-    title: string
+interface RouteNameFormProps {
     initialName: string
-    /** The dialog closes once this resolves, and keeps the name if it rejects. */
+    /** The form closes once this resolves, and keeps the name if it rejects. */
     onSave: (name: string) => Promise<void>
     onClose: () => void
 }
 
-export const RouteNameDialog = ({ title, initialName, onSave, onClose }: RouteNameDialogProps): ReactElement => {
+export const RouteNameForm = ({ initialName, onSave, onClose }: RouteNameFormProps): ReactElement => {
     const { t } = useTranslation('savedRoutes')
     const [typed, setTyped] = useState(initialName)
     const [progress, setProgress] = useState<'typing' | 'refused' | 'saving' | 'failed'>('typing')
@@ -32,13 +31,7 @@ export const RouteNameDialog = ({ title, initialName, onSave, onClose }: RouteNa
         return tellNow ? t(`nameProblem.${problem}`, { max: MAX_ROUTE_NAME_LENGTH }) : undefined
     }
     return (
-        <ConfirmDialog
-            title={title}
-            confirmLabel={t('confirmSave')}
-            busy={progress === 'saving'}
-            onConfirm={submit}
-            onClose={onClose}
-        >
+        <>
             <TextField
                 label={t('name')}
                 value={typed}
@@ -50,6 +43,12 @@ export const RouteNameDialog = ({ title, initialName, onSave, onClose }: RouteNa
                 returnKeyType="done"
                 submitBehavior="submit"
             />
-        </ConfirmDialog>
+            <ConfirmButtons
+                label={t('confirmSave')}
+                busy={progress === 'saving'}
+                onConfirm={submit}
+                onCancel={onClose}
+            />
+        </>
     )
 }
