@@ -1,12 +1,15 @@
 import { spawn } from 'node:child_process'
 import { once } from 'node:events'
 import { existsSync } from 'node:fs'
-import { readdir } from 'node:fs/promises'
+import { readdir, rm, statfs } from 'node:fs/promises'
 import { createRequire } from 'node:module'
 import { dirname, join } from 'node:path'
 import { createInterface } from 'node:readline'
 
+import { DISK_FULL, INTERRUPTED, NO_ROADS } from './import-failure.ts'
 import type { ImportJob } from './import-job.ts'
+
+const LEAST_FREE_BYTES = 2 ** 20
 
 const OPTIONS = {
     include_pedestrian: false,
@@ -38,7 +41,7 @@ const findBuilder = (): string => {
 export const buildTiles = async (file: string, tileDir: string, { onProgress, signal }: ImportJob): Promise<void> => {
     signal.throwIfAborted()
     const config = { mjolnir: { tile_dir: tileDir, ...OPTIONS }, logging: { type: 'std_err', color: false } }
-    const builder = spawn(findBuilder(), ['--inline-config', JSON.stringify(config), file], {
+    const builder = spawn(findBuilder(), ['--inline-config', JSON.stringify(config), '--end', 'validate', file], {
         stdio: ['ignore', 'ignore', 'pipe'],
     })
     const stop = (): boolean => builder.kill('SIGKILL')
@@ -55,9 +58,13 @@ export const buildTiles = async (file: string, tileDir: string, { onProgress, si
     })
     await once(builder, 'close').finally(() => signal.removeEventListener('abort', stop))
 
+    // On a full disk the builder crashes or writes short files. It stops before its clean-up, so that this still shows.
+    const { bavail, bsize } = await statfs(dirname(tileDir))
+    if (bavail * bsize < LEAST_FREE_BYTES) throw new Error(DISK_FULL)
     if (builder.signalCode === 'SIGKILL') throw new Error('the road builder was killed, probably for lack of memory')
-    if (builder.signalCode === 'SIGINT' || builder.signalCode === 'SIGTERM') throw new Error('it was interrupted')
+    if (builder.signalCode === 'SIGINT' || builder.signalCode === 'SIGTERM') throw new Error(INTERRUPTED)
     if (builder.exitCode !== 0) throw new Error(`the road builder failed (${lastLine})`)
     const written = await readdir(tileDir, { recursive: true })
-    if (!written.some((name) => name.endsWith('.gph'))) throw new Error('it holds no roads for cars')
+    if (!written.some((name) => name.endsWith('.gph'))) throw new Error(NO_ROADS)
+    for (const name of written.filter((each) => each.endsWith('.bin'))) await rm(join(tileDir, name))
 }

@@ -1,6 +1,9 @@
 import { SetupFailure } from '../../../common/errors.ts'
 
-const DISK_FULL = 'the disk is full'
+export const DISK_FULL = 'the disk is full'
+export const INTERRUPTED = 'it was interrupted'
+export const NO_ROADS = 'it holds no roads for cars'
+
 const REASON_BY_CODE: Record<string, string> = {
     ENOSPC: DISK_FULL,
     EDQUOT: DISK_FULL,
@@ -18,7 +21,7 @@ const reasonFor = (error: unknown): string => {
 }
 
 export const importFailure = (source: string, error: unknown, signal: AbortSignal): SetupFailure => {
-    const reason = signal.aborted ? 'it was interrupted' : reasonFor(error)
+    const reason = signal.aborted ? INTERRUPTED : reasonFor(error)
     const line = `Could not import ${source}: ${reason}. Any earlier map is unchanged.`
     return new SetupFailure(line.replace(/\s+/g, ' '), { cause: error })
 }

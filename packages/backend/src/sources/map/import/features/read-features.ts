@@ -3,6 +3,7 @@ import { join } from 'node:path'
 import type { LatLon } from '@motorway-traffic/shared'
 
 import { centreOf } from '../../places/geometry.ts'
+import { NO_ROADS } from '../import-failure.ts'
 import { beginStep, type ImportJob } from '../import-job.ts'
 import { decodeBlock } from '../pbf/decode-block.ts'
 import { createIdJoin, unsortedFile } from '../pbf/id-join.ts'
@@ -90,7 +91,7 @@ export const readFeatures = async (reading: FeatureReading, job: ImportJob): Pro
             },
         })
     }
-    if (seen.roads === 0) throw new Error('it holds no roads for cars')
+    if (seen.roads === 0) throw new Error(NO_ROADS)
     onSound()
 
     const reportLocating = beginStep(job, 'Locating streets and buildings')
