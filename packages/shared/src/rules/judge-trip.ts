@@ -42,15 +42,19 @@ const delaysMet = (entries: readonly PlacedEntry[], trip: TripContext): Delay[] 
 
 const judgeEntry = (entry: PlacedEntry, delays: readonly Delay[], trip: TripContext): RouteItem => {
     const passage = passageOf(entry, trip.departMs, delays)
-    const passAt = new Date(passage.enterMs).toISOString()
-    if (!isReportEntry(entry)) return { ...entry, passAt, closeCall: false }
+    // Filled in afterwards: V8 is several times slower to add fields after a spread, and this runs for every item.
+    const judged: RouteItem = { passAt: '', closeCall: false, ...entry }
+    judged.passAt = new Date(passage.enterMs).toISOString()
+    if (!isReportEntry(judged)) return judged
 
-    const item = reportAsOf(entry.item, trip.nowMs)
-    if (!isOnOurWay(entry)) return { ...entry, item, passAt, closeCall: false }
-    if (isMet(item, passage, trip)) return { ...entry, item, relevance: 'affects', passAt, closeCall: false }
-
-    const closeCall = item.kind === 'closure' && periodNearPassing(item, passage.enterMs, trip.departMs) !== undefined
-    return { ...entry, item, relevance: 'other-time', passAt, closeCall }
+    judged.item = reportAsOf(judged.item, trip.nowMs)
+    if (!isOnOurWay(judged)) return judged
+    judged.relevance = isMet(judged.item, passage, trip) ? 'affects' : 'other-time'
+    judged.closeCall =
+        judged.relevance === 'other-time' &&
+        judged.item.kind === 'closure' &&
+        periodNearPassing(judged.item, passage.enterMs, trip.departMs) !== undefined
+    return judged
 }
 
 /** Applies the rules of time to entries that are placed on a route and ordered by distance. */

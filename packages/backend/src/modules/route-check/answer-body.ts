@@ -1,41 +1,52 @@
 import { promisify } from 'node:util'
 import { constants, crc32, deflateRaw } from 'node:zlib'
 
-import type { LatLon, RouteCheckAnswer } from '@motorway-traffic/shared'
+import type { LatLon, RouteCheckAnswer, RouteItem } from '@motorway-traffic/shared'
 
-const deflate = promisify(deflateRaw)
+import { memoByIdentity } from '../../common/memo-by-identity.ts'
 
 const GZIP_HEADER = Buffer.from([0x1f, 0x8b, 8, 0, 0, 0, 0, 0, 0, 0xff])
+const EXPECTED_RATIO = 3
 
-interface Opening {
-    deflated: Promise<Buffer>
-    crc: number
-    length: number
-}
+const deflate = (bytes: Buffer, finishFlush: number): Promise<Buffer> =>
+    promisify(deflateRaw)(bytes, {
+        level: 1,
+        finishFlush,
+        chunkSize: constants.Z_MIN_CHUNK + Math.ceil(bytes.length / EXPECTED_RATIO),
+    })
 
-const openings = new WeakMap<readonly LatLon[], Opening>()
+const fieldsOf = (value: object): string => JSON.stringify(value).slice(1, -1)
 
-// Flushed but not finished, so that the rest of any answer can follow it in the same stream.
-const openingOf = (polyline: readonly LatLon[]): Opening => {
-    const known = openings.get(polyline)
-    if (known !== undefined) return known
+/**
+ * The polyline is much of an answer and the same at any time, so it is written and compressed once for a route.
+ * Its stream is flushed but not finished, so that the rest of any answer can follow it.
+ */
+export const prepareAnswer = memoByIdentity((polyline: readonly LatLon[]) => {
     const bytes = Buffer.from(`{"route":{"polyline":${JSON.stringify(polyline)},`)
-    const deflated = deflate(bytes, { level: 1, finishFlush: constants.Z_SYNC_FLUSH, chunkSize: bytes.length + 64 })
-    const opening = { deflated, crc: crc32(bytes), length: bytes.length }
-    openings.set(polyline, opening)
-    return opening
+    return { deflated: deflate(bytes, constants.Z_SYNC_FLUSH), crc: crc32(bytes), length: bytes.length }
+})
+
+const itemBytes = memoByIdentity((item: RouteItem['item']) => Buffer.from(`"item":${JSON.stringify(item)}}`))
+
+/** All that follows the polyline. */
+const remainderOf = ({ route, items, ...rest }: RouteCheckAnswer): Buffer => {
+    const pieces = [Buffer.from(`${fieldsOf({ ...route, polyline: undefined })}},${fieldsOf(rest)},"items":[`)]
+    for (const [index, entry] of items.entries()) {
+        pieces.push(
+            Buffer.from(`${index === 0 ? '' : ','}{${fieldsOf({ ...entry, item: undefined })},`),
+            itemBytes(entry.item)
+        )
+    }
+    return Buffer.concat([...pieces, Buffer.from(']}')])
 }
 
-/** The polyline is much of an answer and the same at any time, so it is written and compressed once for a route. */
-export const gzipAnswer = async ({
-    route: { polyline, ...route },
-    ...rest
-}: RouteCheckAnswer): Promise<Buffer<ArrayBuffer>> => {
-    const opening = openingOf(polyline)
-    const bytes = Buffer.from(`${JSON.stringify(route).slice(1)},${JSON.stringify(rest).slice(1)}`)
-    const deflated = deflate(bytes, { level: 1, chunkSize: bytes.length })
+/** The answer's JSON as one gzip stream, from as many ready-made pieces as there are. */
+export const gzipAnswer = async (answer: RouteCheckAnswer): Promise<Buffer<ArrayBuffer>> => {
+    const opening = prepareAnswer(answer.route.polyline)
+    const remainder = remainderOf(answer)
+    const deflated = Promise.all([opening.deflated, deflate(remainder, constants.Z_FINISH)])
     const trailer = Buffer.alloc(8)
-    trailer.writeUInt32LE(crc32(bytes, opening.crc))
-    trailer.writeUInt32LE(opening.length + bytes.length, 4)
-    return Buffer.concat([GZIP_HEADER, ...(await Promise.all([opening.deflated, deflated])), trailer])
+    trailer.writeUInt32LE(crc32(remainder, opening.crc))
+    trailer.writeUInt32LE(opening.length + remainder.length, 4)
+    return Buffer.concat([GZIP_HEADER, ...(await deflated), trailer])
 }

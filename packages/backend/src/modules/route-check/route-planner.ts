@@ -3,6 +3,7 @@ import { LRUCache } from 'lru-cache'
 
 import type { Router } from '../../sources/map/routing/index.ts'
 
+import { prepareAnswer } from './answer-body.ts'
 import { displayLine } from './geometry/display-line.ts'
 import { measureRoute, type RouteLine } from './geometry/route-line.ts'
 import type { TownFinder } from './matching/by-direction.ts'
@@ -38,10 +39,12 @@ export const createRoutePlanner = (router: Router, index: EntryIndex, findTown: 
         const known = recent.get(key)
         if (known !== undefined) return known
 
-        const route = await router.route(points, avoid)
-        if (route === null) return null
-        const line = measureRoute(route)
-        const planned = { line, polyline: displayLine(route.path), entries: createRouteMatcher(line, index, findTown) }
+        const found = await router.route(points, avoid)
+        if (found === null) return null
+        const polyline = displayLine(found.path)
+        prepareAnswer(polyline)
+        const line = measureRoute(await found.traced)
+        const planned = { line, polyline, entries: createRouteMatcher(line, index, findTown) }
         recent.set(key, planned)
         return planned
     }

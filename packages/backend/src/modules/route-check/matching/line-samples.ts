@@ -1,5 +1,6 @@
 import type { LatLon } from '@motorway-traffic/shared'
 
+import { memoByIdentity } from '../../../common/memo-by-identity.ts'
 import type { Vector } from '../geometry/plane.ts'
 import { endOf, pieceAt, positionOn, segmentsOf } from '../geometry/segments.ts'
 
@@ -33,10 +34,4 @@ const sampleLine = (line: readonly LatLon[]): Sample[] => {
     })
 }
 
-const sampled = new WeakMap<readonly LatLon[], Sample[]>()
-
-export const samplesOf = (line: readonly LatLon[]): Sample[] => {
-    const samples = sampled.get(line) ?? sampleLine(line)
-    sampled.set(line, samples)
-    return samples
-}
+export const samplesOf = memoByIdentity(sampleLine)

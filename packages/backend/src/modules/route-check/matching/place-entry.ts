@@ -25,21 +25,17 @@ const drivenRoadAt = (line: RouteLine, atM: number, filedRoadId: string): string
     return roadIds.includes(filedRoadId) ? filedRoadId : (roadIds[0] ?? null)
 }
 
-const placed = (
-    line: RouteLine,
-    entry: FeedEntry,
-    { startM, endM, share, side }: Encounter,
-    relevance: Relevance
-): PlacedEntry => ({
-    ...entry,
-    alongM: Math.round(startM),
-    untilM: Math.round(endM),
-    enterS: Math.round(secondsAt(line, startM)),
-    leaveS: Math.round(secondsAt(line, endM)),
-    share: Math.round(share * 100) / 100,
-    drivenRoadId: drivenRoadAt(line, (startM + endM) / 2, entry.item.roadId),
-    directionUnknown: side === 'unknown',
+const placed = (line: RouteLine, entry: FeedEntry, encounter: Encounter, relevance: Relevance): PlacedEntry => ({
+    alongM: Math.round(encounter.startM),
+    untilM: Math.round(encounter.endM),
+    enterS: Math.round(secondsAt(line, encounter.startM)),
+    leaveS: Math.round(secondsAt(line, encounter.endM)),
+    share: Math.round(encounter.share * 100) / 100,
+    drivenRoadId: drivenRoadAt(line, (encounter.startM + encounter.endM) / 2, entry.item.roadId),
+    directionUnknown: encounter.side === 'unknown',
     relevance,
+    // Last, since V8 is several times slower to add fields after a spread.
+    ...entry,
 })
 
 /**

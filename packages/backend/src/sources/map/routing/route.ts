@@ -19,9 +19,20 @@ export interface Route {
     legStarts: number[]
 }
 
+/** The path comes first, so that it can be worked on while the engine looks up the edges. */
+export interface FoundRoute {
+    path: LatLon[]
+    traced: Promise<Route>
+}
+
+export interface PointFault {
+    pointIndex: number
+    isOffMap: boolean
+}
+
 export interface Router {
     /** Null when the points are not connected, or only through the places to avoid. */
-    route: (points: readonly LatLon[], avoid?: readonly LatLon[]) => Promise<Route | null>
+    route: (points: readonly LatLon[], avoid?: readonly LatLon[]) => Promise<FoundRoute | null>
     /** Says which point kept `route` from finding a way. */
-    findFault: (points: readonly LatLon[]) => Promise<{ pointIndex: number; isOffMap: boolean }>
+    findFault: (points: readonly LatLon[]) => Promise<PointFault>
 }

@@ -1,12 +1,8 @@
 import type { Actor } from '@valhallajs/valhallajs'
 
 import { isEngineError } from './engine-errors.ts'
+import type { Leg } from './find-legs.ts'
 import { readTracedLeg, TRACED_ATTRIBUTES, type TracedLeg } from './trace-reader.ts'
-
-export interface Leg {
-    shape: string
-    summary: { time: number; length: number }
-}
 
 // Walking the edges is quick, but now and then fails or stops short where a leg begins or ends. Snapping is slow.
 const METHODS = ['edge_walk', 'map_snap']
