@@ -11,7 +11,7 @@ const BATCH_ITEMS = 5000
 type Portions<Item> = AsyncGenerator<{ items: Item[]; shareDone: number }>
 
 /** Sorts more items than fit in memory into numbered files, and hands them back once, lowest number first. */
-export interface DiskBuckets<Item> {
+interface DiskBuckets<Item> {
     add: (bucket: number, item: Item) => void
     /** A whole bucket at a time. */
     drain: () => Portions<Item>

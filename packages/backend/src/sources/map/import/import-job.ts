@@ -5,14 +5,21 @@ export interface ImportJob {
 
 const PROGRESS_EVERY_MS = 3000
 
-/** Names a step, and returns the function that the step calls as it goes. That throws once the job is aborted. */
-export const beginStep = ({ onProgress, signal }: ImportJob, step: string): ((shareDone: number) => void) => {
+/** A step calls it as it goes. It throws once the job is aborted. */
+export type Report = (shareDone: number) => void
+
+/** Silent for a step that is over quickly. */
+export const reportFor = ({ onProgress, signal }: ImportJob, step: string): Report => {
     let printedAt = performance.now()
-    onProgress(step)
     return (shareDone) => {
         signal.throwIfAborted()
-        if (performance.now() - printedAt < PROGRESS_EVERY_MS || !Number.isFinite(shareDone)) return
+        if (performance.now() - printedAt < PROGRESS_EVERY_MS) return
         printedAt = performance.now()
-        onProgress(`${step}: ${Math.min(100, Math.floor(shareDone * 100))} %`)
+        onProgress(Number.isFinite(shareDone) ? `${step}: ${Math.min(100, Math.floor(shareDone * 100))} %` : step)
     }
+}
+
+export const beginStep = (job: ImportJob, step: string): Report => {
+    job.onProgress(step)
+    return reportFor(job, step)
 }

@@ -39,7 +39,7 @@ const replaceMap = async (mapDir: string, source: MapSource, job: ImportJob): Pr
     const scratchDir = join(mapDir, folder, 'scratch')
     await mkdir(scratchDir)
     const file = await source.obtain(scratchDir, job)
-    const origin = { address: source.address, stamp: source.stamp, sha256: await digestOfFile(file, job.signal) }
+    const origin = { address: source.address, stamp: source.stamp, sha256: await digestOfFile(file, job) }
     if (current?.origin.sha256 === origin.sha256 && isUsable(mapDir, current)) {
         await writeManifest(mapDir, { ...current, origin })
         return mapIn(mapDir, current)

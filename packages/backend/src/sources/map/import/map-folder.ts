@@ -26,7 +26,7 @@ const manifestSchema = z.object({
     mapDate: z.string().nullable(),
     origin: z.object({ address: z.string(), stamp: z.string().nullable(), sha256: z.string() }),
 })
-export type Manifest = z.infer<typeof manifestSchema>
+type Manifest = z.infer<typeof manifestSchema>
 
 export const mapIn = (mapDir: string, { folder, mapDate }: Pick<Manifest, 'folder' | 'mapDate'>): ImportedMap => ({
     tileDir: join(mapDir, folder, 'tiles'),
@@ -73,6 +73,8 @@ export const writeManifest = async (mapDir: string, manifest: Omit<Manifest, 'fo
 /** The previous map stays, since a server that started before the import still reads its tiles. */
 export const removeLeftovers = async (mapDir: string): Promise<void> => {
     const manifest = await readManifest(mapDir)
+    const mayHideAGoodMap = manifest === null && existsSync(join(mapDir, MANIFEST_FILE))
+    if (mayHideAGoodMap) return
     for (const name of await readdir(mapDir)) {
         if (IMPORT_FOLDER.test(name) && name !== manifest?.folder && name !== manifest?.previousFolder) {
             await rm(join(mapDir, name), { recursive: true, force: true, maxRetries: 3 })

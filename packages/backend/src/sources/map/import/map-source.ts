@@ -4,9 +4,9 @@ import { stat } from 'node:fs/promises'
 import { join, resolve } from 'node:path'
 import { pipeline } from 'node:stream/promises'
 
-import { beginStep, type ImportJob } from './import-job.ts'
+import { beginStep, type ImportJob, type Report, reportFor } from './import-job.ts'
 
-const HEAD_TIMEOUT_MS = 1000
+const HEAD_TIMEOUT_MS = 5000
 
 export interface MapSource {
     /** A digest, since a URL can hold a token. */
@@ -20,9 +20,19 @@ export interface MapSource {
 
 const digestOf = (text: string): string => createHash('sha256').update(text).digest('hex')
 
-export const digestOfFile = async (file: string, signal: AbortSignal): Promise<string> => {
+const reporting = (totalBytes: number, report: Report) =>
+    async function* (chunks: AsyncIterable<Uint8Array>): AsyncGenerator<Uint8Array> {
+        let bytes = 0
+        for await (const chunk of chunks) {
+            report((bytes += chunk.length) / totalBytes)
+            yield chunk
+        }
+    }
+
+export const digestOfFile = async (file: string, job: ImportJob): Promise<string> => {
     const hash = createHash('sha256')
-    await pipeline(createReadStream(file, { highWaterMark: 1 << 20 }), hash, { signal })
+    const progress = reporting((await stat(file)).size, reportFor(job, 'Checking the file'))
+    await pipeline(createReadStream(file, { highWaterMark: 1 << 20 }), progress, hash)
     return hash.digest('hex')
 }
 
@@ -31,15 +41,8 @@ const download = async (url: string, scratchDir: string, job: ImportJob): Promis
     const response = await fetch(url, { signal: job.signal })
     if (!response.ok || response.body === null) throw new Error(`its server answered ${response.status}`)
     const file = join(scratchDir, 'download.osm.pbf')
-    const target = createWriteStream(file)
-    const size = Number(response.headers.get('content-length'))
-    const reporting = async function* (chunks: AsyncIterable<Uint8Array>): AsyncGenerator<Uint8Array> {
-        for await (const chunk of chunks) {
-            report(target.bytesWritten / size)
-            yield chunk
-        }
-    }
-    await pipeline(response.body, reporting, target)
+    const progress = reporting(Number(response.headers.get('content-length')), report)
+    await pipeline(response.body, progress, createWriteStream(file))
     return file
 }
 

@@ -1,5 +1,6 @@
 import { countWhile } from '../../places/count-while.ts'
 import { createDiskBuckets } from '../disk-buckets.ts'
+import type { Report } from '../import-job.ts'
 
 import { type BlockVisitor, decodeBlock } from './decode-block.ts'
 import type { BlockPlace, PbfFile } from './pbf-file.ts'
@@ -7,16 +8,16 @@ import type { BlockPlace, PbfFile } from './pbf-file.ts'
 const BLOCKS_PER_BUCKET = 16
 
 /** Hands over, once, each item that waits for this id. Ids must come in ascending order. */
-export type TakeWaiting<Item> = (id: number) => Item | undefined
+type TakeWaiting<Item> = (id: number) => Item | undefined
 
 /**
  * A way names its nodes by id, and they came earlier in the file. In place of keeping every node, items wait on disk,
  * filed by the blocks that hold their id, and those blocks are read again. The same joins relations to their ways.
  */
-export interface IdJoin<Item> {
+interface IdJoin<Item> {
     see: (id: number, block: BlockPlace) => void
     waitFor: (id: number, item: Item) => void
-    run: (visitorFor: (take: TakeWaiting<Item>) => BlockVisitor, report: (shareDone: number) => void) => Promise<void>
+    run: (visitorFor: (take: TakeWaiting<Item>) => BlockVisitor, report: Report) => Promise<void>
 }
 
 export const unsortedFile = (): Error => new Error('it is not sorted by type and id (`osmium sort` does that)')
