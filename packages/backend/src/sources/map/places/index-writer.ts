@@ -27,7 +27,7 @@ const FINISH = `
     CREATE VIRTUAL TABLE temp.terms USING fts5vocab (main, search, row);
     INSERT INTO vocabulary SELECT group_concat(term || ' ', '') FROM temp.terms`
 
-export interface IndexWriter {
+interface IndexWriter {
     /** The most important entries must come first. */
     append: (entries: PackedEntry[]) => void
     finish: () => void

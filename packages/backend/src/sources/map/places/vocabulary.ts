@@ -16,7 +16,7 @@ export interface Vocabulary {
     /** Null if there are more than `most`. */
     completions: (prefix: string, most: number) => string[] | null
     /** The terms and beginnings of terms that are one wrong, missing, surplus or swapped letter away, commonest first. */
-    corrections: (word: string) => { text: string; isTerm: boolean }[]
+    corrections: (word: string, trustedLetters?: number) => { text: string; isTerm: boolean }[]
 }
 
 const sizeOf = ({ start, end }: Branch): number => end - start
@@ -48,14 +48,15 @@ export const createVocabulary = (terms: string): Vocabulary => {
     }
     const isTerm = (branch: Branch): boolean => sizeOf(descend(branch, TERM_END)) > 0
 
-    const corrections: Vocabulary['corrections'] = (word) => {
+    const corrections: Vocabulary['corrections'] = (word, trustedLetters = 0) => {
         const found = new Map<string, Branch>()
         const consider = (from: Branch, rest: string): void => {
             const branch = descend(from, rest)
             const offset = offsets[branch.start] ?? 0
             if (sizeOf(branch) > 0) found.set(terms.slice(offset, offset + branch.depth), branch)
         }
-        for (let at = 0, head = root; at <= word.length && sizeOf(head) > 0; head = descend(head, word.charAt(at++))) {
+        let head = descend(root, word.slice(0, trustedLetters))
+        for (let at = trustedLetters; at <= word.length && sizeOf(head) > 0; head = descend(head, word.charAt(at++))) {
             const [rest, tail] = [word.slice(at), word.slice(at + 1)]
             consider(head, tail)
             consider(head, tail.charAt(0) + word.charAt(at) + tail.slice(1))

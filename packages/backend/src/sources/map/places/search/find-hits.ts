@@ -7,7 +7,7 @@ import { expressionsFor } from './expressions.ts'
 import { type Match, matchEntry } from './match.ts'
 import type { QueryWord } from './query-words.ts'
 import { asFinished, plainReadings, postcodeReadings, type Reading } from './readings.ts'
-import { typoReadings } from './typos.ts'
+import { townTypoReadings, typoReadings } from './typos.ts'
 
 /** Under this score a single word may be a slip for a better-known place. */
 const DOUBTFUL_SCORE = { whole: 5.4, begun: 4.2 }
@@ -26,15 +26,18 @@ const hitsAmong = (entries: Entry[], words: QueryWord[], readings: Reading[]): H
 const lookUp = (index: IndexReader, words: QueryWord[], readings: Reading[]): Hit[] =>
     hitsAmong(index.find(expressionsFor(words, readings, index.vocabulary)), words, readings)
 
+const isConvincing = ({ score, isWholeName }: Hit): boolean => score >= DOUBTFUL_SCORE[isWholeName ? 'whole' : 'begun']
+
 const lookUpWithTypos = (index: IndexReader, words: QueryWord[], postcodeTowns: string[]): Hit[] => {
     const readings = [...plainReadings(words, index.vocabulary), ...postcodeReadings(words, postcodeTowns)]
     const hits = lookUp(index, words, readings)
-    const isConvincing = ({ score, isWholeName }: Hit): boolean =>
-        words.length > 1 || score >= DOUBTFUL_SCORE[isWholeName ? 'whole' : 'begun']
-    if (hits.some(isConvincing)) return hits
-    const typos = typoReadings(words, readings, index.vocabulary)
-    if (typos.length === 0) return hits
-    return [...hits, ...lookUp(index, words, words.length === 1 ? typos : [...readings, ...typos])]
+    if (hits.length === 0) {
+        const typos = typoReadings(words, readings, index.vocabulary)
+        return typos.length === 0 ? [] : lookUp(index, words, [...readings, ...typos])
+    }
+    const [word] = words
+    if (word === undefined || words.length > 1 || hits.some(isConvincing)) return hits
+    return [...hits, ...lookUp(index, words, townTypoReadings(word, index.vocabulary))]
 }
 
 /** "Hotel Adler Köln" and "Köln Innenhof 3" hold a whole name among words that the map does not have. */

@@ -1,4 +1,5 @@
 import { isNumber, longFormOf, withoutUmlauts } from '../spelling.ts'
+import { AREA_MARK } from '../terms.ts'
 import type { Vocabulary } from '../vocabulary.ts'
 
 import type { QueryWord } from './query-words.ts'
@@ -38,7 +39,7 @@ const foldedSlips = ({ spelled }: QueryWord): string[] => {
 
 const correctionsOf = (word: QueryWord, vocabulary: Vocabulary): Pick<Reading, 'text' | 'isPrefix'>[] => {
     const forms = new Set([word.text, word.spelled, longFormOf(word.text)])
-    const found = [...forms].flatMap(vocabulary.corrections).filter(({ text }) => text !== word.text)
+    const found = [...forms].flatMap((form) => vocabulary.corrections(form)).filter(({ text }) => text !== word.text)
     const terms = [
         ...foldedSlips(word).filter((text) => text !== word.text && vocabulary.has(text)),
         ...found.filter(({ isTerm }) => isTerm).map(({ text }) => text),
@@ -63,3 +64,12 @@ export const typoReadings = (words: QueryWord[], readings: Reading[], vocabulary
             return [alone, ...joined.flatMap((each) => (each && vocabulary.hasPrefix(each.text) ? [each] : []))]
         })
     })
+
+/** For a word that does name something small: only the towns and districts that it may be a slip for. */
+export const townTypoReadings = (word: QueryWord, vocabulary: Vocabulary): Reading[] => {
+    if (suspectWords([word], [], vocabulary).length === 0) return []
+    const corrected = vocabulary.corrections(AREA_MARK + word.text, AREA_MARK.length).filter(({ isTerm }) => isTerm)
+    return [...foldedSlips(word), ...corrected.slice(0, MAX_TERMS).map(({ text }) => text.slice(AREA_MARK.length))]
+        .filter((text) => text !== word.text && vocabulary.has(AREA_MARK + text))
+        .map((text) => ({ start: 0, end: 1, text, isPrefix: false, cost: TYPO_COST }))
+}
