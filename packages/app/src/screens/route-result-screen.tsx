@@ -35,13 +35,6 @@ export const RouteResultScreen = ({ route: { params }, navigation }: StackScreen
     const trip = useTrip(points, savedRouteId, nowMs)
     const edit = (): void => navigation.navigate('RouteEditor', { points, savedRouteId })
     const barTop = insets.top + theme.spacing.m
-    const saveButton = (
-        <SaveRouteButton
-            points={points}
-            savedRouteId={savedRouteId}
-            onSaved={(id) => navigation.setParams({ points, savedRouteId: id })}
-        />
-    )
 
     return (
         <Box flex={1} backgroundColor="page">
@@ -64,17 +57,26 @@ export const RouteResultScreen = ({ route: { params }, navigation }: StackScreen
                     nowMs={nowMs}
                     {...stage}
                     top={barTop + sizes.touch}
-                    summary={<TripSummary trip={trip} nowMs={nowMs} onEdit={edit} saveButton={saveButton} />}
+                    summary={<TripSummary trip={trip} nowMs={nowMs} onEdit={edit} />}
                 />
             </Box>
             <Box
+                flexDirection="row"
+                gap="s"
                 paddingHorizontal="l"
                 paddingTop="s"
                 borderTopWidth={sizes.hairline}
                 borderColor="hairline"
                 style={{ paddingBottom: insets.bottom + theme.spacing.s }}
             >
-                <HandOffButton points={trip.check.points} detour={trip.check.data?.detour} />
+                <SaveRouteButton
+                    points={points}
+                    savedRouteId={savedRouteId}
+                    onSaved={(id) => navigation.setParams({ points, savedRouteId: id })}
+                />
+                <Box flex={1}>
+                    <HandOffButton points={trip.check.points} detour={trip.check.data?.detour} />
+                </Box>
             </Box>
         </Box>
     )

@@ -11,6 +11,8 @@ export interface Cluster extends Xy {
     /** The marker that stands for all of them. */
     lead: MapMarker
     count: number
+    /** How many of them are of the lead's kind. */
+    alike: number
     selected: boolean
 }
 
@@ -23,8 +25,12 @@ export const clusterMarkers = (markers: readonly MapMarker[], zoom: number, sele
     for (const marker of [...markers].sort((first, second) => rankOf(first) - rankOf(second))) {
         const { x, y } = toWorld(marker.position)
         const host = clusters.find((cluster) => Math.hypot(cluster.x - x, cluster.y - y) < reach)
-        if (host === undefined) clusters.push({ x, y, lead: marker, count: 1, selected: marker.key === selectedKey })
-        else host.count += 1
+        if (host === undefined) {
+            clusters.push({ x, y, lead: marker, count: 1, alike: 1, selected: marker.key === selectedKey })
+        } else {
+            host.count += 1
+            host.alike += Number(marker.section === host.lead.section && marker.muted === host.lead.muted)
+        }
     }
     return clusters.reverse()
 }

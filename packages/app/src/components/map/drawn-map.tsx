@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import type { ViewStyle } from 'react-native'
 
-import { mapNameShadow, sizes } from '../../theme'
+import { mapNameShadow, sizes, theme } from '../../theme'
 import { Box, Text } from '../ui/primitives'
 import { Tappable } from '../ui/tappable'
 
@@ -9,7 +9,7 @@ import { isInView, toScreen, toWorld, type Xy } from './camera'
 import { DrawnLines } from './drawn-lines'
 import { MapGestures } from './map-gestures'
 import { MarkerFace, PointFace } from './marker-face'
-import { placeNames } from './place-names'
+import { type PlacedName, placeNames } from './place-names'
 import { clusterLabel, type SurfaceProps } from './surface'
 
 const centredOn = ({ x, y }: Xy, width: number, height = width): ViewStyle => ({
@@ -20,11 +20,42 @@ const centredOn = ({ x, y }: Xy, width: number, height = width): ViewStyle => ({
     transform: [{ translateX: x - width / 2 }, { translateY: y - height / 2 }],
 })
 
+const Name = ({ name }: { name: PlacedName }): ReactElement => (
+    <>
+        {name.dot !== undefined && (
+            <Box
+                height={theme.spacing.xs}
+                borderRadius="round"
+                backgroundColor="textQuiet"
+                style={centredOn(name.dot, theme.spacing.xs)}
+            />
+        )}
+        <Box style={centredOn(name, name.width, name.height)} aria-hidden>
+            <Text
+                variant={name.dot === undefined ? 'detailStrong' : 'caption'}
+                textAlign="center"
+                numberOfLines={1}
+                allowFontScaling={false}
+                selectable={false}
+                style={mapNameShadow}
+            >
+                {name.label}
+            </Text>
+        </Box>
+    </>
+)
+
 /** The map of the web build, and of a phone that cannot show Google's. */
 export const DrawnMap = ({ scene, clusters, camera, frame, controls }: SurfaceProps): ReactElement => {
     const shown = clusters
         .map((cluster) => ({ cluster, ...toScreen(cluster, camera, frame) }))
         .filter((at) => isInView(at, frame))
+    const route = scene.lines.filter(({ kind }) => kind === 'route').flatMap(({ positions }) => positions.map(toWorld))
+    const names = placeNames(
+        { points: scene.points, markers: shown, route, hasButtons: controls !== undefined },
+        camera,
+        frame
+    )
     const picture = (
         <>
             <DrawnLines lines={scene.lines} camera={camera} frame={frame} />
@@ -33,22 +64,8 @@ export const DrawnMap = ({ scene, clusters, camera, frame, controls }: SurfacePr
                     <PointFace isLast={index === scene.points.length - 1} />
                 </Box>
             ))}
-            {placeNames(scene.points, shown, camera, frame).map((name, index) => (
-                <Box
-                    key={name.isTown ? name.label : index}
-                    style={centredOn(name, name.width, name.height)}
-                    aria-hidden
-                >
-                    <Text
-                        variant={name.isTown ? 'caption' : 'detailStrong'}
-                        textAlign="center"
-                        numberOfLines={1}
-                        allowFontScaling={false}
-                        style={mapNameShadow}
-                    >
-                        {name.label}
-                    </Text>
-                </Box>
+            {names.map((name, index) => (
+                <Name key={name.dot === undefined ? index : name.label} name={name} />
             ))}
             {shown.map(({ cluster, ...at }) => (
                 <Box key={cluster.lead.key} style={centredOn(at, sizes.touch)}>

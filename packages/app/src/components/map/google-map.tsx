@@ -95,7 +95,7 @@ export const GoogleMap = (props: SurfaceProps & { onFail: () => void }): ReactEl
                 .filter((cluster) => isInView(toScreen(cluster, camera, frame), frame, frame.width))
                 .map((cluster, index) => (
                     <GoogleMarker
-                        key={[cluster.lead.key, cluster.lead.muted, cluster.count, cluster.selected].join()}
+                        key={[cluster.lead.key, cluster.lead.muted, cluster.alike, cluster.selected].join()}
                         coordinate={toLatLng(cluster.lead.position)}
                         zIndex={index + 1}
                         accessibilityLabel={clusterLabel(cluster)}

@@ -7,7 +7,7 @@ import { Box, Text } from '../ui/primitives'
 
 import type { Cluster } from './clusters'
 
-export const MarkerFace = ({ cluster: { lead, count, selected } }: { cluster: Cluster }): ReactElement => (
+export const MarkerFace = ({ cluster: { lead, alike, selected } }: { cluster: Cluster }): ReactElement => (
     <Box
         width={sizes.touch}
         height={sizes.touch}
@@ -18,7 +18,7 @@ export const MarkerFace = ({ cluster: { lead, count, selected } }: { cluster: Cl
         collapsable={false}
     >
         <Disc {...SECTION_LOOKS[lead.section]} muted={lead.muted} size={selected ? 'large' : 'regular'} />
-        {count > 1 && (
+        {alike > 1 && (
             <Box
                 position="absolute"
                 top={0}
@@ -28,7 +28,7 @@ export const MarkerFace = ({ cluster: { lead, count, selected } }: { cluster: Cl
                 backgroundColor="ink"
             >
                 <Text variant="caption" color="text" allowFontScaling={false}>
-                    +{count - 1}
+                    {alike}
                 </Text>
             </Box>
         )}

@@ -1,63 +1,93 @@
-import { sum } from '@motorway-traffic/shared'
-
 import { sizes, theme } from '../../theme'
 
-import { type Camera, type Frame, isInView, toScreen, toWorld, type Xy } from './camera'
+import { type Camera, type Frame, isInView, scaleAt, toScreen, toWorld, type Xy } from './camera'
 import type { MapPoint } from './map-scene'
 import { TOWNS } from './towns'
 
-const LETTER_WIDTH_EM = 0.62
+const LETTER_WIDTH_EM = 0.6
 const { caption, detailStrong } = theme.textVariants
+const { xs, s, m } = theme.spacing
 
+/** Centred on x and y. */
 interface Area extends Xy {
     width: number
     height: number
 }
 
-/** Centred on x and y. */
 export interface PlacedName extends Area {
     label: string
-    isTown: boolean
+    /** Where a town lies. The route's points have marks of their own. */
+    dot?: Xy
 }
 
-const overlap = (first: Area, second: Area, gap: number): boolean =>
+interface Surroundings {
+    points: readonly MapPoint[]
+    /** On the screen. */
+    markers: readonly Xy[]
+    /** In the world. */
+    route: readonly Xy[]
+    hasButtons: boolean
+}
+
+const overlap = (first: Area, second: Area, gap = 0): boolean =>
     Math.abs(first.x - second.x) < (first.width + second.width) / 2 + gap &&
     Math.abs(first.y - second.y) < (first.height + second.height) / 2 + gap
 
-const sizeOf = (label: string, font: { fontSize: number; lineHeight: number }): Omit<Area, keyof Xy> => ({
-    width: Math.min(label.length * font.fontSize * LETTER_WIDTH_EM + theme.spacing.s, sizes.map.nameWidth),
-    height: font.lineHeight,
-})
-
-/** The route's points are named on the side away from the route; towns fill the room that is left. */
-export const placeNames = (
-    points: readonly MapPoint[],
-    markers: readonly Xy[],
-    camera: Camera,
-    frame: Frame
+/** The name to the right of, to the left of, below and above a place. */
+const namesAround = (
+    label: string,
+    { x, y }: Xy,
+    font: typeof caption | typeof detailStrong,
+    gap: number
 ): PlacedName[] => {
-    const locate = (point: MapPoint): Xy & { label: string } => ({
-        ...toScreen(toWorld(point), camera, frame),
-        label: point.label,
-    })
-    const located = points.map(locate)
-    const middleY = sum(located.map(({ y }) => y)) / located.length
-    const names = located
-        .filter((point) => isInView(point, frame))
-        .map(({ x, y, label }): PlacedName => {
-            const size = sizeOf(label, detailStrong)
-            const inside = Math.min(Math.max(x, size.width / 2), frame.width - size.width / 2)
-            return { label, isTown: false, ...size, x: inside, y: y + (y < middleY ? -1 : 1) * size.height }
-        })
+    const width = Math.min(label.length * font.fontSize * LETTER_WIDTH_EM + m, sizes.map.nameWidth)
+    const name = { label, x, y, width, height: font.lineHeight }
+    return [
+        ...[1, -1].map((side) => ({ ...name, x: x + side * (width / 2 + gap) })),
+        ...[1, -1].map((side) => ({ ...name, y: y + side * (name.height / 2 + gap) })),
+    ]
+}
 
-    const discs = [...markers, ...located].map((at) => ({ ...at, width: sizes.disc.large, height: sizes.disc.regular }))
-    for (const town of TOWNS.map(locate)) {
-        const name = { ...town, ...sizeOf(town.label, caption), isTown: true }
-        const isFree =
-            isInView(name, frame, -name.height / 2) &&
-            !names.some((other) => other.label === name.label || overlap(name, other, theme.spacing.m)) &&
-            !discs.some((disc) => overlap(name, disc, 0))
-        if (isFree) names.push(name)
+const routeAreas = (route: readonly Xy[], camera: Camera, frame: Frame): Area[] => {
+    const step = s / scaleAt(camera.zoom)
+    const samples: Xy[] = []
+    for (const vertex of route) {
+        const last = samples.at(-1)
+        if (last === undefined || Math.abs(vertex.x - last.x) + Math.abs(vertex.y - last.y) > step) samples.push(vertex)
+    }
+    return samples
+        .map((vertex) => ({ ...toScreen(vertex, camera, frame), width: xs, height: xs }))
+        .filter((area) => isInView(area, frame))
+}
+
+/** The route's points are always named; towns fill the room that is left. */
+export const placeNames = (around: Surroundings, camera: Camera, frame: Frame): PlacedName[] => {
+    const obstacles = [
+        ...around.markers.map((at) => ({ ...at, width: sizes.disc.regular, height: sizes.disc.regular })),
+        ...routeAreas(around.route, camera, frame),
+    ]
+    const right = frame.width - (around.hasButtons ? sizes.touch + m : 0)
+    const aboveCredit = { ...frame, top: frame.top + s, bottom: frame.bottom + caption.lineHeight + s }
+    const names: PlacedName[] = []
+    const isInside = (name: Area): boolean =>
+        name.x > name.width / 2 && name.x < right - name.width / 2 && isInView(name, aboveCredit)
+    const isFree = (name: Area): boolean =>
+        isInside(name) &&
+        !names.some((other) => overlap(name, other, m)) &&
+        !obstacles.some((obstacle) => overlap(name, obstacle))
+
+    for (const point of around.points) {
+        const at = toScreen(toWorld(point), camera, frame)
+        if (!isInView(at, frame)) continue
+        const choices = [s, sizes.disc.regular].flatMap((gap) => namesAround(point.label, at, detailStrong, gap))
+        const name = choices.find(isFree) ?? choices.find(isInside)
+        if (name !== undefined) names.push(name)
+    }
+    for (const town of TOWNS) {
+        const dot = toScreen(toWorld(town), camera, frame)
+        if (!isInView(dot, aboveCredit) || around.points.some(({ label }) => label.startsWith(town.label))) continue
+        const name = namesAround(town.label, dot, caption, 0).slice(0, 2).find(isFree)
+        if (name !== undefined) names.push({ ...name, dot })
     }
     return names
 }

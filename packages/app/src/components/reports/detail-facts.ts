@@ -16,7 +16,7 @@ const inUnit = (value: number | null, unit: string): string => (value === null ?
 export const detailFacts = (report: Report): Fact[] => {
     const missing = t('reports:detail.notReported')
     const moment = (at: string | null): string =>
-        at === null ? missing : `${formatWeekday(at)} ${formatDate(at)}, ${formatClock(at)}`
+        at === null ? missing : `${formatWeekday(at)}, ${formatDate(at)}, ${formatClock(at)}`
     const unknownDelay = holdsUpTraffic(report) ? missing : ''
     const direction = directionText(report)
     const facts = [

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { useNow } from '../../hooks/use-now'
 import { formatMoment } from '../../lib/format'
 import { SmallMap } from '../map/small-map'
+import { SourceLabel } from '../status/source-label'
 import { FactLine } from '../ui/fact-line'
 import { InsetCard } from '../ui/inset-card'
 import { Box, Text } from '../ui/primitives'
@@ -38,6 +39,7 @@ export const ReportDetails = ({ report, passing }: ReportDetailsProps): ReactEle
             : t(applies ? 'inForceOnPassing' : 'notInForceOnPassing', { time: formatMoment(passing.at, nowMs) })
     return (
         <>
+            <SourceLabel />
             <SmallMap entry={{ section: SECTION_OF_KIND[report.kind], item: report }} />
             <Box gap="xs">
                 <Text variant="heading">{report.title}</Text>

@@ -1,7 +1,7 @@
 import { holdsUpTraffic, type Report } from '@motorway-traffic/shared'
 import { t } from 'i18next'
 
-import { formatDuration, formatNumber } from '../../lib/format'
+import { formatDuration, formatNumber, joinFacts } from '../../lib/format'
 
 const NARROW_PASSAGE_M = 3.5
 
@@ -23,16 +23,14 @@ export const factsText = (reports: readonly Report[]): string => {
     const speed = least((report) => report.speedLimitKmh)
     const width = least((report) => report.maxWidthM)
     const weight = least((report) => report.maxWeightT)
-    return [
+    const facts = [
         ...reports.map(delayOf),
         weight < Infinity ? t('reports:weightLimit', { weight: formatNumber(weight) }) : null,
         lanes < Infinity ? t('reports:lanesOpen', { count: lanes }) : null,
         speed < Infinity ? t('reports:speedLimit', { speed: formatNumber(speed) }) : null,
         width <= NARROW_PASSAGE_M ? t('reports:narrow', { width: formatNumber(width) }) : null,
     ]
-        .filter((fact) => fact !== null)
-        .map((fact) => fact.replaceAll(' ', '\u00A0'))
-        .join(' · ')
+    return joinFacts(...facts.map((fact) => fact?.replaceAll(' ', '\u00A0')))
 }
 
 /** A ramp has no pair of towns; the operator's subtitle says where it leads. */

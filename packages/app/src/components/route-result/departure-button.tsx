@@ -1,15 +1,21 @@
-import { type RouteCheckAnswer, SECOND_MS } from '@motorway-traffic/shared'
+import { MINUTE_MS, type RouteCheckAnswer } from '@motorway-traffic/shared'
 import ChevronDown from 'lucide-react-native/icons/chevron-down'
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { formatClock, formatMoment, isSameDay } from '../../lib/format'
+import { formatClock, formatMoment, formatWeekday, isSameDay } from '../../lib/format'
 import { sizes } from '../../theme'
 import { Glyph } from '../ui/glyph'
 import { Box, Text } from '../ui/primitives'
 import { Tappable } from '../ui/tappable'
 
 import { DepartureDialog } from './departure-dialog'
+
+// Whole minutes, so that it agrees with the duration beside it.
+const arrivalOf = ({ departAt, route }: RouteCheckAnswer): string => {
+    const arriveMs = Date.parse(departAt) + Math.round(route.durationTrafficS / 60) * MINUTE_MS
+    return `${isSameDay(arriveMs, departAt) ? '' : `${formatWeekday(arriveMs)} `}${formatClock(arriveMs)}`
+}
 
 interface DepartureButtonProps {
     departAt: string | null
@@ -24,10 +30,7 @@ export const DepartureButton = ({ departAt, answer, nowMs, onChange }: Departure
     const later = (at: string): string =>
         isSameDay(at, nowMs) ? t('departure.confirm', { time: formatClock(at) }) : formatMoment(at, nowMs)
     const leaving = departAt === null ? t('departure.now') : later(departAt)
-    const arriveMs =
-        answer === undefined ? null : Date.parse(answer.departAt) + answer.route.durationTrafficS * SECOND_MS
-    // The arrival's day follows from the duration beside it.
-    const arriving = arriveMs === null ? '' : t('arrive', { time: formatClock(arriveMs) })
+    const arriving = answer === undefined ? '' : t('arrive', { time: arrivalOf(answer) })
     return (
         <>
             <Tappable

@@ -20,6 +20,7 @@ interface DepartureDialogProps {
 
 export const DepartureDialog = ({ departAt, nowMs, onChoose, onClose }: DepartureDialogProps): ReactElement => {
     const { t } = useTranslation('routeResult', { keyPrefix: 'departure' })
+    const { t: common } = useTranslation()
     const [wantedMs, setWantedMs] = useState(departAt === null ? nowMs : Date.parse(departAt))
     const chosenMs = possibleDeparture(wantedMs, nowMs)
     const { days, hours, minutes } = departureSlots(chosenMs, nowMs)
@@ -55,7 +56,10 @@ export const DepartureDialog = ({ departAt, nowMs, onChoose, onClose }: Departur
                     label={t('confirm', { time: formatMoment(chosenMs, nowMs) })}
                     onPress={() => onChoose(new Date(chosenMs).toISOString())}
                 />
-                <Button look="outlined" label={t('now')} onPress={() => onChoose(null)} />
+                <Box flexDirection="row" flexWrap="wrap" gap="s">
+                    <Button look="plain" flexGrow={1} label={common('cancel')} onPress={onClose} />
+                    <Button look="outlined" flexGrow={1} label={t('now')} onPress={() => onChoose(null)} />
+                </Box>
             </Box>
         </Dialog>
     )

@@ -1,14 +1,13 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list'
+import type { FlashListRef } from '@shopify/flash-list'
 import { type ReactElement, useEffect, useEffectEvent, useRef } from 'react'
 
 import { PlaceholderRows } from '../ui/placeholder-rows'
+import { PullList } from '../ui/pull-list'
 
 import { type ResultRow, showsItem } from './list-rows'
 import { ResultRowView } from './result-row-view'
 import type { ListActions } from './use-list-state'
 import type { Trip } from './use-trip'
-
-const NO_ANCHORING = { disabled: true }
 
 interface ResultListProps {
     trip: Trip
@@ -41,7 +40,7 @@ export const ResultList = ({
 
     const { data, failure } = trip.check
     return (
-        <FlashList
+        <PullList
             ref={list}
             testID="result-list"
             data={rows}
@@ -50,12 +49,11 @@ export const ResultList = ({
             renderItem={({ item: row }) => (
                 <ResultRowView row={row} selected={showsItem(row, selectedKey)} nowMs={nowMs} actions={actions} />
             )}
-            maintainVisibleContentPosition={NO_ANCHORING}
+
             ListHeaderComponent={header}
             ListEmptyComponent={data === undefined && failure === undefined ? <PlaceholderRows /> : null}
-            // The bar's button shows the progress, also of a refresh that nobody pulled for.
-            refreshing={false}
-            onRefresh={trip.refresh}
+            busy={trip.check.refreshing}
+            refresh={trip.refresh}
         />
     )
 }

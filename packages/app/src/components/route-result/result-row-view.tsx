@@ -1,5 +1,4 @@
-import { isOnOurWay, isReportEntry, type RouteItem } from '@motorway-traffic/shared'
-import { useNavigation } from '@react-navigation/native'
+import { isReportEntry } from '@motorway-traffic/shared'
 import ChevronDown from 'lucide-react-native/icons/chevron-down'
 import ChevronUp from 'lucide-react-native/icons/chevron-up'
 import type { ReactElement } from 'react'
@@ -16,6 +15,7 @@ import { PlacedRow } from './placed-row'
 import { RouteReportRow } from './route-report-row'
 import { remarkText } from './row-text'
 import type { ListActions } from './use-list-state'
+import { useOpenDetail } from './use-open-detail'
 
 interface ResultRowViewProps {
     row: ResultRow
@@ -26,17 +26,7 @@ interface ResultRowViewProps {
 
 export const ResultRowView = ({ row, selected, nowMs, actions }: ResultRowViewProps): ReactElement => {
     const { t } = useTranslation('routeResult')
-    const navigation = useNavigation()
-    const openDetail = (entry: RouteItem): void => {
-        const passing = { at: entry.passAt, isMet: entry.relevance === 'affects' }
-        if (entry.section === 'parking') navigation.navigate('RestAreaDetail', { area: entry.item })
-        else if (entry.section === 'charging') navigation.navigate('ChargingDetail', { station: entry.item })
-        else
-            navigation.navigate('ReportDetail', {
-                report: entry.item,
-                passing: isOnOurWay(entry) ? passing : undefined,
-            })
-    }
+    const openDetail = useOpenDetail()
 
     switch (row.type) {
         case 'filtered':
@@ -87,8 +77,11 @@ export const ResultRowView = ({ row, selected, nowMs, actions }: ResultRowViewPr
                     ) : (
                         <ServiceRow
                             entry={entry}
-                            note={entry.relevance === 'affects' && !entry.directionUnknown ? undefined : remarkText(entry)}
+                            note={
+                                entry.relevance === 'affects' && !entry.directionUnknown ? undefined : remarkText(entry)
+                            }
                             trailing={null}
+                            borderBottomWidth={0}
                             onPress={() => openDetail(entry)}
                         />
                     )}

@@ -35,7 +35,10 @@ export const RouteReportRow = ({ parts, open, nowMs, onPress }: RouteReportRowPr
                     color={muted ? 'routeLine' : 'works'}
                 />
                 <SummaryLine text={stretchText(parts)} color="text" />
-                <SummaryLine text={factsText(parts.map(({ item }) => item))} />
+                <SummaryLine
+                    text={factsText(parts.map(({ item }) => item))}
+                    color={first.section === 'warnings' && !muted ? 'errorText' : 'textSoft'}
+                />
                 <SummaryLine text={windowText(parts, nowMs)} color="textQuiet" />
                 {open !== undefined && (
                     <Box flexDirection="row" alignItems="center" gap="xs">

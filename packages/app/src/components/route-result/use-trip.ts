@@ -3,7 +3,6 @@ import { useState } from 'react'
 
 import { type RouteCheck, useRouteCheck } from '../../hooks/use-route-check'
 
-
 export interface Trip {
     /** Changes with the points, the departure and the choice of way. */
     id: string

@@ -93,11 +93,3 @@ export const verdictStatements = (verdict: Verdict, referenceMs: number): string
 
 export const verdictSentence = (verdict: Verdict, referenceMs: number): string =>
     verdictStatements(verdict, referenceMs).join('. ')
-
-/** What the verdict cannot know. */
-export const verdictCaveats = ({ jamsUnknown, moreWorksPossible }: Verdict): string =>
-    [
-        ...(jamsUnknown ? [t('verdict:jamsUnknown')] : []),
-        ...(moreWorksPossible ? [t('verdict:moreWorksPossible')] : []),
-        t('verdict:scope'),
-    ].join(' ')
