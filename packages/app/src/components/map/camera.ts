@@ -1,11 +1,12 @@
 import type { LatLon } from '@motorway-traffic/shared'
 
+import { onceForEach } from '../../lib/once-for-each'
 import { sizes } from '../../theme'
 
 const WORLD_POINTS_AT_ZOOM_0 = 256
 const MIN_ZOOM = 3
 const MAX_ZOOM = 16
-const DEGREE = Math.PI / 180
+export const DEGREE = Math.PI / 180
 
 export interface Xy {
     x: number
@@ -29,6 +30,8 @@ export const toWorld = ({ lat, lon }: LatLon): Xy => ({
     x: lon / 360 + 0.5,
     y: 0.5 - Math.atanh(Math.sin(lat * DEGREE)) / (2 * Math.PI),
 })
+
+export const toWorldLine = onceForEach((positions: readonly LatLon[]) => positions.map(toWorld))
 
 export const fromWorld = ({ x, y }: Xy): LatLon => ({
     lat: Math.atan(Math.sinh((0.5 - y) * 2 * Math.PI)) / DEGREE,
@@ -74,7 +77,7 @@ const rangeOf = (values: readonly number[]): { middle: number; span: number } =>
 
 /** Shows all positions in the uncovered part, clear of the buttons at the side and with room for names. */
 export const fitCamera = (positions: readonly LatLon[], frame: Frame, closestZoom: number): Camera => {
-    const world = positions.map(toWorld)
+    const world = toWorldLine(positions)
     const [across, down] = [rangeOf(world.map(({ x }) => x)), rangeOf(world.map(({ y }) => y))]
     const width = Math.max(frame.width - 2 * sizes.map.sideRoom, sizes.touch)
     const height = Math.max(frame.height - frame.top - frame.bottom - 2 * sizes.map.nameRoom, sizes.touch)

@@ -6,7 +6,7 @@ import germany from 'world-countries/data/deu.geo.json'
 
 import { sizes, theme } from '../../theme'
 
-import { type Camera, type Frame, scaleAt, toScreen, toWorld, type Xy } from './camera'
+import { type Camera, type Frame, scaleAt, toScreen, toWorld, toWorldLine, type Xy } from './camera'
 import type { MapLine } from './map-scene'
 import { STROKES } from './surface'
 
@@ -40,7 +40,7 @@ const Lines = ({ lines, level }: { lines: readonly MapLine[]; level: number }): 
     [...new Set(lines.map(({ kind }) => kind))].flatMap((kind) => {
         const path = lines
             .filter((line) => line.kind === kind)
-            .map(({ positions }) => toPath(positions.map(toWorld), level))
+            .map(({ positions }) => toPath(toWorldLine(positions), level))
             .join('')
         return STROKES[kind].map(({ color, width }) => (
             <Path

@@ -5,7 +5,7 @@ import { mapNameShadow, sizes, theme } from '../../theme'
 import { Box, Text } from '../ui/primitives'
 import { Tappable } from '../ui/tappable'
 
-import { isInView, toScreen, toWorld, type Xy } from './camera'
+import { isInView, toScreen, toWorld, toWorldLine, type Xy } from './camera'
 import { DrawnLines } from './drawn-lines'
 import { MapGestures } from './map-gestures'
 import { MarkerFace, PointFace } from './marker-face'
@@ -33,7 +33,7 @@ const Name = ({ name }: { name: PlacedName }): ReactElement => (
         <Box style={centredOn(name, name.width, name.height)} aria-hidden>
             <Text
                 variant={name.dot === undefined ? 'detailStrong' : 'caption'}
-                textAlign="center"
+                textAlign={name.align}
                 numberOfLines={1}
                 allowFontScaling={false}
                 selectable={false}
@@ -50,7 +50,7 @@ export const DrawnMap = ({ scene, clusters, camera, frame, controls }: SurfacePr
     const shown = clusters
         .map((cluster) => ({ cluster, ...toScreen(cluster, camera, frame) }))
         .filter((at) => isInView(at, frame))
-    const route = scene.lines.filter(({ kind }) => kind === 'route').flatMap(({ positions }) => positions.map(toWorld))
+    const route = toWorldLine(scene.extent)
     const names = placeNames(
         { points: scene.points, markers: shown, route, hasButtons: controls !== undefined },
         camera,

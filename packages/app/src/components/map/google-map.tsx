@@ -3,6 +3,7 @@ import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from '
 import { StyleSheet } from 'react-native'
 import MapView, { type Camera as GoogleCamera, type LatLng, Polyline, PROVIDER_GOOGLE } from 'react-native-maps'
 
+import { onceForEach } from '../../lib/once-for-each'
 import { theme } from '../../theme'
 
 import { type Camera, fromWorld, isInView, toScreen, toWorld } from './camera'
@@ -16,6 +17,8 @@ const TIME_LIMIT_MS = 10 * SECOND_MS
 
 const toLatLng = ({ lat, lon }: LatLon): LatLng => ({ latitude: lat, longitude: lon })
 
+const toLatLngs = onceForEach((positions: readonly LatLon[]) => positions.map(toLatLng))
+
 const toGoogleCamera = ({ zoom, ...centre }: Camera): GoogleCamera => ({
     center: toLatLng(fromWorld(centre)),
     zoom,
@@ -28,7 +31,7 @@ const GoogleLines = ({ lines }: { lines: readonly MapLine[] }): ReactElement[] =
         STROKES[kind].map(({ color, width }, layer) => (
             <Polyline
                 key={`${index}-${color}`}
-                coordinates={positions.map(toLatLng)}
+                coordinates={toLatLngs(positions)}
                 strokeColor={theme.colors[color]}
                 strokeWidth={width}
                 zIndex={2 * index + layer}

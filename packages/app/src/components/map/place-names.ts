@@ -16,6 +16,8 @@ interface Area extends Xy {
 
 export interface PlacedName extends Area {
     label: string
+    /** Towards its place, since the width is only an estimate. */
+    align: 'left' | 'center' | 'right'
     /** Where a town lies. The route's points have marks of their own. */
     dot?: Xy
 }
@@ -40,11 +42,13 @@ const namesAround = (
     font: typeof caption | typeof detailStrong,
     gap: number
 ): PlacedName[] => {
-    const width = Math.min(label.length * font.fontSize * LETTER_WIDTH_EM + m, sizes.map.nameWidth)
+    const width = Math.min(label.length * font.fontSize * LETTER_WIDTH_EM + s, sizes.map.nameWidth)
     const name = { label, x, y, width, height: font.lineHeight }
     return [
-        ...[1, -1].map((side) => ({ ...name, x: x + side * (width / 2 + gap) })),
-        ...[1, -1].map((side) => ({ ...name, y: y + side * (name.height / 2 + gap) })),
+        { ...name, align: 'left', x: x + width / 2 + gap },
+        { ...name, align: 'right', x: x - width / 2 - gap },
+        { ...name, align: 'center', y: y + name.height / 2 + gap },
+        { ...name, align: 'center', y: y - name.height / 2 - gap },
     ]
 }
 
@@ -79,14 +83,14 @@ export const placeNames = (around: Surroundings, camera: Camera, frame: Frame): 
     for (const point of around.points) {
         const at = toScreen(toWorld(point), camera, frame)
         if (!isInView(at, frame)) continue
-        const choices = [s, sizes.disc.regular].flatMap((gap) => namesAround(point.label, at, detailStrong, gap))
+        const choices = [m, sizes.disc.regular].flatMap((gap) => namesAround(point.label, at, detailStrong, gap))
         const name = choices.find(isFree) ?? choices.find(isInside)
         if (name !== undefined) names.push(name)
     }
     for (const town of TOWNS) {
         const dot = toScreen(toWorld(town), camera, frame)
         if (!isInView(dot, aboveCredit) || around.points.some(({ label }) => label.startsWith(town.label))) continue
-        const name = namesAround(town.label, dot, caption, 0).slice(0, 2).find(isFree)
+        const name = namesAround(town.label, dot, caption, s).slice(0, 2).find(isFree)
         if (name !== undefined) names.push({ ...name, dot })
     }
     return names

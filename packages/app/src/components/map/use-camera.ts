@@ -29,8 +29,10 @@ export const useCamera = (
     const framed = focus === undefined ? whole : fitCamera(focus.positions, frame, closestZoom)
     const cameraAfter = (steered: Steering | undefined): Camera =>
         steered?.sceneId === sceneId && steered.focusId === focusId ? (steered.camera ?? whole) : framed
+    // Taken apart, so that the camera keeps its identity while it stands still.
+    const { x, y, zoom } = cameraAfter(steering)
     return {
-        camera: cameraAfter(steering),
+        camera: { x, y, zoom },
         move: (move) => setSteering((steered) => ({ sceneId, focusId, camera: move(cameraAfter(steered)) })),
         showAll: () => setSteering({ sceneId, focusId, camera: null }),
     }

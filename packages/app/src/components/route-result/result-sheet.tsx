@@ -60,7 +60,11 @@ interface ResultSheetProps extends Stopping {
 /** Only the handle drags it: the list scrolls at every stop, so rows and map can be used together. */
 export const ResultSheet = ({ stageHeight, heights, stop, onStop, children }: ResultSheetProps): ReactElement => {
     const position = useSharedValue(stageHeight - heights[stop] - OVERHANG)
-    const uncovered = useAnimatedStyle(() => ({ height: Math.max(stageHeight - position.get() - sizes.touch, 0) }))
+    // The list ends where the screen does, so its last row can be reached, and grows while the sheet is pulled up.
+    const restingHeight = heights[stop] - sizes.sheet.lip
+    const uncovered = useAnimatedStyle(() => ({
+        height: Math.max(stageHeight - position.get() - sizes.touch, restingHeight),
+    }))
     return (
         <StoppingContext value={{ stop, onStop }}>
             <BottomSheet

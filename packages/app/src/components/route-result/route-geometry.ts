@@ -1,6 +1,7 @@
 import type { LatLon, RouteResult } from '@motorway-traffic/shared'
 
-const DEGREE = Math.PI / 180
+import { onceForEach } from '../../lib/once-for-each'
+import { DEGREE } from '../map/camera'
 
 /** A route's line with the distance from the start to each vertex. */
 export interface MeasuredLine {
@@ -8,13 +9,18 @@ export interface MeasuredLine {
     metres: readonly number[]
 }
 
-/** Lengths are scaled to the route's own distance, which `alongM` refers to. */
-export const measureLine = ({ polyline, distanceM }: Pick<RouteResult, 'polyline' | 'distanceM'>): MeasuredLine => {
+const lengthsUpTo = onceForEach((polyline: readonly LatLon[]) => {
     let total = 0
-    const lengths = polyline.map(({ lat, lon }, index) => {
+    return polyline.map(({ lat, lon }, index) => {
         const before = polyline[index - 1] ?? { lat, lon }
         return (total += Math.hypot(lat - before.lat, (lon - before.lon) * Math.cos(lat * DEGREE)))
     })
+})
+
+/** Lengths are scaled to the route's own distance, which `alongM` refers to. */
+export const measureLine = ({ polyline, distanceM }: Pick<RouteResult, 'polyline' | 'distanceM'>): MeasuredLine => {
+    const lengths = lengthsUpTo(polyline)
+    const total = lengths.at(-1) ?? 0
     return { vertices: polyline, metres: lengths.map((length) => (total === 0 ? 0 : (length / total) * distanceM)) }
 }
 

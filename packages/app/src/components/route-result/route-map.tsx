@@ -32,7 +32,7 @@ export const RouteMap = ({ tripId, points, route, bypassed, items, focus, ...map
     ]
     const scene = {
         id: tripId,
-        extent: [...points, ...polyline],
+        extent: polyline.length > 0 ? polyline : points,
         lines: [...ways.filter(({ positions }) => positions.length > 0), ...colouredStretches(items, line)],
         markers: markersOf(items, line),
         points,

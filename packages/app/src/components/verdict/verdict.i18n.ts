@@ -38,7 +38,7 @@ export const verdictStrings = bilingual(
         at: ' bei {{place}}',
         near: ' bei {{place}}',
         on: ' auf der {{road}}',
-        slipRoad: 'Auf- oder Abfahrt',
+        slipRoad: 'Anschluss',
         closed: '{{what}}{{where}} gesperrt, Ankunft dort gegen {{time}}',
         closesAfter: '{{what}}{{where}} ab {{time}} gesperrt, {{margin}} nach der Durchfahrt',
         opensBefore: '{{what}}{{where}} bis {{time}} gesperrt, {{margin}} vor der Durchfahrt',
