@@ -1,0 +1,39 @@
+import type { Page } from 'playwright-core'
+
+export const button = (page: Page, name: string | RegExp) =>
+    page.getByRole('button', { name, exact: true }).filter({ visible: true })
+
+export const chip = (page: Page, section: string) => page.getByRole('checkbox', { name: new RegExp(`^${section} `) })
+
+export const verdict = (page: Page, level = '') => page.locator(`[data-testid^="verdict-${level}"]`)
+
+export const typeRoute = async (page: Page, start: string, destination: string) => {
+    await button(page, 'New route').tap()
+    await page.getByRole('textbox', { name: 'Start', exact: true }).fill(start)
+    await page.getByRole('textbox', { name: 'Destination', exact: true }).fill(destination)
+}
+
+export const checkRoute = async (page: Page, start: string, destination: string) => {
+    await typeRoute(page, start, destination)
+    await button(page, 'Check route').tap()
+    return page
+}
+
+/** `day` as in "20 Jun", `time` as in "09:00". */
+export const leaveOn = async (page: Page, day: string, time: string) => {
+    await button(page, /^Change departure/).tap()
+    await page.getByRole('radio', { name: new RegExp(` ${day}$`) }).tap()
+    await page.getByRole('radiogroup', { name: 'Hour' }).getByText(time.slice(0, 2)).tap()
+    await page.getByRole('radio', { name: time.slice(2) }).tap()
+    await button(page, new RegExp(`^Leave .*${time}$`)).tap()
+}
+
+/** Rows exist only near the view, so the list is scrolled until this one does. */
+export const scrollListTo = async (page: Page, name: RegExp) => {
+    while ((await button(page, name).count()) === 0) {
+        await page.getByTestId('result-list').hover()
+        await page.mouse.wheel(0, 600)
+        await page.waitForTimeout(100)
+    }
+    return button(page, name).first()
+}
