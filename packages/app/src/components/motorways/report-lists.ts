@@ -1,7 +1,7 @@
 import { hasEnded, isPlanned, type Report, type ReportKind } from '@motorway-traffic/shared'
 
 export type WorksPeriod = 'current' | 'planned'
-export type ReportListName = 'warnings' | 'closures' | WorksPeriod
+type ReportListName = 'warnings' | 'closures' | WorksPeriod
 
 const CLOSURE_GROUPS = ['full', 'ramp', 'other'] as const
 type ClosureGroup = (typeof CLOSURE_GROUPS)[number]

@@ -2,7 +2,7 @@ import type { LatLon } from '@motorway-traffic/shared'
 
 import type { Device, LinkTarget } from './apps'
 
-export interface Journey {
+interface Journey {
     /** Without one, the other app starts from the phone. */
     origin?: LatLon
     stops: readonly LatLon[]

@@ -28,7 +28,7 @@ export interface Plan {
     losesDetour: boolean
 }
 
-export const planFor = (target: LinkTarget, { points, via }: HandOff, device: Device): Plan => {
+const planFor = (target: LinkTarget, { points, via }: HandOff, device: Device): Plan => {
     const { maxStops, takesOrigin, url } = linkFormat(target, device)
     const last = points.length - 1
     const starts = points.flatMap((_, index) =>
