@@ -8,27 +8,41 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
+import { Text } from '../components/ui/primitives'
 import { MoreScreen } from '../screens/more-screen'
 import { MotorwaysScreen } from '../screens/motorways-screen'
 import { SavedRoutesScreen } from '../screens/saved-routes-screen'
 import { ServicesScreen } from '../screens/services-screen'
-import { fonts, sizes, theme } from '../theme'
+import { sizes, theme } from '../theme'
 
 import { ScreenGuard } from './screen-guard'
 import type { TabParams } from './screen-params'
 
 const { Navigator, Screen } = createBottomTabNavigator<TabParams>()
 
+// Any larger, and four labels no longer fit side by side.
+const LABEL_GROWTH = 1.15
+
 const tab = (title: string, Icon: LucideIcon): BottomTabNavigationOptions => ({
     title,
     tabBarAccessibilityLabel: title,
+    tabBarLabel: ({ focused }) => (
+        <Text
+            variant="caption"
+            color={focused ? 'text' : 'textQuiet'}
+            numberOfLines={1}
+            maxFontSizeMultiplier={LABEL_GROWTH}
+        >
+            {title}
+        </Text>
+    ),
     tabBarIcon: ({ color }) => <Icon color={color} size={sizes.glyph.large} aria-hidden />,
 })
 
 export const Tabs = (): ReactElement => {
     const { t } = useTranslation('navigation')
     const { bottom } = useSafeAreaInsets()
-    const { colors, textVariants } = theme
+    const { colors } = theme
     return (
         <Navigator
             screenLayout={({ children }) => <ScreenGuard isTab>{children}</ScreenGuard>}
@@ -37,7 +51,7 @@ export const Tabs = (): ReactElement => {
                 tabBarActiveTintColor: colors.text,
                 tabBarInactiveTintColor: colors.textQuiet,
                 tabBarStyle: { backgroundColor: colors.recessed, height: sizes.floatingButton + bottom },
-                tabBarLabelStyle: { fontFamily: fonts.regular, fontSize: textVariants.caption.fontSize },
+                tabBarLabelPosition: 'below-icon',
             }}
         >
             <Screen name="SavedRoutes" component={SavedRoutesScreen} options={tab(t('routeCheck'), Route)} />

@@ -6,7 +6,7 @@ import { bestMatch } from '../lib/best-match'
 import { currentPosition } from '../lib/location'
 import { MY_LOCATION_ID } from '../lib/my-location'
 
-import { fieldAt, type RouteField } from './route-fields'
+import { fieldAt, fieldFor, type RouteField } from './route-fields'
 
 const locate = async (field: RouteField): Promise<RouteField> => {
     const outcome = await currentPosition(true)
@@ -19,7 +19,7 @@ const search = async (field: RouteField): Promise<RouteField> => {
     const query = field.text.trim()
     try {
         const match = queryProblem(query) ?? bestMatch(query, await searchPlaces(query))
-        return typeof match === 'string' ? { ...field, problem: match } : fieldAt(field.id, match)
+        return typeof match === 'string' ? { ...field, problem: match } : fieldFor(field.id, match)
     } catch (failure) {
         return { ...field, problem: failure as RequestFailure }
     }

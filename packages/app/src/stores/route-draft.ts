@@ -1,11 +1,11 @@
-import type { RoutePoint } from '@motorway-traffic/shared'
+import type { Place, RoutePoint } from '@motorway-traffic/shared'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 
 import { lookUpField } from './look-up-field'
 import {
-    type ChosenPlace,
     contentOf,
     fieldAt,
+    fieldFor,
     isBlank,
     isSearchProblem,
     markRepeated,
@@ -28,7 +28,7 @@ export interface RouteDraft {
     /** From this field to the next that is still blank, if any. */
     moveOn: (id: string) => void
     type: (id: string, text: string) => void
-    choose: (id: string, place: ChosenPlace) => void
+    choose: (id: string, place: Place) => void
     locate: (id: string) => Promise<void>
     lookUp: (id: string) => Promise<void>
     addStop: () => void
@@ -85,7 +85,7 @@ export const createRouteDraft = (points: readonly RoutePoint[] | undefined): Sto
                 set({ activeId: id })
             },
             choose: (id, place) => {
-                put(fieldAt(id, place))
+                put(fieldFor(id, place))
                 get().moveOn(id)
             },
             locate: async (id) => {

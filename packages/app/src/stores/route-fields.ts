@@ -1,11 +1,18 @@
-import { findRepeatedPoint, MAX_POINT_LABEL_LENGTH, positionKey, type RoutePoint } from '@motorway-traffic/shared'
+import {
+    findRepeatedPoint,
+    MAX_POINT_LABEL_LENGTH,
+    type Place,
+    positionKey,
+    type RoutePoint,
+} from '@motorway-traffic/shared'
 
 import { RequestFailure } from '../api/request-failure'
+import { fullName } from '../lib/best-match'
 import type { LocationProblem } from '../lib/location'
 
-export type ChosenPlace = Omit<RoutePoint, 'order'> & { detail?: string }
+type ChosenPlace = Omit<RoutePoint, 'order'> & { detail?: string }
 
-export type FieldProblem =
+type FieldProblem =
     'required' | 'tooShort' | 'tooLong' | 'noMatch' | 'ambiguous' | 'repeated' | LocationProblem | RequestFailure
 
 export interface RouteField {
@@ -18,6 +25,11 @@ export interface RouteField {
 }
 
 export const fieldAt = (id: string, place: ChosenPlace): RouteField => ({ id, text: place.label, place })
+
+export const fieldFor = (id: string, place: Place): RouteField => {
+    const label = fullName(place)
+    return fieldAt(id, { ...place, label, detail: label.endsWith(place.detail) ? undefined : place.detail })
+}
 
 export const isBlank = ({ text, locating }: RouteField): boolean => text.trim() === '' && locating !== true
 

@@ -41,7 +41,7 @@ test.each([
     ['K', /at least two letters/],
     ['x'.repeat(201), /too long/],
     ['Atlantis', /No place found/],
-    ['Hauptstr', /Several places/],
+    ['Hauptstr', /not clear which place/],
     ['Köln', /same place/],
 ])('the destination %.12s is refused with its reason, and stays in the field', async (text, reason) => {
     await check('Köln', text)

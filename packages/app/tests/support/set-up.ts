@@ -1,6 +1,6 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- Jest hoists these factories above any import */
 import AsyncStorage from '@react-native-async-storage/async-storage'
-import { configure } from '@testing-library/react-native'
+import { act, configure } from '@testing-library/react-native'
 import { setUpTests } from 'react-native-reanimated'
 
 import { backend } from './fake-backend'
@@ -28,6 +28,8 @@ jest.mock('zustand', () => require('./restartable-zustand').zustand)
 
 setUpTests()
 configure({ asyncUtilTimeout: 10_000 })
+
+afterEach(() => act(async () => backend.hangUp()))
 
 beforeEach(async () => {
     network.setOnline(true)

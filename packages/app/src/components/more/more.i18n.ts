@@ -30,7 +30,7 @@ export const moreStrings = bilingual(
         },
     },
     {
-        about: 'Über die App und Datenquellen',
+        about: 'Info und Datenquellen',
         licences: 'Open-Source-Lizenzen',
         version: 'Version {{version}}',
         noLicenceText: 'Dieses Paket nennt seine Lizenz, {{licence}}, enthält aber den Text nicht.',

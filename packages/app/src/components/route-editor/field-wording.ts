@@ -16,7 +16,7 @@ export const fieldNote = (
     index: number
 ): { error?: string; hint?: string } => {
     if (locating === true) return { hint: t('routeEditor:locating') }
-    if (problem === undefined) return { hint: place?.detail === '' ? undefined : place?.detail }
+    if (problem === undefined) return { hint: place?.detail }
     if (problem instanceof RequestFailure) return { error: failureMessage(problem) }
     if (problem === 'required') {
         return { error: t(index === 0 ? 'routeEditor:startRequired' : 'routeEditor:destinationRequired') }

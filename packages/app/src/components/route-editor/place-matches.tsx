@@ -1,10 +1,11 @@
 import type { Place } from '@motorway-traffic/shared'
 import type { LucideIcon } from 'lucide-react-native'
 import Building from 'lucide-react-native/icons/building'
+import CornerDownLeft from 'lucide-react-native/icons/corner-down-left'
 import Crosshair from 'lucide-react-native/icons/crosshair'
 import House from 'lucide-react-native/icons/house'
-import LandPlot from 'lucide-react-native/icons/land-plot'
 import Mailbox from 'lucide-react-native/icons/mailbox'
+import MapIcon from 'lucide-react-native/icons/map'
 import Milestone from 'lucide-react-native/icons/milestone'
 import Plane from 'lucide-react-native/icons/plane'
 import TrainFront from 'lucide-react-native/icons/train-front'
@@ -12,6 +13,7 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { usePlaceSuggestions } from '../../hooks/use-place-suggestions'
+import { bestMatch } from '../../lib/best-match'
 import { failureMessage } from '../status/failure-message'
 import { Glyph } from '../ui/glyph'
 import { ListRow } from '../ui/list-row'
@@ -20,7 +22,7 @@ import { RetryCard } from '../ui/retry-card'
 
 const ICONS: Record<Place['kind'], LucideIcon> = {
     town: Building,
-    district: LandPlot,
+    district: MapIcon,
     street: Milestone,
     address: House,
     postcode: Mailbox,
@@ -51,6 +53,7 @@ export const PlaceMatches = ({ query, onChoose }: PlaceMatchesProps): ReactEleme
             </Text>
         )
     }
+    const takenOnReturn = bestMatch(query, places)
     return (
         <>
             {places.map((place) => (
@@ -60,7 +63,9 @@ export const PlaceMatches = ({ query, onChoose }: PlaceMatchesProps): ReactEleme
                     detail={place.detail}
                     aria-label={[place.label, place.detail, t(`kind.${place.kind}`)].filter(Boolean).join(', ')}
                     badge={<Glyph icon={ICONS[place.kind]} />}
-                    trailing={null}
+                    trailing={
+                        place === takenOnReturn ? <Glyph icon={CornerDownLeft} color="textQuiet" size="small" /> : null
+                    }
                     paddingVertical="s"
                     onPress={() => onChoose(place)}
                 />

@@ -21,7 +21,7 @@ interface RouteFormProps {
 export const RouteForm = ({ store, onCheck, children }: RouteFormProps): ReactElement => {
     const scroller = useRef<ScrollView>(null)
     const content = useRef<View>(null)
-    const watchedField = useRef<View>(null)
+    const fieldViews = useRef(new Map<string | undefined, View | null>())
     const [visibleHeight, setVisibleHeight] = useState(0)
     const [contentHeight, setContentHeight] = useState(0)
     const draft = useStore(store)
@@ -37,16 +37,18 @@ export const RouteForm = ({ store, onCheck, children }: RouteFormProps): ReactEl
     useEffect(() => {
         const roomAbove = Math.max(theme.spacing.s, visibleHeight - sizes.fieldWithSuggestions)
         content.current?.measureInWindow((_contentX, contentY) =>
-            watchedField.current?.measureInWindow((_fieldX, fieldY) =>
-                scroller.current?.scrollTo({ y: Math.max(0, fieldY - contentY - roomAbove) })
-            )
+            fieldViews.current
+                .get(watchedId)
+                ?.measureInWindow((_fieldX, fieldY) =>
+                    scroller.current?.scrollTo({ y: Math.max(0, fieldY - contentY - roomAbove) })
+                )
         )
     }, [watchedId, visibleHeight, contentHeight])
 
     const placeField = (field: RouteField): ReactElement => (
         <PlaceField
             key={field.id}
-            ref={field.id === watchedId ? watchedField : undefined}
+            ref={(view) => void fieldViews.current.set(field.id, view)}
             store={store}
             id={field.id}
             onCheck={onCheck}
