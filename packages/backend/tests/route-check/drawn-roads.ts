@@ -53,7 +53,15 @@ const TOWNS = { Nordstadt: at([0, 90_000]), Südheim: at([0, -90_000]) }
 
 export const matcherFor = (line) => {
     const index = createEntryIndex()
-    return { index, entries: createRouteMatcher(line, index, (name) => TOWNS[name] ?? null) }
+    return {
+        index,
+        entries: createRouteMatcher(
+            line,
+            () => line,
+            index,
+            (name) => TOWNS[name] ?? null
+        ),
+    }
 }
 
 export const match = (line, ...added) => {

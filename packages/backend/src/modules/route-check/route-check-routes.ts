@@ -1,3 +1,5 @@
+import { gunzipSync } from 'node:zlib'
+
 import { routeCheckRequestSchema } from '@motorway-traffic/shared'
 import { Hono } from 'hono'
 
@@ -11,9 +13,10 @@ const ACCEPTS_GZIP = /\bgzip\b(?!\s*;\s*q=0(?:\.0*)?\s*(?:,|$))/i
 export const routeCheckRoutes = (parts: RouteCheckParts): Hono => {
     const checkRoute = createRouteCheck(parts)
     return new Hono().post('/route-check', validated('json', routeCheckRequestSchema), async (context) => {
-        const answer = await checkRoute(context.req.valid('json'))
-        if (!ACCEPTS_GZIP.test(context.req.header('Accept-Encoding') ?? '')) return context.json(answer)
-        const headers = { 'Content-Type': 'application/json', 'Content-Encoding': 'gzip', Vary: 'Accept-Encoding' }
-        return context.body(await gzipAnswer(answer), 200, headers)
+        const body = gzipAnswer(await checkRoute(context.req.valid('json')))
+        const headers = { 'Content-Type': 'application/json', Vary: 'Accept-Encoding' }
+        return ACCEPTS_GZIP.test(context.req.header('Accept-Encoding') ?? '')
+            ? context.body(body, 200, { ...headers, 'Content-Encoding': 'gzip' })
+            : context.body(gunzipSync(body), 200, headers)
     })
 }

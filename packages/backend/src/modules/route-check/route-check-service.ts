@@ -1,13 +1,6 @@
 import { createHash } from 'node:crypto'
 
-import {
-    judgeTrip,
-    type LatLon,
-    type RouteCheckAnswer,
-    type RouteCheckRequest,
-    SECTIONS,
-    type TripContext,
-} from '@motorway-traffic/shared'
+import { judgeTrip, type LatLon, type RouteCheckRequest, SECTIONS, type TripContext } from '@motorway-traffic/shared'
 
 import { answerStamp } from '../../common/answer-stamp.ts'
 import { type Clock, toInstant } from '../../common/clock.ts'
@@ -15,8 +8,9 @@ import type { PlaceIndex } from '../../sources/map/places/index.ts'
 import { MAX_SNAP_DISTANCE_M, type Router } from '../../sources/map/routing/index.ts'
 import { COLD_START_WAIT_MS, type Feed } from '../../sources/operator/feed.ts'
 
+import type { PackedAnswer } from './answer-body.ts'
 import { createEntryIndex } from './matching/entry-index.ts'
-import { createRoutePlanner, type PlannedRoute, pointsKey } from './route-planner.ts'
+import { createRoutePlanner, pointsKey } from './route-planner.ts'
 import { createTownFinder } from './town-finder.ts'
 import { pointFailure, pointsToDrive, type TripPoint, wantedDeparture } from './trip-request.ts'
 import { findWayRound, type Trip } from './way-round.ts'
@@ -28,14 +22,14 @@ export interface RouteCheckParts {
     clock: Clock
 }
 
-type CheckedTrip = Trip & TripContext & Pick<PlannedRoute, 'polyline'>
+type CheckedTrip = Trip & TripContext
 
 export const createRouteCheck = ({
     router,
     feed,
     places,
     clock,
-}: RouteCheckParts): ((request: RouteCheckRequest) => Promise<RouteCheckAnswer>) => {
+}: RouteCheckParts): ((request: RouteCheckRequest) => Promise<PackedAnswer>) => {
     const index = createEntryIndex()
     feed.watch(index.apply)
     const plan = createRoutePlanner(router, index, createTownFinder(places))
@@ -58,28 +52,27 @@ export const createRouteCheck = ({
         const deadlineMs = performance.now() + COLD_START_WAIT_MS
 
         const check = async (avoid?: readonly LatLon[]): Promise<CheckedTrip | null> => {
-            const planned = await plan(points, avoid)
-            if (planned === null) return null
-            const { line, polyline } = planned
-            const sections = await feed.load(line.roads, SECTIONS, Math.max(0, deadlineMs - performance.now()))
+            const route = await plan(points, avoid)
+            if (route === null) return null
+            const sections = await feed.load(route.roads, SECTIONS, Math.max(0, deadlineMs - performance.now()))
             const nowMs = clock()
-            const context = { roads: line.roads, sections, nowMs, departMs: Math.max(wantedMs, nowMs) }
-            return { line, polyline, ...context, ...judgeTrip(planned.entries(), context) }
+            const context = { roads: route.roads, sections, nowMs, departMs: Math.max(wantedMs, nowMs) }
+            return { route, ...context, ...judgeTrip(route.entries(), context) }
         }
 
         const usual = (await check()) ?? (await refuse(points))
         const { trip, detour } =
             request.avoidClosures === true ? await findWayRound(usual, check) : { trip: usual, detour: null }
-        const { line, polyline, verdict, items, sections, nowMs, departMs } = trip
-        const durationS = Math.round(line.durationS)
+        const { route, verdict, items, sections, nowMs, departMs } = trip
+        const { polyline, distanceM, durationS, roads } = route
         return {
+            polyline,
             route: {
-                polyline,
                 routeKey: createHash('sha256').update(pointsKey(points)).digest('hex').slice(0, 16),
-                distanceM: Math.round(line.lengthM),
+                distanceM,
                 durationS,
                 durationTrafficS: durationS + verdict.delayS,
-                roads: line.roads,
+                roads,
                 fetchedAt: toInstant(nowMs),
             },
             ...answerStamp(feed.source, nowMs),

@@ -1,9 +1,9 @@
 import { HOUR_MS, type LatLon, type PlacedEntry, positionKey } from '@motorway-traffic/shared'
 import { LRUCache } from 'lru-cache'
 
-import type { Router } from '../../sources/map/routing/index.ts'
+import { joinLegs, type Router } from '../../sources/map/routing/index.ts'
 
-import { prepareAnswer } from './answer-body.ts'
+import { type PackedPolyline, packPolyline } from './answer-body.ts'
 import { displayLine } from './geometry/display-line.ts'
 import { measureRoute, type RouteLine } from './geometry/route-line.ts'
 import type { TownFinder } from './matching/by-direction.ts'
@@ -12,24 +12,28 @@ import { createRouteMatcher } from './matching/route-matcher.ts'
 
 /** All of a route check that does not depend on the time. */
 export interface PlannedRoute {
-    line: RouteLine
-    polyline: LatLon[]
+    distanceM: number
+    durationS: number
+    roads: string[]
+    polyline: PackedPolyline
+    /** Measured anew at each call: keeping its thousands of objects costs the garbage collector more than that. */
+    line: () => RouteLine
     entries: () => PlacedEntry[]
 }
 
 /** Null when there is no way. */
 export type RoutePlanner = (points: readonly LatLon[], avoid?: readonly LatLon[]) => Promise<PlannedRoute | null>
 
-// A vertex takes about 400 bytes, so this is about 100 MB.
-const MAX_CACHED_VERTICES = 250_000
-const ROUTE_OVERHEAD_VERTICES = 100
+// A route's memory grows with its length, by up to about 500 bytes a kilometre.
+const MAX_CACHED_KM = 200_000
+const OVERHEAD_KM = 50
 
 export const pointsKey = (points: readonly LatLon[]): string => points.map(positionKey).join(';')
 
 export const createRoutePlanner = (router: Router, index: EntryIndex, findTown: TownFinder): RoutePlanner => {
     const recent = new LRUCache<string, PlannedRoute>({
-        maxSize: MAX_CACHED_VERTICES,
-        sizeCalculation: ({ line }) => line.segments.length + ROUTE_OVERHEAD_VERTICES,
+        maxSize: MAX_CACHED_KM,
+        sizeCalculation: ({ distanceM }) => Math.round(distanceM / 1000) + OVERHEAD_KM,
         // Where someone drives is not kept for longer than a second look needs.
         ttl: HOUR_MS,
         ttlAutopurge: true,
@@ -41,10 +45,18 @@ export const createRoutePlanner = (router: Router, index: EntryIndex, findTown: 
 
         const found = await router.route(points, avoid)
         if (found === null) return null
-        const polyline = displayLine(found.path)
-        prepareAnswer(polyline)
-        const line = measureRoute(await found.traced)
-        const planned = { line, polyline, entries: createRouteMatcher(line, index, findTown) }
+        const polyline = packPolyline(displayLine(found.path))
+        const legs = await found.legs
+        const line = (): RouteLine => measureRoute(joinLegs(legs))
+        const measured = line()
+        const planned = {
+            distanceM: Math.round(measured.lengthM),
+            durationS: Math.round(measured.durationS),
+            roads: measured.roads,
+            polyline,
+            line,
+            entries: createRouteMatcher(measured, line, index, findTown),
+        }
         recent.set(key, planned)
         return planned
     }

@@ -9,9 +9,10 @@ import {
 
 import { positionAt, type RouteLine, type Stretch } from './geometry/route-line.ts'
 import { endOf } from './geometry/segments.ts'
+import type { PlannedRoute } from './route-planner.ts'
 
 export interface Trip extends JudgedTrip {
-    line: RouteLine
+    route: PlannedRoute
 }
 
 const MAX_ROUNDS = 6
@@ -20,8 +21,9 @@ const MARKS_PER_CLOSURE = { min: 3, max: 8 }
 const MIN_DEVIATION_M = 300
 
 /** Points on the stretch that we would drive. The closure's own first point often lies on another roadway. */
-const closedPlaces = ({ line, items }: Trip): LatLon[] =>
-    items
+const closedPlaces = ({ route, items }: Trip): LatLon[] => {
+    const line = route.line()
+    return items
         .filter((entry) => entry.relevance === 'affects' && isReportEntry(entry) && blocksTheWay(entry.item))
         .flatMap(({ alongM, untilM }) => {
             const wanted = Math.ceil((untilM - alongM) / MARK_SPACING_M)
@@ -30,6 +32,7 @@ const closedPlaces = ({ line, items }: Trip): LatLon[] =>
                 positionAt(line, alongM + ((untilM - alongM) * (mark + 1)) / (count + 1))
             )
         })
+}
 
 const deviationsFrom = (usual: RouteLine, line: RouteLine): Stretch[] => {
     const usualVertices = new Set(usual.segments.map(({ to }) => positionKey(to)))
@@ -42,18 +45,21 @@ const deviationsFrom = (usual: RouteLine, line: RouteLine): Stretch[] => {
     return deviations.filter(({ startM, endM }) => endM - startM >= MIN_DEVIATION_M)
 }
 
-const secondsOf = ({ line, verdict }: Trip): number => Math.round(line.durationS) + verdict.delayS
+const secondsOf = ({ route, verdict }: Trip): number => route.durationS + verdict.delayS
 
-const compare = (usual: Trip, round: Trip): Detour => ({
-    status: 'found',
-    extraM: Math.round(round.line.lengthM) - Math.round(usual.line.lengthM),
-    extraS: secondsOf(round) - secondsOf(usual),
-    via: deviationsFrom(usual.line, round.line).map(({ startM, endM }) => {
-        const middleM = (startM + endM) / 2
-        const afterPoint = round.line.legStartsM.findLastIndex((legStartM) => legStartM <= middleM)
-        return { ...positionAt(round.line, middleM), afterPoint }
-    }),
-})
+const compare = (usual: Trip, round: Trip): Detour => {
+    const line = round.route.line()
+    return {
+        status: 'found',
+        extraM: round.route.distanceM - usual.route.distanceM,
+        extraS: secondsOf(round) - secondsOf(usual),
+        via: deviationsFrom(usual.route.line(), line).map(({ startM, endM }) => {
+            const middleM = (startM + endM) / 2
+            const afterPoint = line.legStartsM.findLastIndex((legStartM) => legStartM <= middleM)
+            return { ...positionAt(line, middleM), afterPoint }
+        }),
+    }
+}
 
 /** A way round may meet further closures at its own times, so each is checked in turn. */
 export const findWayRound = async <Checked extends Trip>(

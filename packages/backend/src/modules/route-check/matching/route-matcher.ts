@@ -17,13 +17,20 @@ const isBetterCopy = ([copy]: readonly PlacedEntry[], [held]: readonly PlacedEnt
     return isOnOurWay(copy) === isOnOurWay(held) ? copy.item.roadId < held.item.roadId : isOnOurWay(copy)
 }
 
-/** Gives what lies on one route, in driving order. After a change in the feed, only the new entries are matched. */
-export const createRouteMatcher = (line: RouteLine, index: EntryIndex, findTown: TownFinder): (() => PlacedEntry[]) => {
+/**
+ * Gives what lies on one route, in driving order. After a change in the feed the route is measured again, and only
+ * the new entries are matched.
+ */
+export const createRouteMatcher = (
+    measured: RouteLine,
+    measureAgain: () => RouteLine,
+    index: EntryIndex,
+    findTown: TownFinder
+): (() => PlacedEntry[]) => {
     let known = new Map<FeedEntry, PlacedEntry[]>()
     let inOrder: PlacedEntry[] = []
-    let revision = -1
-    return () => {
-        if (revision === index.revision()) return inOrder
+    let revision = 0
+    const match = (line: RouteLine): void => {
         const current = new Map<FeedEntry, PlacedEntry[]>()
         const byId = new Map<string, PlacedEntry[]>()
         for (const [entry, patches] of index.near(line)) {
@@ -34,6 +41,10 @@ export const createRouteMatcher = (line: RouteLine, index: EntryIndex, findTown:
         known = current
         inOrder = [...byId.values()].flat().sort(inDrivingOrder)
         revision = index.revision()
+    }
+    match(measured)
+    return () => {
+        if (revision !== index.revision()) match(measureAgain())
         return inOrder
     }
 }

@@ -2,9 +2,13 @@ import type { LatLon } from '@motorway-traffic/shared'
 import type { Actor } from '@valhallajs/valhallajs'
 
 import { findLegs } from './find-legs.ts'
-import type { PointFault } from './route.ts'
 
 const MOTORWAY_SEARCH_M = 200_000
+
+export interface PointFault {
+    pointIndex: number
+    isOffMap: boolean
+}
 
 const isOnMap = async (engine: Actor, point: LatLon): Promise<boolean> => {
     const [found] = (await engine.locate({ locations: [point], costing: 'auto' })) as { edges: unknown[] | null }[]

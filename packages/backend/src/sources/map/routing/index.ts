@@ -1,3 +1,3 @@
 export { MAX_SNAP_DISTANCE_M } from './engine-config.ts'
-export type { Route, RouteEdge, Router } from './route.ts'
-export { openRouter } from './router.ts'
+export { joinLegs, type Route, type RouteEdge } from './route.ts'
+export { openRouter, type Router } from './router.ts'

@@ -1,14 +1,25 @@
+import polyline from '@mapbox/polyline'
 import type { LatLon } from '@motorway-traffic/shared'
 
+const SHAPE_PRECISION = 6
+
 export interface RouteEdge {
-    /** The index in the route's path at which it begins. */
+    /** The index in the path at which it begins. */
     firstVertex: number
-    /** Driving time from the start of the route to that vertex. */
+    /** Driving time from the start of the path to that vertex. */
     startS: number
     /** `motorway` is a main carriageway, of a motorway or a road built like one. */
     kind: 'motorway' | 'ramp' | 'other'
     /** Two motorways can share a carriageway. */
     roadIds: readonly string[]
+}
+
+/** From one point of a trip to the next, in a form that is small enough to keep. */
+export interface RouteLeg {
+    /** An encoded polyline. */
+    shape: string
+    edges: RouteEdge[]
+    durationS: number
 }
 
 export interface Route {
@@ -19,20 +30,19 @@ export interface Route {
     legStarts: number[]
 }
 
-/** The path comes first, so that it can be worked on while the engine looks up the edges. */
-export interface FoundRoute {
-    path: LatLon[]
-    traced: Promise<Route>
-}
+export const decodeShape = (shape: string): LatLon[] =>
+    polyline.decode(shape, SHAPE_PRECISION).map((pair) => ({ lat: pair[0], lon: pair[1] }))
 
-export interface PointFault {
-    pointIndex: number
-    isOffMap: boolean
-}
-
-export interface Router {
-    /** Null when the points are not connected, or only through the places to avoid. */
-    route: (points: readonly LatLon[], avoid?: readonly LatLon[]) => Promise<FoundRoute | null>
-    /** Says which point kept `route` from finding a way. */
-    findFault: (points: readonly LatLon[]) => Promise<PointFault>
+export const joinLegs = (legs: readonly RouteLeg[]): Route => {
+    const route: Route = { path: [], edges: [], durationS: 0, legStarts: [] }
+    for (const { shape, edges, durationS } of legs) {
+        const offset = route.path.length
+        route.legStarts.push(offset)
+        route.path = route.path.concat(decodeShape(shape))
+        for (const { firstVertex, startS, kind, roadIds } of edges) {
+            route.edges.push({ firstVertex: firstVertex + offset, startS: startS + route.durationS, kind, roadIds })
+        }
+        route.durationS += durationS
+    }
+    return route
 }

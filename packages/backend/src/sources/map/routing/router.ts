@@ -1,62 +1,35 @@
-import polyline from '@mapbox/polyline'
 import type { LatLon } from '@motorway-traffic/shared'
 import { Actor } from '@valhallajs/valhallajs'
 
 import { engineConfig } from './engine-config.ts'
-import { findFault } from './find-fault.ts'
-import { findLegs, type Leg, toLocation } from './find-legs.ts'
-import type { FoundRoute, Route, RouteEdge, Router } from './route.ts'
+import { findFault, type PointFault } from './find-fault.ts'
+import { findLegs, toLocation } from './find-legs.ts'
+import { decodeShape, type RouteLeg } from './route.ts'
 import { traceLeg } from './trace-leg.ts'
 
-const SHAPE_PRECISION = 6
-
-interface RouteLeg {
+/** The path comes first, so that it can be worked on while the engine looks up the edges. */
+interface FoundRoute {
+    legs: Promise<RouteLeg[]>
     path: LatLon[]
-    edges: RouteEdge[]
-    durationS: number
 }
 
-const decode = (shape: string): LatLon[] =>
-    polyline.decode(shape, SHAPE_PRECISION).map((pair) => ({ lat: pair[0], lon: pair[1] }))
-
-const joinLegs = (legs: readonly RouteLeg[]): Route => {
-    const route: Route = { path: [], edges: [], durationS: 0, legStarts: [] }
-    for (const { path, edges, durationS } of legs) {
-        const offset = route.path.length
-        route.legStarts.push(offset)
-        route.path = route.path.concat(path)
-        for (const { firstVertex, startS, kind, roadIds } of edges) {
-            route.edges.push({ firstVertex: firstVertex + offset, startS: startS + route.durationS, kind, roadIds })
-        }
-        route.durationS += durationS
-    }
-    return route
-}
-
-const describeLegs = (engine: Actor, legs: readonly Leg[]): FoundRoute => {
-    const described = legs.map((leg) => {
-        const tracing = traceLeg(engine, leg)
-        const path = decode(leg.shape)
-        // A trace can differ from its leg by a vertex at either end, and its edges count its own vertices.
-        const traced = tracing.then(({ shape, edges }) => ({
-            path: shape === leg.shape ? path : decode(shape),
-            edges,
-            durationS: leg.summary.time,
-        }))
-        return { path, traced }
-    })
-    return {
-        path: ([] as LatLon[]).concat(...described.map(({ path }) => path)),
-        traced: Promise.all(described.map(({ traced }) => traced)).then(joinLegs),
-    }
+export interface Router {
+    /** Null when the points are not connected, or only through the places to avoid. */
+    route: (points: readonly LatLon[], avoid?: readonly LatLon[]) => Promise<FoundRoute | null>
+    /** Says which point kept `route` from finding a way. */
+    findFault: (points: readonly LatLon[]) => Promise<PointFault>
 }
 
 export const openRouter = (tileDir: string): Router => {
     const engine = new Actor(engineConfig(tileDir))
     return {
         route: async (points, avoid) => {
-            const legs = await findLegs(engine, points.map(toLocation), avoid)
-            return legs === null ? null : describeLegs(engine, legs)
+            const found = await findLegs(engine, points.map(toLocation), avoid)
+            if (found === null) return null
+            return {
+                legs: Promise.all(found.map((leg) => traceLeg(engine, leg))),
+                path: ([] as LatLon[]).concat(...found.map(({ shape }) => decodeShape(shape))),
+            }
         },
         findFault: (points) => findFault(engine, points.map(toLocation)),
     }

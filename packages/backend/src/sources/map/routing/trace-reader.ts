@@ -1,4 +1,5 @@
 import { toRoadId } from '@motorway-traffic/shared'
+import { LRUCache } from 'lru-cache'
 import { PbfReader } from 'pbf'
 
 import type { RouteEdge } from './route.ts'
@@ -63,13 +64,19 @@ const readNodeField = (tag: number, node: TracedNode, reader: PbfReader): void =
     else if (tag === NODE.cost) descend(reader, PATH_TO_SECONDS, () => (node.startS = reader.readDouble()))
 }
 
+const NO_ROADS: readonly string[] = []
+
+// The neighbours write theirs without the space, and Austria's A12 is not ours.
+const motorwaysNamed = new LRUCache<string, readonly string[]>({
+    max: 1000,
+    memoMethod: (names) => names.split(';').flatMap((name) => (name.startsWith('A ') ? (toRoadId(name) ?? []) : [])),
+})
+
 const toRouteEdge = ({ names, roadClass, use, firstVertex }: TracedEdge, startS: number): RouteEdge => {
-    if (RAMP_USES.includes(use)) return { firstVertex, startS, kind: 'ramp', roadIds: [] }
+    if (RAMP_USES.includes(use)) return { firstVertex, startS, kind: 'ramp', roadIds: NO_ROADS }
     // District roads round Augsburg are numbered "A 1" too.
-    if (roadClass > TRUNK_CLASS) return { firstVertex, startS, kind: 'other', roadIds: [] }
-    // The neighbours write theirs without the space, and Austria's A12 is not ours.
-    const roadIds = names.filter((name) => name.startsWith('A ')).flatMap((name) => toRoadId(name) ?? [])
-    return { firstVertex, startS, kind: 'motorway', roadIds }
+    if (roadClass > TRUNK_CLASS) return { firstVertex, startS, kind: 'other', roadIds: NO_ROADS }
+    return { firstVertex, startS, kind: 'motorway', roadIds: motorwaysNamed.memo(names.join(';')) }
 }
 
 const readLegField = (tag: number, leg: TracedLeg, reader: PbfReader): void => {
