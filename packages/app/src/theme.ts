@@ -19,7 +19,17 @@ export const sizes = {
     lane: { width: 44, height: 72, barrier: 6 },
     sheet: { lip: 20, grip: 36, low: 96, footer: 65 },
     disc: { small: 22, regular: 28, large: 36 },
-    map: { line: 4, stretch: 5, point: 16, pointRing: 4, sideRoom: 72, nameRoom: 30, nameWidth: 160, smallHeight: 168 },
+    map: {
+        line: 4,
+        stretch: 5,
+        point: 16,
+        pointRing: 4,
+        sideRoom: 72,
+        nameRoom: 30,
+        buttons: 168,
+        nameWidth: 160,
+        smallHeight: 168,
+    },
 }
 
 export const PRESSED_OPACITY = 0.6

@@ -60,6 +60,11 @@ test('close calls are listed with what affects the trip, and the rest is folded 
     ])
 })
 
+test('a jam is never said to be over by a later departure', () => {
+    const jam = met(1, { kind: 'warning', subtype: 'jam' }, { relevance: 'other-time' })
+    expect(remarkText(jam)).toBe('May have cleared by then')
+})
+
 test('what a chip hides is counted, so that the list does not look clear', () => {
     expect(rowsOf([met(1, {})], { sections: [] })).toMatchObject([{ type: 'filtered', count: 1 }])
 })

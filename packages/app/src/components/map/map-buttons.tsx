@@ -9,7 +9,8 @@ import { IconButton } from '../ui/icon-button'
 import { Box } from '../ui/primitives'
 
 interface MapButtonsProps {
-    onZoom: (levels: number) => void
+    /** Left out where the map is too low for three buttons. */
+    onZoom?: (levels: number) => void
     onShowAll: () => void
 }
 
@@ -17,8 +18,12 @@ export const MapButtons = ({ onZoom, onShowAll }: MapButtonsProps): ReactElement
     const { t } = useTranslation('map')
     return (
         <Box backgroundColor="page" borderRadius="card" style={floatingShadow}>
-            <IconButton icon={Plus} label={t('zoomIn')} onPress={() => onZoom(1)} />
-            <IconButton icon={Minus} label={t('zoomOut')} onPress={() => onZoom(-1)} />
+            {onZoom !== undefined && (
+                <>
+                    <IconButton icon={Plus} label={t('zoomIn')} onPress={() => onZoom(1)} />
+                    <IconButton icon={Minus} label={t('zoomOut')} onPress={() => onZoom(-1)} />
+                </>
+            )}
             <IconButton icon={Scan} label={t('fit')} onPress={onShowAll} />
         </Box>
     )

@@ -66,25 +66,37 @@ const routeAreas = (route: readonly Xy[], camera: Camera, frame: Frame): Area[] 
 
 /** The route's points are always named; towns fill the room that is left. */
 export const placeNames = (around: Surroundings, camera: Camera, frame: Frame): PlacedName[] => {
-    const obstacles = [
+    const { buttons } = sizes.map
+    const buttonArea = {
+        x: frame.width - m - sizes.touch / 2,
+        y: frame.height - frame.bottom - buttons / 2,
+        width: sizes.touch,
+        height: buttons,
+    }
+    const covers = [
         ...around.markers.map((at) => ({ ...at, width: sizes.disc.regular, height: sizes.disc.regular })),
-        ...routeAreas(around.route, camera, frame),
+        ...(around.hasButtons ? [buttonArea] : []),
     ]
-    const right = frame.width - (around.hasButtons ? sizes.touch + m : 0)
+    const route = routeAreas(around.route, camera, frame)
     const aboveCredit = { ...frame, top: frame.top + s, bottom: frame.bottom + caption.lineHeight + s }
     const names: PlacedName[] = []
-    const isInside = (name: Area): boolean =>
-        name.x > name.width / 2 && name.x < right - name.width / 2 && isInView(name, aboveCredit)
+    const isReadable = (name: Area): boolean =>
+        name.x > name.width / 2 &&
+        name.x < frame.width - name.width / 2 &&
+        isInView(name, aboveCredit) &&
+        !covers.some((cover) => overlap(name, cover))
     const isFree = (name: Area): boolean =>
-        isInside(name) &&
+        isReadable(name) &&
         !names.some((other) => overlap(name, other, m)) &&
-        !obstacles.some((obstacle) => overlap(name, obstacle))
+        !route.some((part) => overlap(name, part))
 
     for (const point of around.points) {
         const at = toScreen(toWorld(point), camera, frame)
         if (!isInView(at, frame)) continue
-        const choices = [m, sizes.disc.regular].flatMap((gap) => namesAround(point.label, at, detailStrong, gap))
-        const name = choices.find(isFree) ?? choices.find(isInside)
+        const choices = [m, sizes.disc.regular, sizes.touch].flatMap((gap) =>
+            namesAround(point.label, at, detailStrong, gap)
+        )
+        const name = choices.find(isFree) ?? choices.find(isReadable) ?? choices[0]
         if (name !== undefined) names.push(name)
     }
     for (const town of TOWNS) {

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { hasMapsKey } from '../../lib/maps-key'
-import { mapNameShadow, theme } from '../../theme'
+import { mapNameShadow, sizes, theme } from '../../theme'
 import { Button } from '../ui/button'
 import { Box, Text } from '../ui/primitives'
 
@@ -43,6 +43,7 @@ export const SceneMap = ({ scene, frame, focus, selectedKey, onSelect }: SceneMa
         if (count > 1) move(({ zoom }) => zoomBy({ x, y, zoom }, OPENING_LEVELS, frame))
     }
     const controls = onSelect === undefined ? undefined : { onMove: move, onChoose }
+    const isTall = frame.height - frame.top - frame.bottom >= sizes.map.buttons
     const surface = { scene, clusters, camera, frame, controls }
 
     return (
@@ -50,7 +51,10 @@ export const SceneMap = ({ scene, frame, focus, selectedKey, onSelect }: SceneMa
             {usesGoogle ? <GoogleMap {...surface} onFail={() => setGoogleFailed(true)} /> : <DrawnMap {...surface} />}
             <Box position="absolute" right={theme.spacing.m} bottom={frame.bottom + theme.spacing.xl}>
                 {controls !== undefined && (
-                    <MapButtons onZoom={(levels) => move((from) => zoomBy(from, levels, frame))} onShowAll={showAll} />
+                    <MapButtons
+                        onZoom={isTall ? (levels) => move((from) => zoomBy(from, levels, frame)) : undefined}
+                        onShowAll={showAll}
+                    />
                 )}
             </Box>
             <Box position="absolute" right={theme.spacing.m} bottom={frame.bottom + theme.spacing.xs}>

@@ -1,4 +1,4 @@
-import { hasEnded, periodInForce, type Report, SECTION_OF_KIND } from '@motorway-traffic/shared'
+import { hasEnded, isPassing, periodInForce, type Report, SECTION_OF_KIND } from '@motorway-traffic/shared'
 import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
@@ -33,10 +33,12 @@ export const ReportDetails = ({ report, passing }: ReportDetailsProps): ReactEle
     const { t } = useTranslation('reports')
     const nowMs = useNow()
     const applies = passing?.isMet ?? periodInForce(report, nowMs) !== undefined
-    const state =
-        passing === undefined
-            ? t(applies ? 'inForce' : 'notInForce')
-            : t(applies ? 'inForceOnPassing' : 'notInForceOnPassing', { time: formatMoment(passing.at, nowMs) })
+    const stateText = (): string => {
+        if (report.timeUnreadable) return t('timeUnreadable')
+        if (passing === undefined) return t(applies ? 'inForce' : 'notInForce')
+        if (!applies && isPassing(report)) return t('mayHaveCleared')
+        return t(applies ? 'inForceOnPassing' : 'notInForceOnPassing', { time: formatMoment(passing.at, nowMs) })
+    }
     return (
         <>
             <SourceLabel />
@@ -44,7 +46,7 @@ export const ReportDetails = ({ report, passing }: ReportDetailsProps): ReactEle
             <Box gap="xs">
                 <Text variant="heading">{report.title}</Text>
                 <Text variant="detailStrong" color={applies ? 'works' : 'textSoft'}>
-                    {report.timeUnreadable ? t('timeUnreadable') : state}
+                    {stateText()}
                 </Text>
             </Box>
             {report.windows.length > 1 && !hasEnded(report, nowMs) && (

@@ -9,6 +9,9 @@ import { ResultRowView } from './result-row-view'
 import type { ListActions } from './use-list-state'
 import type { Trip } from './use-trip'
 
+// About one row, half the default: rows are tall, and each one drawn ahead delays the first view.
+const ROOM_AHEAD = 125
+
 interface ResultListProps {
     trip: Trip
     header: ReactElement
@@ -43,6 +46,7 @@ export const ResultList = ({
         <PullList
             ref={list}
             testID="result-list"
+            drawDistance={ROOM_AHEAD}
             data={rows}
             keyExtractor={({ key }) => key}
             getItemType={(row) => (row.type === 'item' ? row.entry.section : row.type)}

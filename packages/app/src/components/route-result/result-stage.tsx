@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react'
+import { type ReactElement, useDeferredValue, useState } from 'react'
 import { StyleSheet } from 'react-native'
 
 import { useSettings } from '../../stores/settings'
@@ -29,7 +29,8 @@ interface ResultStageProps {
 export const ResultStage = ({ trip, nowMs, width, height, top, summary }: ResultStageProps): ReactElement => {
     const [stop, setStop] = useState<SheetStop>('half')
     const [{ nearbyOpen, openProjects, selectedKey, focus, reveal }, listActions] = useListState(trip.id)
-    const sections = useSettings((settings) => settings.shownSections)
+    // A chip shows its tick at once; the rows follow.
+    const sections = useDeferredValue(useSettings((settings) => settings.shownSections))
     const items = trip.check.data?.items ?? NO_ITEMS
 
     const actions: ListActions = {
@@ -51,21 +52,24 @@ export const ResultStage = ({ trip, nowMs, width, height, top, summary }: Result
         full: Math.max(height - top - theme.spacing.xxl, half + 1),
     }
     const bottom = stop === 'low' ? heights.low : half
+    // The sheet holds the answer, so it is painted first.
+    const map = useDeferredValue(
+        <RouteMap
+            tripId={trip.id}
+            points={trip.check.points}
+            route={trip.check.data?.route}
+            bypassed={trip.isOnWayRound ? trip.usual.data?.route.polyline : undefined}
+            items={shownItems(items, sections, nearbyOpen)}
+            frame={{ width, height, top, bottom }}
+            focus={focus}
+            selectedKey={selectedKey}
+            onSelect={showInList}
+        />,
+        null
+    )
     return (
         <>
-            <Box style={StyleSheet.absoluteFill}>
-                <RouteMap
-                    tripId={trip.id}
-                    points={trip.check.points}
-                    route={trip.check.data?.route}
-                    bypassed={trip.isOnWayRound ? trip.usual.data?.route.polyline : undefined}
-                    items={shownItems(items, sections, nearbyOpen)}
-                    frame={{ width, height, top, bottom }}
-                    focus={focus}
-                    selectedKey={selectedKey}
-                    onSelect={showInList}
-                />
-            </Box>
+            <Box style={StyleSheet.absoluteFill}>{map}</Box>
             <ResultSheet stageHeight={height} heights={heights} stop={stop} onStop={setStop}>
                 <ResultList
                     trip={trip}

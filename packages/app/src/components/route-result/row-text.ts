@@ -1,6 +1,8 @@
 import {
     endMsOf,
     isOnOurWay,
+    isPassing,
+    isReportEntry,
     type Period,
     periodsOf,
     type RouteItem,
@@ -18,6 +20,8 @@ const JUNCTION_SEPARATOR = ' – '
 /** Why a row is set aside, or what is in doubt about one that is not. */
 export const remarkText = (entry: RouteItem): string => {
     if (entry.closeCall) return t('routeResult:closeCall')
+    if (entry.relevance === 'other-time' && isReportEntry(entry) && isPassing(entry.item))
+        return t('reports:mayHaveCleared')
     if (entry.relevance !== 'affects') return t(`routeResult:setAside.${entry.relevance}`)
     return entry.directionUnknown ? t('routeResult:directionUnknown') : ''
 }
