@@ -33,9 +33,10 @@ export const approachesTo = (
     accepts?: (edge: MeasuredEdge) => boolean
 ): Approach[] => {
     const metresEast = metresPerDegreeEast(lat)
+    const [marginX, marginY] = [radiusM / metresEast, radiusM / METRES_PER_DEGREE]
     const approaches: Approach[] = []
     for (const { minX, minY, maxX, maxY, segments } of patches) {
-        if (lon < minX || lon > maxX || lat < minY || lat > maxY) continue
+        if (lon < minX - marginX || lon > maxX + marginX || lat < minY - marginY || lat > maxY + marginY) continue
         for (const { from, heading, startM, lengthM } of segments) {
             const x = (lon - from.lon) * metresEast
             const y = (lat - from.lat) * METRES_PER_DEGREE

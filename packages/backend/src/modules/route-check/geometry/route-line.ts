@@ -19,7 +19,7 @@ export interface MeasuredEdge extends Stretch, Pick<RouteEdge, 'kind' | 'roadIds
     endS: number
 }
 
-/** A few neighbouring segments, with the bounds of all that is nearby. */
+/** A few neighbouring segments, with their bounds. */
 export interface Patch extends Bounds {
     segments: Segment[]
 }
@@ -40,7 +40,7 @@ const patchesOf = (segments: readonly Segment[]): Patch[] =>
     Array.from({ length: Math.ceil(segments.length / SEGMENTS_PER_PATCH) }, (_, index) => {
         const own = segments.slice(index * SEGMENTS_PER_PATCH, (index + 1) * SEGMENTS_PER_PATCH)
         const corners = own.map(({ from }) => from).concat(own.at(-1)?.to ?? [])
-        const { minX, minY, maxX, maxY } = boundsAround(corners, NEARBY_M)
+        const { minX, minY, maxX, maxY } = boundsAround(corners, 0)
         return { minX, minY, maxX, maxY, segments: own }
     })
 

@@ -3,7 +3,7 @@ import RBush from 'rbush'
 
 import type { FeedChange } from '../../../sources/operator/feed.ts'
 import { type Bounds, boundsAround, distanceBetween } from '../geometry/plane.ts'
-import type { Patch, RouteLine } from '../geometry/route-line.ts'
+import { NEARBY_M, type Patch, type RouteLine } from '../geometry/route-line.ts'
 
 interface Indexed extends Bounds {
     entry: FeedEntry
@@ -17,12 +17,13 @@ export interface EntryIndex {
     near: (line: RouteLine) => Map<FeedEntry, Patch[]>
 }
 
+/** All that is near the entry. */
 const boundsOf = (entry: FeedEntry): Bounds => {
-    if (!isReportEntry(entry)) return boundsAround([entry.item], 0)
+    if (!isReportEntry(entry)) return boundsAround([entry.item], NEARBY_M)
     const { extentCoords, extentKind } = entry.item
     // Between two bare end points, the road may swing wide of the straight line.
     const swingM = extentKind === 'ends' ? distanceBetween(entry.item, extentCoords.at(-1) ?? entry.item) / 2 : 0
-    return boundsAround([entry.item, ...extentCoords], swingM)
+    return boundsAround([entry.item, ...extentCoords], NEARBY_M + swingM)
 }
 
 /** The whole network by position, because a report may lie on another road than the one it is filed under. */
