@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@motorway-traffic/shared'
 
 import type { Clock } from '../../../common/clock.ts'
-import { digestOf } from '../digest.ts'
+import { digestOf } from '../../../common/digest.ts'
 
 import type { OperatorClient } from './operator-client.ts'
 import type { SavedCopies, Stamp } from './saved-copies.ts'
@@ -20,6 +20,8 @@ export interface ReplySource {
 /** The last good reply from one address. */
 export class KeptReply {
     stamp: Stamp | null = null
+    /** A reply counts from the moment it is taken, however long its copy needs to reach the disk. */
+    saving: Promise<void> | undefined
     private restoring: Promise<void> | undefined
 
     constructor(
@@ -45,11 +47,11 @@ export class KeptReply {
 
         if (known !== null && digest === known.digest) {
             this.stamp = { ...known, etag: reply?.etag ?? known.etag, answeredMs }
-            await copies?.write(name, this.stamp)
+            this.saving = copies?.write(name, this.stamp)
         } else if (reply !== null && digest !== undefined) {
             take(JSON.parse(reply.text), answeredMs)
             this.stamp = { digest, etag: reply.etag, arrivedMs: answeredMs, answeredMs }
-            await copies?.write(name, this.stamp, reply.text)
+            this.saving = copies?.write(name, this.stamp, reply.text)
         }
     }
 

@@ -81,6 +81,7 @@ export const startPoller = ({ base, dataDir, pace, clock, log }: PollerOptions):
             phase = 'tried'
             onTried?.(failures === 0 ? (kept.stamp?.answeredMs ?? null) : null)
             endWaiting?.()
+            await kept.saving
             const delayMs = Math.max(nextDelayMs(refreshMs, pace.firstRetryMs, failures), Math.ceil(retryAfterMs))
             setTimeout(() => enqueue(refresh, failures === 0 ? 0 : FAILED_BEFORE_RANK), delayMs).unref()
         }
