@@ -1,13 +1,16 @@
-import { countWhile } from './count-while.ts'
+import { countWhile } from '../../../common/count-while.ts'
 
 const TERM_END = ' '
 const FIRST_LETTER = 'a'
+/** Branches this large are few, slow to search and passed by every word, so they keep their children. */
+const LARGE_BRANCH = 200
 
 /** The terms from `start` up to `end`, which share their first `depth` letters. */
 interface Branch {
     start: number
     end: number
     depth: number
+    children?: Map<number, Branch>
 }
 
 export interface Vocabulary {
@@ -34,14 +37,22 @@ export const createVocabulary = (terms: string): Vocabulary => {
     const codeAt = (index: number, depth: number): number => terms.charCodeAt((offsets[index] ?? 0) + depth)
     const firstFrom = (code: number, start: number, { end, depth }: Branch): number =>
         start + countWhile(end - start, (offset) => codeAt(start + offset, depth) < code)
-    const child = (parent: Branch, code: number): Branch => {
+    const findChild = (parent: Branch, code: number): Branch => {
         const start = firstFrom(code, parent.start, parent)
         return { start, end: firstFrom(code + 1, start, parent), depth: parent.depth + 1 }
+    }
+    const child = (parent: Branch, code: number): Branch => {
+        const known = parent.children?.get(code)
+        if (known !== undefined) return known
+        const found = findChild(parent, code)
+        if (sizeOf(parent) >= LARGE_BRANCH && sizeOf(found) > 0) (parent.children ??= new Map()).set(code, found)
+        return found
     }
     const descend = (from: Branch, text: string): Branch => {
         let branch = from
         let at = 0
         for (; at < text.length && sizeOf(branch) > 1; at++) branch = child(branch, text.charCodeAt(at))
+        if (at === text.length) return branch
         const { start, end, depth } = branch
         const goesOn = start < end && terms.startsWith(text.slice(at), (offsets[start] ?? 0) + depth)
         return { start, end: goesOn ? end : start, depth: from.depth + text.length }

@@ -1,6 +1,8 @@
+import { memoByIdentity } from '../../../../common/memo-by-identity.ts'
 import { AREA_MARK, LONGEST_INDEXED_PREFIX } from '../terms.ts'
 import type { Vocabulary } from '../vocabulary.ts'
 
+import { allOf } from './all-of.ts'
 import type { QueryWord } from './query-words.ts'
 import { asFinished, type Reading } from './readings.ts'
 
@@ -15,17 +17,9 @@ const phrasesFor = (term: string, isPrefix: boolean, vocabulary: Vocabulary): st
 }
 
 /** Null where nothing can match. */
-const allOf = (clauses: Reading[][], vocabulary: Vocabulary, matchesArea: boolean): string | null => {
-    const alternatives = new Set<string>()
-    for (const readings of clauses) {
-        const phrases = readings.flatMap(({ text, isPrefix, isAreaOnly = false }) => [
-            ...(isAreaOnly ? [] : phrasesFor(text, isPrefix, vocabulary)),
-            ...(matchesArea ? phrasesFor(AREA_MARK + text, isPrefix, vocabulary) : []),
-        ])
-        if (phrases.length === 0) return null
-        alternatives.add(`(${[...new Set(phrases)].join(' OR ')})`)
-    }
-    return alternatives.size === 0 ? null : [...alternatives].join(' AND ')
+const expressionFor = (clauses: Reading[][], phrasesOf: (reading: Reading) => string[]): string | null => {
+    const phrases = clauses.map((readings) => [...new Set(readings.flatMap(phrasesOf))])
+    return phrases.length === 0 || phrases.some(({ length }) => length === 0) ? null : allOf(phrases)
 }
 
 const covering = (readings: Reading[], index: number): Reading[] =>
@@ -38,6 +32,10 @@ const covering = (readings: Reading[], index: number): Reading[] =>
 export const expressionsFor = (words: QueryWord[], readings: Reading[], vocabulary: Vocabulary): string[] => {
     const required = words.flatMap(({ isOptional }, index) => (isOptional ? [] : [covering(readings, index)]))
     const matchesArea = required.length > 1
+    const phrasesOf = memoByIdentity(({ text, isPrefix, isAreaOnly = false }: Reading) => [
+        ...(isAreaOnly ? [] : phrasesFor(text, isPrefix, vocabulary)),
+        ...(matchesArea ? phrasesFor(AREA_MARK + text, isPrefix, vocabulary) : []),
+    ])
     const withEveryWord = (among: Reading[]): string | null => {
         const joined = among.filter(
             ({ start, end, text, isPrefix }) => end - start > 1 && vocabulary[isPrefix ? 'hasPrefix' : 'has'](text)
@@ -46,12 +44,12 @@ export const expressionsFor = (words: QueryWord[], readings: Reading[], vocabula
             const clause = covering(isOptional ? joined : among, index)
             return isOptional && clause.length === 0 ? [] : [clause]
         })
-        return allOf(clauses, vocabulary, matchesArea)
+        return expressionFor(clauses, phrasesOf)
     }
     const expressions = [
         withEveryWord(asFinished(readings)),
         withEveryWord(readings),
-        allOf(required, vocabulary, matchesArea),
+        expressionFor(required, phrasesOf),
     ]
     return [...new Set(expressions)].filter((expression) => expression !== null)
 }

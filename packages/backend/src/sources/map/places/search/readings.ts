@@ -52,4 +52,4 @@ export const postcodeReadings = (words: QueryWord[], towns: string[]): Reading[]
 }
 
 export const asFinished = (readings: Reading[]): Reading[] =>
-    readings.map((reading) => ({ ...reading, isPrefix: false }))
+    readings.map((reading) => (reading.isPrefix ? { ...reading, isPrefix: false } : reading))

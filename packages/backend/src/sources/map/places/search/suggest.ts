@@ -20,9 +20,8 @@ type Suggestion = Omit<Place, 'placeId'>
 /** The index knows no umlauts, so Löhne and Lohne are told apart here. */
 const spellingCost = ({ entry }: Hit, words: QueryWord[]): number => {
     const written = spelledOut(entry.label + entry.detail).replace(/\W/g, '')
-    const differing = words.find(
-        ({ spelled, text }) => !written.includes(spelled) && withoutUmlauts(written).includes(text)
-    )
+    const plain = withoutUmlauts(written)
+    const differing = words.find(({ spelled, text }) => !written.includes(spelled) && plain.includes(text))
     if (differing === undefined) return 0
     return differing.spelled === differing.text ? SPELLING_COST.umlautLeftOut : SPELLING_COST.umlautTyped
 }
