@@ -39,10 +39,18 @@ describe('towns', () => {
         ['Lohnau', 'Lohnau'],
         ['Loehnau', 'Löhnau'],
         ['Fernau', 'Fernau'],
+        ['Neu Ilmfurt', 'Neu-Ilmfurt'],
+        ['Ilmfurt', 'Ilmfurt'],
+        ['Ilmfurt Zentrum', 'Ilmfurt'],
+        ['Kreuz Ilmfurt-Ost', 'Ilmfurt'],
         ['Mühlbrück-Norderfeld', 'Norderfeld'],
         ['Zwei Zeilen', 'Zwei Zeilen "Eck"'],
     ])('%s finds %s', async (query, label) => {
         expect((await first(query)).label).toBe(label)
+    })
+
+    test.each(['Xanthippener Kreuz', 'Gasthof Adler'])('%s is not the place that one word names', async (query) => {
+        expect(await suggest(query)).toEqual([])
     })
 
     test('a town and its municipality are one suggestion', async () => {
@@ -102,6 +110,11 @@ describe('streets and addresses', () => {
             'Neuwinkel · Mühlbrück 56 km',
             'Sankt Orlen',
         ])
+    })
+
+    test('a motorway interchange is found once, and a mere exit not at all', async () => {
+        expect(await suggest('Orlener Kreuz')).toMatchObject([{ label: 'Orlener Kreuz', lat: 50.03 }])
+        expect(await suggest('Erlengrund')).toEqual([])
     })
 
     test('a postcode picks the street near it, and a wrong one does not lose the street', async () => {

@@ -22,6 +22,13 @@ export const saveTaggedRegion = (file: string) => {
     node([50.5, 7.5], { place: 'town', name: 'Lohnau', population: '20000' })
     node([50.7, 8], { place: 'town', name: 'Bad Quellheim vor der Höhe', population: '50000' })
     node([50.705, 8], { place: 'municipality', name: 'Bad Quellheim', population: '50000' })
+    node([50.9, 8], { place: 'town', name: 'Ilmfurt', population: '90000' })
+    node([50.9, 8.01], { place: 'town', name: 'Neu-Ilmfurt', population: '60000' })
+    node([50.52, 8.5], { place: 'village', name: 'Kreuz' })
+    node([50.53, 8.5], { place: 'hamlet', name: 'Adler' })
+
+    for (const lon of [8.05, 8.056]) node([50.03, lon], { highway: 'motorway_junction', name: 'Orlener Kreuz' })
+    node([50.04, 8.05], { highway: 'motorway_junction', name: 'Erlengrund' })
 
     road([50.002, 8], { name: 'Erlenbacher Straße', old_name: 'Poststraße' })
     road([50.002, 8.004], { name: 'Erlenbacher Straße' })

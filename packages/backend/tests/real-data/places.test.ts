@@ -14,7 +14,7 @@ describe('Germany', () => {
     const { suggest } = germany
 
     test.each([
-        ['town', 'Köln', ['Köln', 'koeln', 'Koln', 'Cologne', 'Köln NRW']],
+        ['town', 'Köln', ['Köln', 'koeln', 'Koln', 'Cologne', 'Köln NRW', 'Koeln Zentrum', 'Kreuz Köln-Ost']],
         ['town', 'Frankfurt am Main', ['Frankf', 'Frankfurt', 'Frankfurt a.M.', 'Frankfurt/Main']],
         ['town', 'Frankfurt (Oder)', ['frankfurt oder', 'Frankfurt an der Oder', 'Frankfurt/O.']],
         ['town', 'Halle (Saale)', ['Halle Saale', 'Halle']],
@@ -28,6 +28,10 @@ describe('Germany', () => {
         ['town', 'Moers', ['Moers']],
         ['town', 'Neuenkirchen', ['Neuenkirchen']],
         ['town', 'Sankt Augustin', ['St. Augustin']],
+        ['town', 'Neu-Ulm', ['Neu-Ulm', 'Neu Ulm', 'Neuulm']],
+        ['town', 'Düsseldorf', ["D'dorf"]],
+        ['town', 'Mönchengladbach', ["M'gladbach"]],
+        ['district', 'Altona', ['HH Altona']],
         ['district', 'Ehrenfeld', ['Köln-Ehrenfeld']],
         ['postcode', '50667 Köln', ['50667', '50667 Köln']],
         ['station', 'Hamburg Hbf', ['Hamburg Hbf', 'Hauptbahnhof Hamburg']],

@@ -1,10 +1,10 @@
 import type { LatLon } from '@motorway-traffic/shared'
 
+import { addToGroup, leastBy } from '../../../../common/collections.ts'
 import { kmBetween } from '../../places/geometry.ts'
 import { holdsName, keyOf, withoutQualifier } from '../../places/spelling.ts'
 import type { Located } from '../features/read-features.ts'
 import type { Landmark } from '../features/read-tags.ts'
-import { addToGroup, leastBy } from '../grouping.ts'
 
 import type { AddressSurvey } from './address-survey.ts'
 import { findNearby } from './cells.ts'
@@ -56,8 +56,12 @@ const toSettlement = ({
     isTown: ['city', 'town', 'municipality'].includes(placeType),
 })
 
-/** A town and its municipality can be two points with two names, such as Wittenberg and Lutherstadt Wittenberg. */
+/**
+ * A town and its municipality can be two points with two names, such as Wittenberg and Lutherstadt Wittenberg.
+ * Ulm and Neu-Ulm are as close and as alike, but neither is the other's municipality.
+ */
 const isSameTown = (a: Settlement, b: Settlement): boolean =>
+    [a.placeType, b.placeType].includes('municipality') &&
     kmBetween(a, b) <= SAME_SETTLEMENT_KM &&
     (holdsName(a.name, withoutQualifier(b.name)) || holdsName(b.name, withoutQualifier(a.name)))
 

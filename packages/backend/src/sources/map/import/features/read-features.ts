@@ -13,6 +13,7 @@ import {
     isRoad,
     type Landmark,
     readAddress,
+    readInterchange,
     readLandmark,
     readRoad,
     type StreetMark,
@@ -73,8 +74,8 @@ export const readFeatures = async (reading: FeatureReading, job: ImportJob): Pro
                 if (seen.ways > 0) throw unsortedFile()
                 nodes.see(id, block)
                 if (tags === null) return
-                const [address, landmark] = [readAddress(tags), readLandmark(tags)]
-                if (address !== null) onMark(Object.assign(address, { lat, lon }))
+                const [mark, landmark] = [readInterchange(tags) ?? readAddress(tags), readLandmark(tags)]
+                if (mark !== null) onMark(Object.assign(mark, { lat, lon }))
                 if (landmark !== null) landmarks.push({ ...landmark, lat, lon })
             },
             way: (id, nodeIds, tags) => {

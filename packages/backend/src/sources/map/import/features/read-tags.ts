@@ -2,6 +2,7 @@ import type { Tags } from '../pbf/decode-block.ts'
 
 const MAX_NAME_LENGTH = 120
 const POSTCODE = /^\d{5}$/
+const INTERCHANGE = /(?:kreuz|dreieck)\b/i
 const OTHER_NAME_KEYS = ['name:de', 'name:en', 'official_name', 'short_name', 'alt_name', 'loc_name', 'old_name']
 const PLACE_TYPES = 'city town municipality village hamlet borough suburb quarter neighbourhood'.split(' ')
 const SMALL_ROADS = 'unclassified residential living_street service road pedestrian services rest_area'.split(' ')
@@ -50,6 +51,12 @@ export const readRoad = (tags: Tags): StreetMark | null => {
     const street = cleaned(tags.name)
     if (street === undefined || !STREET_TYPES.has(tags.highway ?? '')) return null
     return { street, otherNames: otherNamesOf(tags), isRoad: true }
+}
+
+/** A mere exit bears the name of its town or district, which is found as that. */
+export const readInterchange = (tags: Tags): StreetMark | null => {
+    const street = tags.highway === 'motorway_junction' ? cleaned(tags.name) : undefined
+    return street !== undefined && INTERCHANGE.test(street) ? { street, isRoad: true } : null
 }
 
 export const readAddress = (tags: Tags): StreetMark | null => {

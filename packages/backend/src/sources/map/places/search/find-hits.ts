@@ -1,7 +1,7 @@
 import type { Entry } from '../entry.ts'
 import { kmBetween } from '../geometry.ts'
 import type { IndexReader } from '../index-reader.ts'
-import { isPostcode, isStreetWord, longFormOf } from '../spelling.ts'
+import { isPostcode, isStreetWord, longFormOf, wordSet } from '../spelling.ts'
 
 import { expressionsFor } from './expressions.ts'
 import { type Match, matchEntry } from './match.ts'
@@ -11,6 +11,9 @@ import { townTypoReadings, typoReadings } from './typos.ts'
 
 /** Under this score a single word may be a slip for a better-known place. */
 const DOUBTFUL_SCORE = { whole: 5.4, begun: 4.2 }
+const VILLAGE_IMPORTANCE = 3
+/** Villages bear these names too. */
+const INTERCHANGE_WORDS = wordSet('kreuz dreieck')
 const MAX_WORDS_DROPPED = 3
 const MAX_TOWNS_OF_POSTCODE = 8
 const DISTANCE_COST = { perKm: 0.1, most: 1.5 }
@@ -40,17 +43,29 @@ const lookUpWithTypos = (index: IndexReader, words: QueryWord[], postcodeTowns: 
     return [...hits, ...lookUp(index, words, townTypoReadings(word, index.vocabulary))]
 }
 
-/** "Hotel Adler Köln" and "Köln Innenhof 3" hold a whole name among words that the map does not have. */
+/** One word out of several is too little to go on for anything smaller than a village. */
+const standsAlone = ({ kind, importance }: Entry): boolean =>
+    kind === 'postcode' || (kind === 'town' && importance >= VILLAGE_IMPORTANCE)
+
+const tellsWhere = ({ text, isOptional }: QueryWord): boolean =>
+    !isOptional && !isStreetWord(longFormOf(text)) && !INTERCHANGE_WORDS.has(text)
+
+const lookUpWholeName = (index: IndexReader, part: QueryWord[], postcodeTowns: string[]): Hit[] => {
+    const tellingWords = part.filter(tellsWhere).length
+    if (tellingWords === 0) return []
+    const readings = [...asFinished(plainReadings(part, index.vocabulary)), ...postcodeReadings(part, postcodeTowns)]
+    return lookUp(index, part, readings).filter(
+        ({ isWholeName, entry }) => isWholeName && (tellingWords > 1 || standsAlone(entry))
+    )
+}
+
+/** "Hotel Adler Köln" and "Kreuz Köln-Ost" hold a whole name among words that the map does not have. */
 const lookUpPart = (index: IndexReader, words: QueryWord[], postcodeTowns: string[]): Hit[] => {
     for (let dropped = 1; dropped <= MAX_WORDS_DROPPED && dropped < words.length; dropped++) {
-        const hits = [words.slice(0, -dropped), words.slice(dropped)].flatMap((part) => {
-            const finished = asFinished(plainReadings(part, index.vocabulary))
-            const isTelling =
-                part.filter(({ text, isOptional }) => !isOptional && !isStreetWord(longFormOf(text))).length > 1
-            return lookUp(index, part, [...finished, ...postcodeReadings(part, postcodeTowns)]).filter(
-                ({ isWholeName, entry }) => isWholeName && (isTelling || ['town', 'postcode'].includes(entry.kind))
-            )
-        })
+        const parts = Array.from({ length: dropped + 1 }, (_, start) =>
+            words.slice(start, start + words.length - dropped)
+        )
+        const hits = parts.flatMap((part) => lookUpWholeName(index, part, postcodeTowns))
         if (hits.length > 0) return hits
     }
     return []

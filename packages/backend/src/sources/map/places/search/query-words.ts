@@ -9,10 +9,10 @@ const QUERY_WORD = /\d{1,4}(?:[a-z]| [a-h])(?![\p{L}.])|\d+|\p{L}+\.?/gu
 const COUNTRY = /(?<=[\p{L}\d.])[\s,]+(deutschland|germany)\W*$|\bde?-(?=\d{5})/gu
 
 /** People add these to a town's name whether or not the map does. */
-const REGIONS = wordSet(
+const QUALIFIERS = wordSet(
     'allgau anhalt baden bayern brandenburg franken hessen holstein mecklenburg niederbayern niedersachsen nordrhein ' +
         'nrw oberbayern oberpfalz ostfriesland pfalz rheinland saarland sachsen schleswig thuringen vorpommern ' +
-        'westf westfalen wurttemberg'
+        'oldb westf westfalen wurttemberg center centre stadtzentrum zentrum'
 )
 
 export interface QueryWord {
@@ -31,7 +31,7 @@ export const readWords = (query: string): QueryWord[] => {
         const spelled = word.replace(/[ .]/, '')
         const text = isNumber(spelled) ? spelled : withoutUmlauts(spelled)
         const isLast = index === found.length - 1
-        const isOptional = isSlight(text) ? !isLast || isNumber(text) : index > 0 && REGIONS.has(text)
+        const isOptional = isSlight(text) ? !isLast || isNumber(text) : index > 0 && QUALIFIERS.has(text)
         return { text, spelled, mayGoOn: isLast || clipped.includes(index), isOptional }
     })
     return words.every(({ isOptional }) => isOptional) ? words.map((word) => ({ ...word, isOptional: false })) : words

@@ -1,6 +1,6 @@
 import { LONG_FORMS, longFormOf } from '../spelling.ts'
 
-/** English has names of its own for few German places, and a map may leave them out. */
+/** English names and everyday short forms, which a map may leave out. */
 const EVERYDAY_WORDS = {
     aixlachapelle: 'aachen',
     brunswick: 'braunschweig',
@@ -9,10 +9,14 @@ const EVERYDAY_WORDS = {
     coblenz: 'koblenz',
     cologne: 'koln',
     constance: 'konstanz',
+    ddorf: 'dusseldorf',
     ffm: 'frankfurt',
     hamelin: 'hameln',
     hanover: 'hannover',
+    hh: 'hamburg',
+    kudamm: 'kurfurstendamm',
     mainstation: 'hauptbahnhof',
+    mgladbach: 'monchengladbach',
     munich: 'munchen',
     nuremberg: 'nurnberg',
     ratisbon: 'regensburg',
