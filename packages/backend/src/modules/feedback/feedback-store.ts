@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs'
-import { mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises'
+import { mkdir, readdir } from 'node:fs/promises'
 import { join } from 'node:path'
 
 import type { FeedbackRequest } from '@motorway-traffic/shared'
@@ -8,6 +8,8 @@ import PQueue from 'p-queue'
 import { ApiFailure } from '../../common/errors.ts'
 import { flush } from '../../common/flush.ts'
 import type { Logger } from '../../common/logger.ts'
+import { readValid } from '../../common/read-valid.ts'
+import { writeWhole } from '../../common/write-whole.ts'
 
 import { fileNameOf, type StoredFeedback, storedFeedbackSchema, toStored } from './stored-feedback.ts'
 
@@ -18,16 +20,6 @@ export interface FeedbackStore {
     add: (request: FeedbackRequest, nowMs: number) => Promise<void>
     /** Oldest first. */
     readAll: () => Promise<StoredFeedback[]>
-}
-
-const writeWhole = async (file: string, content: string): Promise<void> => {
-    const draft = `${file}.${process.pid}`
-    try {
-        await writeFile(draft, content, { mode: 0o600, flush: true })
-        await rename(draft, file)
-    } finally {
-        await rm(draft, { force: true })
-    }
 }
 
 /** One file for each message, which appears whole or not at all. */
@@ -46,7 +38,7 @@ export const openFeedbackStore = (dataDir: string, log: Logger): FeedbackStore =
                 log.warn('feedback-full', { stored: names.length })
                 throw new ApiFailure('feedback-full', 'There is no room for more feedback. Try again later.')
             }
-            await writeWhole(join(dir, name), `${JSON.stringify(feedback)}\n`)
+            await writeWhole(join(dir, name), `${JSON.stringify(feedback)}\n`, { mode: 0o600, flush: true })
         }
         await flush(dir)
     }
@@ -56,11 +48,9 @@ export const openFeedbackStore = (dataDir: string, log: Logger): FeedbackStore =
         readAll: async () => {
             const messages: StoredFeedback[] = []
             for (const name of existsSync(dir) ? await storedNames() : []) {
-                try {
-                    messages.push(storedFeedbackSchema.parse(JSON.parse(await readFile(join(dir, name), 'utf8'))))
-                } catch {
-                    log.warn('feedback-unreadable', { file: name })
-                }
+                const message = await readValid(join(dir, name), storedFeedbackSchema)
+                if (message === null) log.warn('feedback-unreadable', { file: name })
+                else messages.push(message)
             }
             return messages.sort((first, second) => first.receivedAt.localeCompare(second.receivedAt))
         },

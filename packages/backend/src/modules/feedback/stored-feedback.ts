@@ -1,9 +1,8 @@
-import { createHash } from 'node:crypto'
-
 import type { FeedbackRequest } from '@motorway-traffic/shared'
 import { z } from 'zod'
 
 import { toInstant } from '../../common/clock.ts'
+import { digestOf } from '../../common/digest.ts'
 
 // Not derived from the request's schema: what was accepted once must stay readable when those rules change.
 export const storedFeedbackSchema = z.object({
@@ -28,7 +27,5 @@ export const toStored = (request: FeedbackRequest, nowMs: number): StoredFeedbac
 })
 
 /** A retry has the same content and so the same name, with no identifier from the device. */
-export const fileNameOf = ({ category, message, replyTo, appVersion, osName }: StoredFeedback): string => {
-    const content = JSON.stringify([category, message, replyTo, appVersion, osName])
-    return `${createHash('sha256').update(content).digest('hex').slice(0, 32)}.json`
-}
+export const fileNameOf = ({ category, message, replyTo, appVersion, osName }: StoredFeedback): string =>
+    `${digestOf(JSON.stringify([category, message, replyTo, appVersion, osName]))}.json`

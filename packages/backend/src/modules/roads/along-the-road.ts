@@ -1,5 +1,7 @@
 import type { FeedEntry, LatLon } from '@motorway-traffic/shared'
-import CheapRuler from 'cheap-ruler'
+
+import { memoByIdentity } from '../../common/memo-by-identity.ts'
+import { roughRuler } from '../../common/rough-ruler.ts'
 
 interface Spot {
     entry: FeedEntry
@@ -12,15 +14,13 @@ interface Spot {
 }
 
 /** An item that is filed under the wrong road can lie hours away, and must not pass for this one's end. */
-const LONGEST_COUNTED_LINK_M = 10_000
-
-const ruler = new CheapRuler(51, 'meters')
+const LONGEST_COUNTED_LINK_KM = 10
 
 /** Links each entry to its nearest neighbour outwards from `start` (a minimum spanning tree), which traces the road. */
 const byDistanceFrom = (start: FeedEntry, entries: readonly FeedEntry[]): FeedEntry[] => {
     const spots = entries.map((entry): Spot => {
         const { lat, lon } = entry.item
-        return { entry, x: lon * ruler.kx, y: lat * ruler.ky, gap: Infinity, distance: 0 }
+        return { entry, x: lon * roughRuler.kx, y: lat * roughRuler.ky, gap: Infinity, distance: 0 }
     })
     const unlinked = new Set(spots)
     for (let last = spots[entries.indexOf(start)]; last !== undefined;) {
@@ -30,7 +30,7 @@ const byDistanceFrom = (start: FeedEntry, entries: readonly FeedEntry[]): FeedEn
             const gap = (spot.x - last.x) ** 2 + (spot.y - last.y) ** 2
             if (gap < spot.gap) {
                 spot.gap = gap
-                spot.distance = last.distance + Math.min(Math.sqrt(gap), LONGEST_COUNTED_LINK_M)
+                spot.distance = last.distance + Math.min(Math.sqrt(gap), LONGEST_COUNTED_LINK_KM)
             }
             if (nearest === undefined || spot.gap < nearest.gap) nearest = spot
         }
@@ -53,11 +53,5 @@ const order = (entries: readonly FeedEntry[]): readonly FeedEntry[] => {
     return isForward ? fromOneEnd : byDistanceFrom(otherEnd, entries)
 }
 
-const ordered = new WeakMap<readonly FeedEntry[], readonly FeedEntry[]>()
-
 /** By position alone, since the operator's own order number is missing on ramps, chargers and older items. */
-export const alongTheRoad = (entries: readonly FeedEntry[]): readonly FeedEntry[] => {
-    const result = ordered.get(entries) ?? order(entries)
-    ordered.set(entries, result)
-    return result
-}
+export const alongTheRoad = memoByIdentity(order)

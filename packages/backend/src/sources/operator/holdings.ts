@@ -2,6 +2,7 @@ import type { FeedEntry, Section } from '@motorway-traffic/shared'
 
 import { toInstant } from '../../common/clock.ts'
 import type { Logger } from '../../common/logger.ts'
+import { memoByIdentity } from '../../common/memo-by-identity.ts'
 
 import { type ListEntries, type ListName, readList } from './adapter/read-list.ts'
 import { freeTruckSpaces, type TruckCounts } from './adapter/truck-counts.ts'
@@ -40,18 +41,13 @@ const lacking = (entries: readonly FeedEntry[], others: readonly FeedEntry[]): F
 }
 
 /** Gives the same object for the same entry for as long as these counts hold. */
-const countJoiner = (counts: TruckCounts, countedMs: number): ((entry: FeedEntry) => FeedEntry) => {
-    const joined = new WeakMap<FeedEntry, FeedEntry>()
-    return (entry) => {
+const countJoiner = (counts: TruckCounts, countedMs: number): ((entry: FeedEntry) => FeedEntry) =>
+    memoByIdentity((entry: FeedEntry) => {
         if (entry.section !== 'parking') return entry
         const liveTruckFree = freeTruckSpaces(entry.item, counts)
         if (liveTruckFree === null) return entry
-        const live = { liveTruckFree, liveUpdatedAt: toInstant(countedMs) }
-        const counted = joined.get(entry) ?? { ...entry, item: { ...entry.item, ...live } }
-        joined.set(entry, counted)
-        return counted
-    }
-}
+        return { ...entry, item: { ...entry.item, liveTruckFree, liveUpdatedAt: toInstant(countedMs) } }
+    })
 
 export const createHoldings = (log: Logger): Holdings => {
     const roads = new Map<string, RoadHolding>()

@@ -3,7 +3,7 @@ import { rm } from 'node:fs/promises'
 import { join } from 'node:path'
 import { createInterface } from 'node:readline'
 
-import { addToGroup } from './grouping.ts'
+import { addToGroup } from '../../../common/collections.ts'
 
 const MAX_ITEMS_IN_MEMORY = 20_000
 const BATCH_ITEMS = 5000

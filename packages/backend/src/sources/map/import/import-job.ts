@@ -6,10 +6,10 @@ export interface ImportJob {
 const PROGRESS_EVERY_MS = 3000
 
 /** A step calls it as it goes. It throws once the job is aborted. */
-export type Report = (shareDone: number) => void
+export type ReportProgress = (shareDone: number) => void
 
 /** Silent for a step that is over quickly. */
-export const reportFor = ({ onProgress, signal }: ImportJob, step: string): Report => {
+export const reportFor = ({ onProgress, signal }: ImportJob, step: string): ReportProgress => {
     let printedAt = performance.now()
     return (shareDone) => {
         signal.throwIfAborted()
@@ -19,7 +19,7 @@ export const reportFor = ({ onProgress, signal }: ImportJob, step: string): Repo
     }
 }
 
-export const beginStep = (job: ImportJob, step: string): Report => {
+export const beginStep = (job: ImportJob, step: string): ReportProgress => {
     job.onProgress(step)
     return reportFor(job, step)
 }

@@ -1,12 +1,14 @@
 import { randomUUID } from 'node:crypto'
 import { existsSync } from 'node:fs'
-import { mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises'
+import { mkdir, readdir, rm } from 'node:fs/promises'
 import { join } from 'node:path'
 
 import { z } from 'zod'
 
 import { SetupFailure } from '../../../common/errors.ts'
 import { flush } from '../../../common/flush.ts'
+import { readValid } from '../../../common/read-valid.ts'
+import { writeWhole } from '../../../common/write-whole.ts'
 
 /** Raise it when the tiles' options, the place index's layout or its spelling rules change. */
 const MAP_FORMAT = 1
@@ -35,9 +37,7 @@ export const mapIn = (mapDir: string, { folder, mapDate }: Pick<Manifest, 'folde
 })
 
 export const readManifest = (mapDir: string): Promise<Manifest | null> =>
-    readFile(join(mapDir, MANIFEST_FILE), 'utf8')
-        .then((text) => manifestSchema.parse(JSON.parse(text)))
-        .catch(() => null)
+    readValid(join(mapDir, MANIFEST_FILE), manifestSchema)
 
 export const isUsable = (mapDir: string, manifest: Manifest): boolean => {
     const { tileDir, placesFile } = mapIn(mapDir, manifest)
@@ -64,11 +64,8 @@ export const flushFolder = async (folder: string): Promise<void> => {
 }
 
 /** The one step that switches maps, and it is atomic. */
-export const writeManifest = async (mapDir: string, manifest: Omit<Manifest, 'format'>): Promise<void> => {
-    const draft = join(mapDir, manifest.folder, MANIFEST_FILE)
-    await writeFile(draft, JSON.stringify({ ...manifest, format: MAP_FORMAT }), { flush: true })
-    await rename(draft, join(mapDir, MANIFEST_FILE))
-}
+export const writeManifest = (mapDir: string, manifest: Omit<Manifest, 'format'>): Promise<void> =>
+    writeWhole(join(mapDir, MANIFEST_FILE), JSON.stringify({ ...manifest, format: MAP_FORMAT }), { flush: true })
 
 /** The previous map stays, since a server that started before the import still reads its tiles. */
 export const removeLeftovers = async (mapDir: string): Promise<void> => {

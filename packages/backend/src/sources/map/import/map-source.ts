@@ -4,7 +4,9 @@ import { stat } from 'node:fs/promises'
 import { join, resolve } from 'node:path'
 import { pipeline } from 'node:stream/promises'
 
-import { beginStep, type ImportJob, type Report, reportFor } from './import-job.ts'
+import { digestOf } from '../../../common/digest.ts'
+
+import { beginStep, type ImportJob, type ReportProgress, reportFor } from './import-job.ts'
 
 const HEAD_TIMEOUT_MS = 5000
 
@@ -18,9 +20,7 @@ export interface MapSource {
     obtain: (scratchDir: string, job: ImportJob) => Promise<string>
 }
 
-const digestOf = (text: string): string => createHash('sha256').update(text).digest('hex')
-
-const reporting = (totalBytes: number, report: Report) =>
+const reporting = (totalBytes: number, report: ReportProgress) =>
     async function* (chunks: AsyncIterable<Uint8Array>): AsyncGenerator<Uint8Array> {
         let bytes = 0
         for await (const chunk of chunks) {

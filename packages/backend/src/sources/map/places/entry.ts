@@ -1,7 +1,8 @@
 import type { LatLon, Place } from '@motorway-traffic/shared'
 
-import { toDegrees, toSteps } from './geometry.ts'
-import { remember } from './remember.ts'
+import { memoByValue } from '../../../common/memo-by-value.ts'
+import { toDegrees, toSteps } from '../../../common/rounding.ts'
+
 import { NAMES_REMEMBERED, wordsOf } from './spelling.ts'
 import { AREA_MARK, termsOf } from './terms.ts'
 
@@ -32,7 +33,7 @@ export type PackedEntry = [row: string, terms: string, houses: string | null]
 export const FIELD_BREAK = '\t'
 
 const packerFor = (mark: string): ((name: string) => { words: string; terms: string }) =>
-    remember((name) => {
+    memoByValue((name) => {
         const words = wordsOf(name).slice(0, MAX_WORDS_IN_NAME)
         return { words: words.join(' '), terms: mark + termsOf(words).join(` ${mark}`) }
     }, NAMES_REMEMBERED)

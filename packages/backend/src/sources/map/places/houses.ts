@@ -1,6 +1,6 @@
 import type { LatLon } from '@motorway-traffic/shared'
 
-import { toDegrees, toSteps } from './geometry.ts'
+import { toDegrees, toSteps } from '../../../common/rounding.ts'
 
 const MAX_RANGE = 20
 

@@ -1,4 +1,4 @@
-import { remember } from './remember.ts'
+import { memoByValue } from '../../../common/memo-by-value.ts'
 
 export const NAMES_REMEMBERED = 30_000
 
@@ -41,7 +41,7 @@ export const wordsOf = (name: string): string[] =>
     (withoutUmlauts(spelledOut(name)).match(/\p{L}+|\d+/gu) ?? []).map(longFormOf)
 
 /** Equal for all spellings of a name. */
-export const keyOf = remember((name: string) => wordsOf(name).join(''), NAMES_REMEMBERED)
+export const keyOf = memoByValue((name: string) => wordsOf(name).join(''), NAMES_REMEMBERED)
 
 export const holdsName = (text: string, name: string): boolean =>
     ` ${wordsOf(text).join(' ')} `.includes(` ${wordsOf(name).join(' ')} `)

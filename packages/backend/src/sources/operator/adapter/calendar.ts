@@ -1,5 +1,6 @@
 import { DAY_MS, fromBerlinTime, HOUR_MS, MINUTE_MS } from '@motorway-traffic/shared'
-import { LRUCache } from 'lru-cache'
+
+import { memoByValue } from '../../../common/memo-by-value.ts'
 
 export const DATE = String.raw`(\d{1,2}\.\d{1,2}\.(?:\d{4}|\d{2}))`
 export const TIME = String.raw`(\d{1,2}:\d{2})(?: Uhr)?`
@@ -26,12 +27,10 @@ export const readTime = (text = ''): number => {
 }
 
 // Time zone arithmetic is slow, and thousands of items name the same few hours.
-const instants = new LRUCache<number, number>({
-    max: 20_000,
-    memoMethod: (wall) => fromBerlinTime({ year: 1970, month: 1, day: 1, hour: 0, minute: wall / MINUTE_MS }),
-})
-
-export const toInstantMs = (wall: number): number => instants.memo(wall)
+export const toInstantMs = memoByValue(
+    (wall: number) => fromBerlinTime({ year: 1970, month: 1, day: 1, hour: 0, minute: wall / MINUTE_MS }),
+    20_000
+)
 
 /** Sorted, with spans that touch or overlap joined. */
 export const mergeSpans = (spans: readonly WallSpan[]): WallSpan[] => {

@@ -3,6 +3,8 @@ import CheapRuler from 'cheap-ruler'
 import simplify from 'simplify-js'
 import { z } from 'zod'
 
+import { roundPosition } from '../../../common/rounding.ts'
+
 import type { RawItem } from './raw-item.ts'
 
 const LINE_TOLERANCE_M = 3
@@ -16,11 +18,9 @@ const coordinateSchema = z.union([
 ])
 const lineSchema = z.object({ coordinates: z.array(z.array(z.number()).catch([])).max(MAX_LINE_POINTS) })
 
-const rounded = (value: number): number => Math.round(value * 1e5) / 1e5
-
 /** Only in Europe, which rules out the zeros and swapped axes of a broken record. */
 const toPosition = ([lon = NaN, lat = NaN]: readonly (number | undefined)[]): LatLon[] =>
-    lat > 35 && lat < 72 && lon > -12 && lon < 35 ? [{ lat: rounded(lat), lon: rounded(lon) }] : []
+    lat > 35 && lat < 72 && lon > -12 && lon < 35 ? [roundPosition({ lat, lon })] : []
 
 const lineOf = ({ geometry }: RawItem): LatLon[] =>
     lineSchema.safeParse(geometry).data?.coordinates.flatMap(toPosition) ?? []

@@ -1,7 +1,7 @@
 import { type FeedEntry, type Section, SECTION_OF_KIND } from '@motorway-traffic/shared'
 import { z } from 'zod'
 
-import { digestOf } from '../digest.ts'
+import { digestOf } from '../../../common/digest.ts'
 import { SERVICE_OF_SECTION } from '../services.ts'
 
 import { positionOf } from './position.ts'

@@ -1,10 +1,12 @@
-import { mkdir, readFile, rename, writeFile } from 'node:fs/promises'
+import { mkdir } from 'node:fs/promises'
 import { join } from 'node:path'
 
 import { z } from 'zod'
 
+import { digestOf } from '../../../common/digest.ts'
 import type { Logger } from '../../../common/logger.ts'
-import { digestOf } from '../digest.ts'
+import { readValid } from '../../../common/read-valid.ts'
+import { writeWhole } from '../../../common/write-whole.ts'
 import { reasonOf } from '../failure-reason.ts'
 
 const VERSION = 1
@@ -29,11 +31,6 @@ export interface SavedCopies {
     write: (name: string, stamp: Stamp, text?: string) => Promise<void>
 }
 
-const readValid = <Value>(file: string, schema: z.ZodType<Value>): Promise<Value | null> =>
-    readFile(file, 'utf8')
-        .then((json) => schema.parse(JSON.parse(json)))
-        .catch(() => null)
-
 /** The operator's replies as they came, so that a later release reads them with its own adapter. */
 export const openSavedCopies = (dataDir: string, base: URL, log: Logger): SavedCopies => {
     const folder = join(dataDir, 'feed', digestOf(base.href))
@@ -53,8 +50,7 @@ export const openSavedCopies = (dataDir: string, base: URL, log: Logger): SavedC
             const file = text === undefined ? stampFile(name) : copyFile(name)
             try {
                 await mkdir(folder, { recursive: true })
-                await writeFile(`${file}.part`, JSON.stringify({ version: VERSION, ...stamp, text }))
-                await rename(`${file}.part`, file)
+                await writeWhole(file, JSON.stringify({ version: VERSION, ...stamp, text }))
                 isFailing = false
             } catch (error) {
                 if (!isFailing) log.warn('feed-copy-not-saved', { list: name, reason: reasonOf(error) })

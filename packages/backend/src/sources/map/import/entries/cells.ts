@@ -1,6 +1,6 @@
 import type { LatLon } from '@motorway-traffic/shared'
 
-import { groupBy } from '../grouping.ts'
+import { groupBy } from '../../../../common/collections.ts'
 
 // In Germany a cell is about 550 m each way.
 const CELL_DEGREES = { lat: 0.005, lon: 0.008 }

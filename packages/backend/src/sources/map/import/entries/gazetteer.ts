@@ -1,11 +1,11 @@
 import type { LatLon } from '@motorway-traffic/shared'
 
+import { groupBy, leastBy } from '../../../../common/collections.ts'
+import { memoByValue } from '../../../../common/memo-by-value.ts'
 import { kmBetween } from '../../places/geometry.ts'
-import { remember } from '../../places/remember.ts'
 import { keyOf, withoutQualifier } from '../../places/spelling.ts'
 import type { Located } from '../features/read-features.ts'
 import type { Landmark } from '../features/read-tags.ts'
-import { groupBy, leastBy } from '../grouping.ts'
 
 import type { AddressSurvey } from './address-survey.ts'
 import { cellOf, findNearby } from './cells.ts'
@@ -48,7 +48,9 @@ export const createGazetteer = (landmarks: Located<Landmark>[], survey: AddressS
             likeliestWithin(TOWN_KM)
         )
     }
-    const townOf: Gazetteer['townOf'] = remember((settlement) => (settlement.isTown ? settlement : townAt(settlement)))
+    const townOf: Gazetteer['townOf'] = memoByValue((settlement) =>
+        settlement.isTown ? settlement : townAt(settlement)
+    )
 
     return {
         all,
@@ -62,13 +64,15 @@ export const createGazetteer = (landmarks: Located<Landmark>[], survey: AddressS
             )
             return nearest === town ? undefined : nearest
         },
-        signpost: remember((settlement) => {
+        signpost: memoByValue((settlement) => {
             const larger = citiesAround(settlement, CITY_KM).filter(({ size }) => size > settlement.size)
             const city = leastBy(larger, (each) => kmBetween(each, settlement))
             if (city === undefined) return undefined
             const name = withoutQualifier(city.name)
             return { city: name, text: `${name} ${Math.round(kmBetween(city, settlement))} km` }
         }),
-        hasNamesake: remember((town) => town.size < CITY_SIZE && (townsByName.get(keyOf(town.name))?.length ?? 0) > 1),
+        hasNamesake: memoByValue(
+            (town) => town.size < CITY_SIZE && (townsByName.get(keyOf(town.name))?.length ?? 0) > 1
+        ),
     }
 }

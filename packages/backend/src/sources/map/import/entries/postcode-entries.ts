@@ -1,8 +1,8 @@
 import type { LatLon } from '@motorway-traffic/shared'
 
+import { groupBy } from '../../../../common/collections.ts'
 import type { NewEntry } from '../../places/entry.ts'
 import { centreOf } from '../../places/geometry.ts'
-import { groupBy } from '../grouping.ts'
 
 import type { Mention } from './address-survey.ts'
 import { joinDetail, namesOf, UNKNOWN_TOWN_SIZE } from './describe.ts'

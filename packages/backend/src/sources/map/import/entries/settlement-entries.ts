@@ -1,6 +1,6 @@
+import { groupBy } from '../../../../common/collections.ts'
 import type { NewEntry } from '../../places/entry.ts'
 import { withoutQualifier } from '../../places/spelling.ts'
-import { groupBy } from '../grouping.ts'
 
 import { describeTown, joinDetail, namesOf, UNKNOWN_TOWN_SIZE } from './describe.ts'
 import type { Gazetteer } from './gazetteer.ts'

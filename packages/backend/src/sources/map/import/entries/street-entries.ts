@@ -1,10 +1,10 @@
+import { commonest, groupBy, leastBy } from '../../../../common/collections.ts'
 import type { NewEntry } from '../../places/entry.ts'
 import { centreOf, kmBetween } from '../../places/geometry.ts'
 import { packHouses } from '../../places/houses.ts'
 import { keyOf } from '../../places/spelling.ts'
 import type { Located } from '../features/read-features.ts'
 import type { StreetMark } from '../features/read-tags.ts'
-import { commonest, groupBy, leastBy } from '../grouping.ts'
 
 import { cellOf, findNearby, splitAtGaps } from './cells.ts'
 import { describeTown, namesOf, UNKNOWN_TOWN_SIZE } from './describe.ts'

@@ -1,9 +1,9 @@
+import { leastBy } from '../../../../common/collections.ts'
 import type { NewEntry } from '../../places/entry.ts'
 import { kmBetween } from '../../places/geometry.ts'
 import { holdsName, keyOf, withoutQualifier, wordsOf } from '../../places/spelling.ts'
 import type { Located } from '../features/read-features.ts'
 import type { Landmark } from '../features/read-tags.ts'
-import { leastBy } from '../grouping.ts'
 
 import { describeTown, joinDetail, namesOf, UNKNOWN_TOWN_SIZE } from './describe.ts'
 import type { Gazetteer } from './gazetteer.ts'

@@ -1,6 +1,6 @@
-import { countWhile } from '../../places/count-while.ts'
+import { countWhile } from '../../../../common/count-while.ts'
 import { createDiskBuckets } from '../disk-buckets.ts'
-import type { Report } from '../import-job.ts'
+import type { ReportProgress } from '../import-job.ts'
 
 import { type BlockVisitor, decodeBlock } from './decode-block.ts'
 import type { BlockPlace, PbfFile } from './pbf-file.ts'
@@ -17,7 +17,7 @@ type TakeWaiting<Item> = (id: number) => Item | undefined
 interface IdJoin<Item> {
     see: (id: number, block: BlockPlace) => void
     waitFor: (id: number, item: Item) => void
-    run: (visitorFor: (take: TakeWaiting<Item>) => BlockVisitor, report: Report) => Promise<void>
+    run: (visitorFor: (take: TakeWaiting<Item>) => BlockVisitor, report: ReportProgress) => Promise<void>
 }
 
 export const unsortedFile = (): Error => new Error('it is not sorted by type and id (`osmium sort` does that)')
