@@ -10,7 +10,7 @@ import type { NodeEnv } from './http/node-env.ts'
 import { type RateLimit, rateLimit } from './http/rate-limit.ts'
 import { webBuild } from './http/web-build.ts'
 
-export interface AppParts {
+interface AppParts {
     health: Hono
     modules: Hono[]
     webDir: string | undefined
@@ -36,6 +36,8 @@ export const createApp = ({ health, modules, webDir, limit, clock, log }: AppPar
         app.route('/', module)
     }
 
-    app.notFound((c) => failureResponse(new ApiFailure('not-found', `There is no ${c.req.method} route here.`)))
+    app.notFound((context) =>
+        failureResponse(new ApiFailure('not-found', `There is no ${context.req.method} route here.`))
+    )
     return app.onError(answerFailure(log))
 }

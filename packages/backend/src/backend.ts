@@ -21,7 +21,7 @@ export interface BackendSettings extends SourceSettings, Endpoint {
     webDir?: string | undefined
 }
 
-export interface RunningBackend extends RunningServer {
+interface RunningBackend extends RunningServer {
     source: DataSource
 }
 

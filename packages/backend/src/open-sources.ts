@@ -6,8 +6,7 @@ import { SetupFailure } from './common/errors.ts'
 import type { Logger } from './common/logger.ts'
 import { findImportedMap, type ImportedMap, importMap } from './sources/map/import/index.ts'
 import type { Feed } from './sources/operator/feed.ts'
-import { DEFAULT_FEED_ADDRESS, openFeed, type Pace } from './sources/operator/index.ts'
-import { recordedReplies } from './sources/operator/recording.ts'
+import { DEFAULT_FEED_ADDRESS, openFeed, type Pace, recordedReplies } from './sources/operator/index.ts'
 import { openStandIn, type StandIn } from './sources/stand-in/index.ts'
 
 export interface SourceSettings {
@@ -22,7 +21,7 @@ export interface SourceSettings {
     signal?: AbortSignal | undefined
 }
 
-export interface Sources {
+interface Sources {
     map: ImportedMap
     feed: Feed
     standIn: StandIn | null

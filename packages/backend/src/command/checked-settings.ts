@@ -9,6 +9,7 @@ import proxyAddress from 'proxy-addr'
 import type { BackendSettings } from '../backend.ts'
 import { clockStartingAt } from '../common/clock.ts'
 import { SetupFailure } from '../common/errors.ts'
+import { isWebAddress } from '../common/web-address.ts'
 import type { Endpoint } from '../server.ts'
 
 import { DEFAULT_DATA_DIR, prepareDataDir } from './data-dir.ts'
@@ -24,7 +25,7 @@ const checkSource = async (
     open: (path: string) => unknown
 ): Promise<void> => {
     if (source === undefined) return
-    await explained(`Cannot read ${flag} ${source}`, () => (/^https?:/i.test(source) ? new URL(source) : open(source)))
+    await explained(`Cannot read ${flag} ${source}`, () => (isWebAddress(source) ? new URL(source) : open(source)))
 }
 
 const readTls = async ({ 'tls-cert': certFile, 'tls-key': keyFile }: Flags): Promise<Endpoint['tls']> => {

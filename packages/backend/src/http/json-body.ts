@@ -28,12 +28,12 @@ const receive = (incoming: IncomingMessage): Promise<string> =>
  * Takes in the whole body before any work starts, so that a slow sender holds no place among the requests in progress.
  * It reads Node's stream itself, since Hono's bodyLimit and c.req.json() first build a web Request and stream.
  */
-export const jsonBody: MiddlewareHandler<NodeEnv> = async (c, next) => {
-    const { incoming } = c.env
+export const jsonBody: MiddlewareHandler<NodeEnv> = async (context, next) => {
+    const { incoming } = context.env
     if (Number(incoming.headers['content-length']) > MAX_BODY_BYTES) throw tooLarge()
     if (!JSON_TYPE.test(incoming.headers['content-type'] ?? '')) {
         throw new ApiFailure('invalid-request', 'Send the body as JSON, with Content-Type: application/json.')
     }
-    Object.assign(c.req.bodyCache, { text: Promise.resolve(await receive(incoming)) })
+    Object.assign(context.req.bodyCache, { text: Promise.resolve(await receive(incoming)) })
     await next()
 }

@@ -18,8 +18,8 @@ export interface RateLimit {
 export const rateLimit = ({ perMinute, trustedProxies }: RateLimit, clock: Clock): MiddlewareHandler<NodeEnv> => {
     const keyOf = clientKeyBehind(trustedProxies)
     const minutes = new LRUCache<string, { endMs: number; count: number }>({ max: MAX_CLIENTS })
-    return (c, next) => {
-        const key = keyOf(c.env.incoming)
+    return (context, next) => {
+        const key = keyOf(context.env.incoming)
         const nowMs = clock()
         const last = minutes.get(key)
         const minute = last !== undefined && last.endMs > nowMs ? last : { endMs: nowMs + MINUTE_MS, count: 0 }
@@ -27,7 +27,7 @@ export const rateLimit = ({ perMinute, trustedProxies }: RateLimit, clock: Clock
         if (++minute.count <= perMinute) return next()
 
         const waitS = Math.ceil((minute.endMs - nowMs) / SECOND_MS)
-        c.env.outgoing.setHeader('Retry-After', waitS)
+        context.env.outgoing.setHeader('Retry-After', waitS)
         throw new ApiFailure('rate-limited', `Over ${perMinute} requests in a minute. Try again in ${waitS} s.`)
     }
 }

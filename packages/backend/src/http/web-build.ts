@@ -19,8 +19,8 @@ const CONTENT_SECURITY_POLICY = [
 const HASHED_NAME = /[.-][\da-f]{32}[.@]/
 
 // serveStatic throws on a range past the end of a file, and a server is free to ignore ranges.
-const ignoreRange: MiddlewareHandler = (c, next) => {
-    c.req.raw.headers.delete('Range')
+const ignoreRange: MiddlewareHandler = (context, next) => {
+    context.req.raw.headers.delete('Range')
     return next()
 }
 

@@ -19,7 +19,7 @@ const cleanEnvironment = Object.fromEntries(
 )
 
 /** The command as a process of its own, killed at the latest when the test ends. */
-export const spawnCommand = (args: string[], { command = FROM_SOURCE, cwd = ROOT, env }: CommandOptions = {}) => {
+const spawnCommand = (args: string[], { command = FROM_SOURCE, cwd = ROOT, env }: CommandOptions = {}) => {
     const [file, ...before] = command
     const child = spawn(file, [...before, ...args], { cwd, env: { ...cleanEnvironment, ...env } })
     const output = { stdout: '', stderr: '' }

@@ -3,9 +3,9 @@ import { Hono } from 'hono'
 
 import { answerStamp } from '../../common/answer-stamp.ts'
 import { validated } from '../../common/validated.ts'
-import { type FeedDependencies, lookUpRoad } from '../roads/index.ts'
+import { type FeedParts, lookUpRoad } from '../roads/index.ts'
 
-export const chargingRoutes = ({ feed, clock }: FeedDependencies): Hono =>
+export const chargingRoutes = ({ feed, clock }: FeedParts): Hono =>
     new Hono().get('/charging', validated('query', roadQuerySchema), async (context) => {
         const { entries, sections } = await lookUpRoad(feed, context.req.valid('query').roadId, ['charging'])
         const items = entries.filter((entry) => entry.section === 'charging').map(({ item }) => item)

@@ -14,7 +14,7 @@ interface FeedbackParts {
 }
 
 export const feedbackRoutes = ({ store, source, clock }: FeedbackParts): Hono =>
-    new Hono().post('/feedback', validated('json', feedbackRequestSchema), async (c) => {
-        await store.add(c.req.valid('json'), clock())
-        return c.json(answerStamp(source, clock()), 201)
+    new Hono().post('/feedback', validated('json', feedbackRequestSchema), async (context) => {
+        await store.add(context.req.valid('json'), clock())
+        return context.json(answerStamp(source, clock()), 201)
     })

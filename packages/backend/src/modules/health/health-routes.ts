@@ -6,6 +6,6 @@ import type { Clock } from '../../common/clock.ts'
 import type { Feed } from '../../sources/operator/feed.ts'
 
 export const healthRoutes = ({ feed, mapDate, clock }: { feed: Feed; mapDate: string | null; clock: Clock }): Hono =>
-    new Hono().get('/health', (c) =>
-        c.json({ ...answerStamp(feed.source, clock()), ...feed.health(), mapDate } satisfies HealthAnswer)
+    new Hono().get('/health', (context) =>
+        context.json({ ...answerStamp(feed.source, clock()), ...feed.health(), mapDate } satisfies HealthAnswer)
     )

@@ -10,9 +10,9 @@ import { Hono } from 'hono'
 
 import { answerStamp } from '../../common/answer-stamp.ts'
 import { validated } from '../../common/validated.ts'
-import { type FeedDependencies, lookUpRoad } from '../roads/index.ts'
+import { type FeedParts, lookUpRoad } from '../roads/index.ts'
 
-export const reportsRoutes = ({ feed, clock }: FeedDependencies): Hono =>
+export const reportsRoutes = ({ feed, clock }: FeedParts): Hono =>
     new Hono().get('/reports', validated('query', roadQuerySchema), async (context) => {
         const { entries, sections } = await lookUpRoad(feed, context.req.valid('query').roadId, REPORT_SECTIONS)
         const nowMs = clock()

@@ -1,2 +1,2 @@
-export { type FeedDependencies, roadsRoutes } from './roads-routes.ts'
+export { type FeedParts, roadsRoutes } from './roads-routes.ts'
 export { lookUpRoad } from './roads-service.ts'

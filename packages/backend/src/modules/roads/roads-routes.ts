@@ -6,12 +6,12 @@ import type { Clock } from '../../common/clock.ts'
 import { ApiFailure } from '../../common/errors.ts'
 import type { Feed } from '../../sources/operator/feed.ts'
 
-export interface FeedDependencies {
+export interface FeedParts {
     feed: Feed
     clock: Clock
 }
 
-export const roadsRoutes = ({ feed, clock }: FeedDependencies): Hono =>
+export const roadsRoutes = ({ feed, clock }: FeedParts): Hono =>
     new Hono().get('/roads', async (context) => {
         const items = await feed.roads()
         if (items.length === 0) throw new ApiFailure('unavailable', 'The operator has not sent its list of motorways.')

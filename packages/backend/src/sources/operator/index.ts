@@ -1,6 +1,7 @@
 import type { Clock } from '../../common/clock.ts'
 import { SetupFailure } from '../../common/errors.ts'
 import type { Logger } from '../../common/logger.ts'
+import { isWebAddress } from '../../common/web-address.ts'
 
 import type { Feed } from './feed.ts'
 import { openLiveFeed } from './live/live-feed.ts'
@@ -10,6 +11,7 @@ import { recordedReplies } from './recording.ts'
 
 export type { Pace } from './live/pace.ts'
 export { type LocalFeed, type LocalReplies, openLocalFeed } from './local-feed.ts'
+export { recordedReplies } from './recording.ts'
 export type { Service } from './services.ts'
 
 export const DEFAULT_FEED_ADDRESS = 'https://verkehr.autobahn.de/o/autobahn'
@@ -33,6 +35,6 @@ const toBase = (address: string): URL => {
 }
 
 export const openFeed = async ({ address, dataDir, clock, log, pace = DEFAULT_PACE }: FeedOptions): Promise<Feed> =>
-    /^https?:/i.test(address)
+    isWebAddress(address)
         ? openLiveFeed({ base: toBase(address), dataDir, pace, clock, log })
         : openLocalFeed({ source: 'recorded', replies: await recordedReplies(address), clock, log })

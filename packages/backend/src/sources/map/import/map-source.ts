@@ -5,6 +5,7 @@ import { join, resolve } from 'node:path'
 import { pipeline } from 'node:stream/promises'
 
 import { digestOf } from '../../../common/digest.ts'
+import { isWebAddress } from '../../../common/web-address.ts'
 
 import { beginStep, type ImportJob, type ReportProgress, reportFor } from './import-job.ts'
 
@@ -69,4 +70,4 @@ const localSource = async (file: string): Promise<MapSource> => {
 }
 
 export const inspectSource = (source: string): Promise<MapSource> =>
-    /^https?:\/\//i.test(source) ? remoteSource(source) : localSource(resolve(source))
+    isWebAddress(source) ? remoteSource(source) : localSource(resolve(source))

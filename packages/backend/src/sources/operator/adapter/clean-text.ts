@@ -8,7 +8,7 @@ const MAX_FORMAL_LINE_LENGTH = 400
 
 export const isFormalLine = (line: string): boolean => line.length <= MAX_FORMAL_LINE_LENGTH
 
-export const squeezeSpaces = (text: string): string => text.replace(/\s+/g, ' ').trim()
+const squeezeSpaces = (text: string): string => text.replace(/\s+/g, ' ').trim()
 
 /** The text as it came, or without its leaked placeholders; empty if they were all that it said. */
 export const withoutPlaceholders = (text: string): string => {
