@@ -31,6 +31,7 @@ describe('Germany', () => {
         ['town', 'Neu-Ulm', ['Neu-Ulm', 'Neu Ulm', 'Neuulm']],
         ['town', 'Düsseldorf', ["D'dorf"]],
         ['town', 'Mönchengladbach', ["M'gladbach"]],
+        ['town', 'Essen (Oldenburg)', ['Essen Oldb']],
         ['district', 'Altona', ['HH Altona']],
         ['district', 'Ehrenfeld', ['Köln-Ehrenfeld']],
         ['postcode', '50667 Köln', ['50667', '50667 Köln']],

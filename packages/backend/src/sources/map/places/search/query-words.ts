@@ -12,7 +12,7 @@ const COUNTRY = /(?<=[\p{L}\d.])[\s,]+(deutschland|germany)\W*$|\bde?-(?=\d{5})/
 const QUALIFIERS = wordSet(
     'allgau anhalt baden bayern brandenburg franken hessen holstein mecklenburg niederbayern niedersachsen nordrhein ' +
         'nrw oberbayern oberpfalz ostfriesland pfalz rheinland saarland sachsen schleswig thuringen vorpommern ' +
-        'oldb westf westfalen wurttemberg center centre stadtzentrum zentrum'
+        'westf westfalen wurttemberg center centre stadtzentrum zentrum'
 )
 
 export interface QueryWord {

@@ -19,6 +19,7 @@ const EVERYDAY_WORDS = {
     mgladbach: 'monchengladbach',
     munich: 'munchen',
     nuremberg: 'nurnberg',
+    oldb: 'oldenburg',
     ratisbon: 'regensburg',
     saint: 'sankt',
     square: 'platz',
