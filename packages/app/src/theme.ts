@@ -16,6 +16,9 @@ export const sizes = {
     messageField: 160,
     glyph: { tiny: 12, small: 16, regular: 20, large: 24, hero: 48 },
     placeColumn: 68,
+    figuresColumn: 150,
+    /** How far text grows in bars that never scroll away. */
+    pinnedTextScale: 1.3,
     lane: { width: 44, height: 72, barrier: 6 },
     sheet: { lip: 20, grip: 36, low: 96, footer: 65 },
     disc: { small: 22, regular: 28, large: 36 },
@@ -31,6 +34,9 @@ export const sizes = {
         smallHeight: 168,
     },
 }
+
+/** How far text follows the system's size where it would otherwise crowd out the content. */
+export const maxTextGrowth = { underGlyph: 1.1, bar: 1.3 }
 
 export const PRESSED_OPACITY = 0.6
 export const DISABLED_OPACITY = 0.3
@@ -87,6 +93,7 @@ export const theme = createTheme({
             letterSpacing: 0.6,
             textTransform: 'uppercase',
         },
+        captionStrong: { fontFamily: fonts.semibold, fontSize: 12, lineHeight: 18 },
         caption: { fontSize: 12, lineHeight: 16, color: 'textQuiet' },
     },
 })

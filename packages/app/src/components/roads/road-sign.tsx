@@ -4,10 +4,10 @@ import type { ReactElement } from 'react'
 import { sizes } from '../../theme'
 import { Box, Text } from '../ui/primitives'
 
-export const RoadSign = ({ roadId }: { roadId: string }): ReactElement => (
+export const RoadSign = ({ roadId, small = false }: { roadId: string; small?: boolean }): ReactElement => (
     <Box
-        minWidth={sizes.signWidth}
-        minHeight={sizes.signHeight}
+        minWidth={small ? sizes.signHeight : sizes.signWidth}
+        minHeight={small ? undefined : sizes.signHeight}
         alignItems="center"
         justifyContent="center"
         paddingHorizontal="xs"
@@ -16,7 +16,7 @@ export const RoadSign = ({ roadId }: { roadId: string }): ReactElement => (
         borderColor="white"
         backgroundColor="sign"
     >
-        <Text variant="detailStrong" color="white" numberOfLines={1}>
+        <Text variant={small ? 'captionStrong' : 'detailStrong'} color="white" numberOfLines={1}>
             {roadDisplayName(roadId)}
         </Text>
     </Box>
