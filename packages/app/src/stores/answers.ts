@@ -4,6 +4,7 @@ import { create } from 'zustand'
 import type { CachedCall } from '../api/cached-call'
 import { RequestFailure } from '../api/request-failure'
 import { routeCheckCall } from '../api/route-check'
+import { afterOpening } from '../lib/after-opening'
 import { cacheAnswer, readCachedAnswer } from '../lib/answer-cache'
 import { backendNow, isFromSource, useBackendClock } from '../lib/backend-clock'
 import { isOlderThan, sectionsWith } from '../lib/data-age'
@@ -65,7 +66,7 @@ const askAndKeep = async <Result extends Answer>(call: CachedCall<Result>): Prom
         const continues = previous?.source === next.source && Date.parse(previous.now) <= Date.parse(next.now)
         const data = continues ? (call.succeed?.(next, previous) ?? next) : next
         amend(call.key, () => ({ data, failure: undefined, asking: undefined }))
-        void cacheAnswer(call.key, data, savedRouteKeys())
+        void afterOpening().then(() => cacheAnswer(call.key, data, savedRouteKeys()))
         return { data }
     } catch (error) {
         const failure = error instanceof RequestFailure ? error : new RequestFailure('bad-answer')
