@@ -4,7 +4,6 @@ import {
     isLiveCountStale,
     type ParkingAnswer,
     parkingAnswerSchema,
-    type ParkingArea,
     REPORTS_FRESH_MS,
     type ReportsAnswer,
     reportsAnswerSchema,
@@ -28,8 +27,9 @@ const listing = <Result extends RoadsAnswer | ReportsAnswer | ParkingAnswer | Ch
     ask: () => callBackend({ path, schema, query: roadId === undefined ? undefined : { roadId } }),
 })
 
-export const hasStaleCount = ({ liveUpdatedAt }: ParkingArea, nowMs: number): boolean =>
-    liveUpdatedAt !== null && isLiveCountStale(liveUpdatedAt, nowMs)
+/** A site with no count may have one by now, unless it takes no trucks. */
+const countsAreDue = ({ items, now }: ParkingAnswer, nowMs: number): boolean =>
+    items.some((area) => area.truckSpaces !== 0 && isLiveCountStale(area.liveUpdatedAt ?? now, nowMs))
 
 export const roadsCall = (): CachedCall<RoadsAnswer> => ({
     ...listing('/roads', roadsAnswerSchema),
@@ -46,7 +46,7 @@ export const reportsCall = (roadId: string): CachedCall<ReportsAnswer> => ({
 export const parkingCall = (roadId: string): CachedCall<ParkingAnswer> => ({
     ...listing('/parking', parkingAnswerSchema, roadId),
     freshMs: SERVICES_FRESH_MS,
-    isOutdated: ({ items }, nowMs) => items.some((area) => hasStaleCount(area, nowMs)),
+    isOutdated: countsAreDue,
     succeed: (next, previous) => keepLastGood(next, previous, ({ id }) => ({ id, section: 'parking' })),
 })
 

@@ -2,7 +2,7 @@ import type { ParkingArea } from '@motorway-traffic/shared'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { hasStaleCount, parkingCall } from '../../api/roads'
+import { parkingCall } from '../../api/roads'
 import { useNow } from '../../hooks/use-now'
 import { useResource } from '../../hooks/use-resource'
 import { formatMoment, joinFacts } from '../../lib/format'
@@ -14,7 +14,7 @@ import { liveCountOf } from './service-words'
 export const LiveSpaces = ({ area }: { area: ParkingArea }): ReactElement => {
     const { t } = useTranslation('services')
     const nowMs = useNow()
-    const { data } = useResource(parkingCall(area.roadId), hasStaleCount(area, nowMs))
+    const { data } = useResource(parkingCall(area.roadId), liveCountOf(area, nowMs)?.isStale === true)
     const timeOf = ({ liveUpdatedAt }: ParkingArea): number => Date.parse(liveUpdatedAt ?? '')
     const newer = data?.items.find((listed) => listed.id === area.id && timeOf(listed) > timeOf(area))
     const live = liveCountOf(newer ?? area, nowMs)
