@@ -17,8 +17,6 @@ export const sizes = {
     glyph: { tiny: 12, small: 16, regular: 20, large: 24, hero: 48 },
     placeColumn: 68,
     figuresColumn: 150,
-    /** How far text grows in bars that never scroll away. */
-    pinnedTextScale: 1.3,
     lane: { width: 44, height: 72, barrier: 6 },
     sheet: { lip: 20, grip: 36, low: 96, footer: 65 },
     disc: { small: 22, regular: 28, large: 36 },

@@ -18,7 +18,7 @@ const checkedTripSchema = routeCheckAnswerSchema.extend({
     positions: z.array(latLonSchema),
     usedSavedPosition: z.boolean(),
 })
-export type CheckedTrip = z.infer<typeof checkedTripSchema>
+type CheckedTrip = z.infer<typeof checkedTripSchema>
 
 const check = async ({ points, departAt, avoidClosures }: Trip): Promise<CheckedTrip> => {
     const located = await locatePoints(points)

@@ -8,7 +8,6 @@ export const commonStrings = bilingual(
         loading: 'Loading',
         refresh: 'Refresh',
         retry: 'Retry',
-        optional: 'optional',
         section: {
             warnings: 'Warnings',
             closures: 'Closures',
@@ -27,7 +26,6 @@ export const commonStrings = bilingual(
         loading: 'Wird geladen',
         refresh: 'Aktualisieren',
         retry: 'Erneut versuchen',
-        optional: 'optional',
         section: {
             warnings: 'Warnungen',
             closures: 'Sperrungen',

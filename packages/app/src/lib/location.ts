@@ -3,7 +3,7 @@ import { type LatLon, MINUTE_MS, SECOND_MS } from '@motorway-traffic/shared'
 import { openGeolocation } from './geolocation'
 
 export type LocationProblem = 'refused' | 'unavailable'
-export type LocationOutcome = { status: 'found'; position: LatLon } | { status: LocationProblem }
+type LocationOutcome = { status: 'found'; position: LatLon } | { status: LocationProblem }
 
 const PERMISSION_DENIED = 1
 // On iOS the time runs while the user reads the permission prompt.

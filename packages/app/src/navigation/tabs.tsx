@@ -13,15 +13,12 @@ import { MoreScreen } from '../screens/more-screen'
 import { MotorwaysScreen } from '../screens/motorways-screen'
 import { SavedRoutesScreen } from '../screens/saved-routes-screen'
 import { ServicesScreen } from '../screens/services-screen'
-import { sizes, theme } from '../theme'
+import { maxTextGrowth, sizes, theme } from '../theme'
 
 import { ScreenGuard } from './screen-guard'
 import type { TabParams } from './screen-params'
 
 const { Navigator, Screen } = createBottomTabNavigator<TabParams>()
-
-// Any larger, and four labels no longer fit side by side.
-const LABEL_GROWTH = 1.15
 
 const tab = (title: string, Icon: LucideIcon): BottomTabNavigationOptions => ({
     title,
@@ -31,7 +28,7 @@ const tab = (title: string, Icon: LucideIcon): BottomTabNavigationOptions => ({
             variant="caption"
             color={focused ? 'text' : 'textQuiet'}
             numberOfLines={1}
-            maxFontSizeMultiplier={LABEL_GROWTH}
+            maxFontSizeMultiplier={maxTextGrowth.underGlyph}
         >
             {title}
         </Text>

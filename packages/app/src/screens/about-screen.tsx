@@ -2,8 +2,9 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { Page } from '../components/ui/page'
-import { Box, Text } from '../components/ui/primitives'
+import { Text } from '../components/ui/primitives'
 import { ScrollBody } from '../components/ui/scroll-body'
+import { TitledPart } from '../components/ui/titled-part'
 
 const TOPICS = ['app', 'traffic', 'maps', 'sent', 'kept'] as const
 
@@ -13,14 +14,11 @@ export const AboutScreen = (): ReactElement => {
         <Page title={t('about')}>
             <ScrollBody>
                 {TOPICS.map((topic) => (
-                    <Box key={topic} gap="s" paddingBottom="s">
-                        <Text variant="label" role="heading">
-                            {t(`topic.${topic}.title`)}
-                        </Text>
-                        <Text color="textSoft" selectable>
+                    <TitledPart key={topic} title={t(`topic.${topic}.title`)}>
+                        <Text color="textSoft" paddingBottom="s" selectable>
                             {t(`topic.${topic}.text`)}
                         </Text>
-                    </Box>
+                    </TitledPart>
                 ))}
             </ScrollBody>
         </Page>

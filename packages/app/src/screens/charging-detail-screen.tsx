@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next'
 import { ServicePage } from '../components/services/service-page'
 import { FactLine } from '../components/ui/fact-line'
 import { InsetCard } from '../components/ui/inset-card'
-import { Box, Text } from '../components/ui/primitives'
+import { Text } from '../components/ui/primitives'
+import { TitledPart } from '../components/ui/titled-part'
 import { formatNumber } from '../lib/format'
 import { coordinates } from '../lib/hand-off/links'
 import type { StackScreen } from '../navigation/screen-params'
@@ -25,10 +26,7 @@ export const ChargingDetailScreen = ({ route }: StackScreen<'ChargingDetail'>): 
                 />
                 <FactLine label={t('chargePoints')} {...reported(chargePointCount?.toString())} />
             </InsetCard>
-            <Box gap="s">
-                <Text variant="label" role="heading">
-                    {t('plugs')}
-                </Text>
+            <TitledPart title={t('plugs')}>
                 <InsetCard>
                     {connectors.length === 0 && <Text color="textQuiet">{t('notReported')}</Text>}
                     {connectors.map(({ plugType, powerKw }, index) => (
@@ -39,7 +37,7 @@ export const ChargingDetailScreen = ({ route }: StackScreen<'ChargingDetail'>): 
                         />
                     ))}
                 </InsetCard>
-            </Box>
+            </TitledPart>
         </ServicePage>
     )
 }

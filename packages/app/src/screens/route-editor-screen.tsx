@@ -23,13 +23,9 @@ export const RouteEditorScreen = ({ navigation, route: { params } }: StackScreen
     const isCramped = useIsCramped()
 
     const actions = (
-        <Box gap="s">
+        <Box gap="xs">
             {savedRoute !== undefined && (
-                <Chip
-                    label={t('storeChange', { name: savedRoute.name })}
-                    active={storeChange}
-                    onPress={() => setStoreChange(!storeChange)}
-                />
+                <Chip label={t('storeChange')} active={storeChange} onPress={() => setStoreChange(!storeChange)} />
             )}
             {status === 'notStored' && <ErrorText>{t('savedRoutes:saveFailed')}</ErrorText>}
             <Button label={t('check')} busy={status === 'busy'} onPress={finish} />

@@ -14,6 +14,7 @@ import { Button } from '../components/ui/button'
 import { EmptyState } from '../components/ui/empty-state'
 import { Page } from '../components/ui/page'
 import { PullList } from '../components/ui/pull-list'
+import { ScrollBody } from '../components/ui/scroll-body'
 import { useRouteRefresh } from '../hooks/use-route-refresh'
 import type { SavedRoute } from '../lib/saved-route'
 import { useSavedRoutes } from '../stores/saved-routes'
@@ -49,7 +50,9 @@ export const SavedRoutesScreen = (): ReactElement => {
             footer={<Button icon={Plus} label={t('newRoute')} onPress={() => navigation.navigate('RouteEditor')} />}
         >
             {isEmpty ? (
-                <EmptyState icon={Route} title={t('empty')} hint={t('emptyHint')} />
+                <ScrollBody>
+                    <EmptyState icon={Route} title={t('empty')} hint={t('emptyHint')} />
+                </ScrollBody>
             ) : (
                 <PullList
                     ref={list}

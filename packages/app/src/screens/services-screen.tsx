@@ -10,6 +10,7 @@ import { RefreshButton } from '../components/status/refresh-button'
 import { EmptyState } from '../components/ui/empty-state'
 import { Page } from '../components/ui/page'
 import { Box } from '../components/ui/primitives'
+import { ScrollBody } from '../components/ui/scroll-body'
 import { SegmentedControl } from '../components/ui/segmented-control'
 import { useSavedRoute } from '../stores/saved-routes'
 import { useSettings } from '../stores/settings'
@@ -41,7 +42,9 @@ export const ServicesScreen = (): ReactElement => {
                 />
             </Box>
             {scope === null ? (
-                <EmptyState icon={SquareParking} title={t('nothingChosen')} hint={t('chooseHint')} />
+                <ScrollBody>
+                    <EmptyState icon={SquareParking} title={t('nothingChosen')} hint={t('chooseHint')} />
+                </ScrollBody>
             ) : (
                 <ServiceList key={`${scope} ${section}`} section={section} {...listing} />
             )}

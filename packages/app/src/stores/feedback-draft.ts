@@ -16,7 +16,7 @@ const draftSchema = z.object({
     appVersion: z.string(),
     status: z.enum(['draft', 'sending', 'sent', 'failed']),
 })
-export type FeedbackDraft = z.infer<typeof draftSchema>
+type FeedbackDraft = z.infer<typeof draftSchema>
 
 const BLANK: FeedbackDraft = { category: 'question', message: '', replyTo: null, appVersion, status: 'draft' }
 

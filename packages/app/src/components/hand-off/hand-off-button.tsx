@@ -4,7 +4,7 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { useHandOff } from '../../hooks/use-hand-off'
-import { sizes } from '../../theme'
+import { maxTextGrowth, sizes } from '../../theme'
 import { Button } from '../ui/button'
 import { IconButton } from '../ui/icon-button'
 import { Box } from '../ui/primitives'
@@ -22,7 +22,14 @@ export const HandOffButton = (props: HandOffButtonProps): ReactElement => {
     const { session, busy, start, choose, switchApp, openLeg, close } = useHandOff(points, via)
     return (
         <Box flexDirection="row" gap="s">
-            <Button flex={1} label={t('open')} paddingHorizontal="s" busy={busy} onPress={start} />
+            <Button
+                flex={1}
+                label={t('open')}
+                paddingHorizontal="s"
+                maxFontSizeMultiplier={maxTextGrowth.bar}
+                busy={busy}
+                onPress={start}
+            />
             <IconButton
                 icon={ChevronUp}
                 label={t('another')}

@@ -3,6 +3,7 @@ import { bilingual } from '../../lib/strings'
 export const motorwaysStrings = bilingual(
     {
         search: 'Search motorway number',
+        searchExample: 'Number, e.g. A 7',
         clear: 'Clear search',
         road: 'Motorway {{number}}',
         lastViewed: 'Last viewed',
@@ -25,6 +26,7 @@ export const motorwaysStrings = bilingual(
     },
     {
         search: 'Autobahnnummer suchen',
+        searchExample: 'Nummer, z. B. A 7',
         clear: 'Suche leeren',
         road: 'Autobahn {{number}}',
         lastViewed: 'Zuletzt angesehen',
@@ -47,6 +49,6 @@ export const motorwaysStrings = bilingual(
             current: 'Keine aktuellen Baustellen',
             planned: 'Keine geplanten Baustellen',
         },
-        emptyHint: 'Der Betreiber führt für die {{road}} keine auf (Stand {{time}}).',
+        emptyHint: 'Für die {{road}} liegt nichts vor, Stand\u00A0{{time}}.',
     }
 )

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next'
 import { roadsCall } from '../../api/roads'
 import { useResource } from '../../hooks/use-resource'
 import { useSettings } from '../../stores/settings'
+import { roadName } from '../roads/road-name'
 import { RoadSign } from '../roads/road-sign'
 import { ResourceList } from '../status/resource-list'
 import { EmptyState } from '../ui/empty-state'
@@ -34,16 +35,18 @@ export const RoadList = ({ onChoose }: { onChoose: (roadId: string) => void }): 
             <Box paddingHorizontal="l" paddingTop="m" paddingBottom="xs">
                 <TextField
                     label={t('search')}
-                    placeholder={t('search')}
+                    placeholder={t('searchExample')}
                     hideLabel
                     value={query}
                     onChangeText={setQuery}
                     onSubmitEditing={() => query !== '' && found[0] !== undefined && onChoose(found[0].id)}
                     maxLength={MAX_QUERY_LENGTH}
                     autoCorrect={false}
-                    returnKeyType="go"
+                    enterKeyHint="go"
                     leading={<Glyph icon={Search} color="textQuiet" />}
-                    trailing={query !== '' && <IconButton icon={X} label={t('clear')} onPress={() => setQuery('')} />}
+                    trailing={
+                        query !== '' && <IconButton quiet icon={X} label={t('clear')} onPress={() => setQuery('')} />
+                    }
                 />
             </Box>
             <ResourceList
@@ -55,7 +58,7 @@ export const RoadList = ({ onChoose }: { onChoose: (roadId: string) => void }): 
                 renderItem={({ item: { id, isLast } }) => (
                     <ListRow
                         badge={<RoadSign roadId={id} />}
-                        title={t('road', { number: id.slice(1) })}
+                        title={roadName(id)}
                         detail={isLast ? t('lastViewed') : undefined}
                         backgroundColor={isLast ? 'recessed' : 'none'}
                         onPress={() => onChoose(id)}

@@ -5,7 +5,7 @@ import { Keyboard } from 'react-native'
 import { type StoreApi, useStore } from 'zustand'
 
 import { hasUnkeptInput, type RouteDraft } from '../../stores/route-draft'
-import { Button } from '../ui/button'
+import { ConfirmButtons } from '../ui/confirm-buttons'
 import { Dialog } from '../ui/dialog'
 import { Text } from '../ui/primitives'
 
@@ -31,8 +31,7 @@ export const LeaveQuestion = ({ store }: { store: StoreApi<RouteDraft> }): React
     return (
         <Dialog title={t('discardTitle')} onClose={stay}>
             <Text color="textSoft">{t('discardText')}</Text>
-            <Button label={t('discard')} onPress={leave} />
-            <Button look="outlined" label={t('keepEditing')} onPress={stay} />
+            <ConfirmButtons label={t('discard')} cancelLabel={t('keepEditing')} onConfirm={leave} onCancel={stay} />
         </Dialog>
     )
 }

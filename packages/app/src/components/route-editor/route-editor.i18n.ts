@@ -21,7 +21,7 @@ export const routeEditorStrings = bilingual(
         moveUp: 'Move up',
         moveDown: 'Move down',
         check: 'Check route',
-        storeChange: 'Save changes to “{{name}}”',
+        storeChange: 'Update the saved route',
         discardTitle: 'Discard your entries?',
         discardText: 'What you entered has not been checked or saved.',
         discard: 'Discard',
@@ -31,8 +31,9 @@ export const routeEditorStrings = bilingual(
         problem: {
             tooShort: 'Type at least two letters.',
             tooLong: 'This is too long for a place. Use {{limit}} characters at most.',
-            noMatch: 'No place found. Check the spelling, or try a town nearby.',
-            ambiguous: 'It is not clear which place you mean. Choose a suggestion, or add the town.',
+            noMatch: 'No place found in Germany. Check the spelling, or try a town nearby.',
+            ambiguous:
+                'It is not clear which place in Germany you mean. Choose a suggestion, or add the town or postcode.',
             repeated: 'This is the same place as the one before it.',
             refused: 'Location access is off for this app. Type a place instead, or allow it in the settings.',
             unavailable: 'Your location is not available. Type a place instead.',
@@ -68,7 +69,7 @@ export const routeEditorStrings = bilingual(
         moveUp: 'Nach oben',
         moveDown: 'Nach unten',
         check: 'Route prüfen',
-        storeChange: 'Änderungen in „{{name}}“ speichern',
+        storeChange: 'Änderungen speichern',
         discardTitle: 'Eingaben verwerfen?',
         discardText: 'Die Eingaben wurden weder geprüft noch gespeichert.',
         discard: 'Verwerfen',
@@ -78,8 +79,9 @@ export const routeEditorStrings = bilingual(
         problem: {
             tooShort: 'Bitte mindestens zwei Buchstaben eingeben.',
             tooLong: 'Das ist zu lang für einen Ort. Möglich sind höchstens {{limit}} Zeichen.',
-            noMatch: 'Kein Ort gefunden. Bitte die Schreibweise prüfen oder einen Nachbarort eingeben.',
-            ambiguous: 'Das ist nicht eindeutig. Bitte einen Vorschlag wählen oder den Ort ergänzen.',
+            noMatch: 'Kein Ort in Deutschland gefunden. Bitte die Schreibweise prüfen oder einen Nachbarort eingeben.',
+            ambiguous:
+                'Welcher Ort in Deutschland ist gemeint? Bitte einen Vorschlag wählen oder Ort oder Postleitzahl ergänzen.',
             repeated: 'Das ist derselbe Ort wie der davor.',
             refused:
                 'Kein Zugriff auf den Standort. Bitte einen Ort eingeben oder den Zugriff in den Einstellungen erlauben.',

@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next'
 import type { SavedRoute } from '../../lib/saved-route'
 import { forgetChecksOf } from '../../stores/last-checks'
 import { deleteRoute } from '../../stores/saved-routes'
+import { ConfirmButtons } from '../ui/confirm-buttons'
 import { ErrorText } from '../ui/error-text'
 import { Text } from '../ui/primitives'
-
-import { ConfirmButtons } from './confirm-buttons'
 
 export const DeleteRouteForm = ({ route, onClose }: { route: SavedRoute; onClose: () => void }): ReactElement => {
     const { t } = useTranslation('savedRoutes')
@@ -19,7 +18,7 @@ export const DeleteRouteForm = ({ route, onClose }: { route: SavedRoute; onClose
     }
     return (
         <>
-            <Text variant="detail">{t('deleteWarning')}</Text>
+            <Text color="textSoft">{t('deleteWarning')}</Text>
             {failed && <ErrorText>{t('deleteFailed')}</ErrorText>}
             <ConfirmButtons label={t('delete')} onConfirm={remove} onCancel={onClose} />
         </>

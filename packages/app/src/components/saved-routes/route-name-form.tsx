@@ -2,9 +2,8 @@ import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { MAX_ROUTE_NAME_LENGTH, routeNameProblem, tidyRouteName } from '../../lib/saved-route'
+import { ConfirmButtons } from '../ui/confirm-buttons'
 import { TextField } from '../ui/text-field'
-
-import { ConfirmButtons } from './confirm-buttons'
 
 interface RouteNameFormProps {
     initialName: string
@@ -40,7 +39,7 @@ export const RouteNameForm = ({ initialName, onSave, onClose }: RouteNameFormPro
                 error={error()}
                 autoFocus
                 selectTextOnFocus
-                returnKeyType="done"
+                enterKeyHint="done"
                 submitBehavior="submit"
             />
             <ConfirmButtons

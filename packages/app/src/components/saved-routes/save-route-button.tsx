@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next'
 
 import { tripKey } from '../../lib/saved-route'
 import { saveRoute, updateRoute, useSavedRoute } from '../../stores/saved-routes'
-import { sizes } from '../../theme'
+import { maxTextGrowth, sizes } from '../../theme'
 import { Dialog } from '../ui/dialog'
 import { Glyph } from '../ui/glyph'
 import { Text } from '../ui/primitives'
@@ -43,7 +43,7 @@ export const SaveRouteButton = ({ points, savedRouteId, onSaved }: SaveRouteButt
                 borderColor="outline"
             >
                 <Glyph icon={saved === undefined ? Bookmark : BookmarkCheck} color="text" />
-                <Text variant="caption" color="text">
+                <Text variant="caption" color="text" maxFontSizeMultiplier={maxTextGrowth.underGlyph}>
                     {t(saved === undefined ? 'confirmSave' : 'saved')}
                 </Text>
             </Tappable>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { sizes } from '../../theme'
+import { maxTextGrowth, sizes } from '../../theme'
 import { Glyph } from '../ui/glyph'
 import { Box, Text } from '../ui/primitives'
 import { Tappable } from '../ui/tappable'
@@ -23,14 +23,14 @@ export const SwipeActions = ({ revealed, onAction }: SwipeActionsProps): ReactEl
                     tabIndex={revealed ? 0 : -1}
                     onPress={() => onAction(name)}
                     minWidth={sizes.swipeAction}
-                    paddingHorizontal="xs"
+                    paddingHorizontal="s"
                     alignItems="center"
                     justifyContent="center"
                     gap="xs"
                     backgroundColor={name === 'delete' ? 'action' : 'recessed'}
                 >
                     <Glyph icon={icon} color="white" />
-                    <Text variant="caption" color="white" textAlign="center">
+                    <Text variant="caption" color="white" maxFontSizeMultiplier={maxTextGrowth.underGlyph}>
                         {t(name)}
                     </Text>
                 </Tappable>

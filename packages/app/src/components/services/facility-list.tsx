@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next'
 
 import { Glyph } from '../ui/glyph'
 import { Box, Text } from '../ui/primitives'
+import { TitledPart } from '../ui/titled-part'
 
 import { FACILITY_ICONS } from './facility-icons'
 
@@ -18,10 +19,7 @@ export const FacilityList = ({ facilities }: { facilities: readonly string[] }):
         ...others.map((label) => ({ icon: Check, label })),
     ]
     return (
-        <Box gap="s">
-            <Text variant="label" role="heading">
-                {t('facilities')}
-            </Text>
+        <TitledPart title={t('facilities')}>
             {lines.length === 0 && <Text color="textQuiet">{t('notReported')}</Text>}
             {lines.map(({ icon, label }) => (
                 <Box key={label} flexDirection="row" alignItems="center" gap="m">
@@ -29,6 +27,6 @@ export const FacilityList = ({ facilities }: { facilities: readonly string[] }):
                     <Text style={{ flexShrink: 1 }}>{label}</Text>
                 </Box>
             ))}
-        </Box>
+        </TitledPart>
     )
 }

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next'
 
 import type { SavedRoute } from '../../lib/saved-route'
 import { sizes } from '../../theme'
+import { roadName } from '../roads/road-name'
 import { RoadSign } from '../roads/road-sign'
 import { Glyph } from '../ui/glyph'
 import { Text } from '../ui/primitives'
@@ -18,8 +19,8 @@ interface ScopeButtonProps {
 
 /** Shows which motorway or route is listed, and leads to the choice of another. */
 export const ScopeButton = ({ route, roadId, onPress }: ScopeButtonProps): ReactElement => {
-    const { t } = useTranslation(['services', 'motorways'])
-    const road = roadId === null ? undefined : t('motorways:road', { number: roadId.slice(1) })
+    const { t } = useTranslation('services')
+    const road = roadId === null ? undefined : roadName(roadId)
     const chosen = route === undefined ? road : t('along', { name: route.name })
     return (
         <Tappable

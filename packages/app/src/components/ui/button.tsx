@@ -20,9 +20,17 @@ interface ButtonProps extends Omit<TappableProps, 'children'> {
     look?: keyof typeof LOOKS
     icon?: LucideIcon
     busy?: boolean
+    maxFontSizeMultiplier?: number
 }
 
-export const Button = ({ label, look = 'main', icon, busy = false, ...props }: ButtonProps): ReactElement => {
+export const Button = ({
+    label,
+    look = 'main',
+    icon,
+    busy = false,
+    maxFontSizeMultiplier,
+    ...props
+}: ButtonProps): ReactElement => {
     const { ink, box } = LOOKS[look]
     return (
         <Tappable
@@ -40,7 +48,13 @@ export const Button = ({ label, look = 'main', icon, busy = false, ...props }: B
         >
             {busy && <ActivityIndicator color={theme.colors[ink]} aria-hidden />}
             {!busy && icon !== undefined && <Glyph icon={icon} color={ink} />}
-            <Text variant="strong" color={ink} textAlign="center" style={{ flexShrink: 1 }}>
+            <Text
+                variant="strong"
+                color={ink}
+                textAlign="center"
+                maxFontSizeMultiplier={maxFontSizeMultiplier}
+                style={{ flexShrink: 1 }}
+            >
                 {label}
             </Text>
         </Tappable>

@@ -13,7 +13,7 @@ interface ChipProps extends Omit<TappableProps, 'children'> {
 }
 
 export const Chip = ({ label, active, ...props }: ChipProps): ReactElement => (
-    <Tappable role="checkbox" aria-checked={active} justifyContent="center" {...props}>
+    <Tappable role="checkbox" aria-checked={active} justifyContent="center" paddingVertical="xs" {...props}>
         <Box
             flexDirection="row"
             alignItems="center"

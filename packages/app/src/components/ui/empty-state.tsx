@@ -13,7 +13,7 @@ interface EmptyStateProps {
 
 /** Only for a load that succeeded: a failure must not read as "nothing there". */
 export const EmptyState = ({ icon, title, hint }: EmptyStateProps): ReactElement => (
-    <Box flexGrow={1} alignItems="center" justifyContent="center" gap="s" padding="xxl">
+    <Box flexGrow={1} alignItems="center" justifyContent="center" gap="s" paddingHorizontal="l" paddingVertical="xxl">
         <Glyph icon={icon} color="textQuiet" size="hero" />
         <Text variant="heading" textAlign="center">
             {title}

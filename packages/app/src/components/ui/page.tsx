@@ -2,6 +2,8 @@ import type { ReactElement, ReactNode } from 'react'
 import { KeyboardAvoidingView } from 'react-native'
 import { SafeAreaView } from 'react-native-safe-area-context'
 
+import { sizes } from '../../theme'
+
 import { Box } from './primitives'
 import { TitleBar, type TitleBarProps } from './title-bar'
 
@@ -17,7 +19,13 @@ export const Page = ({ footer, children, ...titleBar }: PageProps): ReactElement
             <TitleBar {...titleBar} />
             <Box flex={1}>{children}</Box>
             {footer !== undefined && (
-                <Box padding="l" paddingTop="m" gap="s">
+                <Box
+                    paddingHorizontal="l"
+                    paddingVertical="m"
+                    gap="s"
+                    borderTopWidth={sizes.hairline}
+                    borderColor="hairline"
+                >
                     {footer}
                 </Box>
             )}

@@ -5,11 +5,13 @@ import { sizes } from '../../theme'
 
 import { Box } from './primitives'
 
-export const PlaceholderRows = ({ count = 4 }: { count?: number }): ReactElement => {
+const ROW_COUNT = 4
+
+export const PlaceholderRows = (): ReactElement => {
     const { t } = useTranslation()
     return (
         <Box role="progressbar" accessible aria-label={t('loading')} padding="l" gap="m">
-            {Array.from({ length: count }, (_, index) => (
+            {Array.from({ length: ROW_COUNT }, (_, index) => (
                 <Box key={index} height={sizes.floatingButton} borderRadius="card" backgroundColor="recessed" />
             ))}
         </Box>

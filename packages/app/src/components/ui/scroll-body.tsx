@@ -20,8 +20,14 @@ export const ScrollBody = ({ children }: { children: ReactNode }): ReactElement 
     }
 
     return (
-        <ScrollView ref={scroller} keyboardShouldPersistTaps="handled" tabIndex={0} onLayout={showFocusedField}>
-            <View ref={content} collapsable={false} style={{ padding: gutter, gap: gutter }}>
+        <ScrollView
+            ref={scroller}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={{ flexGrow: 1 }}
+            tabIndex={0}
+            onLayout={showFocusedField}
+        >
+            <View ref={content} collapsable={false} style={{ flexGrow: 1, padding: gutter, gap: gutter }}>
                 {children}
             </View>
         </ScrollView>

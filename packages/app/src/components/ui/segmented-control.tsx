@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 
-import { sizes } from '../../theme'
+import { maxTextGrowth, sizes } from '../../theme'
 
 import type { ChoiceProps } from './choice'
 import { Box, Text } from './primitives'
@@ -31,7 +31,12 @@ export const SegmentedControl = <Value extends string>(props: ChoiceProps<Value>
                     borderColor={chosen ? 'outline' : 'none'}
                     backgroundColor={chosen ? 'hairline' : 'none'}
                 >
-                    <Text variant="detailStrong" color={chosen ? 'text' : 'textQuiet'} textAlign="center">
+                    <Text
+                        variant="detailStrong"
+                        color={chosen ? 'text' : 'textQuiet'}
+                        textAlign="center"
+                        maxFontSizeMultiplier={maxTextGrowth.bar}
+                    >
                         {label}
                     </Text>
                 </Tappable>

@@ -3,7 +3,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left'
 import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { sizes } from '../../theme'
+import { maxTextGrowth, sizes } from '../../theme'
 
 import { IconButton } from './icon-button'
 import { Box, Text } from './primitives'
@@ -34,7 +34,7 @@ export const TitleBar = ({ title, isTab = false, badge, actions }: TitleBarProps
             {!isTab && <IconButton icon={ChevronLeft} label={t('back')} onPress={() => navigation.goBack()} />}
             {badge}
             <Box flex={1} paddingVertical="xs">
-                <Text variant="title" role="heading" numberOfLines={2}>
+                <Text variant="title" role="heading" numberOfLines={2} maxFontSizeMultiplier={maxTextGrowth.bar}>
                     {title}
                 </Text>
             </Box>
