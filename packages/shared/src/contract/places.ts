@@ -8,6 +8,7 @@ export const placeSchema = z.object({
     label: z.string(),
     detail: z.string().describe('Tells namesakes apart.'),
     kind: z.enum(['town', 'district', 'street', 'address', 'postcode', 'station', 'airport', 'coordinates']),
+    importance: z.number().describe('About the decimal logarithm of the number of people who might mean it.'),
     ...latLonSchema.shape,
 })
 export type Place = z.infer<typeof placeSchema>
