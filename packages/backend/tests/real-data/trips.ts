@@ -2,7 +2,7 @@ import { isOnOurWay } from '@motorway-traffic/shared'
 
 import type { TestBackend } from '../support/index.ts'
 
-export const pointsOf = (backend: TestBackend, names: string[]) =>
+const pointsOf = (backend: TestBackend, names: string[]) =>
     Promise.all(
         names.map(async (name) => {
             const [{ lat, lon }] = (await backend.get(`/places?q=${encodeURIComponent(name)}`)).body.items

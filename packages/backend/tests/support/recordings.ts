@@ -25,7 +25,7 @@ interface RoadDistance {
     disputed: boolean
 }
 
-export interface CityPair {
+interface CityPair {
     points: { lat: number; lon: number }[]
     km: number
     disputed: boolean

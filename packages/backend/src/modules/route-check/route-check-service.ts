@@ -1,9 +1,8 @@
-import { createHash } from 'node:crypto'
-
 import { judgeTrip, type LatLon, type RouteCheckRequest, SECTIONS, type TripContext } from '@motorway-traffic/shared'
 
 import { answerStamp } from '../../common/answer-stamp.ts'
 import { type Clock, toInstant } from '../../common/clock.ts'
+import { digestOf } from '../../common/digest.ts'
 import type { PlaceIndex } from '../../sources/map/places/index.ts'
 import { MAX_SNAP_DISTANCE_M, type Router } from '../../sources/map/routing/index.ts'
 import { COLD_START_WAIT_MS, type Feed } from '../../sources/operator/feed.ts'
@@ -68,7 +67,7 @@ export const createRouteCheck = ({
         return {
             polyline,
             route: {
-                routeKey: createHash('sha256').update(pointsKey(points)).digest('hex').slice(0, 16),
+                routeKey: digestOf(pointsKey(points)),
                 distanceM,
                 durationS,
                 durationTrafficS: durationS + verdict.delayS,

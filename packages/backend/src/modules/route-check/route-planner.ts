@@ -22,7 +22,7 @@ export interface PlannedRoute {
 }
 
 /** Null when there is no way. */
-export type RoutePlanner = (points: readonly LatLon[], avoid?: readonly LatLon[]) => Promise<PlannedRoute | null>
+type RoutePlanner = (points: readonly LatLon[], avoid?: readonly LatLon[]) => Promise<PlannedRoute | null>
 
 // A route's memory grows with its length, by up to about 500 bytes a kilometre.
 const MAX_CACHED_KM = 200_000

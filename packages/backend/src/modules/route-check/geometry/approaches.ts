@@ -66,6 +66,3 @@ export const approachesAbreast = (vicinity: Vicinity, point: LatLon, roadId: str
     approachesTo(vicinity, point, NEARBY_M, ({ roadIds }) => roadIds.includes(roadId)).filter(
         ({ distanceM, rightM }) => distanceM ** 2 - rightM ** 2 <= Math.max(ABREAST_M, distanceM / 2) ** 2
     )
-
-export const closest = (approaches: readonly Approach[]): Approach | undefined =>
-    approaches.toSorted((first, second) => first.distanceM - second.distanceM)[0]

@@ -1,16 +1,13 @@
 import type { LatLon } from '@motorway-traffic/shared'
 import simplify from 'simplify-js'
 
+import { roundPosition } from '../../../common/rounding.ts'
+
 import { distanceBetween, METRES_PER_DEGREE, metresPerDegreeEast, pointBetween } from './plane.ts'
 
 const TOLERANCE_M = 5
 // The contract says 400 m; rounding must not push a segment over it.
 const MAX_SEGMENT_M = 395
-
-const rounded = ({ lat, lon }: LatLon): LatLon => ({
-    lat: Math.round(lat * 1e5) / 1e5,
-    lon: Math.round(lon * 1e5) / 1e5,
-})
 
 /** The polyline that clients get: no more vertices than a map needs, yet one near every place on the route. */
 export const displayLine = (path: readonly LatLon[]): LatLon[] => {
@@ -21,8 +18,9 @@ export const displayLine = (path: readonly LatLon[]): LatLon[] => {
     for (const { point } of simplify(projected, TOLERANCE_M, true) as typeof projected) {
         const from = last ?? point
         const pieces = Math.ceil(distanceBetween(from, point) / MAX_SEGMENT_M)
-        for (let piece = 1; piece < pieces; piece += 1) line.push(rounded(pointBetween(from, point, piece / pieces)))
-        line.push(rounded(point))
+        for (let piece = 1; piece < pieces; piece += 1)
+            line.push(roundPosition(pointBetween(from, point, piece / pieces)))
+        line.push(roundPosition(point))
         last = point
     }
     return line

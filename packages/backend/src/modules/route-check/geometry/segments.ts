@@ -1,5 +1,7 @@
 import type { LatLon } from '@motorway-traffic/shared'
 
+import { countWhile } from '../../../common/count-while.ts'
+
 import { lengthOf, pointBetween, type Vector, vectorBetween } from './plane.ts'
 
 export interface Segment {
@@ -34,13 +36,8 @@ export const positionOn = ({ from, to, startM, lengthM }: Segment, atM: number):
 
 /** The last of the pieces that begins at or before `atM`, or else the first. */
 export const pieceAt = <Piece extends { startM: number }>(pieces: readonly Piece[], atM: number): Piece => {
-    let [low, high] = [0, pieces.length - 1]
-    while (low < high) {
-        const middle = Math.ceil((low + high) / 2)
-        if ((pieces[middle]?.startM ?? Infinity) <= atM) low = middle
-        else high = middle - 1
-    }
-    const piece = pieces[low]
+    const begun = countWhile(pieces.length, (index) => (pieces[index]?.startM ?? Infinity) <= atM)
+    const piece = pieces[Math.max(0, begun - 1)]
     if (piece === undefined) throw new RangeError('A line with no length has no pieces')
     return piece
 }

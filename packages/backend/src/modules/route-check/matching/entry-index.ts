@@ -1,6 +1,7 @@
 import { type FeedEntry, isReportEntry } from '@motorway-traffic/shared'
 import RBush from 'rbush'
 
+import { addToGroup } from '../../../common/collections.ts'
 import type { FeedChange } from '../../../sources/operator/feed.ts'
 import { type Bounds, boundsAround, distanceBetween } from '../geometry/plane.ts'
 import { NEARBY_M, type Patch, type RouteLine } from '../geometry/route-line.ts'
@@ -49,11 +50,7 @@ export const createEntryIndex = (): EntryIndex => {
         near: ({ patches }) => {
             const found = new Map<FeedEntry, Patch[]>()
             for (const patch of patches) {
-                for (const { entry } of tree.search(patch)) {
-                    const known = found.get(entry)
-                    if (known === undefined) found.set(entry, [patch])
-                    else known.push(patch)
-                }
+                for (const { entry } of tree.search(patch)) addToGroup(found, entry, patch)
             }
             return found
         },

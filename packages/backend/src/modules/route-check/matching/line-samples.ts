@@ -4,7 +4,7 @@ import { memoByIdentity } from '../../../common/memo-by-identity.ts'
 import type { Vector } from '../geometry/plane.ts'
 import { endOf, pieceAt, positionOn, segmentsOf } from '../geometry/segments.ts'
 
-export interface Sample extends LatLon {
+interface Sample extends LatLon {
     /** From the start of the report's line. */
     atM: number
     heading: Vector

@@ -1,6 +1,7 @@
 import { type FeedEntry, isReportEntry, type PlacedEntry, type Relevance, type Report } from '@motorway-traffic/shared'
 
-import { approachesTo, closest, type Vicinity } from '../geometry/approaches.ts'
+import { leastBy } from '../../../common/collections.ts'
+import { approachesTo, type Vicinity } from '../geometry/approaches.ts'
 import { NEARBY_M, type RouteLine, secondsAt } from '../geometry/route-line.ts'
 import { pieceAt } from '../geometry/segments.ts'
 
@@ -51,7 +52,7 @@ export const placeEntry = (vicinity: Vicinity, entry: FeedEntry, findTown: TownF
     if (driven.length > 0) return driven.map((encounter) => placed(line, entry, encounter, 'affects'))
 
     const nearest = line.roads.includes(entry.item.roadId)
-        ? closest(approachesTo(vicinity, entry.item, NEARBY_M))
+        ? leastBy(approachesTo(vicinity, entry.item, NEARBY_M), ({ distanceM }) => distanceM)
         : undefined
     if (nearest === undefined) return []
     const alongside = { ...encounterAt(nearest.alongM, 'opposite'), share: 0 }
