@@ -53,6 +53,12 @@ describe('towns', () => {
         expect(await suggest(query)).toEqual([])
     })
 
+    test('importance tells a city from a village, and that from a hamlet', async () => {
+        const [city, village, hamlet] = await Promise.all(['Mühlbrück', 'Kreuz', 'Adler'].map(first))
+        expect(city.importance).toBeGreaterThan(village.importance + 2)
+        expect(village.importance).toBeGreaterThan(hamlet.importance)
+    })
+
     test('a town and its municipality are one suggestion', async () => {
         expect(await suggest('Bad Quell')).toHaveLength(1)
     })

@@ -8,9 +8,7 @@ import { AREA_MARK, termsOf } from './terms.ts'
 
 const MAX_WORDS_IN_NAME = 16
 
-interface EntryWith<Name> extends LatLon, Pick<Place, 'kind' | 'label' | 'detail'> {
-    /** About the decimal logarithm of the number of people who might mean it. */
-    importance: number
+interface EntryWith<Name> extends LatLon, Pick<Place, 'kind' | 'label' | 'detail' | 'importance'> {
     /** Its own name first. */
     names: Name[]
     /** What people add to the name to say which one they mean: town, postcode, "Bahnhof". */

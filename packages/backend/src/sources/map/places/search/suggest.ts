@@ -35,6 +35,7 @@ const toSuggestion = (index: IndexReader, { entry, houseNumber }: Hit): Suggesti
         label,
         detail: `${postcode} ${entry.detail}`.trim(),
         kind: house === null ? entry.kind : 'address',
+        importance: entry.importance,
         lat,
         lon,
     }
@@ -61,7 +62,9 @@ const bestFirst = (a: { score: number }, b: { score: number }): number => b.scor
 const suggestions = (index: IndexReader, query: string): Suggestion[] => {
     const position = readCoordinates(query)
     if (position !== null) {
-        return [{ label: `${position.lat}, ${position.lon}`, detail: '', kind: 'coordinates', ...position }]
+        return [
+            { label: `${position.lat}, ${position.lon}`, detail: '', kind: 'coordinates', importance: 0, ...position },
+        ]
     }
     if ((query.match(/[\p{L}\d]/gu)?.length ?? 0) < MIN_PLACE_QUERY_LENGTH) return []
     const words = readWords(query)
