@@ -64,6 +64,11 @@ describe('the departure', () => {
             expect((await check({ departAt })).body.departAt).toBe(inDays(0))
     })
 
+    test('needs no seconds, but its zone', async () => {
+        expect((await check({ departAt: '2027-03-11T09:00+01:00' })).body.departAt).toBe('2027-03-11T08:00:00.000Z')
+        expect((await check({ departAt: '2027-03-11T09:00' })).body.error.message).toContain('zone')
+    })
+
     test('may be 14 days ahead and no more', async () => {
         expect((await check({ departAt: inDays(14) })).body.verdict).toMatchObject({ delayS: 0, jamsUnknown: true })
         expect((await check({ departAt: inDays(14.01) })).body.error.code).toBe('departure-too-far')
@@ -85,10 +90,14 @@ describe('a refusal', () => {
         expect(body.error).toMatchObject({ code: 'invalid-request', pointIndex: 2 })
     })
 
-    test('names the point that is off the map', async () => {
-        const { status, body } = await check({ points: [KOELN, { lat: 55.5, lon: 5, label: 'Nordsee' }, BERLIN] })
+    test.each([
+        [55.5, 5],
+        [90, 0],
+        [-51, -173],
+    ])('names the point at %d, %d as off the map', async (lat, lon) => {
+        const { status, body } = await check({ points: [KOELN, { lat, lon, label: 'Fern' }, BERLIN] })
         expect([status, body.error]).toMatchObject([422, { code: 'point-off-map', pointIndex: 1 }])
-        expect(body.error.message).toContain('Nordsee')
+        expect(body.error.message).toContain('Fern')
     })
 })
 

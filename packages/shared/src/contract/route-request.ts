@@ -20,13 +20,17 @@ export const findRepeatedPoint = (points: readonly LatLon[]): number =>
 
 const requestedPointSchema = routePointSchema.partial({ label: true, placeId: true, order: true })
 
+const departureSchema = z.union([instantSchema, z.iso.datetime({ offset: true, precision: z.TimePrecision.Minute })], {
+    error: 'Expected a date and time with its zone, such as 2026-06-20T09:00+02:00',
+})
+
 export const routeCheckRequestSchema = z.object({
     points: z
         .array(requestedPointSchema)
         .min(MIN_ROUTE_POINTS)
         .max(MAX_ROUTE_POINTS)
         .describe('Driven by ascending `order`, or else as listed.'),
-    departAt: instantSchema.nullish().describe('Now by default and when in the past; at most 14 days ahead.'),
+    departAt: departureSchema.nullish().describe('Now by default and when in the past; at most 14 days ahead.'),
     avoidClosures: z.boolean().optional(),
 })
 export type RouteCheckRequest = z.infer<typeof routeCheckRequestSchema>

@@ -3,7 +3,8 @@ import type { ValhallaConfig } from '@valhallajs/valhallajs'
 export const MAX_SNAP_DISTANCE_M = 5000
 export const MAX_AVOIDED_PLACES = 200
 
-const MAX_ROUTE_M = 20_000_000
+// More than seven points anywhere on earth can add up to, so that one far away is refused as off the map.
+const MAX_ROUTE_M = 150_000_000
 // Each of libuv's threads holds a cache of its own.
 const TILE_CACHE_BYTES = 150_000_000
 
@@ -27,7 +28,7 @@ export const engineConfig = (tileDir: string): ValhallaConfig => ({
     logging: { type: '' },
     mjolnir: { tile_dir: tileDir, max_cache_size: TILE_CACHE_BYTES, use_lru_mem_cache: true },
     loki: {
-        actions: ['route', 'locate', 'trace_attributes'],
+        actions: ['route', 'trace_attributes'],
         use_connectivity: false,
         service_defaults: {
             radius: 0,

@@ -10,10 +10,8 @@ export interface PointFault {
     isOffMap: boolean
 }
 
-const isOnMap = async (engine: Actor, point: LatLon): Promise<boolean> => {
-    const [found] = (await engine.locate({ locations: [point], costing: 'auto' })) as { edges: unknown[] | null }[]
-    return (found?.edges?.length ?? 0) > 0
-}
+const isOnMap = async (engine: Actor, point: LatLon): Promise<boolean> =>
+    (await findLegs(engine, [point, point])) !== null
 
 const reachesMotorway = async (engine: Actor, point: LatLon): Promise<boolean> => {
     const motorway = { ...point, search_cutoff: MOTORWAY_SEARCH_M, search_filter: { min_road_class: 'motorway' } }
