@@ -2,13 +2,14 @@ import type { Place } from '@motorway-traffic/shared'
 
 import { bestMatch, fullName } from '../../src/lib/best-match'
 
-const place = (kind: Place['kind'], label: string, detail: string): Place => ({
+const place = (kind: Place['kind'], label: string, detail: string, importance = 6): Place => ({
     kind,
     label,
     detail,
     placeId: detail,
     lat: 50,
     lon: 8,
+    importance,
 })
 
 const MAIN_STREETS = [place('street', 'Hauptstraße', 'Berlin · Schöneberg'), place('street', 'Hauptstraße', 'Kiel')]
@@ -22,6 +23,15 @@ test.each([
     ['Hauptstr. 12a', MAIN_STREETS, 'ambiguous'],
     ['Altstadt', [place('district', 'Altstadt', 'München'), place('district', 'Altstadt', 'Mainz')], 'ambiguous'],
     ['Paris', [place('street', 'Pariser Platz', 'Berlin')], 'ambiguous'],
+    ['Munich', [place('town', 'München', '80331')], 'München'],
+    ['duelmen', [place('town', 'Dülmen', '48249', 5.2)], 'Dülmen'],
+    ['Wien', [place('town', 'Wienhausen', '29342', 4.2), place('town', 'Wien', 'Inzell', 2.4)], 'ambiguous'],
+    ['Zürich', [place('town', 'Aurich', '26603', 5.2)], 'ambiguous'],
+    ['Salzburg', [place('town', 'Salzburg', '56479', 3)], 'ambiguous'],
+    ['56479 Salzburg', [place('town', 'Salzburg', '56479', 3)], 'Salzburg'],
+    ['Innsbruck', [place('station', 'Innsbrucker Platz', 'Berlin')], 'ambiguous'],
+    ['Cologne central station', [place('station', 'Köln Hbf', 'Köln')], 'Köln Hbf'],
+    ['FRA', [place('airport', 'Flughafen Frankfurt', 'FRA · Frankfurt')], 'Flughafen Frankfurt'],
     ['Atlantis', [], 'noMatch'],
 ])('%s, typed without picking', (query, places, expected) => {
     const match = bestMatch(query, places)
