@@ -1,6 +1,9 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
-import { AppState, RefreshControl } from 'react-native'
+import { act, fireEvent, screen } from '@testing-library/react-native'
+import { AppState } from 'react-native'
 
+import { afterOpening } from '../src/lib/after-opening'
+
+import { press, pull, untilCached } from './support/actions'
 import { backend, refusal } from './support/fake-backend'
 import { network } from './support/fake-network'
 import { storedUnder } from './support/faulty-storage'
@@ -9,16 +12,16 @@ import { closureAt, inMinutes, letPass, listingOf } from './support/stored-trips
 
 const A4 = ['MotorwayDetail', { roadId: 'A4' }] as const
 const asked = () => backend.requestsTo('/reports').length
+
 const settle = () => act(() => new Promise((resolve) => setTimeout(resolve, 50)))
-const showClosures = async () => fireEvent.press(await screen.findByRole('tab', { name: /^Closures/ }))
-const pull = () => act(() => screen.UNSAFE_getAllByType(RefreshControl).at(-1)!.props.onRefresh())
+const showClosures = () => press(/^Closures/, 'tab')
 
 const openWithClosure = async (answer = () => listingOf([closureAt('Düren')])) => {
     backend.on('/reports', answer)
     await renderApp(...A4)
     await showClosures()
     await screen.findByText('A 4 at Düren')
-    await waitFor(async () => expect(await storedUnder('cache:answer')).not.toEqual({}))
+    await untilCached()
 }
 
 const reopen = async () => {
@@ -30,6 +33,17 @@ const reopen = async () => {
 
 afterEach(() => {
     process.env.EXPO_PUBLIC_API_URL = 'https://backend.test'
+})
+
+test('an answer is shown first and cached afterwards', async () => {
+    let opened = () => {}
+    jest.mocked(afterOpening).mockReturnValueOnce(new Promise((resolve) => (opened = resolve)))
+    backend.on('/reports', () => listingOf([closureAt('Düren')]))
+    await renderApp(...A4)
+    await screen.findByRole('tab', { name: 'Closures 1' })
+    expect(await storedUnder('cache:answer')).toEqual({})
+    opened()
+    await untilCached()
 })
 
 test('an answer is used for five minutes, and after that shown while it is renewed', async () => {

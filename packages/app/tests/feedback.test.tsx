@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage'
 import { act, fireEvent, screen } from '@testing-library/react-native'
 import { Platform } from 'react-native'
 
+import { press } from './support/actions'
 import { backend, refusal } from './support/fake-backend'
 import { network } from './support/fake-network'
 import { renderApp, restartApp } from './support/render-app'
@@ -10,7 +11,6 @@ const MESSAGE = 'The closure at Kamen had ended.'
 const REPLY_FIELD = 'Reply address (optional)'
 
 const type = (label: string, text: string) => act(async () => fireEvent.changeText(screen.getByLabelText(label), text))
-const press = (name: string) => act(async () => fireEvent.press(screen.getByRole('button', { name })))
 
 beforeEach(async () => {
     backend.on('/feedback', () => ({}))

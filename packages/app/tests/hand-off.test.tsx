@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { screen, waitFor } from '@testing-library/react-native'
 import * as Linking from 'expo-linking'
 import { Platform } from 'react-native'
 
@@ -9,6 +9,7 @@ import { currentPosition } from '../src/lib/location'
 import { MY_LOCATION_ID } from '../src/lib/my-location'
 import { changeSetting } from '../src/stores/settings'
 
+import { press } from './support/actions'
 import { deviceWith, recordHandOffs } from './support/recording-launcher'
 import { renderPart } from './support/render-app'
 import { restartStores } from './support/restartable-zustand'
@@ -20,10 +21,6 @@ jest.mock('expo-linking', () => ({ canOpenURL: jest.fn(), openURL: jest.fn() }))
 
 const { inspectDevice } = launcher
 const points = pointsThrough('Köln', 'Hagen', 'Hannover', 'Berlin')
-const press = async (name: string | RegExp, role = 'button') => {
-    const control = await screen.findByRole(role, { name })
-    await act(async () => fireEvent.press(control))
-}
 
 const handOff = async (button = <HandOffButton points={points} />) => {
     await renderPart(button)

@@ -1,9 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
-import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { act, fireEvent, screen } from '@testing-library/react-native'
 
 import { deleteRoute, markRouteChecked, restoreRoutes, saveRoute } from '../src/stores/saved-routes'
 import { useSettings } from '../src/stores/settings'
 
+import { press, untilCached } from './support/actions'
 import { backend } from './support/fake-backend'
 import { storage, storedUnder } from './support/faulty-storage'
 import { renderApp, restartApp } from './support/render-app'
@@ -11,13 +12,10 @@ import { pointsThrough, storeRoute, tripMeeting } from './support/stored-trips'
 
 const points = pointsThrough('Bonn', 'Siegen')
 
-// The last, as a dialog lies above the rest.
-const press = async (name: string | RegExp) => fireEvent.press((await screen.findAllByRole('button', { name })).at(-1)!)
-
 const openResult = async () => {
     backend.on('/route-check', () => tripMeeting())
     await renderApp('RouteResult', { points })
-    await waitFor(async () => expect(await storedUnder('cache:answer')).not.toEqual({}))
+    await untilCached()
 }
 
 const saveAs = async (name: string) => {
@@ -89,7 +87,7 @@ test('a failed read is not an empty list, and a save after it loses nothing', as
     await screen.findByText(/could not be read/)
     expect(screen.queryByText('No saved routes yet')).toBeNull()
 
-    await waitFor(() => saveRoute('Newer', points))
+    await act(() => saveRoute('Newer', points))
     storage.mend()
     await press('Retry')
     expect(await screen.findByText('Older')).toBeOnTheScreen()
@@ -103,7 +101,7 @@ test('damaged routes and those of a later release are counted and left alone', a
     await renderApp()
     await screen.findByText(/^2 saved routes are damaged/)
 
-    await waitFor(() => deleteRoute('Commute'))
+    await act(() => deleteRoute('Commute'))
     expect(await storedUnder('route:')).toEqual(strangers)
 })
 

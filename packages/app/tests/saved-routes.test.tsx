@@ -1,5 +1,4 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
-import { RefreshControl } from 'react-native'
 
 import { routeCheckCall } from '../src/api/route-check'
 import { currentPosition } from '../src/lib/location'
@@ -7,6 +6,7 @@ import { MY_LOCATION_ID } from '../src/lib/my-location'
 import { refreshAnswer } from '../src/stores/answers'
 import { updateRoute } from '../src/stores/saved-routes'
 
+import { press, pull, untilCached } from './support/actions'
 import { backend } from './support/fake-backend'
 import { network } from './support/fake-network'
 import { storedUnder } from './support/faulty-storage'
@@ -17,7 +17,7 @@ jest.mock('../src/lib/location')
 
 const points = pointsThrough('Köln', 'Aachen')
 const row = () => screen.findByRole('button', { name: /^Commute/ })
-const pull = () => act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh())
+
 const sent = () => backend.requestsTo('/route-check').map(({ body }) => body)
 
 const checkCommute = async (answer = () => tripMeeting(), routePoints = points) => {
@@ -28,7 +28,7 @@ const checkCommute = async (answer = () => tripMeeting(), routePoints = points) 
     expect(sent()).toEqual([])
     pull()
     await screen.findByText(/checked just now/)
-    await waitFor(async () => expect(await storedUnder('cache:answer')).not.toEqual({}))
+    await untilCached()
 }
 
 const openOffline = async () => {
@@ -125,7 +125,7 @@ describe('screen-reader actions', () => {
         await checkCommute()
         await perform('rename')
         fireEvent.changeText(screen.getByLabelText('Name'), '  To   {{work}} ')
-        fireEvent.press(screen.getByRole('button', { name: 'Save' }))
+        await press('Save')
         await screen.findByText('To {{work}}', { normalizer: (text) => text })
     })
 
@@ -133,7 +133,7 @@ describe('screen-reader actions', () => {
         await checkCommute()
         await perform('delete')
         expect(await storedUnder('route:')).not.toEqual({})
-        fireEvent.press(screen.getByRole('button', { name: 'Delete' }))
+        await press('Delete')
         await screen.findByText('No saved routes yet')
         await waitFor(async () => expect(Object.keys(await storedUnder(''))).toEqual(['cache:backend-clock:1']))
     })

@@ -1,44 +1,42 @@
 import type { ParkingArea } from '@motorway-traffic/shared'
-import { act, screen, waitFor } from '@testing-library/react-native'
+import { act, screen } from '@testing-library/react-native'
 
 import { changeSetting } from '../src/stores/settings'
 import { theme } from '../src/theme'
 
+import { untilCached } from './support/actions'
 import { backend } from './support/fake-backend'
 import { network } from './support/fake-network'
-import { storedUnder } from './support/faulty-storage'
 import { renderApp, restartApp } from './support/render-app'
-import { inMinutes, letPass, listingOf } from './support/stored-trips'
+import { areaWith, letPass, listingOf } from './support/stored-trips'
 
 const SERVICES = ['Tabs', { screen: 'Services' }] as const
 
-const areaWith = (liveTruckFree: number | null, change: Partial<ParkingArea> = {}): ParkingArea => ({
-    ...{ id: 'p1', roadId: 'A4', name: 'Rur-Scholle', lat: 50, lon: 7, direction: 'Köln', facilities: [] },
-    ...{ carSpaces: 20, truckSpaces: 40, liveTruckFree, liveUpdatedAt: liveTruckFree === null ? null : inMinutes(0) },
-    ...change,
-})
-
-const listThenWait = async (free: number | null, minutes: number) => {
-    backend.on('/parking', () => listingOf([areaWith(free)]))
+const listThenWait = async (area: ParkingArea, minutes: number) => {
+    backend.on('/parking', () => listingOf([area]))
     await changeSetting('lastRoadId', 'A4')
     await renderApp(...SERVICES)
-    await waitFor(async () => expect(await storedUnder('cache:answer')).not.toEqual({}))
+    await untilCached()
     backend.on('/parking', () => listingOf([areaWith(0)]))
     letPass(minutes)
     await restartApp(...SERVICES)
 }
 
-test('a list is kept for 24 hours', async () => {
-    await listThenWait(null, 23 * 60)
-    await screen.findByText('no live data')
+test('a list that can have no counts is kept for 24 hours', async () => {
+    await listThenWait(areaWith(null, { truckSpaces: 0 }), 23 * 60)
+    await screen.findByText('Rur-Scholle')
     expect(backend.requestsTo('/parking')).toHaveLength(1)
     letPass(61)
     await screen.findByText('full')
 })
 
-test('a stale count is renewed behind the cached list', async () => {
-    await listThenWait(12, 16)
+test.each([12, null])('after 15 minutes, the count %s is renewed behind the cached list', async (free) => {
+    await listThenWait(areaWith(free), 14)
+    await screen.findByText('Rur-Scholle')
+    expect(backend.requestsTo('/parking')).toHaveLength(1)
+    letPass(2)
     await screen.findByText('full')
+    expect(screen.queryByText(/^Data from/)).toBeNull()
 })
 
 test('a count goes grey on an open detail, and a newer one takes its place', async () => {

@@ -1,10 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
 
+import { press } from '../support/actions'
 import { backend } from '../support/fake-backend'
 import { network } from '../support/fake-network'
 import { renderApp } from '../support/render-app'
 
-import { field, pointsNamed, press, screenNames, servePlaces, shownLabels, shownResult, type } from './editing'
+import { field, pointsNamed, screenNames, servePlaces, shownLabels, shownResult, type } from './editing'
 
 beforeEach(servePlaces)
 

@@ -1,5 +1,5 @@
 import type { Place } from '@motorway-traffic/shared'
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 
 import type { StackParams } from '../../src/navigation/screen-params'
 import { backend } from '../support/fake-backend'
@@ -12,6 +12,7 @@ const place = (label: string, detail: string, lat: number, kind: Place['kind'] =
     kind,
     lat,
     lon: 9,
+    importance: 6,
 })
 
 export const PLACES = [
@@ -32,10 +33,6 @@ export const servePlaces = () => backend.on('/places', ({ query }) => placesFor(
 
 export const field = (label: string) => screen.getByLabelText(label)
 export const type = (label: string, text: string) => fireEvent.changeText(field(label), text)
-export const press = async (name: string | RegExp) => {
-    const button = await screen.findByRole('button', { name })
-    await act(async () => fireEvent.press(button))
-}
 
 export const screenNames = () => navigation.getRootState().routes.map(({ name }) => name)
 

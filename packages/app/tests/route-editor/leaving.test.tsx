@@ -1,9 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
 
 import { findSavedRoute, saveRoute, updateRoute } from '../../src/stores/saved-routes'
+import { press } from '../support/actions'
 import { navigation, renderApp } from '../support/render-app'
 
-import { field, pointsNamed, press, screenNames, servePlaces, shownResult, type } from './editing'
+import { field, pointsNamed, screenNames, servePlaces, shownResult, type } from './editing'
 
 jest.mock('../../src/stores/saved-routes', () => {
     const actual = jest.requireActual('../../src/stores/saved-routes')
@@ -62,7 +63,7 @@ describe('editing a saved route', () => {
     })
 
     test('can try the change without storing it', async () => {
-        fireEvent.press(screen.getByRole('checkbox', { name: /Commute/ }))
+        fireEvent.press(screen.getByRole('checkbox', { name: 'Update the saved route' }))
         await press('Check route')
         expect(await shownResult()).toEqual({ points: after })
         expect(findSavedRoute(savedRouteId)?.points).toEqual(before)

@@ -1,10 +1,11 @@
 import { act, screen, waitFor } from '@testing-library/react-native'
 
 import { currentPosition } from '../../src/lib/location'
+import { press } from '../support/actions'
 import { backend, refusal } from '../support/fake-backend'
 import { renderApp } from '../support/render-app'
 
-import { field, placesFor, press, servePlaces, shownResult, type } from './editing'
+import { field, placesFor, servePlaces, shownResult, type } from './editing'
 
 jest.mock('../../src/lib/location', () => ({ currentPosition: jest.fn() }))
 

@@ -1,12 +1,5 @@
-import { useSyncExternalStore } from 'react'
-
 let state = { isConnected: true }
 const listeners = new Set<(next: typeof state) => void>()
-
-const subscribe = (listener: (next: typeof state) => void) => {
-    listeners.add(listener)
-    return () => void listeners.delete(listener)
-}
 
 /** Airplane mode, for NetInfo and for `fetch` alike. */
 export const network = {
@@ -22,7 +15,7 @@ export const netInfo = {
     fetch: async () => state,
     addEventListener: (listener: (next: typeof state) => void) => {
         listener(state)
-        return subscribe(listener)
+        listeners.add(listener)
+        return () => void listeners.delete(listener)
     },
-    useNetInfo: () => useSyncExternalStore(subscribe, () => state),
 }

@@ -1,4 +1,6 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- Jest hoists these factories above any import */
+import './logged-errors'
+
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { act, configure } from '@testing-library/react-native'
 import { setUpTests } from 'react-native-reanimated'
@@ -24,6 +26,7 @@ jest.mock('react-native-maps', () => {
     return { __esModule: true, default: View, Marker: View, Polyline: View, PROVIDER_GOOGLE: 'google' }
 })
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default)
+jest.mock('../../src/lib/after-opening', () => ({ afterOpening: jest.fn(async () => {}) }))
 jest.mock('zustand', () => require('./restartable-zustand').zustand)
 
 setUpTests()

@@ -1,6 +1,7 @@
 import {
     judgeTrip,
     MINUTE_MS,
+    type ParkingArea,
     type PlacedEntry,
     type Report,
     type RoutePoint,
@@ -51,6 +52,12 @@ export const closureAt = (place: string, change: Partial<Report> = {}) =>
         ...{ windows: [], timeUnreadable: false, isFuture: false, isBlocked: true, fetchedAt: inMinutes(0) },
         ...change,
     }) as Report
+
+export const areaWith = (liveTruckFree: number | null, change: Partial<ParkingArea> = {}): ParkingArea => ({
+    ...{ id: 'p1', roadId: 'A4', name: 'Rur-Scholle', lat: 50, lon: 7, direction: 'Köln', facilities: [] },
+    ...{ carSpaces: 20, truckSpaces: 40, liveTruckFree, liveUpdatedAt: liveTruckFree === null ? null : inMinutes(0) },
+    ...change,
+})
 
 export const listingOf = <Item>(items: Item[], failed: Section[] = []) => ({
     now: inMinutes(0),

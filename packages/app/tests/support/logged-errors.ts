@@ -1,0 +1,15 @@
+// These libraries set state from timers of their own, which can fire between two steps of any test.
+const SELF_UPDATING = ['BottomTabView', 'ViewHolderCollection', 'ForwardRef(FlashList)']
+
+const print = console.error
+
+/** What the running test has logged as an error. */
+export const loggedErrors: unknown[] = []
+
+console.error = (message: unknown, ...rest: unknown[]) => {
+    if (String(message).includes('not wrapped in act') && SELF_UPDATING.includes(String(rest[0]))) return
+    loggedErrors.push(message)
+    print(message, ...rest)
+}
+
+beforeEach(() => void (loggedErrors.length = 0))
