@@ -2,6 +2,7 @@ import { BERLIN_ZONE, DAY_MS, fromBerlinTime, toBerlinTime } from '@motorway-tra
 import type { Page } from 'playwright-core'
 import { expect, test } from 'vitest'
 
+import { button, control } from './support/controls.ts'
 import { appForFile, catchHandOffs } from './support/index.ts'
 import { storeRoutes } from './support/saved-routes.ts'
 
@@ -9,19 +10,17 @@ const { backend, openApp } = await appForFile()
 
 const GREY = 'rgb(150, 152, 155)'
 
-const control = (page: Page, role: 'button' | 'tab' | 'radio', name: string | RegExp) =>
-    page.getByRole(role, { name }).filter({ visible: true })
 const shown = (page: Page, text: string | RegExp) => page.getByText(text, { exact: true }).filter({ visible: true })
 
 const chooseServices = async (page: Page) => {
     await control(page, 'tab', 'Services').tap()
-    await control(page, 'button', 'Choose a motorway or route').tap()
+    await button(page, 'Choose a motorway or route').tap()
 }
 
 const openServicesOnA2 = async () => {
     const page = await openApp()
     await chooseServices(page)
-    await control(page, 'button', /Motorway 2$/).tap()
+    await button(page, /Motorway 2$/).tap()
     return page
 }
 
@@ -29,26 +28,26 @@ test('acceptance 7: roadworks that start tomorrow are planned, with their date, 
     const page = await openApp()
     await control(page, 'tab', 'Motorways').tap()
     await page.getByRole('textbox').fill('a 7')
-    await control(page, 'button', /Motorway \d/)
+    await button(page, /Motorway \d/)
         .first()
         .tap()
     await control(page, 'tab', 'Roadworks 2').tap()
-    await control(page, 'button', /Northeim/).waitFor()
-    expect(await control(page, 'button', /Egestorf/).count()).toBe(0)
+    await button(page, /Northeim/).waitFor()
+    expect(await button(page, /Egestorf/).count()).toBe(0)
 
-    await control(page, 'radio', 'Planned').tap()
+    await control(page, 'radio', /^Planned/).tap()
     const tomorrow = fromBerlinTime({ ...toBerlinTime(Date.now()), hour: 12 }) + DAY_MS
     const date = new Date(tomorrow).toLocaleDateString('en-GB', {
         timeZone: BERLIN_ZONE,
         day: 'numeric',
         month: 'short',
     })
-    expect((await control(page, 'button', /Egestorf/).innerText()).split('\n')[0]).toContain(date)
+    expect((await button(page, /Egestorf/).innerText()).split('\n')[0]).toContain(date)
 
     await page.reload()
     await control(page, 'tab', 'Motorways').tap()
     expect(
-        await control(page, 'button', /Motorway \d/)
+        await button(page, /Motorway \d/)
             .first()
             .innerText()
     ).toMatch(/A 7[^]*Last viewed/)
@@ -57,14 +56,14 @@ test('acceptance 7: roadworks that start tomorrow are planned, with their date, 
 test('acceptance 8: an old count is grey with its time, and none is "no live data"', async () => {
     await backend.setSwitches({ countAgeMinutes: 20 })
     const page = await openServicesOnA2()
-    await control(page, 'button', /^Lipperland Ost.*12 free · .*\d\d:\d\d/).tap()
+    await button(page, /^Lipperland Ost.*12 free · .*\d\d:\d\d/).tap()
     expect(await shown(page, '12').evaluate((figure) => getComputedStyle(figure).color)).toBe(GREY)
     await shown(page, /^As of .*\d\d:\d\d/).waitFor()
 
     await backend.setSwitches({ nullCounts: true })
-    await control(page, 'button', 'Back').tap()
-    await control(page, 'button', 'Refresh').tap()
-    await control(page, 'button', /^Lipperland Ost.*no live data/).tap()
+    await button(page, 'Back').tap()
+    await button(page, 'Refresh').tap()
+    await button(page, /^Lipperland Ost.*no live data/).tap()
     await shown(page, 'Free truck spaces').waitFor()
     expect(await shown(page, 'Free truck spaces').locator('..').innerText()).toBe('Free truck spaces\nno live data')
 })
@@ -73,13 +72,13 @@ test('acceptance 9: a charger shows its provider, plugs and points, and hands of
     const page = await openServicesOnA2()
     const opened = await catchHandOffs(page)
     await control(page, 'radio', 'Charging').tap()
-    await control(page, 'button', /^Raststätte Lipperland Ost.*up to 300 kW/).tap()
+    await button(page, /^Raststätte Lipperland Ost.*up to 300 kW/).tap()
     const facts = { Provider: 'Beispiel-Ladenetz', 'CCS Combo': '300 kW', 'Typ 2': '22 kW', 'Charge points': '4' }
     for (const [label, value] of Object.entries(facts)) {
         expect(await shown(page, label).locator('..').innerText()).toBe(`${label}\n${value}`)
     }
 
-    await control(page, 'button', 'Open in navigation app').tap()
+    await button(page, 'Open in navigation app').tap()
     const { items } = (await backend.get('/charging?roadId=A2')).body
     const { lat, lon } = items.find(({ name }: { name: string }) => name === 'Raststätte Lipperland Ost')
     await expect.poll(() => opened[0]).toContain(`destination=${lat.toFixed(6)}%2C${lon.toFixed(6)}`)
@@ -91,9 +90,9 @@ test('along a saved route, services are on our side and in driving order, and fa
     await storeRoutes(page, { Work: ['Köln', 'Berlin'] })
     await chooseServices(page)
     await control(page, 'radio', 'Along saved route').tap()
-    await control(page, 'button', /^Work/).last().tap()
-    await control(page, 'button', /^Lipperland Ost/).waitFor()
-    expect(await control(page, 'button', /^Lipperland West/).count()).toBe(0)
+    await button(page, /^Work/).last().tap()
+    await button(page, /^Lipperland Ost/).waitFor()
+    expect(await button(page, /^Lipperland West/).count()).toBe(0)
     const kilometres = (await shown(page, /^km \d/).allInnerTexts()).map((text) => parseFloat(text.slice(3)))
     expect(kilometres.length).toBeGreaterThan(1)
     expect(kilometres).toEqual(kilometres.toSorted((first, second) => first - second))

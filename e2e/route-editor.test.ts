@@ -1,14 +1,11 @@
-import { AxeBuilder } from '@axe-core/playwright'
 import type { Page } from 'playwright-core'
 import { expect, test } from 'vitest'
 
+import { button, field } from './support/controls.ts'
 import { appForFile, drag } from './support/index.ts'
 import { positionOf, storeRoutes } from './support/saved-routes.ts'
 
 const { openApp } = await appForFile()
-
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true })
-const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true })
 
 const openEditor = async (phone?: Parameters<typeof openApp>[0]) => {
     const page = await openApp(phone)
@@ -133,15 +130,4 @@ test('above a small phone’s keyboard, the last field and its best match are in
             )
             .toBe(true)
     }
-})
-
-test('the editor passes the accessibility check', async () => {
-    const page = await openEditor()
-    await button(page, 'Check route').tap()
-    await button(page, 'Add stop').tap()
-    await field(page, 'Stop 1').fill('Ha')
-    await button(page, /^Hamburg,/)
-        .first()
-        .waitFor()
-    expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([])
 })

@@ -1,8 +1,9 @@
 import type { Locator, Page } from 'playwright-core'
 import { expect, test } from 'vitest'
 
+import { button } from './support/controls.ts'
 import { appForFile, drag } from './support/index.ts'
-import { button, checkRoute, chip, leaveOn, scrollListTo, verdict } from './support/route-result.ts'
+import { checkRoute, chip, leaveOn, scrollListTo, verdict } from './support/route-result.ts'
 
 const { backend, openApp } = await appForFile({ now: '2026-06-15T12:00:00+02:00' })
 

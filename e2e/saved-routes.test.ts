@@ -1,15 +1,14 @@
 import type { Page } from 'playwright-core'
 import { expect, test } from 'vitest'
 
+import { button, dialogButton, field } from './support/controls.ts'
 import { appForFile, catchHandOffs, restartOffline, swipe } from './support/index.ts'
+import { checkRoute } from './support/route-result.ts'
 import { positionOf, storeRoutes } from './support/saved-routes.ts'
 
 const { backend, openApp } = await appForFile()
 
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).filter({ visible: true })
 const routeRow = (page: Page, name: string) => page.getByRole('button', { name: new RegExp(`^${name} `) })
-const confirm = (page: Page, name: string) => page.getByRole('dialog').getByRole('button', { name, exact: true }).tap()
-
 const swipeTo = async (page: Page, route: string, action: string) => {
     await swipe(routeRow(page, route), { dx: -120 })
     // Chromium takes a tap that follows a flick at once for stopping the flick.
@@ -17,8 +16,8 @@ const swipeTo = async (page: Page, route: string, action: string) => {
 }
 
 const nameIt = async (page: Page, name: string) => {
-    await page.getByRole('textbox', { name: 'Name' }).fill(name)
-    await confirm(page, 'Save')
+    await field(page, 'Name').fill(name)
+    await dialogButton(page, 'Save').tap()
 }
 
 const checksSentBy = (page: Page) => {
@@ -31,15 +30,12 @@ test('acceptance 1: a fresh install shows the empty state and "New route"', asyn
     const page = await openApp()
     await page.getByText('No saved routes yet').waitFor()
     await button(page, 'New route').tap()
-    await expect.poll(() => page.getByRole('textbox', { name: 'Destination' }).isVisible()).toBe(true)
+    await expect.poll(() => field(page, 'Destination').isVisible()).toBe(true)
 })
 
 test('acceptance 4: a route that is saved and renamed outlasts a restart', async () => {
     const page = await openApp()
-    await button(page, 'New route').tap()
-    await page.getByRole('textbox', { name: 'Start', exact: true }).fill('Köln')
-    await page.getByRole('textbox', { name: 'Destination', exact: true }).fill('Berlin')
-    await button(page, 'Check route').tap()
+    await checkRoute(page, 'Köln', 'Berlin')
     await button(page, 'Save route').tap()
     await nameIt(page, 'Commute')
     await page.getByText('Saved', { exact: true }).waitFor()
@@ -58,14 +54,14 @@ test('acceptance 5: swiping, deleting and confirming brings the empty state back
     const page = await openApp()
     await storeRoutes(page, { Work: ['Köln', 'Aachen'] })
     await swipeTo(page, 'Work', 'Delete')
-    await confirm(page, 'Cancel')
+    await dialogButton(page, 'Cancel').tap()
 
     await button(page, 'Options for Work').tap()
-    await confirm(page, 'Delete')
-    await confirm(page, 'Cancel')
+    await dialogButton(page, 'Delete').tap()
+    await dialogButton(page, 'Cancel').tap()
 
     await swipeTo(page, 'Work', 'Delete')
-    await confirm(page, 'Delete')
+    await dialogButton(page, 'Delete').tap()
     await page.getByText('No saved routes yet').waitFor()
     expect(await page.evaluate(() => localStorage.length)).toBe(0)
 })

@@ -1,7 +1,8 @@
 import { expect, test } from 'vitest'
 
+import { button } from '../support/controls.ts'
 import { appForFile, realData } from '../support/index.ts'
-import { button, checkRoute, leaveOn, verdict } from '../support/route-result.ts'
+import { checkRoute, leaveOn, verdict } from '../support/route-result.ts'
 
 const { openApp } = await appForFile({
     map: realData('map/germany.osm.pbf'),

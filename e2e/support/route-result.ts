@@ -1,7 +1,6 @@
 import type { Page } from 'playwright-core'
 
-export const button = (page: Page, name: string | RegExp) =>
-    page.getByRole('button', { name, exact: true }).filter({ visible: true })
+import { button, field } from './controls.ts'
 
 export const chip = (page: Page, section: string) => page.getByRole('checkbox', { name: new RegExp(`^${section} `) })
 
@@ -9,8 +8,8 @@ export const verdict = (page: Page, level = '') => page.locator(`[data-testid^="
 
 export const typeRoute = async (page: Page, start: string, destination: string) => {
     await button(page, 'New route').tap()
-    await page.getByRole('textbox', { name: 'Start', exact: true }).fill(start)
-    await page.getByRole('textbox', { name: 'Destination', exact: true }).fill(destination)
+    await field(page, 'Start').fill(start)
+    await field(page, 'Destination').fill(destination)
 }
 
 export const checkRoute = async (page: Page, start: string, destination: string) => {
