@@ -25,12 +25,12 @@ test.each<[string, TimeWindow[], string[]]>([
     [
         'a day that is left out',
         on([15, 16, 17, 22, 24], 9, 15),
-        ['Mon–Wed, 09:00–15:00, until 22 Jun', 'Wed 24 Jun, 09:00–15:00'],
+        ['Mon–Wed, 09:00–15:00, until 22 Jun', 'Also Wed 24 Jun, 09:00–15:00'],
     ],
     [
         'one day with other hours',
         [...on([15, 16], 9, 15), ...on([17], 9, 12), ...on([18], 9, 15)],
-        ['Mon, Tue, Thu, 09:00–15:00, until 18 Jun', 'Wed 17 Jun, 09:00–12:00'],
+        ['Mon, Tue, Thu, 09:00–15:00, until 18 Jun', 'Also Wed 17 Jun, 09:00–12:00'],
     ],
 ])('%s', (_, windows, lines) => {
     expect(linesOf(windows)).toEqual(lines)

@@ -63,7 +63,7 @@ test.each<[string, Partial<Verdict>]>([
 
 test('a time on another day names the day', () => {
     const worst = mention({ passAt: '2026-06-21T00:30:00+02:00' })
-    expect(verdictSentence(verdict({ level: 'closed', worst }), NOW)).toMatch(/Sun,? 21 Jun, 00:30$/)
+    expect(verdictSentence(verdict({ level: 'closed', worst }), NOW)).toMatch(/Sun,? 21 Jun about 00:30$/)
 })
 
 test('a narrowly missed closure does not look clear', () => {

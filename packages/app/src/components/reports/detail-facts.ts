@@ -1,8 +1,9 @@
-import { holdsUpTraffic, type Report } from '@motorway-traffic/shared'
+import { endMsOf, holdsUpTraffic, type Report, startMsOf } from '@motorway-traffic/shared'
 import { t } from 'i18next'
 
 import { formatClock, formatDate, formatDuration, formatNumber, formatWeekday } from '../../lib/format'
 
+import { formatEndClock } from './period-text'
 import { directionText, stretchBeyondTitle } from './report-facts'
 
 interface Fact {
@@ -12,11 +13,12 @@ interface Fact {
 
 const inUnit = (value: number | null, unit: string): string => (value === null ? '' : `${formatNumber(value)} ${unit}`)
 
+const fullMoment = (dayMs: number, clock: string): string => `${formatWeekday(dayMs)}, ${formatDate(dayMs)}, ${clock}`
+
 /** Start, end and direction are always given, if only as not reported; the rest only where it is known. */
 export const detailFacts = (report: Report): Fact[] => {
     const missing = t('reports:detail.notReported')
-    const moment = (at: string | null): string =>
-        at === null ? missing : `${formatWeekday(at)}, ${formatDate(at)}, ${formatClock(at)}`
+    const [startMs, endMs] = [startMsOf(report), endMsOf(report)]
     const unknownDelay = holdsUpTraffic(report) ? missing : ''
     const direction = directionText(report)
     const facts = [
@@ -24,8 +26,8 @@ export const detailFacts = (report: Report): Fact[] => {
         ['averageSpeed', inUnit(report.averageSpeedKmh, 'km/h')],
         ['direction', direction === '' ? missing : direction],
         ['stretch', stretchBeyondTitle(report)],
-        ['start', moment(report.startAt)],
-        ['end', moment(report.endAt)],
+        ['start', report.startAt === null ? missing : fullMoment(startMs, formatClock(startMs))],
+        ['end', report.endAt === null ? missing : fullMoment(endMs - 1, formatEndClock(endMs))],
         ['length', inUnit(report.lengthM === null ? null : report.lengthM / 1000, 'km')],
         ['speedLimit', inUnit(report.speedLimitKmh, 'km/h')],
         ['width', inUnit(report.maxWidthM, 'm')],

@@ -9,6 +9,12 @@ const NEAR_MS = 30 * DAY_MS
 /** Midnight ends the day before it. */
 export const formatEndClock = (endMs: number): string => formatClock(endMs).replace('00:00', '24:00')
 
+/** A time of passing, which is only an estimate. It names its day unless that is the day of `referenceMs`. */
+export const roughMoment = (at: string, referenceMs: number): string => {
+    const time = t('reports:about', { time: formatClock(at) })
+    return isSameDay(at, referenceMs) ? time : `${formatDay(at)} ${time}`
+}
+
 const formatEdge = (dayMs: number, clock: string, referenceMs: number): string => {
     if (Math.abs(dayMs - referenceMs) > NEAR_MS) return formatDate(dayMs)
     return isSameDay(dayMs, referenceMs) ? clock : `${formatDay(dayMs)}, ${clock}`

@@ -1,27 +1,19 @@
 import { hasEnded, isPassing, periodInForce, type Report, SECTION_OF_KIND } from '@motorway-traffic/shared'
-import type { ReactElement, ReactNode } from 'react'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { useNow } from '../../hooks/use-now'
-import { formatMoment } from '../../lib/format'
 import { SmallMap } from '../map/small-map'
 import { SourceLabel } from '../status/source-label'
 import { FactLine } from '../ui/fact-line'
 import { InsetCard } from '../ui/inset-card'
 import { Box, Text } from '../ui/primitives'
+import { TitledPart } from '../ui/titled-part'
 
 import { detailFacts } from './detail-facts'
 import { LaneDrawing } from './lane-drawing'
+import { roughMoment } from './period-text'
 import { scheduleLines } from './schedule-text'
-
-const Labelled = ({ label, children }: { label: string; children: ReactNode }): ReactElement => (
-    <Box gap="s">
-        <Text variant="label" role="heading">
-            {label}
-        </Text>
-        {children}
-    </Box>
-)
 
 interface ReportDetailsProps {
     report: Report
@@ -36,8 +28,9 @@ export const ReportDetails = ({ report, passing }: ReportDetailsProps): ReactEle
     const stateText = (): string => {
         if (report.timeUnreadable) return t('timeUnreadable')
         if (passing === undefined) return t(applies ? 'inForce' : 'notInForce')
-        if (!applies && isPassing(report)) return t('mayHaveCleared')
-        return t(applies ? 'inForceOnPassing' : 'notInForceOnPassing', { time: formatMoment(passing.at, nowMs) })
+        const time = roughMoment(passing.at, nowMs)
+        if (isPassing(report)) return applies ? t('onYourWay', { time }) : t('mayHaveCleared')
+        return t(applies ? 'inForceOnPassing' : 'notInForceOnPassing', { time })
     }
     return (
         <>
@@ -50,13 +43,13 @@ export const ReportDetails = ({ report, passing }: ReportDetailsProps): ReactEle
                 </Text>
             </Box>
             {report.windows.length > 1 && !hasEnded(report, nowMs) && (
-                <Labelled label={t('detail.windows')}>
+                <TitledPart title={t('detail.windows')}>
                     <InsetCard>
                         {scheduleLines(report, nowMs).map((line, index) => (
                             <Text key={index}>{line}</Text>
                         ))}
                     </InsetCard>
-                </Labelled>
+                </TitledPart>
             )}
             <InsetCard>
                 {detailFacts(report).map((fact) => (
@@ -64,18 +57,18 @@ export const ReportDetails = ({ report, passing }: ReportDetailsProps): ReactEle
                 ))}
             </InsetCard>
             {report.lanes.length > 0 && (
-                <Labelled label={t('detail.lanes')}>
+                <TitledPart title={t('detail.lanes')}>
                     <InsetCard gap="m">
                         <LaneDrawing lanes={report.lanes} />
                     </InsetCard>
-                </Labelled>
+                </TitledPart>
             )}
             {report.description.length > 0 && (
-                <Labelled label={t('detail.operatorText')}>
+                <TitledPart title={t('detail.operatorText')}>
                     <Text variant="detail" selectable accessibilityLanguage="de">
                         {report.description.join('\n')}
                     </Text>
-                </Labelled>
+                </TitledPart>
             )}
         </>
     )

@@ -5,6 +5,8 @@ import { formatDuration, formatNumber, joinFacts } from '../../lib/format'
 
 const NARROW_PASSAGE_M = 3.5
 
+export const unbroken = (text: string): string => text.replaceAll(' ', '\u00A0')
+
 const openLanesOf = ({ lanes }: Report): number | null => {
     const count = lanes.filter((lane) => lane === 'open').length
     return count === 0 ? null : count
@@ -30,7 +32,7 @@ export const factsText = (reports: readonly Report[]): string => {
         speed < Infinity ? t('reports:speedLimit', { speed: formatNumber(speed) }) : null,
         width <= NARROW_PASSAGE_M ? t('reports:narrow', { width: formatNumber(width) }) : null,
     ]
-    return joinFacts(...facts.map((fact) => fact?.replaceAll(' ', '\u00A0')))
+    return joinFacts(...facts.filter((fact) => fact !== null).map(unbroken))
 }
 
 /** A ramp has no pair of towns; the operator's subtitle says where it leads. */

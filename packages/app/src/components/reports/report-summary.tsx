@@ -13,23 +13,21 @@ interface ReportSummaryProps {
     report: Report
     /** Adds the motorway's sign. */
     roadId?: string
-    /** In place of the report's type. */
-    heading?: string
     muted?: boolean
     children?: ReactNode
 }
 
 /** What every row of a report holds: the kind's disc and the type, over lines of the caller's choice. */
-export const ReportSummary = ({ report, roadId, heading, muted, children }: ReportSummaryProps): ReactElement => {
+export const ReportSummary = ({ report, roadId, muted, children }: ReportSummaryProps): ReactElement => {
     const { t } = useTranslation('reports')
     return (
         <Box flex={1} flexDirection="row" gap="m">
             <Disc {...SECTION_LOOKS[SECTION_OF_KIND[report.kind]]} muted={muted} />
             <Box flex={1}>
-                <Box flexDirection="row" flexWrap="wrap" alignItems="center" columnGap="s" paddingBottom="xs">
-                    {roadId !== undefined && <RoadSign roadId={roadId} />}
+                <Box flexDirection="row" flexWrap="wrap" alignItems="center" columnGap="s">
+                    {roadId !== undefined && <RoadSign roadId={roadId} small />}
                     <Text variant="strong" style={{ flexShrink: 1 }}>
-                        {heading ?? t(`type.${report.subtype}`)}
+                        {t(`type.${report.subtype}`)}
                     </Text>
                 </Box>
                 {children}
@@ -41,7 +39,7 @@ export const ReportSummary = ({ report, roadId, heading, muted, children }: Repo
 /** Takes no room when it has nothing to say. */
 export const SummaryLine = ({ text, color = 'textSoft' }: { text: string; color?: Colour }): ReactElement | null =>
     text === '' ? null : (
-        <Text variant="detail" color={color}>
+        <Text variant="detail" color={color} style={{ flexShrink: 1 }}>
             {text}
         </Text>
     )

@@ -82,5 +82,9 @@ const seriesText = (series: Series, nowMs: number): string => {
 export const scheduleLines = (report: ReportTimes, nowMs: number): string[] => {
     if (report.timeUnreadable) return [t('reports:timeUnreadable')]
     const remaining = periodsOf(report).filter((period) => endMsOf(period) > nowMs)
-    return toSeries(remaining).map((series) => seriesText(series, nowMs))
+    return toSeries(remaining).map((series, index, all) => {
+        const period = seriesText(series, nowMs)
+        // The "until" of the line above is not the end of it all.
+        return (all[index - 1]?.length ?? 1) > 1 ? t('reports:also', { period }) : period
+    })
 }

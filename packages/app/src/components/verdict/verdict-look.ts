@@ -2,6 +2,7 @@ import type { Verdict, VerdictLevel } from '@motorway-traffic/shared'
 import Check from 'lucide-react-native/icons/check'
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark'
 import ClockAlert from 'lucide-react-native/icons/clock-alert'
+import Truck from 'lucide-react-native/icons/truck'
 
 import { SECTION_LOOKS } from '../reports/section-looks'
 import type { DiscLook } from '../ui/disc'
@@ -14,8 +15,9 @@ const LEVEL_LOOKS: Record<VerdictLevel, DiscLook> = {
     clear: { icon: Check, fill: 'free', ink: 'ink' },
 }
 
-const CLOSE_CALL_LOOK: DiscLook = { icon: ClockAlert, fill: 'works', ink: 'ink' }
-
 /** The look of the sentence's first statement, so a narrowly missed closure is never green. */
-export const verdictLook = ({ level, closeCall }: Verdict): DiscLook =>
-    closeCall !== null && (level === 'clear' || level === 'restricted') ? CLOSE_CALL_LOOK : LEVEL_LOOKS[level]
+export const verdictLook = ({ level, closeCall, vehicleLimits }: Verdict): DiscLook => {
+    if (level !== 'clear' && level !== 'restricted') return LEVEL_LOOKS[level]
+    if (closeCall !== null) return { ...LEVEL_LOOKS.restricted, icon: ClockAlert }
+    return vehicleLimits.length > 0 ? { ...LEVEL_LOOKS.restricted, icon: Truck } : LEVEL_LOOKS[level]
+}

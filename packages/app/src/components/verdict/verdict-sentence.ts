@@ -9,7 +9,8 @@ import {
 } from '@motorway-traffic/shared'
 import { t } from 'i18next'
 
-import { formatDuration, formatMoment, formatNumber } from '../../lib/format'
+import { formatClock, formatDuration, formatNumber } from '../../lib/format'
+import { roughMoment } from '../reports/period-text'
 
 const capitalised = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1)
 
@@ -33,7 +34,7 @@ const closureOf = ({ worst }: Verdict, referenceMs: number): string | null =>
         ? t('verdict:closed', {
               what: subjectOf(worst),
               where: placeOf(worst, 'at'),
-              time: formatMoment(worst.passAt, referenceMs),
+              time: roughMoment(worst.passAt, referenceMs),
           })
         : null
 
@@ -55,7 +56,7 @@ const warningOf = ({ worst, delayS, delayIncomplete }: Verdict): string | null =
     return t(delayIncomplete ? 'verdict:delayAtLeast' : 'verdict:delay', { delay: formatDuration(delayS), cause })
 }
 
-const closeCallOf = ({ closeCall: call }: Verdict, referenceMs: number): string | null => {
+const closeCallOf = ({ closeCall: call }: Verdict): string | null => {
     if (call === null) return null
     const passMs = Date.parse(call.passAt)
     const isAhead = startMsOf(call) > passMs
@@ -66,7 +67,7 @@ const closeCallOf = ({ closeCall: call }: Verdict, referenceMs: number): string 
     return t(`verdict:${isAhead ? after : before}`, {
         what: subjectOf(call),
         where: placeOf(call, 'at'),
-        time: formatMoment(edgeMs, referenceMs),
+        time: formatClock(edgeMs),
         margin: formatDuration(Math.abs(edgeMs - passMs) / SECOND_MS),
     })
 }
@@ -77,13 +78,13 @@ const roadworksOf = ({ level, counts, delayS, jamsUnknown }: Verdict): string | 
     return t(jamsUnknown ? 'verdict:roadworksLater' : 'verdict:roadworks', { count: counts.roadworks })
 }
 
-/** The worst thing first, and at least one statement. Times name their day unless it is that of `referenceMs`. */
+/** The worst thing first, and at least one statement. A time of passing names its day unless it is that of `referenceMs`. */
 export const verdictStatements = (verdict: Verdict, referenceMs: number): string[] => {
     const statements = [
         closureOf(verdict, referenceMs),
         gapOf(verdict),
         warningOf(verdict),
-        closeCallOf(verdict, referenceMs),
+        closeCallOf(verdict),
         ...verdict.vehicleLimits.map((limit) => subjectOf(limit) + placeOf(limit, 'at')),
         roadworksOf(verdict),
     ].filter((statement) => statement !== null)
