@@ -80,10 +80,12 @@ test("the user's own move is not undone, and the buttons go on from it", async (
     expect(mockMap.animateCamera).not.toHaveBeenCalled()
     fireEvent.press(screen.getByRole('button', { name: 'Zoom in' }))
     expect(lastCamera()).toMatchObject({ zoom: 9, center: { latitude: expect.closeTo(52) } })
+    fireEvent.press(screen.getByRole('button', { name: 'Zoom out' }))
+    expect(lastCamera().zoom).toBe(8)
 })
 
 test('a map that does not load in 10 s offers a retry while the list works, and one that loads stays', async () => {
-    jest.useFakeTimers()
+    jest.useFakeTimers({ advanceTimers: true })
     await openResult()
     await act(() => jest.advanceTimersByTimeAsync(10_000))
     expect(screen.queryByTestId('google-map')).toBeNull()

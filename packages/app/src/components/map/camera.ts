@@ -4,8 +4,8 @@ import { onceForEach } from '../../lib/once-for-each'
 import { sizes } from '../../theme'
 
 const WORLD_POINTS_AT_ZOOM_0 = 256
-const MIN_ZOOM = 3
-const MAX_ZOOM = 16
+export const MIN_ZOOM = 3
+export const MAX_ZOOM = 16
 export const DEGREE = Math.PI / 180
 
 export interface Xy {
@@ -42,7 +42,7 @@ export const scaleAt = (zoom: number): number => WORLD_POINTS_AT_ZOOM_0 * 2 ** z
 
 const clamp = (value: number, least: number, most: number): number => Math.min(Math.max(value, least), most)
 
-export const centreOf = ({ width, height, top, bottom }: Frame): Xy => ({
+const centreOf = ({ width, height, top, bottom }: Frame): Xy => ({
     x: width / 2,
     y: (top + height - bottom) / 2,
 })

@@ -11,8 +11,8 @@ export interface Cluster extends Xy {
     /** The marker that stands for all of them. */
     lead: MapMarker
     count: number
-    /** How many of them are of the lead's kind. */
-    alike: number
+    /** The worst one of another kind, if the count is not all of the lead's. */
+    other?: MapMarker
     selected: boolean
 }
 
@@ -26,10 +26,10 @@ export const clusterMarkers = (markers: readonly MapMarker[], zoom: number, sele
         const { x, y } = toWorld(marker.position)
         const host = clusters.find((cluster) => Math.hypot(cluster.x - x, cluster.y - y) < reach)
         if (host === undefined) {
-            clusters.push({ x, y, lead: marker, count: 1, alike: 1, selected: marker.key === selectedKey })
+            clusters.push({ x, y, lead: marker, count: 1, selected: marker.key === selectedKey })
         } else {
             host.count += 1
-            host.alike += Number(marker.section === host.lead.section && marker.muted === host.lead.muted)
+            if (marker.section !== host.lead.section || marker.muted !== host.lead.muted) host.other ??= marker
         }
     }
     return clusters.reverse()

@@ -1,9 +1,11 @@
+import type { LatLon } from '@motorway-traffic/shared'
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 import Svg, { G, Path } from 'react-native-svg'
 import simplify from 'simplify-js'
 import germany from 'world-countries/data/deu.geo.json'
 
+import { onceForEach } from '../../lib/once-for-each'
 import { sizes, theme } from '../../theme'
 
 import { type Camera, type Frame, scaleAt, toScreen, toWorld, toWorldLine, type Xy } from './camera'
@@ -26,6 +28,15 @@ const toPath = (line: readonly Xy[], level: number): string => {
         .join('L')}`
 }
 
+const pathsOf = onceForEach<readonly LatLon[], Map<number, string>>(() => new Map())
+
+// The route's own line outlasts every chip and tick of the clock.
+const pathAt = (positions: readonly LatLon[], level: number): string => {
+    const path = pathsOf(positions).get(level) ?? toPath(toWorldLine(positions), level)
+    pathsOf(positions).set(level, path)
+    return path
+}
+
 const Land = ({ level }: { level: number }): ReactElement => (
     <Path
         d={OUTLINE.map((ring) => `${toPath(ring, level)}Z`).join('')}
@@ -40,7 +51,7 @@ const Lines = ({ lines, level }: { lines: readonly MapLine[]; level: number }): 
     [...new Set(lines.map(({ kind }) => kind))].flatMap((kind) => {
         const path = lines
             .filter((line) => line.kind === kind)
-            .map(({ positions }) => toPath(toWorldLine(positions), level))
+            .map(({ positions }) => pathAt(positions, level))
             .join('')
         return STROKES[kind].map(({ color, width }) => (
             <Path

@@ -6,7 +6,7 @@ import MapView, { type Camera as GoogleCamera, type LatLng, Polyline, PROVIDER_G
 import { onceForEach } from '../../lib/once-for-each'
 import { theme } from '../../theme'
 
-import { type Camera, fromWorld, isInView, toScreen, toWorld } from './camera'
+import { type Camera, fromWorld, isInView, MAX_ZOOM, MIN_ZOOM, toScreen, toWorld } from './camera'
 import { GoogleMarker } from './google-marker'
 import { GOOGLE_STYLE } from './google-style'
 import type { MapLine } from './map-scene'
@@ -57,7 +57,9 @@ export const GoogleMap = (props: SurfaceProps & { onFail: () => void }): ReactEl
     useEffect(() => {
         const own = cameraOfUser.current
         const isThere = own?.x === x && own.y === y && own.zoom === zoom
-        if (ready && !isThere) map.current?.animateCamera(toGoogleCamera({ x, y, zoom }))
+        if (!ready || isThere) return
+        cameraOfUser.current = null
+        map.current?.animateCamera(toGoogleCamera({ x, y, zoom }))
     }, [ready, x, y, zoom, frame.top, frame.bottom])
 
     const followUser = ({ center, zoom: reached = zoom }: GoogleCamera): void => {
@@ -75,8 +77,11 @@ export const GoogleMap = (props: SurfaceProps & { onFail: () => void }): ReactEl
             initialCamera={toGoogleCamera(camera)}
             // Padding keeps Google's logo above the sheet. Android has no map to pad until it is ready.
             mapPadding={ready ? { top: frame.top, bottom: frame.bottom, left: 0, right: 0 } : undefined}
+            minZoomLevel={MIN_ZOOM}
+            maxZoomLevel={MAX_ZOOM}
             scrollEnabled={controls !== undefined}
             zoomEnabled={controls !== undefined}
+            pointerEvents={controls === undefined ? 'none' : 'auto'}
             rotateEnabled={false}
             pitchEnabled={false}
             toolbarEnabled={false}
@@ -90,7 +95,12 @@ export const GoogleMap = (props: SurfaceProps & { onFail: () => void }): ReactEl
         >
             <GoogleLines lines={scene.lines} />
             {scene.points.map((point, index) => (
-                <GoogleMarker key={`${scene.id}-${index}`} coordinate={toLatLng(point)} title={point.label}>
+                <GoogleMarker
+                    key={`${scene.id}-${index}`}
+                    coordinate={toLatLng(point)}
+                    title={point.label}
+                    onPress={() => controls?.onMove((from) => ({ ...from, ...toWorld(point) }))}
+                >
                     <PointFace isLast={index === scene.points.length - 1} />
                 </GoogleMarker>
             ))}
@@ -98,7 +108,13 @@ export const GoogleMap = (props: SurfaceProps & { onFail: () => void }): ReactEl
                 .filter((cluster) => isInView(toScreen(cluster, camera, frame), frame, frame.width))
                 .map((cluster, index) => (
                     <GoogleMarker
-                        key={[cluster.lead.key, cluster.lead.muted, cluster.alike, cluster.selected].join()}
+                        key={[
+                            cluster.lead.key,
+                            cluster.lead.muted,
+                            cluster.other?.key,
+                            cluster.count,
+                            cluster.selected,
+                        ].join()}
                         coordinate={toLatLng(cluster.lead.position)}
                         zIndex={index + 1}
                         accessibilityLabel={clusterLabel(cluster)}

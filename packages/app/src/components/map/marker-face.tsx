@@ -1,13 +1,16 @@
 import type { ReactElement } from 'react'
 
-import { sizes } from '../../theme'
+import { sizes, theme } from '../../theme'
 import { SECTION_LOOKS } from '../reports/section-looks'
 import { Disc } from '../ui/disc'
 import { Box, Text } from '../ui/primitives'
 
 import type { Cluster } from './clusters'
 
-export const MarkerFace = ({ cluster: { lead, alike, selected } }: { cluster: Cluster }): ReactElement => (
+const { xs } = theme.spacing
+
+/** A cluster of several kinds shows a second disc behind the first, so that its count is not read as all of one. */
+export const MarkerFace = ({ cluster: { lead, other, count, selected } }: { cluster: Cluster }): ReactElement => (
     <Box
         width={sizes.touch}
         height={sizes.touch}
@@ -17,18 +20,23 @@ export const MarkerFace = ({ cluster: { lead, alike, selected } }: { cluster: Cl
         backgroundColor={selected ? 'halo' : 'none'}
         collapsable={false}
     >
+        {other !== undefined && (
+            <Box position="absolute" right={0}>
+                <Disc {...SECTION_LOOKS[other.section]} muted={other.muted} />
+            </Box>
+        )}
         <Disc {...SECTION_LOOKS[lead.section]} muted={lead.muted} size={selected ? 'large' : 'regular'} />
-        {alike > 1 && (
+        {count > 1 && (
             <Box
                 position="absolute"
-                top={0}
-                right={0}
+                top={xs}
+                right={xs}
                 paddingHorizontal="xs"
                 borderRadius="round"
-                backgroundColor="ink"
+                backgroundColor="white"
             >
-                <Text variant="caption" color="text" allowFontScaling={false}>
-                    {alike}
+                <Text variant="caption" color="ink" allowFontScaling={false}>
+                    {count}
                 </Text>
             </Box>
         )}

@@ -64,7 +64,7 @@ const routeAreas = (route: readonly Xy[], camera: Camera, frame: Frame): Area[] 
         .filter((area) => isInView(area, frame))
 }
 
-/** The route's points are always named; towns fill the room that is left. */
+/** Start and destination are always named; the stops, and then towns, fill the room that is left. */
 export const placeNames = (around: Surroundings, camera: Camera, frame: Frame): PlacedName[] => {
     const { buttons } = sizes.map
     const buttonArea = {
@@ -74,7 +74,7 @@ export const placeNames = (around: Surroundings, camera: Camera, frame: Frame): 
         height: buttons,
     }
     const covers = [
-        ...around.markers.map((at) => ({ ...at, width: sizes.disc.regular, height: sizes.disc.regular })),
+        ...around.markers.map((at) => ({ ...at, width: sizes.disc.large, height: sizes.disc.large })),
         ...(around.hasButtons ? [buttonArea] : []),
     ]
     const route = routeAreas(around.route, camera, frame)
@@ -84,19 +84,21 @@ export const placeNames = (around: Surroundings, camera: Camera, frame: Frame): 
         name.x > name.width / 2 &&
         name.x < frame.width - name.width / 2 &&
         isInView(name, aboveCredit) &&
-        !covers.some((cover) => overlap(name, cover))
+        ![...covers, ...names].some((cover) => overlap(name, cover))
     const isFree = (name: Area): boolean =>
         isReadable(name) &&
         !names.some((other) => overlap(name, other, m)) &&
         !route.some((part) => overlap(name, part))
 
-    for (const point of around.points) {
+    const stops = around.points.slice(1, -1)
+    for (const point of [...around.points.filter((end) => !stops.includes(end)), ...stops]) {
         const at = toScreen(toWorld(point), camera, frame)
         if (!isInView(at, frame)) continue
         const choices = [m, sizes.disc.regular, sizes.touch].flatMap((gap) =>
             namesAround(point.label, at, detailStrong, gap)
         )
-        const name = choices.find(isFree) ?? choices.find(isReadable) ?? choices[0]
+        const name =
+            choices.find(isFree) ?? choices.find(isReadable) ?? (stops.includes(point) ? undefined : choices[0])
         if (name !== undefined) names.push(name)
     }
     for (const town of TOWNS) {

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { hasMapsKey } from '../../lib/maps-key'
-import { mapNameShadow, sizes, theme } from '../../theme'
+import { mapNameShadow, maxTextGrowth, sizes, theme } from '../../theme'
 import { Button } from '../ui/button'
 import { Box, Text } from '../ui/primitives'
 
@@ -15,8 +15,8 @@ import { MapButtons } from './map-buttons'
 import type { MapFocus, MapScene } from './map-scene'
 import { useCamera } from './use-camera'
 
-// Our drawing has only towns to go by, so it stays further out than Google's map.
-const CLOSEST_FIT = { google: 13, drawn: 10, drawnStill: 7.5 }
+// Our drawing has only towns to go by, so it stays further out unless a report's line is all there is to show.
+const CLOSEST_FIT = { street: 13, route: 10, region: 8 }
 const CLUSTER_ZOOM_STEP = 0.25
 const OPENING_LEVELS = 1.5
 
@@ -33,14 +33,16 @@ export const SceneMap = ({ scene, frame, focus, selectedKey, onSelect }: SceneMa
     const { t } = useTranslation('map')
     const [googleFailed, setGoogleFailed] = useState(false)
     const usesGoogle = hasMapsKey() && !googleFailed
-    const drawnFit = onSelect === undefined ? CLOSEST_FIT.drawnStill : CLOSEST_FIT.drawn
-    const { camera, move, showAll } = useCamera(scene, focus, frame, usesGoogle ? CLOSEST_FIT.google : drawnFit)
+    const stillFit = scene.points.length > 0 ? CLOSEST_FIT.street : CLOSEST_FIT.region
+    const drawnFit = onSelect === undefined ? stillFit : CLOSEST_FIT.route
+    const { camera, move, showAll } = useCamera(scene, focus, frame, usesGoogle ? CLOSEST_FIT.street : drawnFit)
     const clusterZoom = Math.floor(camera.zoom / CLUSTER_ZOOM_STEP) * CLUSTER_ZOOM_STEP
     const clusters = clusterMarkers(scene.markers, clusterZoom, selectedKey)
 
     const onChoose = ({ lead, count, x, y }: Cluster): void => {
         onSelect?.(lead.key)
-        if (count > 1) move(({ zoom }) => zoomBy({ x, y, zoom }, OPENING_LEVELS, frame))
+        // Google's map on iOS centres a tapped marker whatever it is told, so every map does.
+        move(({ zoom }) => zoomBy({ x, y, zoom }, count > 1 ? OPENING_LEVELS : 0, frame))
     }
     const controls = onSelect === undefined ? undefined : { onMove: move, onChoose }
     const isTall = frame.height - frame.top - frame.bottom >= sizes.map.buttons
@@ -58,7 +60,7 @@ export const SceneMap = ({ scene, frame, focus, selectedKey, onSelect }: SceneMa
                 )}
             </Box>
             <Box position="absolute" right={theme.spacing.m} bottom={frame.bottom + theme.spacing.xs}>
-                <Text variant="caption" maxFontSizeMultiplier={1.3} style={mapNameShadow}>
+                <Text variant="caption" maxFontSizeMultiplier={maxTextGrowth.bar} style={mapNameShadow}>
                     {t('credit')}
                 </Text>
             </Box>

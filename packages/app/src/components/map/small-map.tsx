@@ -2,21 +2,23 @@ import { type FeedEntry, isReportEntry } from '@motorway-traffic/shared'
 import { type ReactElement, useState } from 'react'
 
 import { sizes } from '../../theme'
-import { Box } from '../ui/primitives'
+import { Box, Text } from '../ui/primitives'
 
+import { bearingText } from './bearing-text'
 import type { MapScene } from './map-scene'
 import { SceneMap } from './scene-map'
 
 const sceneOf = (entry: FeedEntry): MapScene => {
     const { id, lat, lon } = entry.item
     const name = isReportEntry(entry) ? entry.item.title : entry.item.name
+    const extent = isReportEntry(entry) ? entry.item.extentCoords : []
     const isDrawn = isReportEntry(entry) && entry.item.extentKind === 'line'
     return {
         id,
-        extent: [{ lat, lon }, ...(isReportEntry(entry) ? entry.item.extentCoords : [])],
-        lines: isDrawn ? [{ kind: entry.section, positions: entry.item.extentCoords }] : [],
+        extent: [{ lat, lon }, ...extent],
+        lines: isDrawn ? [{ kind: entry.section, positions: extent }] : [],
         markers: [{ key: id, section: entry.section, position: { lat, lon }, describe: () => name, muted: false }],
-        points: [],
+        points: extent.length > 1 ? extent.slice(-1).map((end) => ({ ...end, label: '' })) : [],
     }
 }
 
@@ -25,14 +27,19 @@ export const SmallMap = ({ entry }: { entry: FeedEntry }): ReactElement => {
     const [width, setWidth] = useState(0)
     const height = sizes.map.smallHeight
     return (
-        <Box
-            height={height}
-            borderRadius="card"
-            overflow="hidden"
-            backgroundColor="map"
-            onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-        >
-            {width > 0 && <SceneMap scene={sceneOf(entry)} frame={{ width, height, top: 0, bottom: 0 }} />}
+        <Box gap="xs">
+            <Box
+                height={height}
+                borderRadius="card"
+                overflow="hidden"
+                backgroundColor="map"
+                onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+            >
+                {width > 0 && <SceneMap scene={sceneOf(entry)} frame={{ width, height, top: 0, bottom: 0 }} />}
+            </Box>
+            <Text variant="detail" color="textQuiet">
+                {bearingText(entry.item)}
+            </Text>
         </Box>
     )
 }
