@@ -55,7 +55,8 @@ export const RouteResultScreen = ({ route: { params }, navigation }: StackScreen
                 <ResultStage
                     trip={trip}
                     nowMs={nowMs}
-                    {...stage}
+                    width={stage.width}
+                    height={stage.height}
                     top={barTop + sizes.touch}
                     summary={<TripSummary trip={trip} nowMs={nowMs} onEdit={edit} />}
                 />

@@ -2,12 +2,21 @@ import type { RouteItem } from '@motorway-traffic/shared'
 import MapPin from 'lucide-react-native/icons/map-pin'
 import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
+import { useWindowDimensions } from 'react-native'
 
 import { formatClock, formatKilometres } from '../../lib/format'
-import { sizes } from '../../theme'
+import { maxTextGrowth, sizes, theme } from '../../theme'
 import { Glyph } from '../ui/glyph'
 import { Box, Text } from '../ui/primitives'
-import { Tappable } from '../ui/tappable'
+import { Tappable, type TappableProps } from '../ui/tappable'
+
+const BESIDE: TappableProps = {
+    alignItems: 'flex-end',
+    paddingTop: 'm',
+    paddingLeft: 'xs',
+    minWidth: sizes.placeColumn,
+}
+const BELOW: TappableProps = { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: 's' }
 
 interface PlacedRowProps {
     entry: RouteItem
@@ -21,29 +30,28 @@ interface PlacedRowProps {
 export const PlacedRow = ({ entry, selected, isPart, onShowOnMap, children }: PlacedRowProps): ReactElement => {
     const { t } = useTranslation('routeResult')
     const [kilometre, time] = [t('kilometre', { km: formatKilometres(entry.alongM) }), formatClock(entry.passAt)]
+    // Large text needs the whole width for the row's own words.
+    const isBelow = useWindowDimensions().fontScale > maxTextGrowth.bar
     return (
         <Box
-            flexDirection="row"
+            flexDirection={isBelow ? 'column' : 'row'}
             paddingLeft={isPart ? 'l' : 'none'}
             borderTopWidth={sizes.hairline}
             borderColor="hairline"
             backgroundColor={selected ? 'recessed' : 'none'}
             testID={selected ? 'selected-row' : 'result-row'}
         >
-            <Box flex={1}>{children}</Box>
+            <Box flex={isBelow ? undefined : 1}>{children}</Box>
             <Tappable
                 aria-label={t('showOnMap', { where: `${kilometre}, ${time}` })}
                 onPress={onShowOnMap}
-                alignItems="flex-end"
-                paddingTop="l"
                 paddingRight="l"
-                minWidth={sizes.placeColumn}
+                paddingBottom="xs"
+                {...(isBelow ? BELOW : BESIDE)}
             >
                 <Text variant="detailStrong">{kilometre}</Text>
                 <Text variant="detail">{time}</Text>
-                <Box paddingVertical="xs">
-                    <Glyph icon={MapPin} color={selected ? 'text' : 'routeLine'} size="small" />
-                </Box>
+                <Glyph icon={MapPin} color={selected ? 'text' : 'routeLine'} size="small" />
             </Tappable>
             {selected && (
                 <Box
@@ -51,7 +59,7 @@ export const PlacedRow = ({ entry, selected, isPart, onShowOnMap, children }: Pl
                     left={0}
                     top={0}
                     bottom={0}
-                    width={sizes.ring * 2}
+                    width={theme.spacing.xs}
                     backgroundColor="routeLine"
                 />
             )}

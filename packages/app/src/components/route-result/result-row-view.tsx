@@ -65,6 +65,7 @@ export const ResultRowView = ({ row, selected, nowMs, actions }: ResultRowViewPr
             )
         case 'item': {
             const { entry } = row
+            const remark = remarkText(entry)
             return (
                 <PlacedRow
                     entry={entry}
@@ -77,9 +78,7 @@ export const ResultRowView = ({ row, selected, nowMs, actions }: ResultRowViewPr
                     ) : (
                         <ServiceRow
                             entry={entry}
-                            note={
-                                entry.relevance === 'affects' && !entry.directionUnknown ? undefined : remarkText(entry)
-                            }
+                            note={remark === '' ? undefined : remark}
                             trailing={null}
                             borderBottomWidth={0}
                             onPress={() => openDetail(entry)}

@@ -17,6 +17,10 @@ interface Stopping {
 
 const StoppingContext = createContext<Stopping | null>(null)
 
+// The content goes round the library, whose many animated parts would otherwise render again with each change of it.
+const ContentContext = createContext<ReactNode>(null)
+const Content = (): ReactNode => use(ContentContext)
+
 // Most of the handle's target lies over the map, which leaves the sheet's height to its content.
 const OVERHANG = sizes.touch - sizes.sheet.lip
 
@@ -67,23 +71,27 @@ export const ResultSheet = ({ stageHeight, heights, stop, onStop, children }: Re
     }))
     return (
         <StoppingContext value={{ stop, onStop }}>
-            <BottomSheet
-                index={STOPS.indexOf(stop)}
-                snapPoints={STOPS.map((each) => heights[each] + OVERHANG)}
-                onChange={(index) => onStop(STOPS[index] ?? stop)}
-                animatedPosition={position}
-                animateOnMount={false}
-                enableDynamicSizing={false}
-                enableContentPanningGesture={false}
-                enableOverDrag={false}
-                handleComponent={Handle}
-                backgroundComponent={Background}
-                accessible={false}
-                accessibilityRole={null}
-                accessibilityLabel={null}
-            >
-                <Animated.View style={uncovered}>{children}</Animated.View>
-            </BottomSheet>
+            <ContentContext value={children}>
+                <BottomSheet
+                    index={STOPS.indexOf(stop)}
+                    snapPoints={STOPS.map((each) => heights[each] + OVERHANG)}
+                    onChange={(index) => onStop(STOPS[index] ?? stop)}
+                    animatedPosition={position}
+                    animateOnMount={false}
+                    enableDynamicSizing={false}
+                    enableContentPanningGesture={false}
+                    enableOverDrag={false}
+                    handleComponent={Handle}
+                    backgroundComponent={Background}
+                    accessible={false}
+                    accessibilityRole={null}
+                    accessibilityLabel={null}
+                >
+                    <Animated.View style={uncovered}>
+                        <Content />
+                    </Animated.View>
+                </BottomSheet>
+            </ContentContext>
         </StoppingContext>
     )
 }

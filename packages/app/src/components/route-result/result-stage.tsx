@@ -52,24 +52,30 @@ export const ResultStage = ({ trip, nowMs, width, height, top, summary }: Result
         full: Math.max(height - top - theme.spacing.xxl, half + 1),
     }
     const bottom = stop === 'low' ? heights.low : half
-    // The sheet holds the answer, so it is painted first.
+    // The sheet holds the answer, so it is painted first. The map waits for the first outcome, and then stays.
+    const [hasMap, setHasMap] = useState(false)
+    if (!hasMap && (trip.check.data ?? trip.check.failure) !== undefined) setHasMap(true)
     const map = useDeferredValue(
-        <RouteMap
-            tripId={trip.id}
-            points={trip.check.points}
-            route={trip.check.data?.route}
-            bypassed={trip.isOnWayRound ? trip.usual.data?.route.polyline : undefined}
-            items={shownItems(items, sections, nearbyOpen)}
-            frame={{ width, height, top, bottom }}
-            focus={focus}
-            selectedKey={selectedKey}
-            onSelect={showInList}
-        />,
-        null
+        hasMap && (
+            <RouteMap
+                tripId={trip.id}
+                points={trip.check.points}
+                route={trip.check.data?.route}
+                bypassed={trip.isOnWayRound ? trip.usual.data?.route.polyline : undefined}
+                items={shownItems(items, sections, nearbyOpen)}
+                frame={{ width, height, top, bottom }}
+                focus={focus}
+                selectedKey={selectedKey}
+                onSelect={showInList}
+            />
+        ),
+        false
     )
     return (
         <>
-            <Box style={StyleSheet.absoluteFill}>{map}</Box>
+            <Box backgroundColor="mapAbroad" style={StyleSheet.absoluteFill}>
+                {map}
+            </Box>
             <ResultSheet stageHeight={height} heights={heights} stop={stop} onStop={setStop}>
                 <ResultList
                     trip={trip}

@@ -6,7 +6,8 @@ import Pencil from 'lucide-react-native/icons/pencil'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { floatingShadow } from '../../theme'
+import { joinFacts } from '../../lib/format'
+import { floatingShadow, maxTextGrowth } from '../../theme'
 import { RefreshButton } from '../status/refresh-button'
 import { Glyph } from '../ui/glyph'
 import { IconButton } from '../ui/icon-button'
@@ -25,7 +26,7 @@ export const RouteBar = ({ points, refreshing, onEdit, onReverse, onRefresh }: R
     const { t } = useTranslation(['common', 'routeResult'])
     const navigation = useNavigation()
     const names = points.map(({ label }) => label)
-    const stops = points.length > 2 ? ` · ${t('routeResult:stops', { count: points.length - 2 })}` : ''
+    const stops = points.length > 2 && t('routeResult:stops', { count: points.length - 2 })
     return (
         <Box flexDirection="row" alignItems="center" backgroundColor="page" borderRadius="card" style={floatingShadow}>
             <IconButton icon={ChevronLeft} label={t('back')} onPress={() => navigation.goBack()} />
@@ -39,11 +40,10 @@ export const RouteBar = ({ points, refreshing, onEdit, onReverse, onRefresh }: R
                 paddingRight="m"
             >
                 <Box flex={1}>
-                    <Text variant="detail" numberOfLines={1}>
-                        {names[0]}
-                        {stops}
+                    <Text variant="detail" numberOfLines={1} maxFontSizeMultiplier={maxTextGrowth.bar}>
+                        {joinFacts(names[0], stops)}
                     </Text>
-                    <Text variant="detailStrong" numberOfLines={1}>
+                    <Text variant="detailStrong" numberOfLines={1} maxFontSizeMultiplier={maxTextGrowth.bar}>
                         → {names.at(-1)}
                     </Text>
                 </Box>

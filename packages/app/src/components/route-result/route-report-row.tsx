@@ -28,7 +28,7 @@ export const RouteReportRow = ({ parts, open, nowMs, onPress }: RouteReportRowPr
     const muted = !bearsOnTrip(first)
     const spanM = Math.max(...parts.map(({ untilM }) => untilM)) - first.alongM
     return (
-        <Tappable onPress={onPress} aria-expanded={open} flexDirection="row" paddingLeft="l" paddingVertical="m">
+        <Tappable onPress={onPress} aria-expanded={open} flexDirection="row" paddingLeft="l" paddingVertical="s">
             <ReportSummary report={first.item} roadId={roadOf(first)} muted={muted}>
                 <SummaryLine
                     text={parts.map(remarkText).find((remark) => remark !== '') ?? ''}

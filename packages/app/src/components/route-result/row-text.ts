@@ -12,10 +12,11 @@ import {
 import { t } from 'i18next'
 
 import { periodText } from '../reports/period-text'
+import { unbroken } from '../reports/report-facts'
 
 import type { Parts } from './list-rows'
 
-const JUNCTION_SEPARATOR = ' – '
+const DASH = ' – '
 
 /** Why a row is set aside, or what is in doubt about one that is not. */
 export const remarkText = (entry: RouteItem): string => {
@@ -27,9 +28,9 @@ export const remarkText = (entry: RouteItem): string => {
 }
 
 export const stretchText = (parts: Parts): string => {
-    const junctions = parts.flatMap(({ item }) => item.stretch?.split(JUNCTION_SEPARATOR) ?? [])
+    const junctions = parts.flatMap(({ item }) => item.stretch?.split(DASH) ?? [])
     if (junctions.length === 0) return parts[0].item.title
-    return [...new Set([junctions[0], junctions.at(-1)])].join(JUNCTION_SEPARATOR)
+    return [...new Set([junctions[0], junctions.at(-1)])].join(DASH)
 }
 
 /** The window in force at the time of passing, or else the one that is missed by least. */
@@ -47,7 +48,9 @@ export const windowText = (parts: Parts, nowMs: number): string => {
         nowMs
     )
     const allAlike = periods.every((period) => periodText(period, nowMs) === last)
-    return allAlike ? last : t('routeResult:lastPartEnds', { period: last })
+    // A period that needs two lines breaks between its start and its end.
+    const period = last.split(DASH).map(unbroken).join(DASH)
+    return allAlike ? period : t('routeResult:lastPartEnds', { period })
 }
 
 /** A report on our way is named after the motorway that we drive there, wherever the operator filed it. */

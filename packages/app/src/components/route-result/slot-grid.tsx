@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 
-import { DISABLED_OPACITY } from '../../theme'
+import { DISABLED_OPACITY, maxTextGrowth } from '../../theme'
 import { Box, Text } from '../ui/primitives'
 import { Tappable } from '../ui/tappable'
 
@@ -41,7 +41,11 @@ export const SlotGrid = ({ label, slots, columns, textOf, onChoose }: SlotGridPr
                     opacity={slot.possible ? 1 : DISABLED_OPACITY}
                 >
                     {above !== undefined && (
-                        <Text variant="caption" color={slot.chosen ? 'ink' : 'textQuiet'}>
+                        <Text
+                            maxFontSizeMultiplier={maxTextGrowth.bar}
+                            variant="caption"
+                            color={slot.chosen ? 'ink' : 'textQuiet'}
+                        >
                             {above}
                         </Text>
                     )}

@@ -2,7 +2,6 @@ import Pencil from 'lucide-react-native/icons/pencil'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { RoadSign } from '../roads/road-sign'
 import { DataStatus } from '../status/data-status'
 import { failureMessage } from '../status/failure-message'
 import { Button } from '../ui/button'
@@ -31,7 +30,6 @@ export const TripSummary = ({ trip, nowMs, onEdit }: TripSummaryProps): ReactEle
     const openDetail = useOpenDetail()
     const mention = answer?.verdict.worst ?? answer?.verdict.closeCall ?? answer?.verdict.vehicleLimits[0]
     const named = answer?.items.find(({ item, alongM }) => item.id === mention?.id && alongM === mention.alongM)
-    const departure = <DepartureButton departAt={departAt} answer={answer} nowMs={nowMs} onChange={setDepartAt} />
 
     // Trying again cannot move a point, so its failure leads to the editor.
     const status =
@@ -49,21 +47,11 @@ export const TripSummary = ({ trip, nowMs, onEdit }: TripSummaryProps): ReactEle
             {answer !== undefined && <VerdictLine answer={answer} onPress={named && (() => openDetail(named))} />}
             {status}
             <WayRound trip={trip} />
-            <Box flexDirection="row" flexWrap="wrap" alignItems="center" justifyContent="space-between" gap="s">
+            <Box flexDirection="row" flexWrap="wrap" alignItems="center" gap="s">
                 {answer !== undefined && <TripFigures answer={answer} />}
-                {departure}
+                <DepartureButton departAt={departAt} answer={answer} nowMs={nowMs} onChange={setDepartAt} />
             </Box>
-            {answer !== undefined && (
-                <>
-                    <Box flexDirection="row" flexWrap="wrap" gap="xs">
-                        {answer.route.roads.map((roadId, index) => (
-                            <RoadSign key={index} roadId={roadId} />
-                        ))}
-                    </Box>
-
-                    <SectionChips answer={answer} />
-                </>
-            )}
+            {answer !== undefined && <SectionChips answer={answer} />}
         </Box>
     )
 }

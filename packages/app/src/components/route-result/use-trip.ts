@@ -1,5 +1,5 @@
 import { positionKey, type RoutePoint } from '@motorway-traffic/shared'
-import { useState } from 'react'
+import { useDeferredValue, useState } from 'react'
 
 import { type RouteCheck, useRouteCheck } from '../../hooks/use-route-check'
 
@@ -27,7 +27,9 @@ export const useTrip = (points: RoutePoint[], savedRouteId: string | undefined, 
 
     const usual = useRouteCheck({ points, departAt, avoidClosures: false, savedRouteId })
     const isClosed = usual.data?.verdict.level === 'closed'
-    const wayRound = useRouteCheck({ points, departAt, avoidClosures: true, savedRouteId, enabled: isClosed })
+    // Asked for once the usual route is on screen, so that reading a second answer does not hold up the first.
+    const enabled = useDeferredValue(isClosed) && isClosed
+    const wayRound = useRouteCheck({ points, departAt, avoidClosures: true, savedRouteId, enabled })
     const isOnWayRound = isClosed && wayRoundTakenFor === question && wayRound.data?.detour?.status === 'found'
 
     return {

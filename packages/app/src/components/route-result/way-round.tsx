@@ -49,7 +49,7 @@ export const WayRound = ({ trip }: { trip: Trip }): ReactElement | null => {
     return (
         <InsetCard flexDirection="row" flexWrap="wrap" alignItems="center" padding="none" paddingLeft="m">
             <Glyph icon={Split} />
-            <Box flexGrow={1}>
+            <Box flexGrow={1} paddingVertical="xs">
                 <Text variant="detailStrong">{t('taken')}</Text>
                 <Text variant="detail">{extra}</Text>
             </Box>
