@@ -1,8 +1,9 @@
-import { isPlanned, periodInForce, type Report } from '@motorway-traffic/shared'
+import { isPlanned, periodInForce, type Report, startMsOf } from '@motorway-traffic/shared'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { formatDay } from '../../lib/format'
 import { sizes } from '../../theme'
 import { Glyph } from '../ui/glyph'
 import { Tappable } from '../ui/tappable'
@@ -25,6 +26,7 @@ export const MotorwayReportRow = ({ report, nowMs, onPress }: MotorwayReportRowP
     const inForce = periodInForce(report, nowMs) !== undefined
     const schedule = scheduleLines(report, nowMs)
     const hidden = schedule.length - SHOWN_SCHEDULE_LINES
+    const type = t(`type.${report.subtype}`)
     return (
         <Tappable
             onPress={onPress}
@@ -37,7 +39,11 @@ export const MotorwayReportRow = ({ report, nowMs, onPress }: MotorwayReportRowP
             borderColor="hairline"
             pressedColor="recessed"
         >
-            <ReportSummary report={report} muted={!inForce}>
+            <ReportSummary
+                report={report}
+                heading={planned ? `${formatDay(startMsOf(report))} · ${type}` : type}
+                muted={!inForce}
+            >
                 <SummaryLine text={report.title} color="text" />
                 <SummaryLine text={stretchBeyondTitle(report)} />
                 <SummaryLine text={directionText(report)} />

@@ -13,12 +13,14 @@ interface ReportSummaryProps {
     report: Report
     /** Adds the motorway's sign. */
     roadId?: string
+    /** In place of the report's type. */
+    heading?: string
     muted?: boolean
     children?: ReactNode
 }
 
 /** What every row of a report holds: the kind's disc and the type, over lines of the caller's choice. */
-export const ReportSummary = ({ report, roadId, muted, children }: ReportSummaryProps): ReactElement => {
+export const ReportSummary = ({ report, roadId, heading, muted, children }: ReportSummaryProps): ReactElement => {
     const { t } = useTranslation('reports')
     return (
         <Box flex={1} flexDirection="row" gap="m">
@@ -27,7 +29,7 @@ export const ReportSummary = ({ report, roadId, muted, children }: ReportSummary
                 <Box flexDirection="row" flexWrap="wrap" alignItems="center" columnGap="s">
                     {roadId !== undefined && <RoadSign roadId={roadId} small />}
                     <Text variant="strong" style={{ flexShrink: 1 }}>
-                        {t(`type.${report.subtype}`)}
+                        {heading ?? t(`type.${report.subtype}`)}
                     </Text>
                 </Box>
                 {children}
