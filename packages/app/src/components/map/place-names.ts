@@ -94,11 +94,11 @@ export const placeNames = (around: Surroundings, camera: Camera, frame: Frame): 
     for (const point of [...around.points.filter((end) => !stops.includes(end)), ...stops]) {
         const at = toScreen(toWorld(point), camera, frame)
         if (!isInView(at, frame)) continue
-        const choices = [m, sizes.disc.regular, sizes.touch].flatMap((gap) =>
-            namesAround(point.label, at, detailStrong, gap)
-        )
-        const name =
-            choices.find(isFree) ?? choices.find(isReadable) ?? (stops.includes(point) ? undefined : choices[0])
+        const isStop = stops.includes(point)
+        // Far from its dot, a stop's name would be taken for its neighbour's.
+        const gaps = isStop ? [m, sizes.disc.small] : [m, sizes.disc.regular, sizes.touch]
+        const choices = gaps.flatMap((gap) => namesAround(point.label, at, detailStrong, gap))
+        const name = choices.find(isFree) ?? choices.find(isReadable) ?? (isStop ? undefined : choices[0])
         if (name !== undefined) names.push(name)
     }
     for (const town of TOWNS) {
