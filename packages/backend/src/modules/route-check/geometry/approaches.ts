@@ -33,7 +33,8 @@ export const approachesTo = (
     accepts?: (edge: MeasuredEdge) => boolean
 ): Approach[] => {
     const metresEast = metresPerDegreeEast(lat)
-    const [marginX, marginY] = [radiusM / metresEast, radiusM / METRES_PER_DEGREE]
+    const marginX = radiusM / metresEast
+    const marginY = radiusM / METRES_PER_DEGREE
     const approaches: Approach[] = []
     for (const { minX, minY, maxX, maxY, segments } of patches) {
         if (lon < minX - marginX || lon > maxX + marginX || lat < minY - marginY || lat > maxY + marginY) continue

@@ -36,13 +36,20 @@ export const pointBetween = (from: LatLon, to: LatLon, share: number): LatLon =>
 })
 
 export const boundsAround = (points: readonly LatLon[], marginM: number): Bounds => {
-    let [minX, minY, maxX, maxY] = [Infinity, Infinity, -Infinity, -Infinity]
+    let minX = Infinity
+    let minY = Infinity
+    let maxX = -Infinity
+    let maxY = -Infinity
     for (const { lat, lon } of points) {
         minX = Math.min(minX, lon)
         maxX = Math.max(maxX, lon)
         minY = Math.min(minY, lat)
         maxY = Math.max(maxY, lat)
     }
-    const [marginX, marginY] = [marginM / metresPerDegreeEast(maxY), marginM / METRES_PER_DEGREE]
+    const marginX = marginM / metresPerDegreeEast(maxY)
+    const marginY = marginM / METRES_PER_DEGREE
     return { minX: minX - marginX, minY: minY - marginY, maxX: maxX + marginX, maxY: maxY + marginY }
 }
+
+export const overlap = (first: Bounds, second: Bounds): boolean =>
+    first.minX <= second.maxX && first.maxX >= second.minX && first.minY <= second.maxY && first.maxY >= second.minY

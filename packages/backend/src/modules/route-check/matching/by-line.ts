@@ -1,27 +1,21 @@
 import type { Report } from '@motorway-traffic/shared'
 
-import { type Approach, approachesTo, type Vicinity } from '../geometry/approaches.ts'
-import { agreement } from '../geometry/plane.ts'
+import type { Approach, Vicinity } from '../geometry/approaches.ts'
+import { endOf, segmentsOf } from '../geometry/segments.ts'
 
 import type { Encounter } from './encounter.ts'
-import { samplesOf } from './line-samples.ts'
+import { type Touch, touchesAlong } from './line-touches.ts'
 
 // The operator's lines and the map agree to a few metres, except where a road has been rebuilt.
 const SAME_ROADWAY_M = 8
-const REBUILT_M = 60
-const SAME_HEADING = Math.cos(Math.PI / 4)
+export const REBUILT_M = 60
+export const SAME_HEADING = Math.cos(Math.PI / 4)
 // Roadways that fork or merge lie on top of each other for a while.
 const FORK_M = 100
 const WIDE_FORK_M = 800
 const MIN_RAMP_M = 20
 const NEARLY_ALL = 0.8
 const MAX_DRIFT_M = 300
-
-/** A sample of the report's line that the route passes. */
-interface Touch {
-    atM: number
-    approach: Approach
-}
 
 const isExact = ({ approach }: Touch): boolean => approach.distanceM <= SAME_ROADWAY_M
 const isOnRamp = ({ approach }: Touch): boolean => approach.edge.kind === 'ramp'
@@ -66,20 +60,15 @@ const toEncounter = (run: readonly Touch[], side: Encounter['side'], lengthM: nu
 
 /** Matches a report's line to the route by overlap and heading. */
 export const encountersByLine = (vicinity: Vicinity, report: Report): Encounter[] => {
-    const samples = samplesOf(report.extentCoords)
-    const lengthM = samples.at(-1)?.atM ?? 0
-    const along: Touch[] = []
-    const against: Touch[] = []
-    for (const sample of samples) {
-        for (const approach of approachesTo(vicinity, sample, REBUILT_M)) {
-            const touch = { atM: sample.atM, approach }
-            const heading = agreement(sample.heading, approach.heading)
-            if (heading >= SAME_HEADING && (isExact(touch) || mayBeRebuilt(report, lengthM, approach)))
-                along.push(touch)
-            else if (heading <= -SAME_HEADING && approach.edge.kind === 'motorway' && !report.onRamp)
-                against.push(touch)
-        }
-    }
+    const segments = segmentsOf(report.extentCoords)
+    const lengthM = endOf(segments.at(-1))
+    const touches = touchesAlong(vicinity, segments, REBUILT_M)
+    const along = touches.filter(
+        (touch) => touch.heading >= SAME_HEADING && (isExact(touch) || mayBeRebuilt(report, lengthM, touch.approach))
+    )
+    const against = touches.filter(
+        ({ heading, approach }) => heading <= -SAME_HEADING && approach.edge.kind === 'motorway' && !report.onRamp
+    )
 
     const runs = runsOf(along, 1)
     const driven = report.onRamp

@@ -1,14 +1,11 @@
-import { type FeedEntry, isReportEntry } from '@motorway-traffic/shared'
+import type { FeedEntry } from '@motorway-traffic/shared'
 import RBush from 'rbush'
 
 import { addToGroup } from '../../../common/collections.ts'
 import type { FeedChange } from '../../../sources/operator/feed.ts'
-import { type Bounds, boundsAround, distanceBetween } from '../geometry/plane.ts'
-import { NEARBY_M, type Patch, type RouteLine } from '../geometry/route-line.ts'
+import type { Patch, RouteLine } from '../geometry/route-line.ts'
 
-interface Indexed extends Bounds {
-    entry: FeedEntry
-}
+import { boxesOf, type EntryBox, mayBeDriven } from './entry-boxes.ts'
 
 export interface EntryIndex {
     apply: (change: FeedChange) => void
@@ -18,39 +15,29 @@ export interface EntryIndex {
     near: (line: RouteLine) => Map<FeedEntry, Patch[]>
 }
 
-/** All that is near the entry. */
-const boundsOf = (entry: FeedEntry): Bounds => {
-    if (!isReportEntry(entry)) return boundsAround([entry.item], NEARBY_M)
-    const { extentCoords, extentKind } = entry.item
-    // Between two bare end points, the road may swing wide of the straight line.
-    const swingM = extentKind === 'ends' ? distanceBetween(entry.item, extentCoords.at(-1) ?? entry.item) / 2 : 0
-    return boundsAround([entry.item, ...extentCoords], NEARBY_M + swingM)
-}
-
 /** The whole network by position, because a report may lie on another road than the one it is filed under. */
 export const createEntryIndex = (): EntryIndex => {
-    const tree = new RBush<Indexed>()
-    const held = new Map<FeedEntry, Indexed>()
+    const tree = new RBush<EntryBox>()
+    const held = new Map<FeedEntry, EntryBox[]>()
     let revision = 0
     return {
         apply: ({ removed, added }) => {
             for (const entry of removed) {
-                const indexed = held.get(entry)
-                if (indexed !== undefined) tree.remove(indexed)
+                for (const box of held.get(entry) ?? []) tree.remove(box)
                 held.delete(entry)
             }
-            for (const entry of added) {
-                const indexed = { ...boundsOf(entry), entry }
-                held.set(entry, indexed)
-                tree.insert(indexed)
-            }
+            for (const entry of added) held.set(entry, boxesOf(entry))
+            tree.load(added.flatMap((entry) => held.get(entry) ?? []))
             revision += 1
         },
         revision: () => revision,
-        near: ({ patches }) => {
+        near: ({ patches, roads }) => {
             const found = new Map<FeedEntry, Patch[]>()
             for (const patch of patches) {
-                for (const { entry } of tree.search(patch)) addToGroup(found, entry, patch)
+                for (const box of tree.search(patch)) {
+                    if (!roads.includes(box.roadId) && !mayBeDriven(box, patch)) continue
+                    if (found.get(box.entry)?.at(-1) !== patch) addToGroup(found, box.entry, patch)
+                }
             }
             return found
         },
