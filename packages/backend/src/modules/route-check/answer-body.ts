@@ -1,10 +1,17 @@
-import { constants, crc32, deflateRawSync } from 'node:zlib'
+import { promisify } from 'node:util'
+import { constants, crc32, deflateRaw, deflateRawSync } from 'node:zlib'
 
 import type { LatLon, RouteCheckAnswer, RouteItem, RouteResult } from '@motorway-traffic/shared'
 
 import { memoByIdentity } from '../../common/memo-by-identity.ts'
+import { toSteps } from '../../common/rounding.ts'
 
 const GZIP_HEADER = Buffer.from([0x1f, 0x8b, 8, 0, 0, 0, 0, 0, 0, 0xff])
+const LEVEL = 1
+// Each further chunk is another turn in the thread pool's queue.
+const POLYLINE_CHUNK_BYTES = 32 * 1024
+
+const deflate = promisify(deflateRaw)
 
 /** An answer's JSON up to the end of its polyline, as the unfinished start of a deflate stream. */
 export interface PackedPolyline {
@@ -18,15 +25,20 @@ export type PackedAnswer = Omit<RouteCheckAnswer, 'route'> & {
     polyline: PackedPolyline
 }
 
-// Not on the thread pool, where it would wait behind other users' routes.
-const deflate = (bytes: Buffer, finishFlush: number): Buffer => deflateRawSync(bytes, { level: 1, finishFlush })
-
 const fieldsOf = (value: object): string => JSON.stringify(value).slice(1, -1)
 
+// Whole numbers print several times faster than fractions, and 5093836e-5 is JSON for 50.93836.
+const vertexJson = ({ lat, lon }: LatLon): string => `{"lat":${toSteps(lat)}e-5,"lon":${toSteps(lon)}e-5}`
+
 /** The polyline is much of an answer and the same at any time, so it is written and compressed once for a route. */
-export const packPolyline = (polyline: readonly LatLon[]): PackedPolyline => {
-    const bytes = Buffer.from(`{"route":{"polyline":${JSON.stringify(polyline)},`)
-    return { deflated: deflate(bytes, constants.Z_SYNC_FLUSH), crc: crc32(bytes), length: bytes.length }
+export const packPolyline = async (polyline: readonly LatLon[]): Promise<PackedPolyline> => {
+    const bytes = Buffer.from(`{"route":{"polyline":[${polyline.map(vertexJson).join()}],`, 'latin1')
+    const deflated = await deflate(bytes, {
+        level: LEVEL,
+        finishFlush: constants.Z_SYNC_FLUSH,
+        chunkSize: POLYLINE_CHUNK_BYTES,
+    })
+    return { deflated, crc: crc32(bytes), length: bytes.length }
 }
 
 const itemBytes = memoByIdentity((item: RouteItem['item']) => Buffer.from(`"item":${JSON.stringify(item)}}`))
@@ -42,5 +54,6 @@ export const gzipAnswer = ({ polyline, route, items, ...rest }: PackedAnswer): B
     const trailer = Buffer.alloc(8)
     trailer.writeUInt32LE(crc32(remainder, polyline.crc))
     trailer.writeUInt32LE(polyline.length + remainder.length, 4)
-    return Buffer.concat([GZIP_HEADER, polyline.deflated, deflate(remainder, constants.Z_FINISH), trailer])
+    // Not on the thread pool, where a known route would wait behind other users' new ones.
+    return Buffer.concat([GZIP_HEADER, polyline.deflated, deflateRawSync(remainder, { level: LEVEL }), trailer])
 }

@@ -45,10 +45,9 @@ export const createRoutePlanner = (router: Router, index: EntryIndex, findTown: 
 
         const found = await router.route(points, avoid)
         if (found === null) return null
-        const polyline = packPolyline(displayLine(found.path))
-        const legs = await found.legs
+        const [polyline, legs] = await Promise.all([packPolyline(displayLine(found.path)), found.legs])
         const line = (): RouteLine => measureRoute(joinLegs(legs))
-        const measured = line()
+        const measured = measureRoute(joinLegs(legs, found.decoded))
         const planned = {
             distanceM: Math.round(measured.lengthM),
             durationS: Math.round(measured.durationS),

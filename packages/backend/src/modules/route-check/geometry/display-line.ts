@@ -1,8 +1,6 @@
 import type { LatLon } from '@motorway-traffic/shared'
 import simplify from 'simplify-js'
 
-import { roundPosition } from '../../../common/rounding.ts'
-
 import { distanceBetween, METRES_PER_DEGREE, metresPerDegreeEast, pointBetween } from './plane.ts'
 
 const TOLERANCE_M = 5
@@ -18,9 +16,8 @@ export const displayLine = (path: readonly LatLon[]): LatLon[] => {
     for (const { point } of simplify(projected, TOLERANCE_M, true) as typeof projected) {
         const from = last ?? point
         const pieces = Math.ceil(distanceBetween(from, point) / MAX_SEGMENT_M)
-        for (let piece = 1; piece < pieces; piece += 1)
-            line.push(roundPosition(pointBetween(from, point, piece / pieces)))
-        line.push(roundPosition(point))
+        for (let piece = 1; piece < pieces; piece += 1) line.push(pointBetween(from, point, piece / pieces))
+        line.push(point)
         last = point
     }
     return line

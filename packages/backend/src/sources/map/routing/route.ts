@@ -33,12 +33,13 @@ export interface Route {
 export const decodeShape = (shape: string): LatLon[] =>
     polyline.decode(shape, SHAPE_PRECISION).map((pair) => ({ lat: pair[0], lon: pair[1] }))
 
-export const joinLegs = (legs: readonly RouteLeg[]): Route => {
+/** `decoded` holds the paths of shapes that need not be decoded again. */
+export const joinLegs = (legs: readonly RouteLeg[], decoded?: ReadonlyMap<string, LatLon[]>): Route => {
     const route: Route = { path: [], edges: [], durationS: 0, legStarts: [] }
     for (const { shape, edges, durationS } of legs) {
         const offset = route.path.length
         route.legStarts.push(offset)
-        route.path = route.path.concat(decodeShape(shape))
+        route.path = route.path.concat(decoded?.get(shape) ?? decodeShape(shape))
         for (const { firstVertex, startS, kind, roadIds } of edges) {
             route.edges.push({ firstVertex: firstVertex + offset, startS: startS + route.durationS, kind, roadIds })
         }

@@ -1,5 +1,6 @@
 import type { LatLon } from '@motorway-traffic/shared'
 import { Actor } from '@valhallajs/valhallajs'
+import PQueue from 'p-queue'
 
 import { engineConfig } from './engine-config.ts'
 import { findFault, type PointFault } from './find-fault.ts'
@@ -7,10 +8,15 @@ import { findLegs, toLocation } from './find-legs.ts'
 import { decodeShape, type RouteLeg } from './route.ts'
 import { traceLeg } from './trace-leg.ts'
 
+// libuv's pool is first come, first served. Handed every waiting search, it would run them all before any trace,
+// and then stand idle while their results are matched. It gets just enough to stay busy.
+const SEARCHES_AT_ONCE = Number(process.env.UV_THREADPOOL_SIZE ?? 4) + 2
+
 /** The path comes first, so that it can be worked on while the engine looks up the edges. */
 interface FoundRoute {
     legs: Promise<RouteLeg[]>
     path: LatLon[]
+    decoded: ReadonlyMap<string, LatLon[]>
 }
 
 export interface Router {
@@ -22,13 +28,19 @@ export interface Router {
 
 export const openRouter = (tileDir: string): Router => {
     const engine = new Actor(engineConfig(tileDir))
+    const searches = new PQueue({ concurrency: SEARCHES_AT_ONCE })
     return {
         route: async (points, avoid) => {
-            const found = await findLegs(engine, points.map(toLocation), avoid)
+            const found = await searches.add(() => findLegs(engine, points.map(toLocation), avoid), {
+                throwOnTimeout: true,
+            })
             if (found === null) return null
+            const legs = Promise.all(found.map((leg) => traceLeg(engine, leg)))
+            const decoded = new Map(found.map(({ shape }) => [shape, decodeShape(shape)]))
             return {
-                legs: Promise.all(found.map((leg) => traceLeg(engine, leg))),
-                path: ([] as LatLon[]).concat(...found.map(({ shape }) => decodeShape(shape))),
+                legs,
+                decoded,
+                path: ([] as LatLon[]).concat(...found.map(({ shape }) => decoded.get(shape) ?? [])),
             }
         },
         findFault: (points) => findFault(engine, points.map(toLocation)),

@@ -45,9 +45,9 @@ export interface TracedLeg {
 }
 
 /** Calls `read` with the reader at the field that `path` leads to. */
-const descend = (reader: PbfReader, [field, ...rest]: readonly number[], read: () => void): void => {
-    if (field === undefined) return read()
-    reader.readMessage((tag) => tag === field && descend(reader, rest, read), null)
+const descend = (reader: PbfReader, path: readonly number[], read: () => void, depth = 0): void => {
+    if (depth === path.length) return read()
+    reader.readMessage((tag) => tag === path[depth] && descend(reader, path, read, depth + 1), null)
 }
 
 const readEdgeField = (tag: number, edge: TracedEdge, reader: PbfReader): void => {
