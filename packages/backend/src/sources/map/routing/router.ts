@@ -9,8 +9,8 @@ import { decodeShape, type RouteLeg } from './route.ts'
 import { traceLeg } from './trace-leg.ts'
 
 // libuv's pool is first come, first served. Handed every waiting search, it would run them all before any trace,
-// and then stand idle while their results are matched. It gets just enough to stay busy.
-const SEARCHES_AT_ONCE = Number(process.env.UV_THREADPOOL_SIZE ?? 4) + 2
+// and then stand idle while their results are matched. It gets one for each of its threads.
+const SEARCHES_AT_ONCE = Number(process.env.UV_THREADPOOL_SIZE ?? 4)
 
 /** The path comes first, so that it can be worked on while the engine looks up the edges. */
 interface FoundRoute {
