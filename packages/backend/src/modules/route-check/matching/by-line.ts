@@ -9,7 +9,7 @@ import { type Touch, touchesAlong } from './line-touches.ts'
 // The operator's lines and the map agree to a few metres, except where a road has been rebuilt.
 const SAME_ROADWAY_M = 8
 export const REBUILT_M = 60
-export const SAME_HEADING = Math.cos(Math.PI / 4)
+const SAME_HEADING = Math.cos(Math.PI / 4)
 // Roadways that fork or merge lie on top of each other for a while.
 const FORK_M = 100
 const WIDE_FORK_M = 800

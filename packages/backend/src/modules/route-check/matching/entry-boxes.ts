@@ -4,9 +4,11 @@ import { agreement, type Bounds, boundsAround, distanceBetween, vectorBetween } 
 import { NEARBY_M, type Patch } from '../geometry/route-line.ts'
 import type { Segment } from '../geometry/segments.ts'
 
-import { REBUILT_M, SAME_HEADING } from './by-line.ts'
+import { REBUILT_M } from './by-line.ts'
 
 const SEGMENTS_PER_BOX = 4
+// A line that we drive is this close to parallel somewhere, even on a loop.
+const PARALLEL = Math.cos(Math.PI / 12)
 
 /** An area in which a route could meet the entry. */
 export interface EntryBox extends Bounds {
@@ -44,9 +46,7 @@ const overlapsSegment = ({ minX, minY, maxX, maxY }: Bounds, { from, to }: Segme
 const runsAlong = (from: LatLon, to: LatLon, { segments }: Patch): boolean => {
     const heading = vectorBetween(from, to)
     const bounds = boundsAround([from, to], REBUILT_M)
-    return segments.some(
-        (driven) => overlapsSegment(bounds, driven) && agreement(heading, driven.heading) >= SAME_HEADING
-    )
+    return segments.some((driven) => overlapsSegment(bounds, driven) && agreement(heading, driven.heading) >= PARALLEL)
 }
 
 /** A quick test for items of motorways that the route does not use: they are listed only if it drives them. */
