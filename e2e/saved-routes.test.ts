@@ -3,7 +3,7 @@ import { expect, test } from 'vitest'
 
 import { button, dialogButton, field } from './support/controls.ts'
 import { appForFile, catchHandOffs, restartOffline, swipe } from './support/index.ts'
-import { checkRoute } from './support/route-result.ts'
+import { checkRoute, verdict } from './support/route-result.ts'
 import { positionOf, storeRoutes } from './support/saved-routes.ts'
 
 const { backend, openApp } = await appForFile()
@@ -36,6 +36,7 @@ test('acceptance 1: a fresh install shows the empty state and "New route"', asyn
 test('acceptance 4: a route that is saved and renamed outlasts a restart', async () => {
     const page = await openApp()
     await checkRoute(page, 'Köln', 'Berlin')
+    await verdict(page).waitFor()
     await button(page, 'Save route').tap()
     await nameIt(page, 'Commute')
     await page.getByText('Saved', { exact: true }).waitFor()
