@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list'
-import { type ReactElement, useDeferredValue, useEffect, useEffectEvent, useRef } from 'react'
+import { type ReactElement, useEffect, useEffectEvent, useRef } from 'react'
 
 import { PlaceholderRows } from '../ui/placeholder-rows'
 import { PullList } from '../ui/pull-list'
@@ -11,8 +11,6 @@ import type { Trip } from './use-trip'
 
 // About one row, half the default: rows are tall, and each one drawn ahead delays the first view.
 const ROOM_AHEAD = 125
-// All that fit under the summary. Left alone, the list draws twice as many before it knows the summary's height.
-const FIRST_ROWS = 3
 
 interface ResultListProps {
     trip: Trip
@@ -44,13 +42,12 @@ export const ResultList = ({
     useEffect(() => list.current?.scrollToOffset({ offset: 0 }), [trip.id])
 
     const { data, failure } = trip.check
-    const isPainted = useDeferredValue(data !== undefined, false)
     return (
         <PullList
             ref={list}
             testID="result-list"
             drawDistance={ROOM_AHEAD}
-            data={isPainted ? rows : rows.slice(0, FIRST_ROWS)}
+            data={rows}
             keyExtractor={({ key }) => key}
             getItemType={(row) => (row.type === 'item' ? row.entry.section : row.type)}
             renderItem={({ item: row }) => (

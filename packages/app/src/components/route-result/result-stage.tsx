@@ -29,8 +29,8 @@ interface ResultStageProps {
 export const ResultStage = ({ trip, nowMs, width, height, top, summary }: ResultStageProps): ReactElement => {
     const [stop, setStop] = useState<SheetStop>('half')
     const [{ nearbyOpen, openProjects, selectedKey, focus, reveal }, listActions] = useListState(trip.id)
-    // A chip shows its tick at once; the rows follow.
-    const sections = useDeferredValue(useSettings((settings) => settings.shownSections))
+    // Never deferred: FlashList changes its layouts while rendering, so an interrupted render can corrupt them.
+    const sections = useSettings((settings) => settings.shownSections)
     const items = trip.check.data?.items ?? NO_ITEMS
 
     const actions: ListActions = {
