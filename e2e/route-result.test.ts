@@ -30,8 +30,10 @@ test('chips filter the list and the map alike, and are remembered', async () => 
     await markers(page).first().waitFor()
     await chip(page, 'Roadworks').tap()
     await page.getByText(/hidden by the filters/).waitFor()
-    expect([await markers(page).count(), await rows(page).filter({ visible: true }).count()]).toEqual([0, 0])
-    expect(await page.getByTestId('line-roadworks').count()).toBe(0)
+    // The map is drawn after the list.
+    for (const part of [rows(page).filter({ visible: true }), markers(page), page.getByTestId('line-roadworks')]) {
+        await expect.poll(() => part.count()).toBe(0)
+    }
 
     await page.reload()
     await checkRoute(page, 'Köln', 'Berlin')
@@ -52,7 +54,7 @@ test('a marker shows its row, a row shows its place, and tapping the row opens t
     await row.getByRole('button', { name: /Full closure/ }).tap()
     await page.getByText(/^In force when you pass/).waitFor()
     expect(await page.getByText(/^From left to right/).innerText()).not.toContain('open lane')
-    expect(await page.getByText(/Beginn: /).isVisible()).toBe(true)
+    await page.getByText(/Beginn: /).waitFor()
 })
 
 test('the map pans, zooms and returns to the whole route, and the handle moves the sheet', async () => {
@@ -60,7 +62,7 @@ test('the map pans, zooms and returns to the whole route, and the handle moves t
     await verdict(page, 'clear').waitFor()
     const whole = await routeBox(page)
     await drag(page.getByRole('group', { name: 'Map' }).getByText('Köln'), { dx: 60 })
-    expect((await routeBox(page)).x).toBeGreaterThan(whole.x + 30)
+    await expect.poll(async () => (await routeBox(page)).x).toBeGreaterThan(whole.x + 30)
     await button(page, 'Zoom in').tap()
     await expect.poll(async () => (await routeBox(page)).height).toBeGreaterThan(1.5 * whole.height)
     await page.mouse.move(100, 150)
@@ -70,7 +72,7 @@ test('the map pans, zooms and returns to the whole route, and the handle moves t
     await expect.poll(() => routeBox(page)).toEqual(whole)
 
     await drag(button(page, 'Expand the list'), { dy: 330 })
-    await expect.poll(async () => (await routeBox(page)).height, { timeout: 10_000 }).toBeGreaterThan(whole.height)
+    await expect.poll(async () => (await routeBox(page)).height).toBeGreaterThan(whole.height)
 })
 
 test('a project opens into its parts, and what is nearby says why it is set aside', async () => {
@@ -94,7 +96,7 @@ test('a closure offers the way round and the way back, and the reverse trip is j
     await button(page, 'Reverse route').tap()
     await button(page, 'Edit route: Karlsruhe, Frankfurt am Main').tap()
     const start = page.getByRole('textbox', { name: 'Start', exact: true }).filter({ visible: true })
-    expect(await start.inputValue()).toBe('Karlsruhe')
+    await expect.poll(() => start.inputValue()).toBe('Karlsruhe')
 })
 
 test('the departure is in Berlin time, and turns a clear road into a close call and a closure', async () => {
