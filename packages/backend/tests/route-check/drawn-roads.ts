@@ -3,6 +3,7 @@ import { SECTION_OF_KIND } from '@motorway-traffic/shared'
 import { inventedReport } from '../../../shared/tests/invented-report.ts'
 import { METRES_PER_DEGREE, metresPerDegreeEast } from '../../src/modules/route-check/geometry/plane.ts'
 import { measureRoute } from '../../src/modules/route-check/geometry/route-line.ts'
+import { pathThrough } from '../../src/modules/route-check/geometry/track.ts'
 import { createEntryIndex } from '../../src/modules/route-check/matching/entry-index.ts'
 import { createRouteMatcher } from '../../src/modules/route-check/matching/route-matcher.ts'
 
@@ -34,7 +35,7 @@ export const routeOver = (...pieces) => {
         path.push(...corners.map(at))
         return { firstVertex, startS: index * 60, kind, roadIds }
     })
-    return measureRoute({ path, edges, durationS: pieces.length * 60, legStarts: [0] })
+    return measureRoute({ path: pathThrough(path), edges, durationS: pieces.length * 60, legStarts: [0] })
 }
 
 export const reportAlong = (corners, fields = {}) => {
@@ -55,12 +56,7 @@ export const matcherFor = (line) => {
     const index = createEntryIndex()
     return {
         index,
-        entries: createRouteMatcher(
-            line,
-            () => line,
-            index,
-            (name) => TOWNS[name] ?? null
-        ),
+        entries: createRouteMatcher(line, index, (name) => TOWNS[name] ?? null),
     }
 }
 

@@ -1,11 +1,11 @@
 import { HOUR_MS, type LatLon, type PlacedEntry, positionKey } from '@motorway-traffic/shared'
 import { LRUCache } from 'lru-cache'
 
-import { joinLegs, type Router } from '../../sources/map/routing/index.ts'
+import type { Router } from '../../sources/map/routing/index.ts'
 
 import { type PackedPolyline, packPolyline } from './answer-body.ts'
 import { displayLine } from './geometry/display-line.ts'
-import { measureRoute, type RouteLine } from './geometry/route-line.ts'
+import { measureRoute, type RouteLine, secondsAt } from './geometry/route-line.ts'
 import type { TownFinder } from './matching/by-direction.ts'
 import type { EntryIndex } from './matching/entry-index.ts'
 import { createRouteMatcher } from './matching/route-matcher.ts'
@@ -16,8 +16,7 @@ export interface PlannedRoute {
     durationS: number
     roads: string[]
     polyline: PackedPolyline
-    /** Measured anew at each call: keeping its thousands of objects costs the garbage collector more than that. */
-    line: () => RouteLine
+    line: RouteLine
     entries: () => PlacedEntry[]
 }
 
@@ -45,16 +44,17 @@ export const createRoutePlanner = (router: Router, index: EntryIndex, findTown: 
 
         const found = await router.route(points, avoid)
         if (found === null) return null
-        const [polyline, legs] = await Promise.all([packPolyline(displayLine(found.path)), found.legs])
-        const line = (): RouteLine => measureRoute(joinLegs(legs))
-        const measured = measureRoute(joinLegs(legs, found.decoded))
+        const [polyline, line] = await Promise.all([
+            packPolyline(displayLine(found.path)),
+            found.traced.then(measureRoute),
+        ])
         const planned = {
-            distanceM: Math.round(measured.lengthM),
-            durationS: Math.round(measured.durationS),
-            roads: measured.roads,
+            distanceM: Math.round(line.track.lengthM),
+            durationS: Math.round(secondsAt(line, Infinity)),
+            roads: line.roads,
             polyline,
             line,
-            entries: createRouteMatcher(measured, line, index, findTown),
+            entries: createRouteMatcher(line, index, findTown),
         }
         recent.set(key, planned)
         return planned

@@ -7,8 +7,8 @@ import {
     positionKey,
 } from '@motorway-traffic/shared'
 
-import { positionAt, type RouteLine, type Stretch } from './geometry/route-line.ts'
-import { endOf } from './geometry/segments.ts'
+import { joinStretches, type Stretch } from './geometry/route-line.ts'
+import { positionAt, type Track, vertexOf } from './geometry/track.ts'
 import type { PlannedRoute } from './route-planner.ts'
 
 export interface Trip extends JudgedTrip {
@@ -21,42 +21,39 @@ const MARKS_PER_CLOSURE = { min: 3, max: 8 }
 const MIN_DEVIATION_M = 300
 
 /** Points on the stretch that we would drive. The closure's own first point often lies on another roadway. */
-const closedPlaces = ({ route, items }: Trip): LatLon[] => {
-    const line = route.line()
-    return items
+const closedPlaces = ({ route, items }: Trip): LatLon[] =>
+    items
         .filter((entry) => entry.relevance === 'affects' && isReportEntry(entry) && blocksTheWay(entry.item))
         .flatMap(({ alongM, untilM }) => {
             const wanted = Math.ceil((untilM - alongM) / MARK_SPACING_M)
             const count = Math.min(MARKS_PER_CLOSURE.max, Math.max(MARKS_PER_CLOSURE.min, wanted))
             return Array.from({ length: count }, (_, mark) =>
-                positionAt(line, alongM + ((untilM - alongM) * (mark + 1)) / (count + 1))
+                positionAt(route.line.track, alongM + ((untilM - alongM) * (mark + 1)) / (count + 1))
             )
         })
-}
 
-const deviationsFrom = (usual: RouteLine, line: RouteLine): Stretch[] => {
-    const usualVertices = new Set(usual.segments.map(({ to }) => positionKey(to)))
-    const deviations: Stretch[] = []
-    for (const segment of line.segments.filter(({ to }) => !usualVertices.has(positionKey(to)))) {
-        const last = deviations.at(-1)
-        if (last?.endM === segment.startM) last.endM = endOf(segment)
-        else deviations.push({ startM: segment.startM, endM: endOf(segment) })
-    }
-    return deviations.filter(({ startM, endM }) => endM - startM >= MIN_DEVIATION_M)
+const vertexKeys = (track: Track): string[] => track.lats.map((_, vertex) => positionKey(vertexOf(track, vertex)))
+
+const deviationsFrom = (usual: Track, round: Track): Stretch[] => {
+    const usualVertices = new Set(vertexKeys(usual))
+    const newSegments = vertexKeys(round).flatMap((key, vertex) =>
+        usualVertices.has(key) ? [] : { startM: round.verticesM[vertex - 1] ?? 0, endM: round.verticesM[vertex] ?? 0 }
+    )
+    return joinStretches(newSegments).filter(({ startM, endM }) => endM - startM >= MIN_DEVIATION_M)
 }
 
 const secondsOf = ({ route, verdict }: Trip): number => route.durationS + verdict.delayS
 
 const compare = (usual: Trip, round: Trip): Detour => {
-    const line = round.route.line()
+    const { track, legStartsM } = round.route.line
     return {
         status: 'found',
         extraM: round.route.distanceM - usual.route.distanceM,
         extraS: secondsOf(round) - secondsOf(usual),
-        via: deviationsFrom(usual.route.line(), line).map(({ startM, endM }) => {
+        via: deviationsFrom(usual.route.line.track, track).map(({ startM, endM }) => {
             const middleM = (startM + endM) / 2
-            const afterPoint = line.legStartsM.findLastIndex((legStartM) => legStartM <= middleM)
-            return { ...positionAt(line, middleM), afterPoint }
+            const afterPoint = legStartsM.findLastIndex((legStartM) => legStartM <= middleM)
+            return { ...positionAt(track, middleM), afterPoint }
         }),
     }
 }

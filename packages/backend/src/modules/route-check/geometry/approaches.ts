@@ -1,8 +1,8 @@
 import type { LatLon } from '@motorway-traffic/shared'
 
-import { agreement, METRES_PER_DEGREE, metresPerDegreeEast, type Vector } from './plane.ts'
-import { type MeasuredEdge, NEARBY_M, type Patch, type RouteLine } from './route-line.ts'
-import { pieceAt } from './segments.ts'
+import { type Patch, segmentsWithin, widened } from './bounds.ts'
+import { agreement, lengthOf, METRES_PER_DEGREE, metresPerDegreeEast, type Vector } from './plane.ts'
+import { NEARBY_M, type Roadway, roadwayAt, type RouteLine } from './route-line.ts'
 
 /** A route, and the part of it that comes near one item. */
 export interface Vicinity {
@@ -17,7 +17,7 @@ export interface Approach {
     /** How far the point lies to the driver's right; negative on the left. */
     rightM: number
     heading: Vector
-    edge: MeasuredEdge
+    roadway: Roadway
 }
 
 const ABREAST_M = 30
@@ -25,41 +25,52 @@ const ABREAST_M = 30
 const isSamePass = (earlier: Approach, alongM: number, heading: Vector, radiusM: number): boolean =>
     alongM - earlier.alongM <= 2 * radiusM && agreement(earlier.heading, heading) > 0
 
-/** One for each time that the route comes within the radius, in driving order: an out-and-back trip has two. */
-export const approachesTo = (
-    { line, patches }: Vicinity,
+/** One for each time that these segments come within the radius, in driving order: an out-and-back trip has two. */
+export const approachesOver = (
+    line: RouteLine,
+    segments: readonly number[],
     { lat, lon }: LatLon,
     radiusM: number,
-    accepts?: (edge: MeasuredEdge) => boolean
+    accepts?: (roadway: Roadway) => boolean
 ): Approach[] => {
+    const { lats, lons, verticesM } = line.track
     const metresEast = metresPerDegreeEast(lat)
-    const marginX = radiusM / metresEast
-    const marginY = radiusM / METRES_PER_DEGREE
     const approaches: Approach[] = []
-    for (const { minX, minY, maxX, maxY, segments } of patches) {
-        if (lon < minX - marginX || lon > maxX + marginX || lat < minY - marginY || lat > maxY + marginY) continue
-        for (const { from, heading, startM, lengthM } of segments) {
-            const x = (lon - from.lon) * metresEast
-            const y = (lat - from.lat) * METRES_PER_DEGREE
-            const aheadM = (x * heading.x + y * heading.y) / lengthM
-            if (aheadM < -radiusM || aheadM > lengthM + radiusM) continue
+    for (const segment of segments) {
+        // The segment's start and its heading, in metres from the point.
+        const x = ((lons[segment] ?? NaN) - lon) * metresEast
+        const y = ((lats[segment] ?? NaN) - lat) * METRES_PER_DEGREE
+        const east = ((lons[segment + 1] ?? NaN) - lon) * metresEast - x
+        const north = ((lats[segment + 1] ?? NaN) - lat) * METRES_PER_DEGREE - y
+        const share = Math.min(1, Math.max(0, -(x * east + y * north) / (east ** 2 + north ** 2)))
+        const distanceM = Math.sqrt((x + share * east) ** 2 + (y + share * north) ** 2)
+        // A repeated vertex gives NaN.
+        if (!(distanceM <= radiusM)) continue
 
-            const rightM = (x * heading.y - y * heading.x) / lengthM
-            const onSegmentM = Math.min(lengthM, Math.max(0, aheadM))
-            const distanceM = Math.sqrt(rightM ** 2 + (aheadM - onSegmentM) ** 2)
-            if (distanceM > radiusM) continue
+        const startM = verticesM[segment] ?? NaN
+        const lengthM = (verticesM[segment + 1] ?? NaN) - startM
+        const alongM = startM + share * lengthM
+        const heading = { x: east, y: north }
+        const last = approaches.at(-1)
+        const continues = last !== undefined && isSamePass(last, alongM, heading, radiusM)
+        if (continues && last.distanceM <= distanceM) continue
 
-            const alongM = startM + onSegmentM
-            const last = approaches.at(-1)
-            const continues = last !== undefined && isSamePass(last, alongM, heading, radiusM)
-            if (continues && last.distanceM <= distanceM) continue
-
-            const edge = pieceAt(line.edges, startM + lengthM / 2)
-            if (accepts?.(edge) === false) continue
-            approaches[approaches.length - Number(continues)] = { alongM, distanceM, rightM, heading, edge }
-        }
+        const roadway = roadwayAt(line, startM + lengthM / 2)
+        if (accepts?.(roadway) === false) continue
+        const rightM = (y * east - x * north) / lengthOf(heading)
+        approaches[approaches.length - Number(continues)] = { alongM, distanceM, rightM, heading, roadway }
     }
     return approaches
+}
+
+export const approachesTo = (
+    { line, patches }: Vicinity,
+    point: LatLon,
+    radiusM: number,
+    accepts?: (roadway: Roadway) => boolean
+): Approach[] => {
+    const bounds = widened({ minX: point.lon, minY: point.lat, maxX: point.lon, maxY: point.lat }, radiusM)
+    return approachesOver(line, segmentsWithin(line.track, patches, bounds), point, radiusM, accepts)
 }
 
 /** The passes on this motorway that have the point beside them, not ahead of where they leave it. */

@@ -1,6 +1,8 @@
 import type { LatLon } from '@motorway-traffic/shared'
 import simplify from 'simplify-js'
 
+import type { Path } from '../../../sources/map/routing/index.ts'
+
 import { distanceBetween, METRES_PER_DEGREE, metresPerDegreeEast, pointBetween } from './plane.ts'
 
 const TOLERANCE_M = 5
@@ -8,12 +10,13 @@ const TOLERANCE_M = 5
 const MAX_SEGMENT_M = 395
 
 /** The polyline that clients get: no more vertices than a map needs, yet one near every place on the route. */
-export const displayLine = (path: readonly LatLon[]): LatLon[] => {
-    const metresEast = metresPerDegreeEast(path[0]?.lat ?? 0)
-    const projected = path.map((point) => ({ x: point.lon * metresEast, y: point.lat * METRES_PER_DEGREE, point }))
+export const displayLine = ({ lats, lons }: Path): LatLon[] => {
+    const metresEast = metresPerDegreeEast(lats[0] ?? 0)
+    const projected = lats.map((lat, vertex) => ({ x: (lons[vertex] ?? NaN) * metresEast, y: lat * METRES_PER_DEGREE }))
     const line: LatLon[] = []
     let last: LatLon | undefined
-    for (const { point } of simplify(projected, TOLERANCE_M, true) as typeof projected) {
+    for (const { x, y } of simplify(projected, TOLERANCE_M, true)) {
+        const point = { lat: y / METRES_PER_DEGREE, lon: x / metresEast }
         const from = last ?? point
         const pieces = Math.ceil(distanceBetween(from, point) / MAX_SEGMENT_M)
         for (let piece = 1; piece < pieces; piece += 1) line.push(pointBetween(from, point, piece / pieces))

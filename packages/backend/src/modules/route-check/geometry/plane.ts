@@ -6,13 +6,6 @@ export interface Vector {
     y: number
 }
 
-export interface Bounds {
-    minX: number
-    minY: number
-    maxX: number
-    maxY: number
-}
-
 export const METRES_PER_DEGREE = 111_250
 
 export const metresPerDegreeEast = (lat: number): number => METRES_PER_DEGREE * Math.cos((lat * Math.PI) / 180)
@@ -34,22 +27,3 @@ export const pointBetween = (from: LatLon, to: LatLon, share: number): LatLon =>
     lat: from.lat + (to.lat - from.lat) * share,
     lon: from.lon + (to.lon - from.lon) * share,
 })
-
-export const boundsAround = (points: readonly LatLon[], marginM: number): Bounds => {
-    let minX = Infinity
-    let minY = Infinity
-    let maxX = -Infinity
-    let maxY = -Infinity
-    for (const { lat, lon } of points) {
-        minX = Math.min(minX, lon)
-        maxX = Math.max(maxX, lon)
-        minY = Math.min(minY, lat)
-        maxY = Math.max(maxY, lat)
-    }
-    const marginX = marginM / metresPerDegreeEast(maxY)
-    const marginY = marginM / METRES_PER_DEGREE
-    return { minX: minX - marginX, minY: minY - marginY, maxX: maxX + marginX, maxY: maxY + marginY }
-}
-
-export const overlap = (first: Bounds, second: Bounds): boolean =>
-    first.minX <= second.maxX && first.maxX >= second.minX && first.minY <= second.maxY && first.maxY >= second.minY

@@ -1,95 +1,83 @@
-import type { LatLon } from '@motorway-traffic/shared'
-
+import { countWhile } from '../../../common/count-while.ts'
 import type { Route, RouteEdge } from '../../../sources/map/routing/index.ts'
 
-import { type Bounds, boundsAround } from './plane.ts'
-import { endOf, pieceAt, positionOn, type Segment, segmentsOf } from './segments.ts'
+import { intervalAt, measurePath, shareOf, type Track } from './track.ts'
 
 /** The rule for "on the route" is 500 m; the rest covers rounding in the polyline that clients get. */
 export const NEARBY_M = 510
-
-const SEGMENTS_PER_PATCH = 12
 
 export interface Stretch {
     startM: number
     endM: number
 }
 
-export interface MeasuredEdge extends Stretch, Pick<RouteEdge, 'kind' | 'roadIds' | 'startS'> {
-    endS: number
-}
+/** As far as the route stays on one kind of road, with the same motorway numbers. */
+export type Roadway = Stretch & Pick<RouteEdge, 'kind' | 'roadIds'>
 
-/** A few neighbouring segments, with their bounds. */
-export interface Patch extends Bounds {
-    segments: Segment[]
-}
-
-/** A route measured in metres from its start. */
 export interface RouteLine {
-    segments: Segment[]
-    edges: MeasuredEdge[]
-    patches: Patch[]
-    lengthM: number
-    durationS: number
+    track: Track
+    roadways: Roadway[]
+    /** Where and when each edge begins, and the last one ends. */
+    edgesM: readonly number[]
+    edgesS: readonly number[]
     /** Every motorway driven, in driving order. */
     roads: string[]
     legStartsM: number[]
 }
 
-const patchesOf = (segments: readonly Segment[]): Patch[] =>
-    Array.from({ length: Math.ceil(segments.length / SEGMENTS_PER_PATCH) }, (_, index) => {
-        const own = segments.slice(index * SEGMENTS_PER_PATCH, (index + 1) * SEGMENTS_PER_PATCH)
-        const corners = own.map(({ from }) => from).concat(own.at(-1)?.to ?? [])
-        const { minX, minY, maxX, maxY } = boundsAround(corners, 0)
-        return { minX, minY, maxX, maxY, segments: own }
-    })
+const continues = (roadway: Roadway, { kind, roadIds }: RouteEdge): boolean =>
+    roadway.kind === kind &&
+    roadway.roadIds.length === roadIds.length &&
+    roadway.roadIds.every((roadId, index) => roadId === roadIds[index])
 
-/** Reads distances for ascending vertices in one pass over the segments. */
-const distancesAt = (segments: readonly Segment[], vertices: readonly number[]): number[] => {
-    let next = 0
-    return vertices.map((vertex) => {
-        while ((segments[next]?.vertex ?? Infinity) < vertex) next += 1
-        return endOf(segments[next - 1])
+const roadwaysOf = (edges: readonly RouteEdge[], edgesM: readonly number[]): Roadway[] => {
+    const roadways: Roadway[] = []
+    edges.forEach((edge, index) => {
+        const last = roadways.at(-1)
+        const endM = edgesM[index + 1] ?? 0
+        if (last !== undefined && continues(last, edge)) last.endM = endM
+        else roadways.push({ kind: edge.kind, roadIds: edge.roadIds, startM: edgesM[index] ?? 0, endM })
     })
+    return roadways
 }
 
 export const measureRoute = ({ path, edges, durationS, legStarts }: Route): RouteLine => {
-    const segments = segmentsOf(path)
-    const lengthM = endOf(segments.at(-1))
-    const startsM = distancesAt(
-        segments,
-        edges.map(({ firstVertex }) => firstVertex)
-    )
+    const track = measurePath(path)
+    const distanceTo = (vertex: number): number => track.verticesM[vertex] ?? track.lengthM
+    const edgesM = edges.map(({ firstVertex }) => distanceTo(firstVertex)).concat(track.lengthM)
+    const roadways = roadwaysOf(edges, edgesM)
     return {
-        segments,
-        edges: edges.map(({ kind, roadIds, startS }, index) => ({
-            kind,
-            roadIds,
-            startM: startsM[index] ?? lengthM,
-            endM: startsM[index + 1] ?? lengthM,
-            startS,
-            endS: edges[index + 1]?.startS ?? durationS,
-        })),
-        patches: patchesOf(segments),
-        lengthM,
-        durationS,
-        roads: [...new Set(edges.flatMap(({ roadIds }) => roadIds))],
-        legStartsM: distancesAt(segments, legStarts),
+        track,
+        roadways,
+        edgesM,
+        edgesS: edges.map(({ startS }) => startS).concat(durationS),
+        roads: [...new Set(roadways.flatMap(({ roadIds }) => roadIds))],
+        legStartsM: legStarts.map(distanceTo),
     }
 }
 
-export const positionAt = (line: RouteLine, atM: number): LatLon => positionOn(pieceAt(line.segments, atM), atM)
+/** The last one that begins at or before `atM`, or else the first. */
+export const roadwayAt = ({ roadways }: RouteLine, atM: number): Roadway => {
+    const begun = countWhile(roadways.length, (index) => (roadways[index]?.startM ?? Infinity) <= atM)
+    const roadway = roadways[Math.max(0, begun - 1)]
+    if (roadway === undefined) throw new RangeError('A route has at least one edge')
+    return roadway
+}
 
-export const secondsAt = (line: RouteLine, atM: number): number => {
-    const { startM, endM, startS, endS } = pieceAt(line.edges, atM)
-    return endM > startM ? startS + ((endS - startS) * (atM - startM)) / (endM - startM) : startS
+export const secondsAt = ({ edgesM, edgesS }: RouteLine, atM: number): number => {
+    const edge = intervalAt(edgesM, atM)
+    const startS = edgesS[edge] ?? 0
+    return startS + ((edgesS[edge + 1] ?? startS) - startS) * shareOf(edgesM, edge, atM)
 }
 
 /** The unbroken stretches that the route spends on this motorway. */
-export const stretchesOn = (line: RouteLine, roadId: string): Stretch[] => {
+export const stretchesOn = ({ roadways }: RouteLine, roadId: string): Stretch[] =>
+    joinStretches(roadways.filter(({ roadIds }) => roadIds.includes(roadId)))
+
+/** Makes one of those that follow each other with no gap. */
+export const joinStretches = (pieces: readonly Stretch[]): Stretch[] => {
     const stretches: Stretch[] = []
-    for (const { roadIds, startM, endM } of line.edges) {
-        if (!roadIds.includes(roadId)) continue
+    for (const { startM, endM } of pieces) {
         const last = stretches.at(-1)
         if (last?.endM === startM) last.endM = endM
         else stretches.push({ startM, endM })

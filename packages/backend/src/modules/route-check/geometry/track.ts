@@ -1,43 +1,51 @@
 import type { LatLon } from '@motorway-traffic/shared'
 
 import { countWhile } from '../../../common/count-while.ts'
+import type { Path } from '../../../sources/map/routing/index.ts'
 
-import { lengthOf, pointBetween, type Vector, vectorBetween } from './plane.ts'
+import { distanceBetween, pointBetween, type Vector, vectorBetween } from './plane.ts'
 
-export interface Segment {
-    from: LatLon
-    to: LatLon
-    /** The index of `from` in the line. */
-    vertex: number
-    heading: Vector
-    startM: number
+/** A path measured in metres from its start. A segment has the number of the vertex at which it begins. */
+export interface Track extends Path {
+    verticesM: readonly number[]
     lengthM: number
 }
 
-/** Repeated vertices make no segment, so every one has a length and a heading. */
-export const segmentsOf = (line: readonly LatLon[]): Segment[] => {
-    const segments: Segment[] = []
-    let startM = 0
-    line.forEach((to, index) => {
-        const from = line[index - 1] ?? to
-        const heading = vectorBetween(from, to)
-        const lengthM = lengthOf(heading)
-        if (lengthM > 0) segments.push({ from, to, vertex: index - 1, heading, startM, lengthM })
-        startM += lengthM
-    })
-    return segments
+export const pathThrough = (points: readonly LatLon[]): Path => ({
+    lats: points.map(({ lat }) => lat),
+    lons: points.map(({ lon }) => lon),
+})
+
+export const vertexOf = ({ lats, lons }: Path, vertex: number): LatLon => ({
+    lat: lats[vertex] ?? NaN,
+    lon: lons[vertex] ?? NaN,
+})
+
+export const headingOf = (path: Path, segment: number): Vector =>
+    vectorBetween(vertexOf(path, segment), vertexOf(path, segment + 1))
+
+export const measurePath = (path: Path): Track => {
+    const verticesM = path.lats.slice().fill(0)
+    let lengthM = 0
+    for (let vertex = 1; vertex < verticesM.length; vertex += 1) {
+        lengthM += distanceBetween(vertexOf(path, vertex - 1), vertexOf(path, vertex))
+        verticesM[vertex] = lengthM
+    }
+    return { lats: path.lats, lons: path.lons, verticesM, lengthM }
 }
 
-export const endOf = (segment: Segment | undefined): number =>
-    segment === undefined ? 0 : segment.startM + segment.lengthM
-
-export const positionOn = ({ from, to, startM, lengthM }: Segment, atM: number): LatLon =>
-    pointBetween(from, to, Math.min(1, Math.max(0, (atM - startM) / lengthM)))
-
-/** The last of the pieces that begins at or before `atM`, or else the first. */
-export const pieceAt = <Piece extends { startM: number }>(pieces: readonly Piece[], atM: number): Piece => {
-    const begun = countWhile(pieces.length, (index) => (pieces[index]?.startM ?? Infinity) <= atM)
-    const piece = pieces[Math.max(0, begun - 1)]
-    if (piece === undefined) throw new RangeError('A line with no length has no pieces')
-    return piece
+/** The interval between rising marks that holds `value`, or else the nearest. Repeated marks make no interval. */
+export const intervalAt = (marks: readonly number[], value: number): number => {
+    const within = Math.max(Number.MIN_VALUE, Math.min(value, marks.at(-1) ?? 0))
+    return countWhile(marks.length - 2, (interval) => (marks[interval + 1] ?? Infinity) < within)
 }
+
+/** How far `value` lies between a mark and the next, from 0 to 1. */
+export const shareOf = (marks: readonly number[], interval: number, value: number): number => {
+    const start = marks[interval] ?? 0
+    const end = marks[interval + 1] ?? 0
+    return end > start ? Math.min(1, Math.max(0, (value - start) / (end - start))) : 0
+}
+
+export const positionAt = (track: Track, atM: number, segment = intervalAt(track.verticesM, atM)): LatLon =>
+    pointBetween(vertexOf(track, segment), vertexOf(track, segment + 1), shareOf(track.verticesM, segment, atM))

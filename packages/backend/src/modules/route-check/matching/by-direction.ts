@@ -1,8 +1,8 @@
 import type { LatLon, Report } from '@motorway-traffic/shared'
 
 import { agreement, lengthOf, vectorBetween } from '../geometry/plane.ts'
-import { positionAt, type RouteLine, stretchesOn } from '../geometry/route-line.ts'
-import { pieceAt } from '../geometry/segments.ts'
+import { roadwayAt, type RouteLine, stretchesOn } from '../geometry/route-line.ts'
+import { positionAt } from '../geometry/track.ts'
 
 import type { Side } from './encounter.ts'
 
@@ -22,14 +22,14 @@ export const sideByDirection = (
     findTown: TownFinder
 ): Side => {
     if (direction === null) return 'unknown'
-    const here = positionAt(line, atM)
+    const here = positionAt(line.track, atM)
     const named = vectorBetween(findTown(direction.from, here) ?? here, findTown(direction.to, here) ?? here)
     if (lengthOf(named) < MIN_TOWN_DISTANCE_M) return 'unknown'
 
-    const [roadId = ''] = pieceAt(line.edges, atM).roadIds
+    const [roadId = ''] = roadwayAt(line, atM).roadIds
     const { startM = atM, endM = atM } = stretchesOn(line, roadId).find((stretch) => stretch.endM >= atM) ?? {}
-    const behind = positionAt(line, Math.max(startM, atM - HEADING_REACH_M))
-    const ahead = positionAt(line, Math.min(endM, atM + HEADING_REACH_M))
+    const behind = positionAt(line.track, Math.max(startM, atM - HEADING_REACH_M))
+    const ahead = positionAt(line.track, Math.min(endM, atM + HEADING_REACH_M))
     const heading = agreement(named, vectorBetween(behind, ahead))
     if (heading >= CLEAR_AGREEMENT) return 'ours'
     return heading <= -CLEAR_AGREEMENT ? 'opposite' : 'unknown'

@@ -2,7 +2,8 @@ import type { LatLon, Report } from '@motorway-traffic/shared'
 
 import { type Approach, approachesAbreast, approachesTo, type Vicinity } from '../geometry/approaches.ts'
 import { distanceBetween } from '../geometry/plane.ts'
-import { positionAt, type RouteLine, type Stretch, stretchesOn } from '../geometry/route-line.ts'
+import { type RouteLine, type Stretch, stretchesOn } from '../geometry/route-line.ts'
+import { positionAt } from '../geometry/track.ts'
 
 import type { Encounter } from './encounter.ts'
 
@@ -43,7 +44,7 @@ const endToEnd = (ends: Ends, approaches: (end: LatLon) => Approach[]): Encounte
 /** The route joins or leaves the report's motorway somewhere between the two ends. */
 const partOn = (line: RouteLine, stretch: Stretch, ends: Ends, passings: readonly number[]): Encounter[] => {
     const distancesAt = (atM: number): [fromFirstM: number, toLastM: number] => {
-        const position = positionAt(line, atM)
+        const position = positionAt(line.track, atM)
         return [distanceBetween(ends.first, position), distanceBetween(position, ends.last)]
     }
     const liesBetween = (atM: number): boolean => {

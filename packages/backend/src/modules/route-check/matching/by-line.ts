@@ -1,15 +1,12 @@
 import type { Report } from '@motorway-traffic/shared'
 
 import type { Approach, Vicinity } from '../geometry/approaches.ts'
-import { endOf, segmentsOf } from '../geometry/segments.ts'
+import { measurePath, pathThrough, type Track } from '../geometry/track.ts'
 
-import type { Encounter } from './encounter.ts'
-import { type Touch, touchesAlong } from './line-touches.ts'
+import { type Encounter, encounterAt } from './encounter.ts'
+import { type Sense, type Touch, findTouch } from './line-touches.ts'
 
-// The operator's lines and the map agree to a few metres, except where a road has been rebuilt.
 const SAME_ROADWAY_M = 8
-export const REBUILT_M = 60
-const SAME_HEADING = Math.cos(Math.PI / 4)
 // Roadways that fork or merge lie on top of each other for a while.
 const FORK_M = 100
 const WIDE_FORK_M = 800
@@ -18,26 +15,23 @@ const NEARLY_ALL = 0.8
 const MAX_DRIFT_M = 300
 
 const isExact = ({ approach }: Touch): boolean => approach.distanceM <= SAME_ROADWAY_M
-const isOnRamp = ({ approach }: Touch): boolean => approach.edge.kind === 'ramp'
+const isOnRamp = ({ approach }: Touch): boolean => approach.roadway.kind === 'ramp'
 const spanOf = (touches: readonly Touch[]): number => (touches.at(-1)?.atM ?? 0) - (touches[0]?.atM ?? 0)
 
 // A short ramp has neighbours just like it, so it is given less leeway.
-const mayBeRebuilt = (report: Report, lengthM: number, { edge, distanceM }: Approach): boolean =>
-    report.onRamp ? edge.kind === 'ramp' && distanceM <= lengthM / 3 : edge.roadIds.includes(report.roadId)
+const mayBeRebuilt = (report: Report, lengthM: number, { roadway, distanceM }: Approach): boolean =>
+    report.onRamp ? roadway.kind === 'ramp' && distanceM <= lengthM / 3 : roadway.roadIds.includes(report.roadId)
 
-/** Splits touches into one run for each pass: along a run, the route and the line advance at the same pace. */
-const runsOf = (touches: readonly Touch[], sense: 1 | -1): Touch[][] => {
-    const runs: Touch[][] = []
-    for (const touch of touches) {
-        const run = runs.find((candidate) => {
+/** There is one run for each pass: along a run, the route and the line advance at the same pace. */
+const addToRun = (runs: Touch[][], touch: Touch, sense: Sense): Touch[] => {
+    const run =
+        runs.find((candidate) => {
             const last = candidate.at(-1) ?? touch
             const drivenM = sense * (touch.approach.alongM - last.approach.alongM)
             return Math.abs(drivenM - (touch.atM - last.atM)) <= MAX_DRIFT_M
-        })
-        if (run === undefined) runs.push([touch])
-        else run.push(touch)
-    }
-    return runs
+        }) ?? []
+    if (run.push(touch) === 1) runs.push(run)
+    return run
 }
 
 const drivesMainLine = (run: readonly Touch[], lengthM: number): boolean =>
@@ -48,35 +42,44 @@ const drivesMainLine = (run: readonly Touch[], lengthM: number): boolean =>
 const drivesRamp = (run: readonly Touch[], lengthM: number): boolean => {
     const onRamp = run.filter(isOnRamp)
     if (spanOf(onRamp.filter(isExact)) >= FORK_M) return true
-    const touchesMotorway = run.some(({ approach }) => approach.edge.kind === 'motorway')
+    const touchesMotorway = run.some(({ approach }) => approach.roadway.kind === 'motorway')
     const takesRamp = touchesMotorway ? spanOf(onRamp) >= MIN_RAMP_M : onRamp.length > 0
     return takesRamp && spanOf(run) >= NEARLY_ALL * lengthM
 }
 
-const toEncounter = (run: readonly Touch[], side: Encounter['side'], lengthM: number): Encounter => {
-    const passedM = run.map(({ approach }) => approach.alongM)
-    return { startM: Math.min(...passedM), endM: Math.max(...passedM), side, share: spanOf(run) / lengthM }
+const encountersAlong = (vicinity: Vicinity, report: Report, track: Track): Encounter[] => {
+    const { lengthM } = track
+    const runs: Touch[][] = []
+    findTouch(vicinity, track, 1, (touch) => {
+        if (isExact(touch) || mayBeRebuilt(report, lengthM, touch.approach)) addToRun(runs, touch, 1)
+        return false
+    })
+    const driven = report.onRamp
+        ? runs.filter((run) => drivesRamp(run, lengthM)).map((run) => run.filter(isOnRamp))
+        : runs.filter((run) => drivesMainLine(run, lengthM))
+    return driven.map((run) => {
+        const passedM = run.map(({ approach }) => approach.alongM)
+        return { startM: Math.min(...passedM), endM: Math.max(...passedM), side: 'ours', share: spanOf(run) / lengthM }
+    })
+}
+
+/** It is enough to know that the line is on the other carriageway, so this stops at the first proof. */
+const encounterAgainst = (vicinity: Vicinity, track: Track): Encounter[] => {
+    const runs: Touch[][] = []
+    const proof = findTouch(
+        vicinity,
+        track,
+        -1,
+        (touch) =>
+            touch.approach.roadway.kind === 'motorway' &&
+            spanOf(addToRun(runs, touch, -1)) >= Math.min(FORK_M, track.lengthM / 2)
+    )
+    return proof === undefined ? [] : [encounterAt(proof.approach.alongM, 'opposite')]
 }
 
 /** Matches a report's line to the route by overlap and heading. */
 export const encountersByLine = (vicinity: Vicinity, report: Report): Encounter[] => {
-    const segments = segmentsOf(report.extentCoords)
-    const lengthM = endOf(segments.at(-1))
-    const touches = touchesAlong(vicinity, segments, REBUILT_M)
-    const along = touches.filter(
-        (touch) => touch.heading >= SAME_HEADING && (isExact(touch) || mayBeRebuilt(report, lengthM, touch.approach))
-    )
-    const against = touches.filter(
-        ({ heading, approach }) => heading <= -SAME_HEADING && approach.edge.kind === 'motorway' && !report.onRamp
-    )
-
-    const runs = runsOf(along, 1)
-    const driven = report.onRamp
-        ? runs.filter((run) => drivesRamp(run, lengthM)).map((run) => run.filter(isOnRamp))
-        : runs.filter((run) => drivesMainLine(run, lengthM))
-    const faced = runsOf(against, -1).filter((run) => spanOf(run) >= Math.min(FORK_M, lengthM / 2))
-    return [
-        ...driven.map((run) => toEncounter(run, 'ours', lengthM)),
-        ...faced.map((run) => toEncounter(run, 'opposite', lengthM)),
-    ]
+    const track = measurePath(pathThrough(report.extentCoords))
+    const driven = encountersAlong(vicinity, report, track)
+    return driven.length > 0 || report.onRamp ? driven : encounterAgainst(vicinity, track)
 }

@@ -1,10 +1,12 @@
 import { type FeedEntry, isReportEntry, type LatLon } from '@motorway-traffic/shared'
 
-import { agreement, type Bounds, boundsAround, distanceBetween, vectorBetween } from '../geometry/plane.ts'
-import { NEARBY_M, type Patch } from '../geometry/route-line.ts'
-import type { Segment } from '../geometry/segments.ts'
+import type { Path } from '../../../sources/map/routing/index.ts'
+import { type Bounds, type Patch, patchesOf, patchOf, segmentsWithin, widened } from '../geometry/bounds.ts'
+import { agreement, distanceBetween } from '../geometry/plane.ts'
+import { NEARBY_M } from '../geometry/route-line.ts'
+import { headingOf, pathThrough } from '../geometry/track.ts'
 
-import { REBUILT_M } from './by-line.ts'
+import { REBUILT_M } from './line-touches.ts'
 
 const SEGMENTS_PER_BOX = 4
 // A line that we drive is this close to parallel somewhere, even on a loop.
@@ -15,45 +17,42 @@ export interface EntryBox extends Bounds {
     entry: FeedEntry
     roadId: string
     /** The part of a report's line that the box is drawn round, if any. */
-    part: readonly LatLon[]
+    line: Path | null
+    firstVertex: number
+    lastVertex: number
 }
 
 /** A line can be 65 km long, so it is boxed part by part. */
 export const boxesOf = (entry: FeedEntry): EntryBox[] => {
-    const box = (corners: readonly LatLon[], marginM: number, part: readonly LatLon[] = []): EntryBox => {
-        const { minX, minY, maxX, maxY } = boundsAround(corners, marginM)
-        return { minX, minY, maxX, maxY, entry, roadId: entry.item.roadId, part }
+    const box = (patch: Patch, marginM: number, line: Path | null = null): EntryBox => {
+        const { minX, minY, maxX, maxY } = widened(patch, marginM)
+        const { firstVertex, lastVertex } = patch
+        return { minX, minY, maxX, maxY, entry, roadId: entry.item.roadId, line, firstVertex, lastVertex }
     }
-    if (!isReportEntry(entry)) return [box([entry.item], NEARBY_M)]
+    const around = (corners: readonly LatLon[], marginM: number): EntryBox =>
+        box(patchOf(pathThrough(corners)), marginM)
+    if (!isReportEntry(entry)) return [around([entry.item], NEARBY_M)]
 
     const { extentCoords, extentKind } = entry.item
     const last = extentCoords.at(-1) ?? entry.item
     // Between two bare end points, the road may swing wide of the straight line.
-    if (extentKind !== 'line') return [box([entry.item, last], NEARBY_M + distanceBetween(entry.item, last) / 2)]
+    if (extentKind !== 'line') return [around([entry.item, last], NEARBY_M + distanceBetween(entry.item, last) / 2)]
 
-    const parts = Array.from({ length: Math.ceil((extentCoords.length - 1) / SEGMENTS_PER_BOX) }, (_, index) =>
-        extentCoords.slice(index * SEGMENTS_PER_BOX, (index + 1) * SEGMENTS_PER_BOX + 1)
+    const line = pathThrough(extentCoords)
+    const parts = patchesOf(line, SEGMENTS_PER_BOX).map((part) => box(part, REBUILT_M, line))
+    return [around([entry.item], NEARBY_M), around([last], NEARBY_M), ...parts]
+}
+
+const runsAlong = (line: Path, segment: number, route: Path, patch: Patch): boolean =>
+    segmentsWithin(route, [patch], widened(patchOf(line, segment, segment + 1), REBUILT_M)).some(
+        (driven) => agreement(headingOf(line, segment), headingOf(route, driven)) >= PARALLEL
     )
-    return [box([entry.item], NEARBY_M), box([last], NEARBY_M), ...parts.map((part) => box(part, REBUILT_M, part))]
-}
-
-const overlapsSegment = ({ minX, minY, maxX, maxY }: Bounds, { from, to }: Segment): boolean =>
-    Math.min(from.lat, to.lat) <= maxY &&
-    Math.max(from.lat, to.lat) >= minY &&
-    Math.min(from.lon, to.lon) <= maxX &&
-    Math.max(from.lon, to.lon) >= minX
-
-const runsAlong = (from: LatLon, to: LatLon, { segments }: Patch): boolean => {
-    const heading = vectorBetween(from, to)
-    const bounds = boundsAround([from, to], REBUILT_M)
-    return segments.some((driven) => overlapsSegment(bounds, driven) && agreement(heading, driven.heading) >= PARALLEL)
-}
 
 /** A quick test for items of motorways that the route does not use: they are listed only if it drives them. */
-export const mayBeDriven = ({ entry, part }: EntryBox, patch: Patch): boolean => {
-    if (!isReportEntry(entry)) return false
-    return (
-        entry.item.extentKind !== 'line' ||
-        part.some((to, index) => index > 0 && runsAlong(part[index - 1] ?? to, to, patch))
-    )
+export const mayBeDriven = ({ entry, line, firstVertex, lastVertex }: EntryBox, route: Path, patch: Patch): boolean => {
+    if (line === null) return isReportEntry(entry) && entry.item.extentKind !== 'line'
+    for (let segment = firstVertex; segment < lastVertex; segment += 1) {
+        if (runsAlong(line, segment, route, patch)) return true
+    }
+    return false
 }

@@ -3,9 +3,12 @@ import RBush from 'rbush'
 
 import { addToGroup } from '../../../common/collections.ts'
 import type { FeedChange } from '../../../sources/operator/feed.ts'
-import type { Patch, RouteLine } from '../geometry/route-line.ts'
+import { type Patch, patchesOf } from '../geometry/bounds.ts'
+import type { RouteLine } from '../geometry/route-line.ts'
 
 import { boxesOf, type EntryBox, mayBeDriven } from './entry-boxes.ts'
+
+const SEGMENTS_PER_PATCH = 12
 
 export interface EntryIndex {
     apply: (change: FeedChange) => void
@@ -31,11 +34,11 @@ export const createEntryIndex = (): EntryIndex => {
             revision += 1
         },
         revision: () => revision,
-        near: ({ patches, roads }) => {
+        near: ({ track, roads }) => {
             const found = new Map<FeedEntry, Patch[]>()
-            for (const patch of patches) {
+            for (const patch of patchesOf(track, SEGMENTS_PER_PATCH)) {
                 for (const box of tree.search(patch)) {
-                    if (!roads.includes(box.roadId) && !mayBeDriven(box, patch)) continue
+                    if (!roads.includes(box.roadId) && !mayBeDriven(box, track, patch)) continue
                     if (found.get(box.entry)?.at(-1) !== patch) addToGroup(found, box.entry, patch)
                 }
             }

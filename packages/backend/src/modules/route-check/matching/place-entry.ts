@@ -2,8 +2,7 @@ import { type FeedEntry, isReportEntry, type PlacedEntry, type Relevance, type R
 
 import { leastBy } from '../../../common/collections.ts'
 import { approachesTo, type Vicinity } from '../geometry/approaches.ts'
-import { NEARBY_M, type RouteLine, secondsAt } from '../geometry/route-line.ts'
-import { pieceAt } from '../geometry/segments.ts'
+import { NEARBY_M, roadwayAt, type RouteLine, secondsAt } from '../geometry/route-line.ts'
 
 import type { TownFinder } from './by-direction.ts'
 import { encountersByEnds, encountersEndToEnd, hasDistinctEnds } from './by-ends.ts'
@@ -22,7 +21,7 @@ const encountersWithReport = (vicinity: Vicinity, report: Report, findTown: Town
 }
 
 const drivenRoadAt = (line: RouteLine, atM: number, filedRoadId: string): string | null => {
-    const { roadIds } = pieceAt(line.edges, atM)
+    const { roadIds } = roadwayAt(line, atM)
     return roadIds.includes(filedRoadId) ? filedRoadId : (roadIds[0] ?? null)
 }
 

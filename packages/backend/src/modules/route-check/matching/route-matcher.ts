@@ -17,20 +17,12 @@ const isBetterCopy = ([copy]: readonly PlacedEntry[], [held]: readonly PlacedEnt
     return isOnOurWay(copy) === isOnOurWay(held) ? copy.item.roadId < held.item.roadId : isOnOurWay(copy)
 }
 
-/**
- * Gives what lies on one route, in driving order. After a change in the feed the route is measured again, and only
- * the new entries are matched.
- */
-export const createRouteMatcher = (
-    measured: RouteLine,
-    measureAgain: () => RouteLine,
-    index: EntryIndex,
-    findTown: TownFinder
-): (() => PlacedEntry[]) => {
+/** Gives what lies on one route, in driving order. After a change in the feed, only the new entries are matched. */
+export const createRouteMatcher = (line: RouteLine, index: EntryIndex, findTown: TownFinder): (() => PlacedEntry[]) => {
     let known = new Map<FeedEntry, PlacedEntry[]>()
     let inOrder: PlacedEntry[] = []
     let revision = 0
-    const match = (line: RouteLine): void => {
+    const match = (): void => {
         const current = new Map<FeedEntry, PlacedEntry[]>()
         const byId = new Map<string, PlacedEntry[]>()
         for (const [entry, patches] of index.near(line)) {
@@ -42,9 +34,8 @@ export const createRouteMatcher = (
         inOrder = [...byId.values()].flat().sort(inDrivingOrder)
         revision = index.revision()
     }
-    match(measured)
     return () => {
-        if (revision !== index.revision()) match(measureAgain())
+        if (revision !== index.revision()) match()
         return inOrder
     }
 }

@@ -1,7 +1,12 @@
 import polyline from '@mapbox/polyline'
-import type { LatLon } from '@motorway-traffic/shared'
 
 const SHAPE_PRECISION = 6
+
+/** A route has thousands of vertices. An object for each would keep the garbage collector busier than the matching. */
+export interface Path {
+    lats: readonly number[]
+    lons: readonly number[]
+}
 
 export interface RouteEdge {
     /** The index in the path at which it begins. */
@@ -14,35 +19,35 @@ export interface RouteEdge {
     roadIds: readonly string[]
 }
 
-/** From one point of a trip to the next, in a form that is small enough to keep. */
+/** From one point of a trip to the next. */
 export interface RouteLeg {
-    /** An encoded polyline. */
-    shape: string
+    path: Path
     edges: RouteEdge[]
     durationS: number
 }
 
-export interface Route {
-    path: LatLon[]
-    edges: RouteEdge[]
-    durationS: number
+export interface Route extends RouteLeg {
     /** For each leg, the index in `path` at which it begins. */
     legStarts: number[]
 }
 
-export const decodeShape = (shape: string): LatLon[] =>
-    polyline.decode(shape, SHAPE_PRECISION).map((pair) => ({ lat: pair[0], lon: pair[1] }))
+export const decodeShape = (shape: string): Path => {
+    const pairs = polyline.decode(shape, SHAPE_PRECISION)
+    return { lats: pairs.map((pair) => pair[0]), lons: pairs.map((pair) => pair[1]) }
+}
 
-/** `decoded` holds the paths of shapes that need not be decoded again. */
-export const joinLegs = (legs: readonly RouteLeg[], decoded?: ReadonlyMap<string, LatLon[]>): Route => {
-    const route: Route = { path: [], edges: [], durationS: 0, legStarts: [] }
-    for (const { shape, edges, durationS } of legs) {
-        const offset = route.path.length
+export const joinPaths = (paths: readonly Path[]): Path =>
+    paths.reduce((joined, { lats, lons }) => ({ lats: joined.lats.concat(lats), lons: joined.lons.concat(lons) }))
+
+export const joinLegs = (legs: readonly RouteLeg[]): Route => {
+    const route: Route = { path: joinPaths(legs.map(({ path }) => path)), edges: [], durationS: 0, legStarts: [] }
+    let offset = 0
+    for (const { path, edges, durationS } of legs) {
         route.legStarts.push(offset)
-        route.path = route.path.concat(decoded?.get(shape) ?? decodeShape(shape))
         for (const { firstVertex, startS, kind, roadIds } of edges) {
             route.edges.push({ firstVertex: firstVertex + offset, startS: startS + route.durationS, kind, roadIds })
         }
+        offset += path.lats.length
         route.durationS += durationS
     }
     return route

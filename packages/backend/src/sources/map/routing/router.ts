@@ -2,10 +2,12 @@ import type { LatLon } from '@motorway-traffic/shared'
 import { Actor } from '@valhallajs/valhallajs'
 import PQueue from 'p-queue'
 
+import { memoByValue } from '../../../common/memo-by-value.ts'
+
 import { engineConfig } from './engine-config.ts'
 import { findFault, type PointFault } from './find-fault.ts'
 import { findLegs, toLocation } from './find-legs.ts'
-import { decodeShape, type RouteLeg } from './route.ts'
+import { decodeShape, joinLegs, joinPaths, type Path, type Route } from './route.ts'
 import { traceLeg } from './trace-leg.ts'
 
 // libuv's pool is first come, first served. Handed every waiting search, it would run them all before any trace,
@@ -14,9 +16,8 @@ const SEARCHES_AT_ONCE = Number(process.env.UV_THREADPOOL_SIZE ?? 4)
 
 /** The path comes first, so that it can be worked on while the engine looks up the edges. */
 interface FoundRoute {
-    legs: Promise<RouteLeg[]>
-    path: LatLon[]
-    decoded: ReadonlyMap<string, LatLon[]>
+    path: Path
+    traced: Promise<Route>
 }
 
 export interface Router {
@@ -26,8 +27,8 @@ export interface Router {
     findFault: (points: readonly LatLon[]) => Promise<PointFault>
 }
 
-export const openRouter = (tileDir: string): Router => {
-    const engine = new Actor(engineConfig(tileDir))
+export const openRouter = (tilesFile: string): Router => {
+    const engine = new Actor(engineConfig(tilesFile))
     const searches = new PQueue({ concurrency: SEARCHES_AT_ONCE })
     return {
         route: async (points, avoid) => {
@@ -35,13 +36,9 @@ export const openRouter = (tileDir: string): Router => {
                 throwOnTimeout: true,
             })
             if (found === null) return null
-            const legs = Promise.all(found.map((leg) => traceLeg(engine, leg)))
-            const decoded = new Map(found.map(({ shape }) => [shape, decodeShape(shape)]))
-            return {
-                legs,
-                decoded,
-                path: ([] as LatLon[]).concat(...found.map(({ shape }) => decoded.get(shape) ?? [])),
-            }
+            const decode = memoByValue(decodeShape)
+            const traced = Promise.all(found.map((leg) => traceLeg(engine, leg, decode))).then(joinLegs)
+            return { traced, path: joinPaths(found.map(({ shape }) => decode(shape))) }
         },
         findFault: (points) => findFault(engine, points.map(toLocation)),
     }
