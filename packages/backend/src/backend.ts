@@ -33,7 +33,7 @@ export const startBackend = async (settings: BackendSettings): Promise<RunningBa
 
     const health = healthRoutes({ feed, mapDate: map.mapDate, clock })
     const modules = [
-        routeCheckRoutes({ router: openRouter(map.tileDir), feed, places, clock }),
+        routeCheckRoutes({ router: openRouter(map.tilesFile), feed, places, clock }),
         placesRoutes({ places, source, clock }),
         roadsRoutes({ feed, clock }),
         reportsRoutes({ feed, clock }),

@@ -54,7 +54,7 @@ test('the map before stays for servers that still use it, older ones go, and wha
     const maps = []
     for (const town of ['Erstedt', 'Zweitau', 'Drittlingen']) maps.push(await run(await fileWith(town)))
 
-    expect(maps.map(({ tileDir }) => existsSync(tileDir))).toEqual([false, true, true])
+    expect(maps.map(({ tilesFile }) => existsSync(tilesFile))).toEqual([false, true, true])
     expect(notOurs.map(existsSync)).toEqual([true, true])
 })
 

@@ -6,12 +6,15 @@ import { openPbfFile } from './pbf/pbf-file.ts'
 interface MapFiles {
     file: string
     scratchDir: string
-    tileDir: string
+    tilesFile: string
     placesFile: string
 }
 
 /** Builds tiles and places side by side, and returns the map's date. Nothing is still running when it settles. */
-export const buildMap = async ({ file, tileDir, ...paths }: MapFiles, job: ImportJob): Promise<string | null> => {
+export const buildMap = async (
+    { file, tilesFile, scratchDir, placesFile }: MapFiles,
+    job: ImportJob
+): Promise<string | null> => {
     const pbfFile = await openPbfFile(file)
     const failure = new AbortController()
     const fail = (error: unknown): void => failure.abort(error)
@@ -20,9 +23,9 @@ export const buildMap = async ({ file, tileDir, ...paths }: MapFiles, job: Impor
     let tiles = Promise.resolve()
     // Valhalla starts second, because it crashes on a bad file without saying what is wrong.
     const onSound = (): void => {
-        tiles = buildTiles(file, tileDir, both).catch(fail)
+        tiles = buildTiles({ file, scratchDir, tilesFile }, both).catch(fail)
     }
-    await buildPlaces({ file: pbfFile, ...paths, onSound }, both).catch(fail)
+    await buildPlaces({ file: pbfFile, scratchDir, placesFile, onSound }, both).catch(fail)
     await tiles
     await pbfFile.close()
     both.signal.throwIfAborted()

@@ -1,10 +1,13 @@
 import { spawn } from 'node:child_process'
 import { once } from 'node:events'
-import { existsSync } from 'node:fs'
+import { createWriteStream, existsSync } from 'node:fs'
 import { readdir, rm, statfs } from 'node:fs/promises'
 import { createRequire } from 'node:module'
 import { dirname, join } from 'node:path'
 import { createInterface } from 'node:readline'
+import { pipeline } from 'node:stream/promises'
+
+import { packTar } from 'modern-tar/fs'
 
 import { DISK_FULL, INTERRUPTED, NO_ROADS } from './import-failure.ts'
 import type { ImportJob } from './import-job.ts'
@@ -38,7 +41,7 @@ const findBuilder = (): string => {
     return builder
 }
 
-export const buildTiles = async (file: string, tileDir: string, { onProgress, signal }: ImportJob): Promise<void> => {
+const runBuilder = async (file: string, tileDir: string, { onProgress, signal }: ImportJob): Promise<void> => {
     signal.throwIfAborted()
     const config = { mjolnir: { tile_dir: tileDir, ...OPTIONS }, logging: { type: 'std_err', color: false } }
     const builder = spawn(findBuilder(), ['--inline-config', JSON.stringify(config), '--end', 'validate', file], {
@@ -64,7 +67,16 @@ export const buildTiles = async (file: string, tileDir: string, { onProgress, si
     if (builder.signalCode === 'SIGKILL') throw new Error('the road builder was killed, probably for lack of memory')
     if (builder.signalCode === 'SIGINT' || builder.signalCode === 'SIGTERM') throw new Error(INTERRUPTED)
     if (builder.exitCode !== 0) throw new Error(`the road builder failed (${lastLine})`)
+}
+
+export const buildTiles = async (
+    { file, scratchDir, tilesFile }: Record<'file' | 'scratchDir' | 'tilesFile', string>,
+    job: ImportJob
+): Promise<void> => {
+    const tileDir = join(scratchDir, 'tiles')
+    await runBuilder(file, tileDir, job)
     const written = await readdir(tileDir, { recursive: true })
     if (!written.some((name) => name.endsWith('.gph'))) throw new Error(NO_ROADS)
     for (const name of written.filter((each) => each.endsWith('.bin'))) await rm(join(tileDir, name))
+    await pipeline(packTar(tileDir), createWriteStream(tilesFile), { signal: job.signal })
 }

@@ -44,14 +44,14 @@ const replaceMap = async (mapDir: string, source: MapSource, job: ImportJob): Pr
         await writeManifest(mapDir, { ...current, origin })
         return mapIn(mapDir, current)
     }
-    const { tileDir, placesFile } = mapIn(mapDir, { folder, mapDate: null })
-    const mapDate = await buildMap({ file, scratchDir, tileDir, placesFile }, job)
+    const { tilesFile, placesFile } = mapIn(mapDir, { folder, mapDate: null })
+    const mapDate = await buildMap({ file, scratchDir, tilesFile, placesFile }, job)
     await rm(scratchDir, { recursive: true })
     await flushFolder(join(mapDir, folder))
     job.signal.throwIfAborted()
     await writeManifest(mapDir, { folder, previousFolder: current?.folder ?? null, mapDate, origin })
     job.onProgress('The map is imported')
-    return { tileDir, placesFile, mapDate }
+    return { tilesFile, placesFile, mapDate }
 }
 
 const importOnce = async (mapDir: string, source: MapSource, job: ImportJob): Promise<ImportedMap> => {

@@ -16,7 +16,7 @@ const MANIFEST_FILE = 'imported-map.json'
 const IMPORT_FOLDER = /^import-[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/
 
 export interface ImportedMap {
-    tileDir: string
+    tilesFile: string
     placesFile: string
     mapDate: string | null
 }
@@ -31,7 +31,7 @@ const manifestSchema = z.object({
 type Manifest = z.infer<typeof manifestSchema>
 
 export const mapIn = (mapDir: string, { folder, mapDate }: Pick<Manifest, 'folder' | 'mapDate'>): ImportedMap => ({
-    tileDir: join(mapDir, folder, 'tiles'),
+    tilesFile: join(mapDir, folder, 'tiles.tar'),
     placesFile: join(mapDir, folder, 'places.sqlite'),
     mapDate,
 })
@@ -40,8 +40,8 @@ export const readManifest = (mapDir: string): Promise<Manifest | null> =>
     readValid(join(mapDir, MANIFEST_FILE), manifestSchema)
 
 export const isUsable = (mapDir: string, manifest: Manifest): boolean => {
-    const { tileDir, placesFile } = mapIn(mapDir, manifest)
-    return manifest.format === MAP_FORMAT && existsSync(tileDir) && existsSync(placesFile)
+    const { tilesFile, placesFile } = mapIn(mapDir, manifest)
+    return manifest.format === MAP_FORMAT && existsSync(tilesFile) && existsSync(placesFile)
 }
 
 export const findImportedMap = async (mapDir: string): Promise<ImportedMap | null> => {

@@ -5,8 +5,6 @@ export const MAX_AVOIDED_PLACES = 200
 
 // More than seven points anywhere on earth can add up to, so that one far away is refused as off the map.
 const MAX_ROUTE_M = 150_000_000
-// Each of libuv's threads holds a cache of its own.
-const TILE_CACHE_BYTES = 150_000_000
 
 const costingLimits = {
     max_distance: MAX_ROUTE_M,
@@ -23,10 +21,11 @@ const hierarchyLimits = (regionalM: number): ValhallaConfig => ({
 })
 
 /** Valhalla refuses to start without the settings of services that we never call, hence the zeros. */
-export const engineConfig = (tileDir: string): ValhallaConfig => ({
+export const engineConfig = (tilesFile: string): ValhallaConfig => ({
     // Its log would hold coordinates.
     logging: { type: '' },
-    mjolnir: { tile_dir: tileDir, max_cache_size: TILE_CACHE_BYTES, use_lru_mem_cache: true },
+    // An archive is mapped into memory and shared. From a folder, each thread would read and keep its own copies.
+    mjolnir: { tile_extract: tilesFile },
     loki: {
         actions: ['route', 'trace_attributes'],
         use_connectivity: false,
