@@ -4,7 +4,7 @@ import { constants, crc32, deflateRaw, deflateRawSync } from 'node:zlib'
 import type { LatLon, RouteCheckAnswer, RouteItem, RouteResult } from '@motorway-traffic/shared'
 
 import { memoByIdentity } from '../../common/memo-by-identity.ts'
-import { toSteps } from '../../common/rounding.ts'
+import { roundPosition } from '../../common/rounding.ts'
 
 const GZIP_HEADER = Buffer.from([0x1f, 0x8b, 8, 0, 0, 0, 0, 0, 0, 0xff])
 const LEVEL = 1
@@ -27,18 +27,11 @@ export type PackedAnswer = Omit<RouteCheckAnswer, 'route'> & {
 
 const fieldsOf = (value: object): string => JSON.stringify(value).slice(1, -1)
 
-// Whole numbers print several times faster than fractions, and 5093836e-5 is JSON for 50.93836.
-const vertexJson = ({ lat, lon }: LatLon): string => `{"lat":${toSteps(lat)}e-5,"lon":${toSteps(lon)}e-5}`
-
 /** The polyline is much of an answer and the same at any time, so it is written and compressed once for a route. */
-export const packPolyline = async (polyline: readonly LatLon[]): Promise<PackedPolyline> => {
-    const bytes = Buffer.from(`{"route":{"polyline":[${polyline.map(vertexJson).join()}],`, 'latin1')
-    const deflated = await deflate(bytes, {
-        level: LEVEL,
-        finishFlush: constants.Z_SYNC_FLUSH,
-        chunkSize: POLYLINE_CHUNK_BYTES,
-    })
-    return { deflated, crc: crc32(bytes), length: bytes.length }
+export const packPolyline = (polyline: readonly LatLon[]): Promise<PackedPolyline> => {
+    const bytes = Buffer.from(`{"route":{"polyline":${JSON.stringify(polyline.map(roundPosition))},`, 'latin1')
+    const options = { level: LEVEL, finishFlush: constants.Z_SYNC_FLUSH, chunkSize: POLYLINE_CHUNK_BYTES }
+    return deflate(bytes, options).then((deflated) => ({ deflated, crc: crc32(bytes), length: bytes.length }))
 }
 
 const itemBytes = memoByIdentity((item: RouteItem['item']) => Buffer.from(`"item":${JSON.stringify(item)}}`))

@@ -47,7 +47,7 @@ export const widened = ({ minX, minY, maxX, maxY }: Bounds, marginM: number): Bo
 const overlap = (first: Bounds, second: Bounds): boolean =>
     first.minX <= second.maxX && first.maxX >= second.minX && first.minY <= second.maxY && first.maxY >= second.minY
 
-const spans = (values: readonly number[], segment: number, min: number, max: number): boolean => {
+const spans = (values: Float64Array, segment: number, min: number, max: number): boolean => {
     const from = values[segment] ?? NaN
     const to = values[segment + 1] ?? NaN
     return (from >= min || to >= min) && (from <= max || to <= max)

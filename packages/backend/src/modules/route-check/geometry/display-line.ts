@@ -12,7 +12,10 @@ const MAX_SEGMENT_M = 395
 /** The polyline that clients get: no more vertices than a map needs, yet one near every place on the route. */
 export const displayLine = ({ lats, lons }: Path): LatLon[] => {
     const metresEast = metresPerDegreeEast(lats[0] ?? 0)
-    const projected = lats.map((lat, vertex) => ({ x: (lons[vertex] ?? NaN) * metresEast, y: lat * METRES_PER_DEGREE }))
+    const projected = []
+    for (let vertex = 0; vertex < lats.length; vertex += 1) {
+        projected.push({ x: (lons[vertex] ?? NaN) * metresEast, y: (lats[vertex] ?? NaN) * METRES_PER_DEGREE })
+    }
     const line: LatLon[] = []
     let last: LatLon | undefined
     for (const { x, y } of simplify(projected, TOLERANCE_M, true)) {

@@ -18,8 +18,8 @@ export interface RouteLine {
     track: Track
     roadways: Roadway[]
     /** Where and when each edge begins, and the last one ends. */
-    edgesM: readonly number[]
-    edgesS: readonly number[]
+    edgesM: Float64Array
+    edgesS: Float64Array
     /** Every motorway driven, in driving order. */
     roads: string[]
     legStartsM: number[]
@@ -30,7 +30,7 @@ const continues = (roadway: Roadway, { kind, roadIds }: RouteEdge): boolean =>
     roadway.roadIds.length === roadIds.length &&
     roadway.roadIds.every((roadId, index) => roadId === roadIds[index])
 
-const roadwaysOf = (edges: readonly RouteEdge[], edgesM: readonly number[]): Roadway[] => {
+const roadwaysOf = (edges: readonly RouteEdge[], edgesM: Float64Array): Roadway[] => {
     const roadways: Roadway[] = []
     edges.forEach((edge, index) => {
         const last = roadways.at(-1)
@@ -44,13 +44,13 @@ const roadwaysOf = (edges: readonly RouteEdge[], edgesM: readonly number[]): Roa
 export const measureRoute = ({ path, edges, durationS, legStarts }: Route): RouteLine => {
     const track = measurePath(path)
     const distanceTo = (vertex: number): number => track.verticesM[vertex] ?? track.lengthM
-    const edgesM = edges.map(({ firstVertex }) => distanceTo(firstVertex)).concat(track.lengthM)
+    const edgesM = new Float64Array(edges.map(({ firstVertex }) => distanceTo(firstVertex)).concat(track.lengthM))
     const roadways = roadwaysOf(edges, edgesM)
     return {
         track,
         roadways,
         edgesM,
-        edgesS: edges.map(({ startS }) => startS).concat(durationS),
+        edgesS: new Float64Array(edges.map(({ startS }) => startS).concat(durationS)),
         roads: [...new Set(roadways.flatMap(({ roadIds }) => roadIds))],
         legStartsM: legStarts.map(distanceTo),
     }

@@ -1,20 +1,24 @@
 import type { LatLon } from '@motorway-traffic/shared'
 
 import { countWhile } from '../../../common/count-while.ts'
-import type { Path } from '../../../sources/map/routing/index.ts'
+import { blankPath, type Path } from '../../../sources/map/routing/index.ts'
 
 import { distanceBetween, pointBetween, type Vector, vectorBetween } from './plane.ts'
 
 /** A path measured in metres from its start. A segment has the number of the vertex at which it begins. */
 export interface Track extends Path {
-    verticesM: readonly number[]
+    verticesM: Float64Array
     lengthM: number
 }
 
-export const pathThrough = (points: readonly LatLon[]): Path => ({
-    lats: points.map(({ lat }) => lat),
-    lons: points.map(({ lon }) => lon),
-})
+export const pathThrough = (points: readonly LatLon[]): Path => {
+    const path = blankPath(points.length)
+    points.forEach(({ lat, lon }, vertex) => {
+        path.lats[vertex] = lat
+        path.lons[vertex] = lon
+    })
+    return path
+}
 
 export const vertexOf = ({ lats, lons }: Path, vertex: number): LatLon => ({
     lat: lats[vertex] ?? NaN,
@@ -25,7 +29,7 @@ export const headingOf = (path: Path, segment: number): Vector =>
     vectorBetween(vertexOf(path, segment), vertexOf(path, segment + 1))
 
 export const measurePath = (path: Path): Track => {
-    const verticesM = path.lats.slice().fill(0)
+    const verticesM = new Float64Array(path.lats.length)
     let lengthM = 0
     for (let vertex = 1; vertex < verticesM.length; vertex += 1) {
         lengthM += distanceBetween(vertexOf(path, vertex - 1), vertexOf(path, vertex))
@@ -35,13 +39,13 @@ export const measurePath = (path: Path): Track => {
 }
 
 /** The interval between rising marks that holds `value`, or else the nearest. Repeated marks make no interval. */
-export const intervalAt = (marks: readonly number[], value: number): number => {
+export const intervalAt = (marks: Float64Array, value: number): number => {
     const within = Math.max(Number.MIN_VALUE, Math.min(value, marks.at(-1) ?? 0))
     return countWhile(marks.length - 2, (interval) => (marks[interval + 1] ?? Infinity) < within)
 }
 
 /** How far `value` lies between a mark and the next, from 0 to 1. */
-export const shareOf = (marks: readonly number[], interval: number, value: number): number => {
+export const shareOf = (marks: Float64Array, interval: number, value: number): number => {
     const start = marks[interval] ?? 0
     const end = marks[interval + 1] ?? 0
     return end > start ? Math.min(1, Math.max(0, (value - start) / (end - start))) : 0

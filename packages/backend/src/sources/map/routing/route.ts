@@ -4,8 +4,8 @@ const SHAPE_PRECISION = 6
 
 /** A route has thousands of vertices. An object for each would keep the garbage collector busier than the matching. */
 export interface Path {
-    lats: readonly number[]
-    lons: readonly number[]
+    lats: Float64Array
+    lons: Float64Array
 }
 
 export interface RouteEdge {
@@ -31,13 +31,30 @@ export interface Route extends RouteLeg {
     legStarts: number[]
 }
 
+export const blankPath = (vertices: number): Path => ({
+    lats: new Float64Array(vertices),
+    lons: new Float64Array(vertices),
+})
+
 export const decodeShape = (shape: string): Path => {
     const pairs = polyline.decode(shape, SHAPE_PRECISION)
-    return { lats: pairs.map((pair) => pair[0]), lons: pairs.map((pair) => pair[1]) }
+    const path = blankPath(pairs.length)
+    pairs.forEach((pair, vertex) => {
+        path.lats[vertex] = pair[0]
+        path.lons[vertex] = pair[1]
+    })
+    return path
 }
 
 export const joinPaths = (paths: readonly Path[]): Path =>
-    paths.reduce((joined, { lats, lons }) => ({ lats: joined.lats.concat(lats), lons: joined.lons.concat(lons) }))
+    paths.reduce((first, second) => {
+        const joined = blankPath(first.lats.length + second.lats.length)
+        for (const axis of ['lats', 'lons'] as const) {
+            joined[axis].set(first[axis])
+            joined[axis].set(second[axis], first[axis].length)
+        }
+        return joined
+    })
 
 export const joinLegs = (legs: readonly RouteLeg[]): Route => {
     const route: Route = { path: joinPaths(legs.map(({ path }) => path)), edges: [], durationS: 0, legStarts: [] }
