@@ -5,7 +5,7 @@ import type { Router } from '../../sources/map/routing/index.ts'
 
 import { type PackedPolyline, packPolyline } from './answer-body.ts'
 import { displayLine } from './geometry/display-line.ts'
-import { measureRoute, type RouteLine, secondsAt } from './geometry/route-line.ts'
+import { measureRoute, type RouteLine } from './geometry/route-line.ts'
 import type { TownFinder } from './matching/by-direction.ts'
 import type { EntryIndex } from './matching/entry-index.ts'
 import { createRouteMatcher } from './matching/route-matcher.ts'
@@ -23,7 +23,7 @@ export interface PlannedRoute {
 /** Null when there is no way. */
 type RoutePlanner = (points: readonly LatLon[], avoid?: readonly LatLon[]) => Promise<PlannedRoute | null>
 
-// A route's memory grows with its length, by up to about 500 bytes a kilometre.
+// A route's memory grows with its length. This is room for about 400 long ones.
 const MAX_CACHED_KM = 200_000
 const OVERHEAD_KM = 50
 
@@ -50,7 +50,7 @@ export const createRoutePlanner = (router: Router, index: EntryIndex, findTown: 
         ])
         const planned = {
             distanceM: Math.round(line.track.lengthM),
-            durationS: Math.round(secondsAt(line, Infinity)),
+            durationS: Math.round(line.durationS),
             roads: line.roads,
             polyline,
             line,

@@ -32,7 +32,8 @@ const closedPlaces = ({ route, items }: Trip): LatLon[] =>
             )
         })
 
-const vertexKeys = (track: Track): string[] => Array.from(track.lats, (_, vertex) => positionKey(vertexOf(track, vertex)))
+const vertexKeys = (track: Track): string[] =>
+    Array.from(track.lats, (_, vertex) => positionKey(vertexOf(track, vertex)))
 
 const deviationsFrom = (usual: Track, round: Track): Stretch[] => {
     const usualVertices = new Set(vertexKeys(usual))

@@ -20,6 +20,7 @@ export interface RouteLine {
     /** Where and when each edge begins, and the last one ends. */
     edgesM: Float64Array
     edgesS: Float64Array
+    durationS: number
     /** Every motorway driven, in driving order. */
     roads: string[]
     legStartsM: number[]
@@ -51,6 +52,7 @@ export const measureRoute = ({ path, edges, durationS, legStarts }: Route): Rout
         roadways,
         edgesM,
         edgesS: new Float64Array(edges.map(({ startS }) => startS).concat(durationS)),
+        durationS,
         roads: [...new Set(roadways.flatMap(({ roadIds }) => roadIds))],
         legStartsM: legStarts.map(distanceTo),
     }

@@ -1,10 +1,10 @@
 import type { Report } from '@motorway-traffic/shared'
 
 import type { Approach, Vicinity } from '../geometry/approaches.ts'
-import { measurePath, pathThrough, type Track } from '../geometry/track.ts'
+import type { Track } from '../geometry/track.ts'
 
 import { type Encounter, encounterAt } from './encounter.ts'
-import { type Sense, type Touch, findTouch } from './line-touches.ts'
+import { findTouch, type Sense, type Touch } from './line-touches.ts'
 
 const SAME_ROADWAY_M = 8
 // Roadways that fork or merge lie on top of each other for a while.
@@ -78,8 +78,7 @@ const encounterAgainst = (vicinity: Vicinity, track: Track): Encounter[] => {
 }
 
 /** Matches a report's line to the route by overlap and heading. */
-export const encountersByLine = (vicinity: Vicinity, report: Report): Encounter[] => {
-    const track = measurePath(pathThrough(report.extentCoords))
+export const encountersByLine = (vicinity: Vicinity, report: Report, track: Track): Encounter[] => {
     const driven = encountersAlong(vicinity, report, track)
     return driven.length > 0 || report.onRamp ? driven : encounterAgainst(vicinity, track)
 }

@@ -1,10 +1,10 @@
 import { type FeedEntry, isReportEntry, type LatLon } from '@motorway-traffic/shared'
 
 import type { Path } from '../../../sources/map/routing/index.ts'
-import { type Bounds, type Patch, patchesOf, patchOf, segmentsWithin, widened } from '../geometry/bounds.ts'
+import { type Patch, patchesOf, patchOf, segmentsWithin, widened } from '../geometry/bounds.ts'
 import { agreement, distanceBetween } from '../geometry/plane.ts'
 import { NEARBY_M } from '../geometry/route-line.ts'
-import { headingOf, pathThrough } from '../geometry/track.ts'
+import { headingOf, measurePath, pathThrough, type Track } from '../geometry/track.ts'
 
 import { REBUILT_M } from './line-touches.ts'
 
@@ -12,35 +12,37 @@ const SEGMENTS_PER_BOX = 4
 // A line that we drive is this close to parallel somewhere, even on a loop.
 const PARALLEL = Math.cos(Math.PI / 12)
 
-/** An area in which a route could meet the entry. */
-export interface EntryBox extends Bounds {
+/** An area in which a route could meet the entry. It holds what a search asks of it, as entries lie far apart in memory. */
+export interface EntryBox extends Patch {
     entry: FeedEntry
     roadId: string
-    /** The part of a report's line that the box is drawn round, if any. */
-    line: Path | null
-    firstVertex: number
-    lastVertex: number
+    /** The report's line, of which the box covers these vertices. */
+    extent: Track | null
+    /** Whether it matters only to routes on its own motorway. */
+    isRoadside: boolean
 }
 
 /** A line can be 65 km long, so it is boxed part by part. */
 export const boxesOf = (entry: FeedEntry): EntryBox[] => {
-    const box = (patch: Patch, marginM: number, line: Path | null = null): EntryBox => {
+    const report = isReportEntry(entry) ? entry.item : null
+    const extent = report?.extentKind === 'line' ? measurePath(pathThrough(report.extentCoords)) : null
+    const box = (patch: Patch, marginM: number, isRoadside: boolean): EntryBox => {
         const { minX, minY, maxX, maxY } = widened(patch, marginM)
         const { firstVertex, lastVertex } = patch
-        return { minX, minY, maxX, maxY, entry, roadId: entry.item.roadId, line, firstVertex, lastVertex }
+        return { minX, minY, maxX, maxY, firstVertex, lastVertex, entry, roadId: entry.item.roadId, extent, isRoadside }
     }
-    const around = (corners: readonly LatLon[], marginM: number): EntryBox =>
-        box(patchOf(pathThrough(corners)), marginM)
-    if (!isReportEntry(entry)) return [around([entry.item], NEARBY_M)]
+    const beside = (point: LatLon): EntryBox => box(patchOf(pathThrough([point])), NEARBY_M, true)
+    if (report === null) return [beside(entry.item)]
 
-    const { extentCoords, extentKind } = entry.item
-    const last = extentCoords.at(-1) ?? entry.item
+    const last = report.extentCoords.at(-1) ?? report
     // Between two bare end points, the road may swing wide of the straight line.
-    if (extentKind !== 'line') return [around([entry.item, last], NEARBY_M + distanceBetween(entry.item, last) / 2)]
-
-    const line = pathThrough(extentCoords)
-    const parts = patchesOf(line, SEGMENTS_PER_BOX).map((part) => box(part, REBUILT_M, line))
-    return [around([entry.item], NEARBY_M), around([last], NEARBY_M), ...parts]
+    if (extent === null)
+        return [box(patchOf(pathThrough([report, last])), NEARBY_M + distanceBetween(report, last) / 2, false)]
+    return [
+        beside(report),
+        beside(last),
+        ...patchesOf(extent, SEGMENTS_PER_BOX).map((part) => box(part, REBUILT_M, false)),
+    ]
 }
 
 const runsAlong = (line: Path, segment: number, route: Path, patch: Patch): boolean =>
@@ -49,10 +51,11 @@ const runsAlong = (line: Path, segment: number, route: Path, patch: Patch): bool
     )
 
 /** A quick test for items of motorways that the route does not use: they are listed only if it drives them. */
-export const mayBeDriven = ({ entry, line, firstVertex, lastVertex }: EntryBox, route: Path, patch: Patch): boolean => {
-    if (line === null) return isReportEntry(entry) && entry.item.extentKind !== 'line'
-    for (let segment = firstVertex; segment < lastVertex; segment += 1) {
-        if (runsAlong(line, segment, route, patch)) return true
+export const mayBeDriven = (box: EntryBox, route: Path, patch: Patch): boolean => {
+    if (box.isRoadside || segmentsWithin(route, [patch], box).length === 0) return false
+    if (box.extent === null) return true
+    for (let segment = box.firstVertex; segment < box.lastVertex; segment += 1) {
+        if (runsAlong(box.extent, segment, route, patch)) return true
     }
     return false
 }

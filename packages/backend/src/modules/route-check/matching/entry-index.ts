@@ -1,21 +1,29 @@
 import type { FeedEntry } from '@motorway-traffic/shared'
 import RBush from 'rbush'
 
-import { addToGroup } from '../../../common/collections.ts'
 import type { FeedChange } from '../../../sources/operator/feed.ts'
 import { type Patch, patchesOf } from '../geometry/bounds.ts'
 import type { RouteLine } from '../geometry/route-line.ts'
+import type { Track } from '../geometry/track.ts'
 
 import { boxesOf, type EntryBox, mayBeDriven } from './entry-boxes.ts'
 
 const SEGMENTS_PER_PATCH = 12
 
+/** An entry that may be near a route. */
+export interface Neighbour {
+    entry: FeedEntry
+    /** A report's own line, if it has one. */
+    extent: Track | null
+    /** The part of the route that it is near. */
+    patches: Patch[]
+}
+
 export interface EntryIndex {
     apply: (change: FeedChange) => void
     /** Grows with every change. */
     revision: () => number
-    /** The entries that may be near the route, each with the part of the route that it is near. */
-    near: (line: RouteLine) => Map<FeedEntry, Patch[]>
+    near: (line: RouteLine) => Neighbour[]
 }
 
 /** The whole network by position, because a report may lie on another road than the one it is filed under. */
@@ -35,14 +43,17 @@ export const createEntryIndex = (): EntryIndex => {
         },
         revision: () => revision,
         near: ({ track, roads }) => {
-            const found = new Map<FeedEntry, Patch[]>()
+            const found = new Map<FeedEntry, Neighbour>()
             for (const patch of patchesOf(track, SEGMENTS_PER_PATCH)) {
                 for (const box of tree.search(patch)) {
                     if (!roads.includes(box.roadId) && !mayBeDriven(box, track, patch)) continue
-                    if (found.get(box.entry)?.at(-1) !== patch) addToGroup(found, box.entry, patch)
+                    const { entry, extent } = box
+                    const known = found.get(entry)
+                    if (known === undefined) found.set(entry, { entry, extent, patches: [patch] })
+                    else if (known.patches.at(-1) !== patch) known.patches.push(patch)
                 }
             }
-            return found
+            return [...found.values()]
         },
     }
 }

@@ -43,6 +43,7 @@ export const findTouch = (
     let atM = 0
     for (let segment = 0; segment < verticesM.length - 1; segment += 1) {
         const endM = verticesM[segment + 1] ?? 0
+        // No sample falls on this segment, or the line starts with a repeated vertex.
         if (atM > endM || endM === 0) continue
         const near = segmentsWithin(line.track, patches, widened(patchOf(track, segment, segment + 1), REBUILT_M))
         const heading = headingOf(track, segment)

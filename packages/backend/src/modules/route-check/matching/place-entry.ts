@@ -3,16 +3,23 @@ import { type FeedEntry, isReportEntry, type PlacedEntry, type Relevance, type R
 import { leastBy } from '../../../common/collections.ts'
 import { approachesTo, type Vicinity } from '../geometry/approaches.ts'
 import { NEARBY_M, roadwayAt, type RouteLine, secondsAt } from '../geometry/route-line.ts'
+import type { Track } from '../geometry/track.ts'
 
 import type { TownFinder } from './by-direction.ts'
 import { encountersByEnds, encountersEndToEnd, hasDistinctEnds } from './by-ends.ts'
 import { encountersByLine } from './by-line.ts'
 import { encountersAtJunction, encountersByPoint, encountersWithSite } from './by-point.ts'
 import { type Encounter, encounterAt } from './encounter.ts'
+import type { Neighbour } from './entry-index.ts'
 
-const encountersWithReport = (vicinity: Vicinity, report: Report, findTown: TownFinder): Encounter[] => {
-    if (report.extentKind === 'line') {
-        const found = encountersByLine(vicinity, report)
+const encountersWithReport = (
+    vicinity: Vicinity,
+    report: Report,
+    extent: Track | null,
+    findTown: TownFinder
+): Encounter[] => {
+    if (extent !== null) {
+        const found = encountersByLine(vicinity, report, extent)
         // A motorway that was moved after the map was made is still the same motorway.
         return found.length > 0 || report.onRamp ? found : encountersEndToEnd(vicinity, report)
     }
@@ -42,10 +49,14 @@ const placed = (line: RouteLine, entry: FeedEntry, encounter: Encounter, relevan
  * Once for each time that the route drives the item. An item that is not driven is listed if it starts within
  * 500 m and is filed under a motorway of the route. Times play no part yet, so all that is on our way `affects`.
  */
-export const placeEntry = (vicinity: Vicinity, entry: FeedEntry, findTown: TownFinder): PlacedEntry[] => {
-    const { line } = vicinity
+export const placeEntry = (
+    line: RouteLine,
+    { entry, extent, patches }: Neighbour,
+    findTown: TownFinder
+): PlacedEntry[] => {
+    const vicinity = { line, patches }
     const encounters = isReportEntry(entry)
-        ? encountersWithReport(vicinity, entry.item, findTown)
+        ? encountersWithReport(vicinity, entry.item, extent, findTown)
         : encountersWithSite(vicinity, entry.item, findTown)
     const driven = encounters.filter(({ side }) => side !== 'opposite')
     if (driven.length > 0) return driven.map((encounter) => placed(line, entry, encounter, 'affects'))

@@ -25,8 +25,9 @@ export const createRouteMatcher = (line: RouteLine, index: EntryIndex, findTown:
     const match = (): void => {
         const current = new Map<FeedEntry, PlacedEntry[]>()
         const byId = new Map<string, PlacedEntry[]>()
-        for (const [entry, patches] of index.near(line)) {
-            const placings = known.get(entry) ?? placeEntry({ line, patches }, entry, findTown)
+        for (const neighbour of index.near(line)) {
+            const { entry } = neighbour
+            const placings = known.get(entry) ?? placeEntry(line, neighbour, findTown)
             current.set(entry, placings)
             if (isBetterCopy(placings, byId.get(entry.item.id))) byId.set(entry.item.id, placings)
         }
