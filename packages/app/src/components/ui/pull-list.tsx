@@ -4,6 +4,8 @@ import { RefreshControl } from 'react-native'
 
 import { theme } from '../../theme'
 
+import { ListCell } from './list-cell'
+
 interface PullListProps<Item> extends FlashListProps<Item> {
     ref?: Ref<FlashListRef<Item>>
     busy: boolean
@@ -21,6 +23,7 @@ export const PullList = <Item,>({ busy, refresh, ...list }: PullListProps<Item>)
     }
     return (
         <FlashList
+            CellRendererComponent={ListCell}
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="on-drag"
             // Or a banner that appears above the first row would be scrolled out of sight.
