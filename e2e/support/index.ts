@@ -20,7 +20,7 @@ export const appForFile = async (options: TestBackendOptions = {}) => {
     const browser = await launchChromium()
     afterAll(() => browser.close())
 
-    /** A fresh install. A page error, a CSP violation or a request to another host fails the test. */
+    /** A fresh install. An error, a CSP violation or a request to another host fails the test. */
     const openApp = async (phone?: BrowserContextOptions) => {
         const { page, problems } = await newPhone(browser, backend.url, phone)
         onTestFinished(async () => {

@@ -19,6 +19,11 @@ export const newPhone = async (browser: Browser, backendUrl: string, options: Br
     const problems: string[] = []
     context.setDefaultTimeout(20_000)
     context.on('weberror', (error) => problems.push(`Page error: ${error.error().stack}`))
+    // React only logs an error that a screen's guard has caught.
+    context.on('console', (message) => {
+        const isFailedRequest = message.text().startsWith('Failed to load resource')
+        if (message.type() === 'error' && !isFailedRequest) problems.push(`Logged error: ${message.text()}`)
+    })
     await context.exposeFunction('reportViolation', (what: string) => problems.push(`CSP violation: ${what}`))
     await context.addInitScript(
         `addEventListener('securitypolicyviolation', (e) => reportViolation(e.violatedDirective + ' ' + e.blockedURI))`
