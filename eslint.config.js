@@ -36,7 +36,7 @@ export default defineConfig(
                 {
                     basePath: import.meta.dirname,
                     zones: [
-                        ...oneWay('packages/shared/src', ['rules', 'contract']),
+                        ...oneWay('packages/shared/src', ['rules', 'geometry', 'contract', 'common']),
                         ...oneWay('packages/backend/src', ['command', 'http', 'modules', 'sources', 'common']),
                         ...oneWay('packages/app/src', ['screens', 'components', 'hooks', 'stores', 'api', 'lib']),
                         { target: 'packages/shared', from: ['packages/app', 'packages/backend'] },

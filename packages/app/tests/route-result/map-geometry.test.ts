@@ -5,7 +5,7 @@ import { fitCamera, fromWorld, isInView, toScreen, toWorld, zoomBy } from '../..
 import { clusterMarkers } from '../../src/components/map/clusters'
 import type { MapMarker } from '../../src/components/map/map-scene'
 import { placeNames } from '../../src/components/map/place-names'
-import { measureLine, stretchOf } from '../../src/components/route-result/route-geometry'
+import { stretchOf } from '../../src/components/route-result/route-geometry'
 
 const FRAME = { width: 360, height: 675, top: 60, bottom: 405 }
 const HAMBURG = { lat: 53.55, lon: 9.99 }
@@ -82,7 +82,7 @@ describe('400 markers', () => {
 
 test('a stretch is cut from the line by distance, also past repeated vertices and beyond the end', () => {
     const at = (lat: number) => ({ lat, lon: 8 })
-    const line = measureLine({ polyline: [50, 51, 51, 52].map(at), distanceM: 200 })
+    const line = { polyline: [50, 51, 51, 52].map(at), distanceM: 200 }
     expect(stretchOf(line, 50, 175)).toEqual([50.5, 51, 51, 51.75].map(at))
     expect(stretchOf(line, 150, 999).at(-1)).toEqual(at(52))
 })

@@ -1,7 +1,6 @@
-import { DAY_MS, MINUTE_MS, SECOND_MS } from '@motorway-traffic/shared'
+import { DAY_MS, distanceBetween, MINUTE_MS, pointBetween, SECOND_MS } from '@motorway-traffic/shared'
 import { describe, expect, onTestFinished, test } from 'vitest'
 
-import { distanceBetween, pointBetween } from '../../src/modules/route-check/geometry/plane.ts'
 import { backendForFile, movableClock } from '../support/index.ts'
 import { onRecording } from '../support/recordings.ts'
 

@@ -1,7 +1,6 @@
-import { DAY_MS, routeCheckAnswerSchema } from '@motorway-traffic/shared'
+import { DAY_MS, distanceBetween, routeCheckAnswerSchema } from '@motorway-traffic/shared'
 import { describe, expect, test } from 'vitest'
 
-import { distanceBetween } from '../../src/modules/route-check/geometry/plane.ts'
 import { checkTrip } from '../stand-in/trips.ts'
 import { backendForFile, movableClock } from '../support/index.ts'
 import { KOELN_TO_BERLIN } from '../support/requests.ts'

@@ -1,9 +1,7 @@
-import { SECTION_OF_KIND } from '@motorway-traffic/shared'
+import { METRES_PER_DEGREE, metresPerDegreeEast, pathThrough, SECTION_OF_KIND } from '@motorway-traffic/shared'
 
 import { inventedReport } from '../../../shared/tests/invented-report.ts'
-import { METRES_PER_DEGREE, metresPerDegreeEast } from '../../src/modules/route-check/geometry/plane.ts'
 import { measureRoute } from '../../src/modules/route-check/geometry/route-line.ts'
-import { pathThrough } from '../../src/modules/route-check/geometry/track.ts'
 import { createEntryIndex } from '../../src/modules/route-check/matching/entry-index.ts'
 import { createRouteMatcher } from '../../src/modules/route-check/matching/route-matcher.ts'
 

@@ -1,4 +1,4 @@
-import { sum } from './sum.ts'
+import { sum } from '../common/sum.ts'
 
 export interface Delay {
     alongM: number

@@ -1,12 +1,11 @@
-import type { LatLon } from '@motorway-traffic/shared'
+import { type LatLon, memoByIdentity } from '@motorway-traffic/shared'
 
-import { onceForEach } from '../../lib/once-for-each'
 import { sizes } from '../../theme'
 
 const WORLD_POINTS_AT_ZOOM_0 = 256
 export const MIN_ZOOM = 3
 export const MAX_ZOOM = 16
-export const DEGREE = Math.PI / 180
+const DEGREE = Math.PI / 180
 
 export interface Xy {
     x: number
@@ -31,7 +30,7 @@ export const toWorld = ({ lat, lon }: LatLon): Xy => ({
     y: 0.5 - Math.atanh(Math.sin(lat * DEGREE)) / (2 * Math.PI),
 })
 
-export const toWorldLine = onceForEach((positions: readonly LatLon[]) => positions.map(toWorld))
+export const toWorldLine = memoByIdentity((positions: readonly LatLon[]) => positions.map(toWorld))
 
 export const fromWorld = ({ x, y }: Xy): LatLon => ({
     lat: Math.atan(Math.sinh((0.5 - y) * 2 * Math.PI)) / DEGREE,

@@ -1,11 +1,10 @@
-import type { LatLon } from '@motorway-traffic/shared'
+import { type LatLon, memoByIdentity } from '@motorway-traffic/shared'
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 import Svg, { G, Path } from 'react-native-svg'
 import simplify from 'simplify-js'
 import germany from 'world-countries/data/deu.geo.json'
 
-import { onceForEach } from '../../lib/once-for-each'
 import { sizes, theme } from '../../theme'
 
 import { type Camera, type Frame, scaleAt, toScreen, toWorld, toWorldLine, type Xy } from './camera'
@@ -28,7 +27,7 @@ const toPath = (line: readonly Xy[], level: number): string => {
         .join('L')}`
 }
 
-const pathsOf = onceForEach<readonly LatLon[], Map<number, string>>(() => new Map())
+const pathsOf = memoByIdentity<readonly LatLon[], Map<number, string>>(() => new Map())
 
 // The route's own line outlasts every chip and tick of the clock.
 const pathAt = (positions: readonly LatLon[], level: number): string => {

@@ -1,9 +1,8 @@
-import { type LatLon, SECOND_MS } from '@motorway-traffic/shared'
+import { type LatLon, memoByIdentity, SECOND_MS } from '@motorway-traffic/shared'
 import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react'
 import { StyleSheet } from 'react-native'
 import MapView, { type Camera as GoogleCamera, type LatLng, Polyline, PROVIDER_GOOGLE } from 'react-native-maps'
 
-import { onceForEach } from '../../lib/once-for-each'
 import { theme } from '../../theme'
 
 import { type Camera, fromWorld, isInView, MAX_ZOOM, MIN_ZOOM, toScreen, toWorld } from './camera'
@@ -17,7 +16,7 @@ const TIME_LIMIT_MS = 10 * SECOND_MS
 
 const toLatLng = ({ lat, lon }: LatLon): LatLng => ({ latitude: lat, longitude: lon })
 
-const toLatLngs = onceForEach((positions: readonly LatLon[]) => positions.map(toLatLng))
+const toLatLngs = memoByIdentity((positions: readonly LatLon[]) => positions.map(toLatLng))
 
 const toGoogleCamera = ({ zoom, ...centre }: Camera): GoogleCamera => ({
     center: toLatLng(fromWorld(centre)),

@@ -5,7 +5,7 @@ import type { Frame } from '../map/camera'
 import type { MapLine } from '../map/map-scene'
 import { SceneMap } from '../map/scene-map'
 
-import { measureLine } from './route-geometry'
+import type { DrawnRoute } from './route-geometry'
 import { colouredStretches, markersOf, positionsOf } from './route-scene'
 
 const NO_ROUTE = { polyline: [], distanceM: 0 }
@@ -13,7 +13,7 @@ const NO_ROUTE = { polyline: [], distanceM: 0 }
 interface RouteMapProps {
     tripId: string
     points: readonly RoutePoint[]
-    route: Pick<RouteResult, 'polyline' | 'distanceM'> | undefined
+    route: DrawnRoute | undefined
     /** The usual route, while a way round is shown. */
     bypassed: RouteResult['polyline'] | undefined
     items: readonly RouteItem[]
@@ -25,7 +25,8 @@ interface RouteMapProps {
 
 export const RouteMap = ({ tripId, points, route, bypassed, items, focus, ...map }: RouteMapProps): ReactElement => {
     const { polyline, distanceM } = route ?? NO_ROUTE
-    const line = measureLine({ polyline, distanceM })
+    // Taken apart, since the route is a new object whenever its times are judged again.
+    const line = { polyline, distanceM }
     const ways: MapLine[] = [
         { kind: 'bypassed', positions: bypassed ?? [] },
         { kind: 'route', positions: polyline },

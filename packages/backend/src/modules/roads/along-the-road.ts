@@ -1,6 +1,5 @@
-import type { FeedEntry, LatLon } from '@motorway-traffic/shared'
+import { type FeedEntry, type LatLon, memoByIdentity } from '@motorway-traffic/shared'
 
-import { memoByIdentity } from '../../common/memo-by-identity.ts'
 import { roughRuler } from '../../common/rough-ruler.ts'
 
 interface Spot {

@@ -1,9 +1,14 @@
 import { promisify } from 'node:util'
 import { constants, crc32, deflateRaw, deflateRawSync } from 'node:zlib'
 
-import type { LatLon, RouteCheckAnswer, RouteItem, RouteResult } from '@motorway-traffic/shared'
+import {
+    type LatLon,
+    memoByIdentity,
+    type RouteCheckAnswer,
+    type RouteItem,
+    type RouteResult,
+} from '@motorway-traffic/shared'
 
-import { memoByIdentity } from '../../common/memo-by-identity.ts'
 import { roundPosition } from '../../common/rounding.ts'
 
 const GZIP_HEADER = Buffer.from([0x1f, 0x8b, 8, 0, 0, 0, 0, 0, 0, 0xff])

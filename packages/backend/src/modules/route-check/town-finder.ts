@@ -1,9 +1,8 @@
-import type { Place } from '@motorway-traffic/shared'
+import { distanceBetween, type Place } from '@motorway-traffic/shared'
 import { LRUCache } from 'lru-cache'
 
 import type { PlaceIndex } from '../../sources/map/places/index.ts'
 
-import { distanceBetween } from './geometry/plane.ts'
 import type { TownFinder } from './matching/by-direction.ts'
 
 const MAX_SIGNED_DISTANCE_M = 300_000

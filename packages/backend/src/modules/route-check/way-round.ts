@@ -4,11 +4,13 @@ import {
     isReportEntry,
     type JudgedTrip,
     type LatLon,
+    positionAt,
     positionKey,
+    type Track,
+    vertexOf,
 } from '@motorway-traffic/shared'
 
 import { joinStretches, type Stretch } from './geometry/route-line.ts'
-import { positionAt, type Track, vertexOf } from './geometry/track.ts'
 import type { PlannedRoute } from './route-planner.ts'
 
 export interface Trip extends JudgedTrip {

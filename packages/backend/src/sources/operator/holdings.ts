@@ -1,8 +1,7 @@
-import type { FeedEntry, Section } from '@motorway-traffic/shared'
+import { type FeedEntry, memoByIdentity, type Section } from '@motorway-traffic/shared'
 
 import { toInstant } from '../../common/clock.ts'
 import type { Logger } from '../../common/logger.ts'
-import { memoByIdentity } from '../../common/memo-by-identity.ts'
 
 import { type ListEntries, type ListName, readList } from './adapter/read-list.ts'
 import { freeTruckSpaces, type TruckCounts } from './adapter/truck-counts.ts'

@@ -1,7 +1,13 @@
-import type { LatLon } from '@motorway-traffic/shared'
+import {
+    agreement,
+    type LatLon,
+    lengthOf,
+    METRES_PER_DEGREE,
+    metresPerDegreeEast,
+    type Vector,
+} from '@motorway-traffic/shared'
 
 import { type Patch, segmentsWithin, widened } from './bounds.ts'
-import { agreement, lengthOf, METRES_PER_DEGREE, metresPerDegreeEast, type Vector } from './plane.ts'
 import { NEARBY_M, type Roadway, roadwayAt, type RouteLine } from './route-line.ts'
 
 /** A route, and the part of it that comes near one item. */

@@ -1,6 +1,4 @@
-import type { Path } from '../../../sources/map/routing/index.ts'
-
-import { METRES_PER_DEGREE, metresPerDegreeEast } from './plane.ts'
+import { METRES_PER_DEGREE, metresPerDegreeEast, type Path } from '@motorway-traffic/shared'
 
 export interface Bounds {
     minX: number

@@ -1,9 +1,12 @@
-import type { LatLon } from '@motorway-traffic/shared'
+import {
+    distanceBetween,
+    type LatLon,
+    METRES_PER_DEGREE,
+    metresPerDegreeEast,
+    type Path,
+    pointBetween,
+} from '@motorway-traffic/shared'
 import simplify from 'simplify-js'
-
-import type { Path } from '../../../sources/map/routing/index.ts'
-
-import { distanceBetween, METRES_PER_DEGREE, metresPerDegreeEast, pointBetween } from './plane.ts'
 
 const TOLERANCE_M = 5
 // The contract says 400 m; rounding must not push a segment over it.

@@ -1,7 +1,6 @@
-import { countWhile } from '../../../common/count-while.ts'
-import type { Route, RouteEdge } from '../../../sources/map/routing/index.ts'
+import { countWhile, intervalAt, measurePath, shareOf, type Track } from '@motorway-traffic/shared'
 
-import { intervalAt, measurePath, shareOf, type Track } from './track.ts'
+import type { Route, RouteEdge } from '../../../sources/map/routing/index.ts'
 
 /** The rule for "on the route" is 500 m; the rest covers rounding in the polyline that clients get. */
 export const NEARBY_M = 510

@@ -1,8 +1,6 @@
-import type { LatLon, Report } from '@motorway-traffic/shared'
+import { agreement, type LatLon, lengthOf, positionAt, type Report, vectorBetween } from '@motorway-traffic/shared'
 
-import { agreement, lengthOf, vectorBetween } from '../geometry/plane.ts'
 import { roadwayAt, type RouteLine, stretchesOn } from '../geometry/route-line.ts'
-import { positionAt } from '../geometry/track.ts'
 
 import type { Side } from './encounter.ts'
 

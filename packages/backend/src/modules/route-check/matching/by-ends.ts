@@ -1,9 +1,7 @@
-import type { LatLon, Report } from '@motorway-traffic/shared'
+import { distanceBetween, type LatLon, positionAt, type Report } from '@motorway-traffic/shared'
 
 import { type Approach, approachesAbreast, approachesTo, type Vicinity } from '../geometry/approaches.ts'
-import { distanceBetween } from '../geometry/plane.ts'
 import { type RouteLine, type Stretch, stretchesOn } from '../geometry/route-line.ts'
-import { positionAt } from '../geometry/track.ts'
 
 import type { Encounter } from './encounter.ts'
 

@@ -1,7 +1,6 @@
-import type { Report } from '@motorway-traffic/shared'
+import type { Report, Track } from '@motorway-traffic/shared'
 
 import type { Approach, Vicinity } from '../geometry/approaches.ts'
-import type { Track } from '../geometry/track.ts'
 
 import { type Encounter, encounterAt } from './encounter.ts'
 import { findTouch, type Sense, type Touch } from './line-touches.ts'

@@ -1,10 +1,18 @@
-import { type FeedEntry, isReportEntry, type LatLon } from '@motorway-traffic/shared'
+import {
+    agreement,
+    distanceBetween,
+    type FeedEntry,
+    headingOf,
+    isReportEntry,
+    type LatLon,
+    measurePath,
+    type Path,
+    pathThrough,
+    type Track,
+} from '@motorway-traffic/shared'
 
-import type { Path } from '../../../sources/map/routing/index.ts'
 import { type Patch, patchesOf, patchOf, segmentsWithin, widened } from '../geometry/bounds.ts'
-import { agreement, distanceBetween } from '../geometry/plane.ts'
 import { NEARBY_M } from '../geometry/route-line.ts'
-import { headingOf, measurePath, pathThrough, type Track } from '../geometry/track.ts'
 
 import { REBUILT_M } from './line-touches.ts'
 

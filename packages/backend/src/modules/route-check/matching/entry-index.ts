@@ -1,10 +1,9 @@
-import type { FeedEntry } from '@motorway-traffic/shared'
+import type { FeedEntry, Track } from '@motorway-traffic/shared'
 import RBush from 'rbush'
 
 import type { FeedChange } from '../../../sources/operator/feed.ts'
 import { type Patch, patchesOf } from '../geometry/bounds.ts'
 import type { RouteLine } from '../geometry/route-line.ts'
-import type { Track } from '../geometry/track.ts'
 
 import { boxesOf, type EntryBox, mayBeDriven } from './entry-boxes.ts'
 

@@ -1,7 +1,7 @@
+import { agreement, headingOf, positionAt, type Track, type Vector } from '@motorway-traffic/shared'
+
 import { type Approach, approachesOver, type Vicinity } from '../geometry/approaches.ts'
 import { patchOf, segmentsWithin, widened } from '../geometry/bounds.ts'
-import { agreement, type Vector } from '../geometry/plane.ts'
-import { headingOf, positionAt, type Track } from '../geometry/track.ts'
 
 /** The operator's lines and the map agree to a few metres, except where a road has been rebuilt. */
 export const REBUILT_M = 60

@@ -1,9 +1,15 @@
-import { type FeedEntry, isReportEntry, type PlacedEntry, type Relevance, type Report } from '@motorway-traffic/shared'
+import {
+    type FeedEntry,
+    isReportEntry,
+    type PlacedEntry,
+    type Relevance,
+    type Report,
+    type Track,
+} from '@motorway-traffic/shared'
 
 import { leastBy } from '../../../common/collections.ts'
 import { approachesTo, type Vicinity } from '../geometry/approaches.ts'
 import { NEARBY_M, roadwayAt, type RouteLine, secondsAt } from '../geometry/route-line.ts'
-import type { Track } from '../geometry/track.ts'
 
 import type { TownFinder } from './by-direction.ts'
 import { encountersByEnds, encountersEndToEnd, hasDistinctEnds } from './by-ends.ts'

@@ -1,4 +1,4 @@
-import { countWhile } from '../../../common/count-while.ts'
+import { countWhile } from '@motorway-traffic/shared'
 
 const TERM_END = ' '
 const FIRST_LETTER = 'a'

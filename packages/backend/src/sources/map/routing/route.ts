@@ -1,12 +1,7 @@
 import polyline from '@mapbox/polyline'
+import { blankPath, type Path } from '@motorway-traffic/shared'
 
 const SHAPE_PRECISION = 6
-
-/** A route has thousands of vertices. An object for each would keep the garbage collector busier than the matching. */
-export interface Path {
-    lats: Float64Array
-    lons: Float64Array
-}
 
 export interface RouteEdge {
     /** The index in the path at which it begins. */
@@ -30,11 +25,6 @@ export interface Route extends RouteLeg {
     /** For each leg, the index in `path` at which it begins. */
     legStarts: number[]
 }
-
-export const blankPath = (vertices: number): Path => ({
-    lats: new Float64Array(vertices),
-    lons: new Float64Array(vertices),
-})
 
 export const decodeShape = (shape: string): Path => {
     const pairs = polyline.decode(shape, SHAPE_PRECISION)

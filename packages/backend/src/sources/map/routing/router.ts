@@ -1,4 +1,4 @@
-import type { LatLon } from '@motorway-traffic/shared'
+import type { LatLon, Path } from '@motorway-traffic/shared'
 import { Actor } from '@valhallajs/valhallajs'
 import PQueue from 'p-queue'
 
@@ -7,7 +7,7 @@ import { memoByValue } from '../../../common/memo-by-value.ts'
 import { engineConfig } from './engine-config.ts'
 import { findFault, type PointFault } from './find-fault.ts'
 import { findLegs, toLocation } from './find-legs.ts'
-import { decodeShape, joinLegs, joinPaths, type Path, type Route } from './route.ts'
+import { decodeShape, joinLegs, joinPaths, type Route } from './route.ts'
 import { traceLeg } from './trace-leg.ts'
 
 // libuv's pool is first come, first served. Handed every waiting search, it would run them all before any trace,

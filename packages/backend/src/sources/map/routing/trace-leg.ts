@@ -1,8 +1,9 @@
+import type { Path } from '@motorway-traffic/shared'
 import type { Actor } from '@valhallajs/valhallajs'
 
 import { isEngineError } from './engine-errors.ts'
 import type { Leg } from './find-legs.ts'
-import type { Path, RouteLeg } from './route.ts'
+import type { RouteLeg } from './route.ts'
 import { readTracedLeg, TRACED_ATTRIBUTES, type TracedLeg } from './trace-reader.ts'
 
 // Walking the edges is quick, but now and then fails or stops short where a leg begins or ends. Snapping is slow.

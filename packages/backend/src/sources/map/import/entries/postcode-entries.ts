@@ -1,4 +1,4 @@
-import type { LatLon } from '@motorway-traffic/shared'
+import { type LatLon, sum } from '@motorway-traffic/shared'
 
 import { groupBy } from '../../../../common/collections.ts'
 import type { NewEntry } from '../../places/entry.ts'
@@ -45,7 +45,7 @@ export const gatherPostcodes = (mentions: Iterable<Mention>, gazetteer: Gazettee
             const counts = group.map(({ count }) => count)
             const centre = centreOf(group, counts)
             const [city, town] = typeof place === 'string' ? [place, gazetteer.townAt(centre)] : [place?.name, place]
-            return { postcode, city, town, count: counts.reduce((sum, count) => sum + count), ...centre }
+            return { postcode, city, town, count: sum(counts), ...centre }
         })
         return withoutSlips(areas)
     })

@@ -1,4 +1,5 @@
-import { countWhile } from '../../../../common/count-while.ts'
+import { countWhile } from '@motorway-traffic/shared'
+
 import { createDiskBuckets } from '../disk-buckets.ts'
 import type { ReportProgress } from '../import-job.ts'
 

@@ -1,4 +1,5 @@
-import { memoByIdentity } from '../../../../common/memo-by-identity.ts'
+import { memoByIdentity } from '@motorway-traffic/shared'
+
 import { AREA_MARK, LONGEST_INDEXED_PREFIX } from '../terms.ts'
 import type { Vocabulary } from '../vocabulary.ts'
 

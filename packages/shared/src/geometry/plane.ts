@@ -1,4 +1,4 @@
-import type { LatLon } from '@motorway-traffic/shared'
+import type { LatLon } from '../contract/basics.ts'
 
 /** Metres east and north. Over a few kilometres the earth is flat enough. */
 export interface Vector {

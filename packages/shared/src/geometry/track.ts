@@ -1,32 +1,14 @@
-import type { LatLon } from '@motorway-traffic/shared'
+import { countWhile } from '../common/count-while.ts'
+import type { LatLon } from '../contract/basics.ts'
 
-import { countWhile } from '../../../common/count-while.ts'
-import { blankPath, type Path } from '../../../sources/map/routing/index.ts'
+import { type Path, vertexOf } from './path.ts'
+import { distanceBetween, pointBetween } from './plane.ts'
 
-import { distanceBetween, pointBetween, type Vector, vectorBetween } from './plane.ts'
-
-/** A path measured in metres from its start. A segment has the number of the vertex at which it begins. */
+/** A path measured in metres from its start. */
 export interface Track extends Path {
     verticesM: Float64Array
     lengthM: number
 }
-
-export const pathThrough = (points: readonly LatLon[]): Path => {
-    const path = blankPath(points.length)
-    points.forEach(({ lat, lon }, vertex) => {
-        path.lats[vertex] = lat
-        path.lons[vertex] = lon
-    })
-    return path
-}
-
-export const vertexOf = ({ lats, lons }: Path, vertex: number): LatLon => ({
-    lat: lats[vertex] ?? NaN,
-    lon: lons[vertex] ?? NaN,
-})
-
-export const headingOf = (path: Path, segment: number): Vector =>
-    vectorBetween(vertexOf(path, segment), vertexOf(path, segment + 1))
 
 export const measurePath = (path: Path): Track => {
     const verticesM = new Float64Array(path.lats.length)
@@ -40,7 +22,7 @@ export const measurePath = (path: Path): Track => {
 
 /** The interval between rising marks that holds `value`, or else the nearest. Repeated marks make no interval. */
 export const intervalAt = (marks: Float64Array, value: number): number => {
-    const within = Math.max(Number.MIN_VALUE, Math.min(value, marks.at(-1) ?? 0))
+    const within = Math.max(Number.MIN_VALUE, Math.min(value, marks[marks.length - 1] ?? 0))
     return countWhile(marks.length - 2, (interval) => (marks[interval + 1] ?? Infinity) < within)
 }
 
