@@ -3,7 +3,7 @@ import { routeCheckAnswerSchema } from '@motorway-traffic/shared'
 import { CITIES } from '../../src/sources/stand-in/map/place-table.ts'
 import type { TestBackend } from '../support/index.ts'
 
-const pointOf = (city: string) => {
+export const pointOf = (city: string) => {
     const [, lat, lon] = CITIES.find(([name]) => name === city)!
     return { lat, lon }
 }

@@ -62,7 +62,8 @@ export const engineConfig = (tilesFile: string): ValhallaConfig => ({
             search_radius: 15,
             turn_penalty_factor: 200,
         },
-        grid: { size: 500, cache_size: 1000 },
+        // Snapping is rare, so no thread keeps its grids.
+        grid: { size: 50, cache_size: 0 },
     },
     service_limits: {
         auto: costingLimits,

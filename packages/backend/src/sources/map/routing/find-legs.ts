@@ -4,9 +4,9 @@ import type { Actor, Query } from '@valhallajs/valhallajs'
 import { MAX_AVOIDED_PLACES } from './engine-config.ts'
 import { isEngineError } from './engine-errors.ts'
 
-export interface Leg {
+interface Leg {
     shape: string
-    summary: { time: number; length: number }
+    summary: { time: number }
 }
 
 // Valhalla gathers these for turn instructions even when none are asked for.

@@ -1,7 +1,4 @@
-import polyline from '@mapbox/polyline'
 import { blankPath, type Path } from '@motorway-traffic/shared'
-
-const SHAPE_PRECISION = 6
 
 export interface RouteEdge {
     /** The index in the path at which it begins. */
@@ -24,16 +21,6 @@ export interface RouteLeg {
 export interface Route extends RouteLeg {
     /** For each leg, the index in `path` at which it begins. */
     legStarts: number[]
-}
-
-export const decodeShape = (shape: string): Path => {
-    const pairs = polyline.decode(shape, SHAPE_PRECISION)
-    const path = blankPath(pairs.length)
-    pairs.forEach((pair, vertex) => {
-        path.lats[vertex] = pair[0]
-        path.lons[vertex] = pair[1]
-    })
-    return path
 }
 
 export const joinPaths = (paths: readonly Path[]): Path =>

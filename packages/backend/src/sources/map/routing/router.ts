@@ -2,12 +2,11 @@ import type { LatLon, Path } from '@motorway-traffic/shared'
 import { Actor } from '@valhallajs/valhallajs'
 import PQueue from 'p-queue'
 
-import { memoByValue } from '../../../common/memo-by-value.ts'
-
 import { engineConfig } from './engine-config.ts'
 import { findFault, type PointFault } from './find-fault.ts'
 import { findLegs, toLocation } from './find-legs.ts'
-import { decodeShape, joinLegs, joinPaths, type Route } from './route.ts'
+import { joinLegs, joinPaths, type Route } from './route.ts'
+import { decodeShape } from './shape.ts'
 import { traceLeg } from './trace-leg.ts'
 
 // libuv's pool is first come, first served. Handed every waiting search, it would run them all before any trace,
@@ -36,9 +35,9 @@ export const openRouter = (tilesFile: string): Router => {
                 throwOnTimeout: true,
             })
             if (found === null) return null
-            const decode = memoByValue(decodeShape)
-            const traced = Promise.all(found.map((leg) => traceLeg(engine, leg, decode))).then(joinLegs)
-            return { traced, path: joinPaths(found.map(({ shape }) => decode(shape))) }
+            const legs = found.map(({ shape, summary }) => ({ shape: decodeShape(shape), durationS: summary.time }))
+            const traced = legs.map(async ({ shape, durationS }) => ({ ...(await traceLeg(engine, shape)), durationS }))
+            return { path: joinPaths(legs.map(({ shape }) => shape.path)), traced: Promise.all(traced).then(joinLegs) }
         },
         findFault: (points) => findFault(engine, points.map(toLocation)),
     }

@@ -1,44 +1,53 @@
-import type { Path } from '@motorway-traffic/shared'
+import { measurePath, type Path } from '@motorway-traffic/shared'
 import type { Actor } from '@valhallajs/valhallajs'
 
 import { isEngineError } from './engine-errors.ts'
-import type { Leg } from './find-legs.ts'
-import type { RouteLeg } from './route.ts'
-import { readTracedLeg, TRACED_ATTRIBUTES, type TracedLeg } from './trace-reader.ts'
+import { joinLegs, type RouteLeg } from './route.ts'
+import { decodeShape, halvesOf, type Shape } from './shape.ts'
+import { readTracedLeg, TRACED_ATTRIBUTES } from './trace-reader.ts'
 
-// Walking the edges is quick, but now and then fails or stops short where a leg begins or ends. Snapping is slow.
-const METHODS = ['edge_walk', 'map_snap']
-const MIN_TRACED_KM = 0.01
-const MAX_MISSING_KM = 0.05
-const MAX_MISSING_SHARE = 0.01
+const MIN_TRACED_M = 10
+const MAX_DIFFERENCE_M = 50
+// Snapping takes many times as long as walking, and memory for each metre that its thread never gives back.
+const MAX_SNAPPED_M = 5000
 
-const trace = async (engine: Actor, shape: string, method: string): Promise<TracedLeg | null> => {
+type Tracer = Pick<Actor, 'traceAttributes'>
+
+const lengthOf = (path: Path): number => measurePath(path).lengthM
+
+/** Null if it fails, takes another way, or stops short, which would hide whatever lies on the rest of the route. */
+const traceBy = async (method: string, engine: Tracer, { encoded, path }: Shape): Promise<RouteLeg | null> => {
     try {
         const filters = { action: 'include', attributes: TRACED_ATTRIBUTES }
-        const query = { encoded_polyline: shape, costing: 'auto', shape_match: method, format: 'pbf', filters }
-        return readTracedLeg((await engine.traceAttributes(query)) as Uint8Array)
+        const query = { encoded_polyline: encoded, costing: 'auto', shape_match: method, format: 'pbf', filters }
+        const { shape, edges, durationS } = readTracedLeg((await engine.traceAttributes(query)) as Uint8Array)
+        if (shape === encoded) return { path, edges, durationS }
+        // A trace can differ by a vertex at either end, and its edges count its own vertices.
+        const own = decodeShape(shape).path
+        const isAlike =
+            edges.length > 0 && own.lats.length > 1 && Math.abs(lengthOf(own) - lengthOf(path)) <= MAX_DIFFERENCE_M
+        return isAlike ? { path: own, edges, durationS } : null
     } catch (error) {
-        if (isEngineError(error, 'edgeWalkFailed')) return null
+        if (isEngineError(error, 'edgeWalkFailed') || isEngineError(error, 'snapFailed')) return null
         throw error
     }
 }
 
-/** A route's manoeuvres leave out motorways and say nothing of ramps; its edges have both. */
-export const traceLeg = async (
-    engine: Actor,
-    { shape, summary }: Leg,
-    decode: (shape: string) => Path
-): Promise<RouteLeg> => {
-    const { length: lengthKm, time: durationS } = summary
-    if (lengthKm < MIN_TRACED_KM) {
-        return { path: decode(shape), edges: [{ firstVertex: 0, startS: 0, kind: 'other', roadIds: [] }], durationS }
+/**
+ * A route's manoeuvres leave out motorways and say nothing of ramps; its edges have both. Walking them now and then
+ * fails at a leg's start or end. Halving finds that place, so that only a short piece has to be snapped.
+ */
+export const traceLeg = async (engine: Tracer, shape: Shape): Promise<RouteLeg> => {
+    const { path } = shape
+    const lengthM = lengthOf(path)
+    if (lengthM < MIN_TRACED_M) {
+        return { path, edges: [{ firstVertex: 0, startS: 0, kind: 'other', roadIds: [] }], durationS: 0 }
     }
-    for (const method of METHODS) {
-        const traced = await trace(engine, shape, method)
-        if (traced === null || lengthKm - traced.lengthKm > MAX_MISSING_KM + MAX_MISSING_SHARE * lengthKm) continue
-        // A trace can differ from its leg by a vertex at either end, and its edges count its own vertices.
-        return { path: decode(traced.shape), edges: traced.edges, durationS }
-    }
-    // A trace that breaks off would hide whatever lies on the rest of the route.
-    throw new Error('The route could not be traced to its end')
+    const isOneSegment = path.lats.length <= 2
+    const traced =
+        (await traceBy('edge_walk', engine, shape)) ??
+        (lengthM <= MAX_SNAPPED_M || isOneSegment ? await traceBy('map_snap', engine, shape) : null)
+    if (traced !== null) return traced
+    if (isOneSegment) throw new Error('The route could not be traced to its end')
+    return joinLegs(await Promise.all(halvesOf(path).map((half) => traceLeg(engine, half))))
 }

@@ -9,7 +9,7 @@ const PATH_TO_LEG = [2, 1, 1] // Api.trip, Trip.routes, TripRoute.legs
 const PATH_TO_SECONDS = [1, 1] // PathCost.elapsed_cost, Cost.seconds
 const LEG = { node: 6, shape: 8 }
 const NODE = { edge: 1, cost: 12 }
-const EDGE = { name: 1, lengthKm: 2, roadClass: 4, firstVertex: 7, use: 10 }
+const EDGE = { name: 1, roadClass: 4, firstVertex: 7, use: 10 }
 const NAME_VALUE = 1
 const TRUNK_CLASS = 1
 const RAMP_USES = [1, 2]
@@ -19,14 +19,12 @@ export const TRACED_ATTRIBUTES = [
     'edge.names',
     'edge.road_class',
     'edge.use',
-    'edge.length',
     'edge.begin_shape_index',
     'node.elapsed_time',
 ]
 
 interface TracedEdge {
     names: string[]
-    lengthKm: number
     roadClass: number
     use: number
     firstVertex: number
@@ -38,10 +36,10 @@ interface TracedNode {
     startS: number
 }
 
-export interface TracedLeg {
+interface TracedLeg {
     shape: string
     edges: RouteEdge[]
-    lengthKm: number
+    durationS: number
 }
 
 /** Calls `read` with the reader at the field that `path` leads to. */
@@ -52,7 +50,6 @@ const descend = (reader: PbfReader, path: readonly number[], read: () => void, d
 
 const readEdgeField = (tag: number, edge: TracedEdge, reader: PbfReader): void => {
     if (tag === EDGE.name) descend(reader, [NAME_VALUE], () => edge.names.push(reader.readString()))
-    else if (tag === EDGE.lengthKm) edge.lengthKm = reader.readFloat()
     else if (tag === EDGE.roadClass) edge.roadClass = reader.readVarint()
     else if (tag === EDGE.firstVertex) edge.firstVertex = reader.readVarint()
     else if (tag === EDGE.use) edge.use = reader.readVarint()
@@ -60,7 +57,7 @@ const readEdgeField = (tag: number, edge: TracedEdge, reader: PbfReader): void =
 
 const readNodeField = (tag: number, node: TracedNode, reader: PbfReader): void => {
     if (tag === NODE.edge)
-        node.edge = reader.readMessage(readEdgeField, { names: [], lengthKm: 0, roadClass: 0, use: 0, firstVertex: 0 })
+        node.edge = reader.readMessage(readEdgeField, { names: [], roadClass: 0, use: 0, firstVertex: 0 })
     else if (tag === NODE.cost) descend(reader, PATH_TO_SECONDS, () => (node.startS = reader.readDouble()))
 }
 
@@ -83,15 +80,14 @@ const readLegField = (tag: number, leg: TracedLeg, reader: PbfReader): void => {
     if (tag === LEG.shape) leg.shape = reader.readString()
     if (tag !== LEG.node) return
     const { edge, startS } = reader.readMessage<TracedNode>(readNodeField, { edge: null, startS: 0 })
-    if (edge === null) return
-    leg.edges.push(toRouteEdge(edge, startS))
-    leg.lengthKm += edge.lengthKm
+    if (edge === null) leg.durationS = startS
+    else leg.edges.push(toRouteEdge(edge, startS))
 }
 
 /** Reads a `trace_attributes` answer in protobuf form, which is several times quicker than its JSON. */
 export const readTracedLeg = (answer: Uint8Array): TracedLeg => {
     const reader = new PbfReader(answer)
-    const leg: TracedLeg = { shape: '', edges: [], lengthKm: 0 }
+    const leg: TracedLeg = { shape: '', edges: [], durationS: 0 }
     const [trip, ...rest] = PATH_TO_LEG
     reader.readFields((tag) => tag === trip && descend(reader, rest, () => reader.readMessage(readLegField, leg)), null)
     return leg
