@@ -11,6 +11,7 @@ const open = async (start: string, destination: string, phone = {}) =>
     checkRoute(await openApp(phone), start, destination)
 const rows = (page: Page) => page.locator('[data-testid$="-row"]')
 const markers = (page: Page) => page.getByRole('group', { name: 'Map' }).getByRole('button', { name: /, km \d/ })
+const topOf = async (part: Locator) => (await part.boundingBox())!.y
 const routeBox = async (page: Page) => (await page.getByTestId('line-route').last().boundingBox())!
 
 test('a small phone shows the map, the verdict, the figures and the first row at once', async () => {
@@ -18,7 +19,6 @@ test('a small phone shows the map, the verdict, the figures and the first row at
     expect(await verdict(page, 'delayed').innerText()).toMatch(/\+14 min, jam near .*count once.*Only motorways/s)
     expect(await button(page, /^Change departure/).innerText()).toMatch(/Leave now\s+Arrive 1[67]:\d\d/)
     expect(await chip(page, 'Warnings').getAttribute('aria-label')).toBe('Warnings 2')
-    const topOf = async (part: Locator) => (await part.boundingBox())!.y
     const footerTop = await topOf(button(page, 'Open in navigation app'))
     await expect.poll(() => topOf(rows(page).first())).toBeLessThan(footerTop - 80)
     const route = await routeBox(page)
@@ -73,6 +73,22 @@ test('the map pans, zooms and returns to the whole route, and the handle moves t
 
     await drag(button(page, 'Expand the list'), { dy: 330 })
     await expect.poll(async () => (await routeBox(page)).height).toBeGreaterThan(whole.height)
+})
+
+test('after a report, the sheet is where it was', async () => {
+    const page = await open('Frankfurt am Main', 'Karlsruhe')
+    await verdict(page).waitFor()
+    await button(page, 'Expand the list').tap()
+    await expect.poll(() => topOf(verdict(page))).toBeLessThan(120)
+
+    await verdict(page).getByRole('button').tap()
+    await page.getByText(/^In force when you pass/).waitFor()
+    // A sheet that has lost its height takes a moment to slide away.
+    await page.waitForTimeout(1000)
+    await button(page, 'Back').tap()
+    await page.waitForTimeout(1000)
+
+    expect(await topOf(verdict(page))).toBeLessThan(120)
 })
 
 test('a project opens into its parts, and what is nearby says why it is set aside', async () => {

@@ -25,6 +25,15 @@
                 overflow: hidden;
                 background: #25272b;
             }
+            /* A covered screen keeps its size, as on a phone. At a height of 0, the result's sheet loses its place. */
+            [aria-hidden='true'][style*='display: none'] {
+                display: flex !important;
+                visibility: hidden;
+            }
+            /* With `hidden`, the browser could scroll the sheet away from where it was dragged. */
+            #result-stage > * {
+                overflow: clip !important;
+            }
         </style>
     </head>
     <body>

@@ -48,6 +48,7 @@ export const RouteResultScreen = ({ route: { params }, navigation }: StackScreen
                 />
             </Box>
             <Box
+                id="result-stage"
                 flex={1}
                 overflow="hidden"
                 onLayout={({ nativeEvent: { layout } }) => setStage({ width: layout.width, height: layout.height })}
