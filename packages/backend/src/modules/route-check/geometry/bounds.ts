@@ -1,6 +1,6 @@
 import { METRES_PER_DEGREE, metresPerDegreeEast, type Path } from '@motorway-traffic/shared'
 
-export interface Bounds {
+interface Bounds {
     minX: number
     minY: number
     maxX: number
