@@ -24,7 +24,7 @@ const lineBy = async (tracer) => measureRoute(joinLegs([await traceLeg(tracer, s
 /** The engine, but by these methods it traces only the first 20 m of whatever includes the leg's end. */
 const stoppingShort = (methods: string[], snappedM = []) => ({
     traceAttributes: (query) => {
-        const track = measurePath(decodeShape(query.encoded_polyline).path)
+        const track = decodeShape(query.encoded_polyline).path
         if (query.shape_match === 'map_snap') snappedM.push(track.lengthM)
         const stopsShort = methods.includes(query.shape_match) && track.lons.at(-1) === shape.path.lons.at(-1)
         const start = [0, 20].map((atM) => positionAt(track, atM))
@@ -59,5 +59,5 @@ test('a trace that goes further than the route is not taken for it', async () =>
 
     const { path } = await traceLeg(overshooting, secondHalf)
 
-    expect(measurePath(path).lengthM).toBeCloseTo(measurePath(secondHalf.path).lengthM, -2)
+    expect(measurePath(path).lengthM).toBeCloseTo(secondHalf.path.lengthM, -2)
 })

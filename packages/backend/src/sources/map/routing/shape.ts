@@ -1,12 +1,12 @@
 import polyline from '@mapbox/polyline'
-import { blankPath, type Path } from '@motorway-traffic/shared'
+import { blankPath, measurePath, type Path, type Track } from '@motorway-traffic/shared'
 
 const PRECISION = 6
 
 /** A path together with the polyline that the engine knows it by. */
 export interface Shape {
     encoded: string
-    path: Path
+    path: Track
 }
 
 export const decodeShape = (encoded: string): Shape => {
@@ -16,7 +16,7 @@ export const decodeShape = (encoded: string): Shape => {
         path.lats[vertex] = pair[0]
         path.lons[vertex] = pair[1]
     })
-    return { encoded, path }
+    return { encoded, path: measurePath(path) }
 }
 
 /** They share the middle vertex. */

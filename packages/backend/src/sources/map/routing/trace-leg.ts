@@ -1,4 +1,3 @@
-import { measurePath, type Path } from '@motorway-traffic/shared'
 import type { Actor } from '@valhallajs/valhallajs'
 
 import { isEngineError } from './engine-errors.ts'
@@ -13,8 +12,6 @@ const MAX_SNAPPED_M = 5000
 
 type Tracer = Pick<Actor, 'traceAttributes'>
 
-const lengthOf = (path: Path): number => measurePath(path).lengthM
-
 /** Null if it fails, takes another way, or stops short, which would hide whatever lies on the rest of the route. */
 const traceBy = async (method: string, engine: Tracer, { encoded, path }: Shape): Promise<RouteLeg | null> => {
     try {
@@ -25,7 +22,7 @@ const traceBy = async (method: string, engine: Tracer, { encoded, path }: Shape)
         // A trace can differ by a vertex at either end, and its edges count its own vertices.
         const own = decodeShape(shape).path
         const isAlike =
-            edges.length > 0 && own.lats.length > 1 && Math.abs(lengthOf(own) - lengthOf(path)) <= MAX_DIFFERENCE_M
+            edges.length > 0 && own.lats.length > 1 && Math.abs(own.lengthM - path.lengthM) <= MAX_DIFFERENCE_M
         return isAlike ? { path: own, edges, durationS } : null
     } catch (error) {
         if (isEngineError(error, 'edgeWalkFailed') || isEngineError(error, 'snapFailed')) return null
@@ -39,14 +36,13 @@ const traceBy = async (method: string, engine: Tracer, { encoded, path }: Shape)
  */
 export const traceLeg = async (engine: Tracer, shape: Shape): Promise<RouteLeg> => {
     const { path } = shape
-    const lengthM = lengthOf(path)
-    if (lengthM < MIN_TRACED_M) {
+    if (path.lengthM < MIN_TRACED_M) {
         return { path, edges: [{ firstVertex: 0, startS: 0, kind: 'other', roadIds: [] }], durationS: 0 }
     }
     const isOneSegment = path.lats.length <= 2
     const traced =
         (await traceBy('edge_walk', engine, shape)) ??
-        (lengthM <= MAX_SNAPPED_M || isOneSegment ? await traceBy('map_snap', engine, shape) : null)
+        (path.lengthM <= MAX_SNAPPED_M || isOneSegment ? await traceBy('map_snap', engine, shape) : null)
     if (traced !== null) return traced
     if (isOneSegment) throw new Error('The route could not be traced to its end')
     return joinLegs(await Promise.all(halvesOf(path).map((half) => traceLeg(engine, half))))
