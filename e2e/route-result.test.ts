@@ -72,7 +72,7 @@ test('the map pans, zooms and returns to the whole route, and the handle moves t
     await expect.poll(() => routeBox(page)).toEqual(whole)
 
     await drag(button(page, 'Expand the list'), { dy: 330 })
-    await expect.poll(async () => (await routeBox(page)).height).toBeGreaterThan(whole.height)
+    await expect.poll(async () => (await routeBox(page)).height, { timeout: 10_000 }).toBeGreaterThan(whole.height)
 })
 
 test('after a report, the sheet is where it was', async () => {

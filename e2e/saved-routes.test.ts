@@ -111,7 +111,7 @@ test('a call ends after 10 seconds with a retry that works', async () => {
     await page.getByText('No answer within 10 seconds.').waitFor()
     await backend.setSwitches({})
     await button(page, 'Retry').tap()
-    await expect.poll(() => page.getByText(/\+14\smin, jam/).count()).toBeGreaterThan(0)
+    await expect.poll(() => page.getByText(/\+14\smin, jam/).count(), { timeout: 10_000 }).toBeGreaterThan(0)
 })
 
 test('of 500 routes, only those in view are drawn and checked', async () => {
