@@ -11,7 +11,7 @@ import { readValid } from '../../../common/read-valid.ts'
 import { writeWhole } from '../../../common/write-whole.ts'
 
 /** Raise it when the tiles' options, the place index's layout or its spelling rules change. */
-const MAP_FORMAT = 1
+const MAP_FORMAT = 2
 const MANIFEST_FILE = 'imported-map.json'
 const IMPORT_FOLDER = /^import-[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/
 
