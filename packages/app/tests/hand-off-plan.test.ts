@@ -1,5 +1,5 @@
-import { type LinkTarget, NAVIGATION_APPS, type NavigationApp, type Presence } from '../src/lib/hand-off/apps'
-import { planHandOff, wholeRouteInstead } from '../src/lib/hand-off/plan'
+import { planHandOff, wholeRouteInstead } from '../src/components/hand-off/plan'
+import { type LinkTarget, NAVIGATION_APPS, type NavigationApp, type Presence } from '../src/lib/navigation-apps'
 
 import { deviceWith } from './support/recording-launcher'
 

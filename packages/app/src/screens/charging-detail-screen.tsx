@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { coordinates } from '../components/hand-off/links'
 import { ServicePage } from '../components/services/service-page'
 import { FactLine } from '../components/ui/fact-line'
 import { InsetCard } from '../components/ui/inset-card'
 import { Text } from '../components/ui/primitives'
 import { TitledPart } from '../components/ui/titled-part'
 import { formatNumber } from '../lib/format'
-import { coordinates } from '../lib/hand-off/links'
 import type { StackScreen } from '../navigation/screen-params'
 
 export const ChargingDetailScreen = ({ route }: StackScreen<'ChargingDetail'>): ReactElement => {

@@ -2,13 +2,13 @@ import { type ReactElement, useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Keyboard } from 'react-native'
 
+import { closeThanks, restoreFeedback, sendFeedback, useFeedbackDraft } from '../components/feedback/feedback-draft'
 import { FeedbackFields } from '../components/feedback/feedback-fields'
 import { FeedbackThanks } from '../components/feedback/feedback-thanks'
 import { SendFeedback } from '../components/feedback/send-feedback'
 import { Button } from '../components/ui/button'
 import { Page } from '../components/ui/page'
 import type { StackScreen } from '../navigation/screen-params'
-import { closeThanks, restoreFeedback, sendFeedback, useFeedbackDraft } from '../stores/feedback-draft'
 
 export const FeedbackScreen = ({ navigation }: StackScreen<'Feedback'>): ReactElement => {
     const { t } = useTranslation('feedback')

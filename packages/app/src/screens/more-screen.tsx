@@ -6,13 +6,13 @@ import { type ReactElement, useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView } from 'react-native'
 
+import { restoreFeedback, useFeedbackDraft } from '../components/feedback/feedback-draft'
 import { NavigationAppChoice } from '../components/hand-off/navigation-app-choice'
 import { Glyph } from '../components/ui/glyph'
 import { ListRow } from '../components/ui/list-row'
 import { Page } from '../components/ui/page'
 import { Text } from '../components/ui/primitives'
 import { appVersion } from '../lib/app-version'
-import { restoreFeedback, useFeedbackDraft } from '../stores/feedback-draft'
 
 export const MoreScreen = (): ReactElement => {
     const { t } = useTranslation(['more', 'navigation', 'feedback'])

@@ -2,7 +2,7 @@ import { REPORT_SECTIONS, sectionSchema } from '@motorway-traffic/shared'
 import { z } from 'zod'
 import { create } from 'zustand'
 
-import { NAVIGATION_APPS } from '../lib/hand-off/apps'
+import { NAVIGATION_APPS } from '../lib/navigation-apps'
 import { storedRecord } from '../lib/storage'
 
 const settingsSchema = z.object({

@@ -1,6 +1,6 @@
 import type { Place } from '@motorway-traffic/shared'
 
-import { bestMatch, fullName } from '../../src/lib/best-match'
+import { bestMatch, fullName } from '../../src/components/route-editor/best-match'
 
 const place = (kind: Place['kind'], label: string, detail: string, importance = 6): Place => ({
     kind,

@@ -10,7 +10,7 @@ import { closureAt, pointsThrough, tripMeeting } from '../support/stored-trips'
 let mockHasKey = true
 const mockMap = { animateCamera: jest.fn(), getCamera: jest.fn() }
 
-jest.mock('../../src/lib/maps-key', () => ({ hasMapsKey: () => mockHasKey }))
+jest.mock('../../src/components/map/maps-key', () => ({ hasMapsKey: () => mockHasKey }))
 jest.mock('react-native-maps', () => {
     const { createElement, useImperativeHandle } = require('react')
     const Marker = (props: object) => createElement('View', { ...props, testID: 'marker' })

@@ -1,5 +1,5 @@
-import type { AppLauncher, Device, LinkTarget, Presence } from '../../src/lib/hand-off/apps'
-import { launcher } from '../../src/lib/hand-off/launcher'
+import { launcher } from '../../src/components/hand-off/launcher'
+import type { AppLauncher, Device, LinkTarget, Presence } from '../../src/lib/navigation-apps'
 
 export const deviceWith = (system: string, presence: Presence = 'installed'): Device => {
     const android = system === 'android'

@@ -2,13 +2,14 @@ import { feedbackCategorySchema, MAX_FEEDBACK_LENGTH, MIN_FEEDBACK_LENGTH } from
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { checkFeedback, editFeedback, useFeedbackDraft } from '../../stores/feedback-draft'
 import { sizes } from '../../theme'
 import { ErrorText } from '../ui/error-text'
 import { Box, Text } from '../ui/primitives'
 import { ScrollBody } from '../ui/scroll-body'
 import { SegmentedControl } from '../ui/segmented-control'
 import { TextField } from '../ui/text-field'
+
+import { checkFeedback, editFeedback, useFeedbackDraft } from './feedback-draft'
 
 /** What is merely unfinished counts as an error only once the user has `triedToSend`. */
 export const FeedbackFields = ({ triedToSend }: { triedToSend: boolean }): ReactElement => {

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { useFeedbackDraft } from '../../stores/feedback-draft'
 import { failureMessage } from '../status/failure-message'
 import { Button } from '../ui/button'
 import { ErrorText } from '../ui/error-text'
+
+import { useFeedbackDraft } from './feedback-draft'
 
 export const SendFeedback = ({ onSend }: { onSend: () => void }): ReactElement => {
     const { t } = useTranslation(['feedback', 'common'])

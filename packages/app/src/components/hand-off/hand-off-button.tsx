@@ -3,13 +3,13 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { useHandOff } from '../../hooks/use-hand-off'
 import { maxTextGrowth, sizes } from '../../theme'
 import { Button } from '../ui/button'
 import { IconButton } from '../ui/icon-button'
 import { Box } from '../ui/primitives'
 
 import { HandOffDialog } from './hand-off-dialog'
+import { useHandOff } from './use-hand-off'
 
 type HandOffButtonProps = { to: LatLon } | { points: RoutePoint[]; detour?: Detour | null }
 

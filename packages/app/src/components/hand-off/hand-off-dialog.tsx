@@ -1,10 +1,7 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import type { HandOffSession } from '../../hooks/use-hand-off'
-import { appsOn, type NavigationApp } from '../../lib/hand-off/apps'
-import { coordinates } from '../../lib/hand-off/links'
-import { type Leg, type Plan, planHandOff } from '../../lib/hand-off/plan'
+import { appsOn, type NavigationApp } from '../../lib/navigation-apps'
 import { Button } from '../ui/button'
 import { Chip } from '../ui/chip'
 import { Dialog } from '../ui/dialog'
@@ -12,7 +9,10 @@ import { ErrorText } from '../ui/error-text'
 import { InsetCard } from '../ui/inset-card'
 import { Box, Text } from '../ui/primitives'
 
+import { coordinates } from './links'
+import { type Leg, type Plan, planHandOff } from './plan'
 import { PlanButtons } from './plan-buttons'
+import type { HandOffSession } from './use-hand-off'
 
 interface HandOffDialogProps {
     session: HandOffSession

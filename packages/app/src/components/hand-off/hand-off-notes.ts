@@ -1,7 +1,7 @@
 import { t } from 'i18next'
 
-import type { HandOffSession } from '../../hooks/use-hand-off'
-import type { Plan } from '../../lib/hand-off/plan'
+import type { Plan } from './plan'
+import type { HandOffSession } from './use-hand-off'
 
 /** Whatever will be different in the other app from what the user sees here. */
 export const handOffNotes = (session: HandOffSession, plan: Plan): string[] => {

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Platform } from 'react-native'
 
-import { appsOn } from '../../lib/hand-off/apps'
+import { appsOn } from '../../lib/navigation-apps'
 import { changeSetting, useSettings } from '../../stores/settings'
 import { ErrorText } from '../ui/error-text'
 import { GroupHeading } from '../ui/group-heading'

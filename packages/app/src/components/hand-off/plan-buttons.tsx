@@ -4,13 +4,13 @@ import Navigation from 'lucide-react-native/icons/navigation'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import type { HandOffSession } from '../../hooks/use-hand-off'
-import { type Leg, type Plan, wholeRouteInstead } from '../../lib/hand-off/plan'
 import { Button } from '../ui/button'
 import { Glyph } from '../ui/glyph'
 import { Box, Text } from '../ui/primitives'
 
 import { handOffNotes } from './hand-off-notes'
+import { type Leg, type Plan, wholeRouteInstead } from './plan'
+import type { HandOffSession } from './use-hand-off'
 
 interface PlanButtonsProps {
     session: HandOffSession

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 
 import { sizes, theme } from '../../theme'
-import { SECTION_LOOKS } from '../reports/section-looks'
+import { SECTION_LOOKS } from '../roads/section-looks'
 import { Disc } from '../ui/disc'
 import { Box, Text } from '../ui/primitives'
 

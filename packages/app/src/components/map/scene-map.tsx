@@ -2,7 +2,6 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw'
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { hasMapsKey } from '../../lib/maps-key'
 import { mapNameShadow, maxTextGrowth, sizes, theme } from '../../theme'
 import { Button } from '../ui/button'
 import { Box, Text } from '../ui/primitives'
@@ -13,6 +12,7 @@ import { DrawnMap } from './drawn-map'
 import { GoogleMap } from './google-map'
 import { MapButtons } from './map-buttons'
 import type { MapFocus, MapScene } from './map-scene'
+import { hasMapsKey } from './maps-key'
 import { useCamera } from './use-camera'
 
 // Our drawing has only towns to go by, so it stays further out unless a report's line is all there is to show.

@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next'
 
 import type { Colour } from '../../theme'
 import { RoadSign } from '../roads/road-sign'
+import { SECTION_LOOKS } from '../roads/section-looks'
 import { Disc } from '../ui/disc'
 import { Box, Text } from '../ui/primitives'
-
-import { SECTION_LOOKS } from './section-looks'
 
 interface ReportSummaryProps {
     report: Report

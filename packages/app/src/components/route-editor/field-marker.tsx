@@ -5,12 +5,12 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import Sortable from 'react-native-sortables'
 
-import { isStopAt } from '../../stores/route-fields'
 import { sizes } from '../../theme'
 import { Glyph } from '../ui/glyph'
 import { Box } from '../ui/primitives'
 
 import { fieldLabel } from './field-wording'
+import { isStopAt } from './route-fields'
 
 const SLOT = { width: sizes.touch, height: sizes.touch, alignItems: 'center', justifyContent: 'center' } as const
 

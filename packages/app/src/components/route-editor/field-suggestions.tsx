@@ -3,13 +3,13 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { queryProblem } from '../../api/places'
-import type { RouteDraft } from '../../stores/route-draft'
-import type { RouteField } from '../../stores/route-fields'
 import { Glyph } from '../ui/glyph'
 import { ListRow } from '../ui/list-row'
 import { Box } from '../ui/primitives'
 
 import { PlaceMatches } from './place-matches'
+import type { RouteDraft } from './route-draft'
+import type { RouteField } from './route-fields'
 
 interface FieldSuggestionsProps {
     draft: RouteDraft

@@ -2,8 +2,9 @@ import { MAX_PLACE_QUERY_LENGTH } from '@motorway-traffic/shared'
 import { t } from 'i18next'
 
 import { RequestFailure } from '../../api/request-failure'
-import { isStopAt, type RouteField } from '../../stores/route-fields'
 import { failureMessage } from '../status/failure-message'
+
+import { isStopAt, type RouteField } from './route-fields'
 
 export const fieldLabel = (index: number, count: number): string => {
     if (isStopAt(index, count)) return t('routeEditor:stop', { number: index })

@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next'
 import { Keyboard } from 'react-native'
 import { type StoreApi, useStore } from 'zustand'
 
-import { hasUnkeptInput, type RouteDraft } from '../../stores/route-draft'
 import { ConfirmButtons } from '../ui/confirm-buttons'
 import { Dialog } from '../ui/dialog'
 import { Text } from '../ui/primitives'
+
+import { hasUnkeptInput, type RouteDraft } from './route-draft'
 
 /** Catches every way out: the title bar, Android's back button and the swipe on iOS. */
 export const LeaveQuestion = ({ store }: { store: StoreApi<RouteDraft> }): ReactElement | null => {

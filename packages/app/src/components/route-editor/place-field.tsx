@@ -5,14 +5,14 @@ import { useTranslation } from 'react-i18next'
 import { type TextInput, View } from 'react-native'
 import { type StoreApi, useStore } from 'zustand'
 
-import type { RouteDraft } from '../../stores/route-draft'
-import { isStopAt, nextBlankField } from '../../stores/route-fields'
 import { IconButton } from '../ui/icon-button'
 import { TextField } from '../ui/text-field'
 
 import { FieldMarker } from './field-marker'
 import { FieldSuggestions } from './field-suggestions'
 import { fieldLabel, fieldNote } from './field-wording'
+import type { RouteDraft } from './route-draft'
+import { isStopAt, nextBlankField } from './route-fields'
 import { StopMoves } from './stop-moves'
 
 interface PlaceFieldProps {

@@ -12,13 +12,14 @@ import TrainFront from 'lucide-react-native/icons/train-front'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { usePlaceSuggestions } from '../../hooks/use-place-suggestions'
-import { bestMatch } from '../../lib/best-match'
 import { failureMessage } from '../status/failure-message'
 import { Glyph } from '../ui/glyph'
 import { ListRow } from '../ui/list-row'
 import { Box, Text } from '../ui/primitives'
 import { RetryCard } from '../ui/retry-card'
+
+import { bestMatch } from './best-match'
+import { usePlaceSuggestions } from './use-place-suggestions'
 
 const ICONS: Record<Place['kind'], LucideIcon> = {
     town: Building,

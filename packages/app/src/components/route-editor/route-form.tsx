@@ -3,12 +3,12 @@ import { Keyboard, ScrollView, View } from 'react-native'
 import Sortable from 'react-native-sortables'
 import { type StoreApi, useStore } from 'zustand'
 
-import type { RouteDraft } from '../../stores/route-draft'
-import type { RouteField } from '../../stores/route-fields'
 import { sizes, theme } from '../../theme'
 import { Box } from '../ui/primitives'
 
 import { PlaceField } from './place-field'
+import type { RouteDraft } from './route-draft'
+import type { RouteField } from './route-fields'
 import { RouteTools } from './route-tools'
 
 interface RouteFormProps {

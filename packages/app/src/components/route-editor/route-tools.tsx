@@ -4,10 +4,11 @@ import Plus from 'lucide-react-native/icons/plus'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import type { RouteDraft } from '../../stores/route-draft'
 import { Button } from '../ui/button'
 import { IconButton } from '../ui/icon-button'
 import { Box, Text } from '../ui/primitives'
+
+import type { RouteDraft } from './route-draft'
 
 export const RouteTools = ({ draft }: { draft: RouteDraft }): ReactElement => {
     const { t } = useTranslation('routeEditor')

@@ -3,9 +3,10 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { isStopAt } from '../../stores/route-fields'
 import { Button } from '../ui/button'
 import { Box } from '../ui/primitives'
+
+import { isStopAt } from './route-fields'
 
 const MOVES = [
     { step: -1, name: 'moveUp', icon: ArrowUp },

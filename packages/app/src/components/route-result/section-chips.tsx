@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next'
 
 import { changeSetting, useSettings } from '../../stores/settings'
 import { sizes, theme } from '../../theme'
-import { SECTION_LOOKS } from '../reports/section-looks'
+import { SECTION_LOOKS } from '../roads/section-looks'
 import { Disc } from '../ui/disc'
 import { Glyph } from '../ui/glyph'
 import { Box, Text } from '../ui/primitives'

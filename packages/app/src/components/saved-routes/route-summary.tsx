@@ -4,7 +4,6 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { useNow } from '../../hooks/use-now'
-import type { CheckProgress } from '../../hooks/use-route-refresh'
 import type { SavedRoute } from '../../lib/saved-route'
 import { useLastCheck } from '../../stores/last-checks'
 import { failureMessage } from '../status/failure-message'
@@ -14,6 +13,7 @@ import { verdictLook } from '../verdict/verdict-look'
 
 import { lastCheckLines } from './last-check-lines'
 import { routeLine } from './route-words'
+import type { CheckProgress } from './use-route-refresh'
 
 export const RouteSummary = ({ route, progress }: { route: SavedRoute; progress: CheckProgress }): ReactElement => {
     const { t } = useTranslation('savedRoutes')

@@ -3,7 +3,6 @@ import { type ReactElement, useEffect, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable'
 
-import type { CheckProgress } from '../../hooks/use-route-refresh'
 import type { SavedRoute } from '../../lib/saved-route'
 import { sizes, theme } from '../../theme'
 import { IconButton } from '../ui/icon-button'
@@ -13,6 +12,7 @@ import { Tappable } from '../ui/tappable'
 import { ROUTE_ACTIONS, type RouteAction } from './route-actions'
 import { RouteSummary } from './route-summary'
 import { SwipeActions } from './swipe-actions'
+import type { CheckProgress } from './use-route-refresh'
 
 interface SavedRouteRowProps {
     route: SavedRoute

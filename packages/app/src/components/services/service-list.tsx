@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 
 import type { Resource } from '../../hooks/use-resource'
 import type { SectionedAnswer } from '../../lib/data-age'
-import { SECTION_LOOKS } from '../reports/section-looks'
+import { SECTION_LOOKS } from '../roads/section-looks'
 import { ResourceList } from '../status/resource-list'
 import { EmptyState } from '../ui/empty-state'
 

@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react'
 
 import { joinFacts } from '../../lib/format'
-import { SECTION_LOOKS } from '../reports/section-looks'
+import { SECTION_LOOKS } from '../roads/section-looks'
 import { Disc } from '../ui/disc'
 import { ListRow } from '../ui/list-row'
 import { Text } from '../ui/primitives'

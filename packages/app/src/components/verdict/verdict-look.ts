@@ -4,7 +4,7 @@ import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark'
 import ClockAlert from 'lucide-react-native/icons/clock-alert'
 import Truck from 'lucide-react-native/icons/truck'
 
-import { SECTION_LOOKS } from '../reports/section-looks'
+import { SECTION_LOOKS } from '../roads/section-looks'
 import type { DiscLook } from '../ui/disc'
 
 const LEVEL_LOOKS: Record<VerdictLevel, DiscLook> = {

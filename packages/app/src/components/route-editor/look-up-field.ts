@@ -1,11 +1,11 @@
 import { t } from 'i18next'
 
-import { queryProblem, searchPlaces } from '../api/places'
-import type { RequestFailure } from '../api/request-failure'
-import { bestMatch } from '../lib/best-match'
-import { currentPosition } from '../lib/location'
-import { MY_LOCATION_ID } from '../lib/my-location'
+import { queryProblem, searchPlaces } from '../../api/places'
+import type { RequestFailure } from '../../api/request-failure'
+import { currentPosition } from '../../lib/location'
+import { MY_LOCATION_ID } from '../../lib/my-location'
 
+import { bestMatch } from './best-match'
 import { fieldAt, fieldFor, type RouteField } from './route-fields'
 
 const locate = async (field: RouteField): Promise<RouteField> => {

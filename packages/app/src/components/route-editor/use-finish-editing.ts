@@ -3,11 +3,12 @@ import { CommonActions } from '@react-navigation/native'
 import { useState } from 'react'
 import type { StoreApi } from 'zustand'
 
-import type { SavedRoute } from '../lib/saved-route'
-import type { StackScreen } from '../navigation/screen-params'
-import type { RouteDraft } from '../stores/route-draft'
-import { haveSamePlaces } from '../stores/route-fields'
-import { updateRoute } from '../stores/saved-routes'
+import type { SavedRoute } from '../../lib/saved-route'
+import type { StackScreen } from '../../navigation/screen-params'
+import { updateRoute } from '../../stores/saved-routes'
+
+import type { RouteDraft } from './route-draft'
+import { haveSamePlaces } from './route-fields'
 
 interface Editing {
     store: StoreApi<RouteDraft>

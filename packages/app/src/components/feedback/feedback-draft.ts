@@ -3,11 +3,11 @@ import { Platform } from 'react-native'
 import { z } from 'zod'
 import { create } from 'zustand'
 
-import { postFeedback } from '../api/feedback'
-import type { RequestFailure } from '../api/request-failure'
-import { appVersion } from '../lib/app-version'
-import { createQueue } from '../lib/queue'
-import { storedRecord } from '../lib/storage'
+import { postFeedback } from '../../api/feedback'
+import type { RequestFailure } from '../../api/request-failure'
+import { appVersion } from '../../lib/app-version'
+import { createQueue } from '../../lib/queue'
+import { storedRecord } from '../../lib/storage'
 
 const draftSchema = z.object({
     category: feedbackCategorySchema,

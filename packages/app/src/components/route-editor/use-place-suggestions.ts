@@ -1,8 +1,8 @@
 import type { Place } from '@motorway-traffic/shared'
 import { useEffect, useRef, useState } from 'react'
 
-import { searchPlaces } from '../api/places'
-import type { RequestFailure } from '../api/request-failure'
+import { searchPlaces } from '../../api/places'
+import type { RequestFailure } from '../../api/request-failure'
 
 const TYPING_PAUSE_MS = 120
 

@@ -2,7 +2,7 @@ import { isRunningInExpoGo } from 'expo'
 import { canOpenURL, openURL } from 'expo-linking'
 import { Platform } from 'react-native'
 
-import type { AppLauncher, Presence } from './apps'
+import type { AppLauncher, Presence } from '../../lib/navigation-apps'
 
 const platform = Platform.OS === 'ios' || Platform.OS === 'android' ? Platform.OS : 'web'
 

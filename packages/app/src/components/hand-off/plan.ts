@@ -1,6 +1,7 @@
 import type { LatLon } from '@motorway-traffic/shared'
 
-import type { Device, LinkTarget, NavigationApp } from './apps'
+import type { Device, LinkTarget, NavigationApp } from '../../lib/navigation-apps'
+
 import { linkFormat } from './links'
 
 export interface HandOff {

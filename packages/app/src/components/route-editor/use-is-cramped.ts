@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react'
 import { Keyboard, useWindowDimensions } from 'react-native'
 
-import { sizes } from '../theme'
+import { sizes } from '../../theme'
 
 /** Whether so little height is left, as above a small phone's keyboard, that a pinned button would hide the form. */
 export const useIsCramped = (): boolean => {

@@ -6,9 +6,10 @@ import {
     type RoutePoint,
 } from '@motorway-traffic/shared'
 
-import { RequestFailure } from '../api/request-failure'
-import { fullName } from '../lib/best-match'
-import type { LocationProblem } from '../lib/location'
+import { RequestFailure } from '../../api/request-failure'
+import type { LocationProblem } from '../../lib/location'
+
+import { fullName } from './best-match'
 
 type ChosenPlace = Omit<RoutePoint, 'order'> & { detail?: string }
 

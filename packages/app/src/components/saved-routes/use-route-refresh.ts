@@ -1,11 +1,11 @@
 import { useState } from 'react'
 
-import type { RequestFailure } from '../api/request-failure'
-import { routeCheckCall } from '../api/route-check'
-import { backendNow } from '../lib/backend-clock'
-import type { SavedRoute } from '../lib/saved-route'
-import { refreshAnswer } from '../stores/answers'
-import { noteLastCheck } from '../stores/last-checks'
+import type { RequestFailure } from '../../api/request-failure'
+import { routeCheckCall } from '../../api/route-check'
+import { backendNow } from '../../lib/backend-clock'
+import type { SavedRoute } from '../../lib/saved-route'
+import { refreshAnswer } from '../../stores/answers'
+import { noteLastCheck } from '../../stores/last-checks'
 
 export type CheckProgress = 'checking' | { failure: RequestFailure; atMs: number } | undefined
 

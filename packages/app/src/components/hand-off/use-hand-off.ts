@@ -1,12 +1,13 @@
 import { HOUR_MS, type RoutePoint } from '@motorway-traffic/shared'
 import { useState } from 'react'
 
-import type { Device, LinkTarget, NavigationApp } from '../lib/hand-off/apps'
-import { launcher } from '../lib/hand-off/launcher'
-import { type HandOff, type Leg, type Plan, planHandOff } from '../lib/hand-off/plan'
-import { locatePoints } from '../lib/locate-points'
-import { isMyLocation } from '../lib/my-location'
-import { changeSetting, type Settings, useSettings } from '../stores/settings'
+import { locatePoints } from '../../lib/locate-points'
+import { isMyLocation } from '../../lib/my-location'
+import type { Device, LinkTarget, NavigationApp } from '../../lib/navigation-apps'
+import { changeSetting, type Settings, useSettings } from '../../stores/settings'
+
+import { launcher } from './launcher'
+import { type HandOff, type Leg, type Plan, planHandOff } from './plan'
 
 // Long enough for a day's drive, short enough that tomorrow's commute starts at its first leg.
 const LEG_MEMORY_MS = 12 * HOUR_MS

@@ -1,6 +1,6 @@
 import type { LatLon } from '@motorway-traffic/shared'
 
-import type { Device, LinkTarget } from './apps'
+import type { Device, LinkTarget } from '../../lib/navigation-apps'
 
 interface Journey {
     /** Without one, the other app starts from the phone. */
