@@ -4,10 +4,11 @@ import { join } from 'node:path'
 import type { Clock } from './common/clock.ts'
 import { SetupFailure } from './common/errors.ts'
 import type { Logger } from './common/logger.ts'
-import { findImportedMap, type ImportedMap, importMap } from './sources/map/import/index.ts'
+import { importMap } from './sources/map/import/import-map.ts'
+import { findImportedMap, type ImportedMap } from './sources/map/import/map-folder.ts'
 import type { Feed } from './sources/operator/feed.ts'
 import { DEFAULT_FEED_ADDRESS, openFeed, type Pace, recordedReplies } from './sources/operator/index.ts'
-import { openStandIn, type StandIn } from './sources/stand-in/index.ts'
+import { openStandIn, type StandIn } from './sources/stand-in/stand-in.ts'
 
 export interface SourceSettings {
     dataDir: string

@@ -1,7 +1,8 @@
 import { accessSync, constants } from 'node:fs'
 
 import type { Logger } from '../common/logger.ts'
-import { describeFeedback, openFeedbackStore } from '../modules/feedback/index.ts'
+import { describeFeedback } from '../modules/feedback/describe-feedback.ts'
+import { openFeedbackStore } from '../modules/feedback/feedback-store.ts'
 
 import { explained } from './explained.ts'
 

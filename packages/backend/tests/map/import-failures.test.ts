@@ -64,7 +64,7 @@ test.each([/Reading/, /road network/, /Writing/])('an import aborted at %s chang
 test('a killed import changes nothing, holds no lock, and the next one clears up after it', async () => {
     const { mapDir, run, next, townInUse, importFolders } = await withGoodMap()
     const script = `
-        import { importMap } from '${new URL('../../src/sources/map/import/index.ts', import.meta.url)}'
+        import { importMap } from '${new URL('../../src/sources/map/import/import-map.ts', import.meta.url)}'
         const onProgress = (line) => line.startsWith('Writing') && process.kill(process.pid, 'SIGKILL')
         await importMap({ ...${JSON.stringify({ source: next, mapDir })}, onProgress })`
     const [, signal] = await once(

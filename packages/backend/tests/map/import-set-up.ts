@@ -1,8 +1,9 @@
 import { readdir } from 'node:fs/promises'
 import { join } from 'node:path'
 
-import { findImportedMap, importMap } from '../../src/sources/map/import/index.ts'
-import { openPlaceIndex } from '../../src/sources/map/places/index.ts'
+import { importMap } from '../../src/sources/map/import/import-map.ts'
+import { findImportedMap } from '../../src/sources/map/import/map-folder.ts'
+import { openPlaceIndex } from '../../src/sources/map/places/place-index.ts'
 import { dirForTest } from '../support/index.ts'
 
 import { saveOneTown } from './invented-map.ts'

@@ -5,7 +5,7 @@ import { join } from 'node:path'
 import { expect, test } from 'vitest'
 
 import { SetupFailure } from '../../src/common/errors.ts'
-import { findImportedMap } from '../../src/sources/map/import/index.ts'
+import { findImportedMap } from '../../src/sources/map/import/map-folder.ts'
 
 import { setUpImports } from './import-set-up.ts'
 import { saveOneTown } from './invented-map.ts'

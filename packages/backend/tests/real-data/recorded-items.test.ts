@@ -11,7 +11,7 @@ import {
 import { describe, expect, it, vi } from 'vitest'
 
 import { createLogger } from '../../src/common/logger.ts'
-import { lookUpRoad } from '../../src/modules/roads/index.ts'
+import { lookUpRoad } from '../../src/modules/roads/roads-service.ts'
 import { openFeed } from '../../src/sources/operator/index.ts'
 import { realData } from '../support/index.ts'
 

@@ -5,7 +5,7 @@ import { Actor } from '@valhallajs/valhallajs'
 import { expect, test } from 'vitest'
 
 import { measureRoute, secondsAt } from '../../src/modules/route-check/geometry/route-line.ts'
-import { findImportedMap } from '../../src/sources/map/import/index.ts'
+import { findImportedMap } from '../../src/sources/map/import/map-folder.ts'
 import { engineConfig } from '../../src/sources/map/routing/engine-config.ts'
 import { findLegs } from '../../src/sources/map/routing/find-legs.ts'
 import { joinLegs } from '../../src/sources/map/routing/route.ts'

@@ -4,7 +4,7 @@ import { Hono } from 'hono'
 import { answerStamp } from '../../common/answer-stamp.ts'
 import type { Clock } from '../../common/clock.ts'
 import { validated } from '../../common/validated.ts'
-import type { PlaceIndex } from '../../sources/map/places/index.ts'
+import type { PlaceIndex } from '../../sources/map/places/place-index.ts'
 
 interface PlacesParts {
     places: PlaceIndex

@@ -10,7 +10,8 @@ import { Hono } from 'hono'
 
 import { answerStamp } from '../../common/answer-stamp.ts'
 import { validated } from '../../common/validated.ts'
-import { type FeedParts, lookUpRoad } from '../roads/index.ts'
+import type { FeedParts } from '../roads/roads-routes.ts'
+import { lookUpRoad } from '../roads/roads-service.ts'
 
 export const reportsRoutes = ({ feed, clock }: FeedParts): Hono =>
     new Hono().get('/reports', validated('query', roadQuerySchema), async (context) => {

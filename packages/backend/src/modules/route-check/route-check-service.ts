@@ -3,8 +3,9 @@ import { judgeTrip, type LatLon, type RouteCheckRequest, SECTIONS, type TripCont
 import { answerStamp } from '../../common/answer-stamp.ts'
 import { type Clock, toInstant } from '../../common/clock.ts'
 import { digestOf } from '../../common/digest.ts'
-import type { PlaceIndex } from '../../sources/map/places/index.ts'
-import { MAX_SNAP_DISTANCE_M, type Router } from '../../sources/map/routing/index.ts'
+import type { PlaceIndex } from '../../sources/map/places/place-index.ts'
+import { MAX_SNAP_DISTANCE_M } from '../../sources/map/routing/engine-config.ts'
+import type { Router } from '../../sources/map/routing/router.ts'
 import { COLD_START_WAIT_MS, type Feed } from '../../sources/operator/feed.ts'
 
 import type { PackedAnswer } from './answer-body.ts'

@@ -1,7 +1,7 @@
 import { HOUR_MS, type LatLon, type PlacedEntry, positionKey } from '@motorway-traffic/shared'
 import { LRUCache } from 'lru-cache'
 
-import type { Router } from '../../sources/map/routing/index.ts'
+import type { Router } from '../../sources/map/routing/router.ts'
 
 import { type PackedPolyline, packPolyline } from './answer-body.ts'
 import { displayLine } from './geometry/display-line.ts'

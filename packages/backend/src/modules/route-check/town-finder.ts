@@ -1,7 +1,7 @@
 import { distanceBetween, type Place } from '@motorway-traffic/shared'
 import { LRUCache } from 'lru-cache'
 
-import type { PlaceIndex } from '../../sources/map/places/index.ts'
+import type { PlaceIndex } from '../../sources/map/places/place-index.ts'
 
 import type { TownFinder } from './matching/by-direction.ts'
 

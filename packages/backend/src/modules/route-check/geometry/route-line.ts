@@ -1,6 +1,6 @@
 import { countWhile, intervalAt, measurePath, shareOf, type Track } from '@motorway-traffic/shared'
 
-import type { Route, RouteEdge } from '../../../sources/map/routing/index.ts'
+import type { Route, RouteEdge } from '../../../sources/map/routing/route.ts'
 
 /** The rule for "on the route" is 500 m; the rest covers rounding in the polyline that clients get. */
 export const NEARBY_M = 510

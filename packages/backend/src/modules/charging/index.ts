@@ -1,1 +1,0 @@
-export { chargingRoutes } from './charging-routes.ts'

@@ -1,1 +1,0 @@
-export { parkingRoutes } from './parking-routes.ts'

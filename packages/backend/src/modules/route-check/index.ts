@@ -1,1 +1,0 @@
-export { routeCheckRoutes } from './route-check-routes.ts'

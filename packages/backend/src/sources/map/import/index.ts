@@ -1,2 +1,0 @@
-export { importMap } from './import-map.ts'
-export { findImportedMap, type ImportedMap } from './map-folder.ts'

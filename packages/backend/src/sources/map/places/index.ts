@@ -1,1 +1,0 @@
-export { openPlaceIndex, type PlaceIndex } from './place-index.ts'
