@@ -1,0 +1,3 @@
+import { bilingual } from '../../lib/strings'
+
+export const routeListStrings = bilingual({ filters: 'Filters' }, { filters: 'Filter' })
