@@ -20,6 +20,39 @@ export const reportSubtypeSchema = z
     )
 export type ReportSubtype = z.infer<typeof reportSubtypeSchema>
 
+export const hazardSchema = z.enum([
+    'wrong-way-driver',
+    'fire',
+    'accident',
+    'breakdown',
+    'people',
+    'animals',
+    'objects',
+    'slippery',
+    'flooding',
+    'poor-visibility',
+    'storm',
+    'clearing-up',
+    'event',
+])
+export type Hazard = z.infer<typeof hazardSchema>
+
+export const shutPartSchema = z
+    .enum([
+        'carriageway',
+        'left-lane',
+        'middle-lane',
+        'right-lane',
+        'lane',
+        'shoulder',
+        'exit',
+        'entry',
+        'side-road',
+        'rest-area',
+    ])
+    .describe('lane: the text does not say which. side-road: a parallel roadway or a link between motorways.')
+export type ShutPart = z.infer<typeof shutPartSchema>
+
 export const reportSchema = z.object({
     id: z.string().describe("The operator's identifier, unchanged."),
     roadId: z.string().describe('The road that the operator filed it under.'),
@@ -33,13 +66,23 @@ export const reportSchema = z.object({
     extentKind: z
         .enum(['line', 'ends', 'point'])
         .describe('Whether extentCoords follows the road, holds only the first and last point, or one point.'),
-    onRamp: z.boolean(),
+    onRamp: z.boolean().describe('It lies on slip roads only.'),
+    rampKind: z.enum(['exit', 'entry', 'link']).nullable().describe('Which slip road. A link joins two motorways.'),
     startAt: instantSchema.nullable(),
     endAt: instantSchema.nullable(),
     windows: z.array(timeWindowSchema).describe('Sorted and merged. Empty when the start or the end is unknown.'),
     timeUnreadable: z.boolean().describe('The text names times that were not understood, so it may apply at any time.'),
     isFuture: z.boolean(),
-    isBlocked: z.boolean().describe('True for a full closure.'),
+    isBlocked: z.boolean().describe("The carriageway is shut, by a full closure or by a warning's text."),
+    isTrafficShifted: z
+        .boolean()
+        .describe('Filed as a full closure for over two weeks, yet its lane plan shows running lanes. Not blocked.'),
+    hazard: hazardSchema.nullable().describe('The gravest thing that a warning names.'),
+    shut: z.array(shutPartSchema).describe("What a warning's text says is shut, without what is lifted or passable."),
+    inBothDirections: z.boolean().describe('The text shuts the opposite carriageway too.'),
+    lanesLeft: z.int().nullable().describe("How many lanes a warning's text says that the road narrows to."),
+    bansTrucks: z.boolean().describe('Shut to trucks: all of them, or with maxWeightT those over that weight.'),
+    diversion: z.string().nullable().describe('The diversion that the operator signs: "U24", or "U23, U25".'),
     direction: z.object({ from: z.string(), to: z.string() }).nullable(),
     stretch: z.string().nullable().describe('The junctions, in words: "Kamen-Zentrum – Dortmund/Unna".'),
     place: z.string().nullable().describe('The one junction to name in a sentence: "Kamen-Zentrum".'),

@@ -41,6 +41,7 @@ const siteShape = {
 
 export const parkingAreaSchema = z.object({
     ...siteShape,
+    nearTown: z.string().nullable().describe('The nearest town, for a rest area that has no direction.'),
     carSpaces: z.int().nullable(),
     truckSpaces: z.int().nullable(),
     facilities: z.array(z.string()).describe(`${KNOWN_FACILITIES.join(', ')}, or the operator's own label.`),

@@ -17,6 +17,7 @@ export const toParkingArea = (raw: RawItem, located: Located): ParkingArea => {
         ...located,
         name: name === '' ? roadDisplayName(located.roadId) : name,
         direction: toSiteDirection(titleParts(raw.title)[0] ?? firstMatch([name], / Ri\. (.+)$/)[0]),
+        nearTown: null,
         carSpaces: spacesIn(lines, /^PKW[ -]Stellplätze: (\d{1,5})$/i),
         truckSpaces: spacesIn(lines, /^LKW[ -]Stellplätze: (\d{1,5})$/i),
         facilities: toFacilities(raw.lorryParkingFeatureIcons.map(({ description }) => description)),
