@@ -26,7 +26,7 @@ const toGoogleCamera = ({ zoom, ...centre }: Camera): GoogleCamera => ({
 })
 
 const GoogleLines = ({ lines }: { lines: readonly MapLine[] }): ReactElement[] =>
-    lines.flatMap(({ kind, positions }, index) =>
+    lines.flatMap(({ kind, positions, onPress }, index) =>
         STROKES[kind].map(({ color, width }, layer) => (
             <Polyline
                 key={`${index}-${color}`}
@@ -34,6 +34,8 @@ const GoogleLines = ({ lines }: { lines: readonly MapLine[] }): ReactElement[] =
                 strokeColor={theme.colors[color]}
                 strokeWidth={width}
                 zIndex={2 * index + layer}
+                tappable={onPress !== undefined}
+                onPress={onPress}
             />
         ))
     )

@@ -11,9 +11,10 @@ export interface MapMarker {
 }
 
 export interface MapLine {
-    /** `bypassed` is the usual route while a way round is shown. */
-    kind: 'route' | 'bypassed' | ReportSection
+    /** `other` is a way that is not the one shown. */
+    kind: 'route' | 'other' | ReportSection
     positions: readonly LatLon[]
+    onPress?: () => void
 }
 
 export interface MapPoint extends LatLon {
@@ -38,4 +39,6 @@ export interface MapScene {
     markers: readonly MapMarker[]
     /** Start, stops and destination. */
     points: readonly MapPoint[]
+    /** Where the phone is. */
+    position?: LatLon
 }

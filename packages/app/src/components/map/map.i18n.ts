@@ -7,6 +7,7 @@ export const mapStrings = bilingual(
         zoomOut: 'Zoom out',
         fit: 'Show the whole route',
         cluster: '{{label}}, and {{more}} more',
+        avoided: 'Avoided closure: {{place}}',
         near: 'Near {{town}}',
         bearing: '{{km}} km {{direction}} of {{town}}',
         compass: {
@@ -28,6 +29,7 @@ export const mapStrings = bilingual(
         zoomOut: 'Verkleinern',
         fit: 'Ganze Route zeigen',
         cluster: '{{label}} und {{more}} weitere',
+        avoided: 'Umfahrene Sperrung: {{place}}',
         near: 'Bei {{town}}',
         bearing: '{{km}} km {{direction}} von {{town}}',
         compass: {

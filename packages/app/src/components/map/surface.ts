@@ -32,7 +32,7 @@ const edged = (color: Colour, width: number, edge: Colour): Stroke[] => [
 ]
 
 export const STROKES: Record<MapLine['kind'], Stroke[]> = {
-    bypassed: [{ color: 'outline', width: line }],
+    other: [{ color: 'outline', width: line }],
     route: edged('routeLine', line, 'ink'),
     roadworks: [{ color: 'works', width: stretch }],
     warnings: [{ color: 'warning', width: stretch }],

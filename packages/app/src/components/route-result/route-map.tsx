@@ -1,21 +1,34 @@
-import type { RouteItem, RoutePoint, RouteResult } from '@motorway-traffic/shared'
+import type { LatLon, Report, RouteItem } from '@motorway-traffic/shared'
 import type { ReactElement } from 'react'
 
 import type { Frame } from '../map/camera'
-import type { MapLine } from '../map/map-scene'
+import type { MapLine, MapPoint } from '../map/map-scene'
 import { SceneMap } from '../map/scene-map'
 
 import type { DrawnRoute } from './route-geometry'
-import { colouredStretches, markersOf, positionsOf } from './route-scene'
+import { avoidedMarkers, avoidedStretches, colouredStretches, markersOf, positionsOf } from './route-scene'
 
 const NO_ROUTE = { polyline: [], distanceM: 0 }
+const NONE: never[] = []
+
+export interface OtherWay {
+    polyline: readonly LatLon[]
+    onPress: () => void
+}
 
 interface RouteMapProps {
+    /** The map returns to the whole view when this changes. */
     tripId: string
-    points: readonly RoutePoint[]
+    points: readonly MapPoint[]
     route: DrawnRoute | undefined
-    /** The usual route, while a way round is shown. */
-    bypassed: RouteResult['polyline'] | undefined
+    /** Drawn quietly under the route. */
+    otherWays?: readonly OtherWay[]
+    bypassed?: readonly LatLon[]
+    /** The closures that the shown way goes round. */
+    avoided?: readonly Report[]
+    /** Where the phone is. */
+    position?: LatLon
+    /** Each gets a marker. */
     items: readonly RouteItem[]
     frame: Frame
     focus: readonly RouteItem[] | undefined
@@ -23,20 +36,27 @@ interface RouteMapProps {
     onSelect: (key: string) => void
 }
 
-export const RouteMap = ({ tripId, points, route, bypassed, items, focus, ...map }: RouteMapProps): ReactElement => {
+export const RouteMap = (props: RouteMapProps): ReactElement => {
+    const { tripId, points, route, otherWays = NONE, bypassed, avoided = NONE, position, items, focus, ...map } = props
     const { polyline, distanceM } = route ?? NO_ROUTE
     // Taken apart, since the route is a new object whenever its times are judged again.
     const line = { polyline, distanceM }
     const ways: MapLine[] = [
-        { kind: 'bypassed', positions: bypassed ?? [] },
+        ...otherWays.map((way): MapLine => ({ kind: 'other', positions: way.polyline, onPress: way.onPress })),
+        { kind: 'other', positions: bypassed ?? [] },
         { kind: 'route', positions: polyline },
     ]
     const scene = {
         id: tripId,
         extent: polyline.length > 0 ? polyline : points,
-        lines: [...ways.filter(({ positions }) => positions.length > 0), ...colouredStretches(items, line)],
-        markers: markersOf(items, line),
+        lines: [
+            ...ways.filter(({ positions }) => positions.length > 0),
+            ...colouredStretches(items, line),
+            ...avoidedStretches(avoided),
+        ],
+        markers: [...markersOf(items, line), ...avoidedMarkers(avoided)],
         points,
+        position,
     }
     return (
         <SceneMap
