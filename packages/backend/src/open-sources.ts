@@ -4,6 +4,7 @@ import { join } from 'node:path'
 import type { Clock } from './common/clock.ts'
 import { SetupFailure } from './common/errors.ts'
 import type { Logger } from './common/logger.ts'
+import { type FollowedMap, followMap, type MapParts, unchangingMap } from './sources/map/import/follow-map.ts'
 import { importMap } from './sources/map/import/import-map.ts'
 import { findImportedMap, type ImportedMap } from './sources/map/import/map-folder.ts'
 import type { Feed } from './sources/operator/feed.ts'
@@ -24,6 +25,8 @@ export interface SourceSettings {
 
 interface Sources {
     map: ImportedMap
+    /** Opens the map, and each one that is imported later. */
+    followMap: <Parts extends MapParts>(open: (map: ImportedMap) => Parts) => FollowedMap<Parts>
     feed: Feed
     standIn: StandIn | null
 }
@@ -54,8 +57,13 @@ export const openSources = async (settings: SourceSettings): Promise<Sources> =>
     const map = settings.sample === true ? null : await realMap(settings)
     if (map !== null) {
         const address = feed ?? DEFAULT_FEED_ADDRESS
-        return { map, feed: await openFeed({ address, dataDir, pace, clock, log }), standIn: null }
+        return {
+            map,
+            followMap: (open) => followMap({ map, mapDir: mapDirIn(dataDir), log }, open),
+            feed: await openFeed({ address, dataDir, pace, clock, log }),
+            standIn: null,
+        }
     }
     const standIn = await openStandIn({ dataDir, clock, log, onProgress })
-    return { map: standIn.map, feed: standIn.feed, standIn }
+    return { map: standIn.map, followMap: (open) => unchangingMap(open(standIn.map)), feed: standIn.feed, standIn }
 }

@@ -1,4 +1,4 @@
-import type { LatLon, Place } from '@motorway-traffic/shared'
+import type { LatLon, MotorwayPlaceKind, Place } from '@motorway-traffic/shared'
 
 import { memoByValue } from '../../../common/memo-by-value.ts'
 import { toDegrees, toSteps } from '../../../common/rounding.ts'
@@ -8,7 +8,15 @@ import { AREA_MARK, termsOf } from './terms.ts'
 
 const MAX_WORDS_IN_NAME = 16
 
-interface EntryWith<Name> extends LatLon, Pick<Place, 'kind' | 'label' | 'detail' | 'importance'> {
+/** Every village has at least this importance, and a town in its own right the second. */
+export const VILLAGE_IMPORTANCE = 3
+export const TOWN_IMPORTANCE = 3.6
+
+export type EntrySummary = LatLon & Pick<Place, 'label' | 'importance'> & { kind: Place['kind'] | MotorwayPlaceKind }
+
+export const isJunction = ({ kind }: EntrySummary): boolean => kind === 'exit' || kind === 'interchange'
+
+interface EntryWith<Name> extends EntrySummary, Pick<Place, 'detail'> {
     /** Its own name first. */
     names: Name[]
     /** What people add to the name to say which one they mean: town, postcode, "Bahnhof". */
@@ -64,7 +72,7 @@ export const unpackEntry = (row: string): Entry => {
     const [id, kind, label = '', detail = '', lat, lon, importance, postcode, code, ...names] = row.split(FIELD_BREAK)
     return {
         id: Number(id),
-        kind: kind as Place['kind'],
+        kind: kind as Entry['kind'],
         label,
         detail,
         lat: toDegrees(Number(lat)),
@@ -76,4 +84,11 @@ export const unpackEntry = (row: string): Entry => {
         postcode: postcode === '' ? undefined : postcode,
         code: code === '' ? undefined : code,
     }
+}
+
+/** Takes a row without its id, and reads no names, which is most of the work. */
+export const unpackSummary = (row: string): EntrySummary => {
+    const [kind, label = '', , lat, lon, importance] = row.split(FIELD_BREAK, 6)
+    const position = { lat: toDegrees(Number(lat)), lon: toDegrees(Number(lon)) }
+    return { kind: kind as Entry['kind'], label, importance: Number(importance) / 1000, ...position }
 }

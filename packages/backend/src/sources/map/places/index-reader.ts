@@ -1,16 +1,20 @@
+import { countWhile } from '@motorway-traffic/shared'
 import Database from 'libsql'
 
-import { type Entry, FIELD_BREAK, unpackEntry } from './entry.ts'
+import { type Entry, type EntrySummary, FIELD_BREAK, unpackEntry, unpackSummary } from './entry.ts'
 import { createVocabulary, type Vocabulary } from './vocabulary.ts'
 
 const HITS_PER_EXPRESSION = 20
 const HITS = `SELECT rowid FROM (SELECT rowid FROM search(?) ORDER BY rowid LIMIT ${HITS_PER_EXPRESSION})`
+const RANK_MARGIN = 0.01
 const NO_HITS = '""'
 
 export interface IndexReader {
     vocabulary: Vocabulary
     /** The most important entries for each of up to three FTS5 expressions. */
     find: (expressions: string[]) => Entry[]
+    /** Every entry of this importance or more. */
+    atLeast: (importance: number) => EntrySummary[]
     housesOf: (entry: Entry) => string
     close: () => void
 }
@@ -28,12 +32,24 @@ export const openIndexReader = (placesFile: string): IndexReader => {
         `SELECT group_concat(id || '${FIELD_BREAK}' || row, '\n')
         FROM (${HITS} UNION ALL ${HITS} UNION ALL ${HITS}) AS hits CROSS JOIN entries ON id = hits.rowid`
     )
+    const selectRange = selectText(`SELECT group_concat(row, '\n') FROM entries WHERE id BETWEEN ? AND ?`)
+    const entryCount = Number(selectText('SELECT max(id) FROM entries')())
     const selectHouses = selectText('SELECT packed FROM houses WHERE id = ?')
     return {
         vocabulary: createVocabulary(selectText('SELECT terms FROM vocabulary')()),
         find: ([first, second = NO_HITS, third = NO_HITS]) => {
             const rows = first === undefined ? '' : selectRows(first, second, third)
             return rows === '' ? [] : [...new Set(rows.split('\n'))].map(unpackEntry)
+        },
+        atLeast: (importance) => {
+            // Ids ascend as importance falls, but only to within a rank of the import's sorting.
+            const isWanted = (at: number): boolean =>
+                unpackSummary(selectRange(at + 1, at + 1)).importance > importance - RANK_MARGIN
+            const rows = selectRange(1, countWhile(entryCount, isWanted))
+            return rows
+                .split('\n')
+                .map(unpackSummary)
+                .filter((entry) => entry.importance >= importance)
         },
         housesOf: ({ id }) => selectHouses(id),
         close: () => void db.close(),

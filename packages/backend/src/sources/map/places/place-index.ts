@@ -1,14 +1,20 @@
 import type { Place } from '@motorway-traffic/shared'
 
+import { VILLAGE_IMPORTANCE } from './entry.ts'
 import { openIndexReader } from './index-reader.ts'
+import { createNearbyPlaces, type NearbyPlaces } from './nearby.ts'
 import { suggestPlaces } from './search/suggest.ts'
 
-export interface PlaceIndex {
+export interface PlaceIndex extends NearbyPlaces {
     search: (query: string) => Place[]
     close: () => void
 }
 
 export const openPlaceIndex = (placesFile: string): PlaceIndex => {
     const index = openIndexReader(placesFile)
-    return { search: (query) => suggestPlaces(index, query), close: index.close }
+    return {
+        ...createNearbyPlaces(index.atLeast(VILLAGE_IMPORTANCE)),
+        search: (query) => suggestPlaces(index, query),
+        close: index.close,
+    }
 }

@@ -2,14 +2,14 @@ import type { LatLon } from '@motorway-traffic/shared'
 
 import { groupBy, leastBy } from '../../../../common/collections.ts'
 import { memoByValue } from '../../../../common/memo-by-value.ts'
-import { kmBetween } from '../../places/geometry.ts'
+import { kmBetween, remoteness } from '../../places/geometry.ts'
 import { keyOf, withoutQualifier } from '../../places/spelling.ts'
 import type { Located } from '../features/read-features.ts'
 import type { Landmark } from '../features/read-tags.ts'
 
 import type { AddressSurvey } from './address-survey.ts'
 import { cellOf, findNearby } from './cells.ts'
-import { CITY_SIZE, gatherSettlements, remoteness, type Settlement, type Settlements } from './settlements.ts'
+import { CITY_SIZE, gatherSettlements, type Settlement, type Settlements } from './settlements.ts'
 import { type Vicinity, vicinityOf } from './vicinity.ts'
 
 const TOWN_CENTRE_KM = 0.5
@@ -40,7 +40,7 @@ export const createGazetteer = (landmarks: Located<Landmark>[], survey: AddressS
     const townAt: Gazetteer['townAt'] = (position) => {
         const stated = (vote?: { city: string }): Settlement | undefined => vote && named(vote.city, position)
         const likeliestWithin = (km: number): Settlement | undefined =>
-            leastBy(townsAround(position, km), (town) => remoteness(town, position))
+            leastBy(townsAround(position, km), (town) => remoteness(town, town.size, position))
         return (
             stated(survey.cityByCell.get(cellOf(position))) ??
             likeliestWithin(TOWN_CENTRE_KM) ??

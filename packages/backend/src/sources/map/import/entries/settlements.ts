@@ -1,7 +1,7 @@
 import type { LatLon } from '@motorway-traffic/shared'
 
 import { addToGroup, leastBy } from '../../../../common/collections.ts'
-import { kmBetween } from '../../places/geometry.ts'
+import { kmBetween, remoteness } from '../../places/geometry.ts'
 import { holdsName, keyOf, withoutQualifier } from '../../places/spelling.ts'
 import type { Located } from '../features/read-features.ts'
 import type { Landmark } from '../features/read-tags.ts'
@@ -34,10 +34,6 @@ export interface Settlements {
     all: Settlement[]
     named: (name: string, near: LatLon) => Settlement | undefined
 }
-
-/** Distance in multiples of a settlement's likely radius, so that a city claims its outskirts. */
-export const remoteness = (settlement: Settlement, position: LatLon): number =>
-    kmBetween(settlement, position) / 10 ** (settlement.size / 2)
 
 const toSettlement = ({
     name,
@@ -84,7 +80,7 @@ export const gatherSettlements = (landmarks: Located<Landmark>[], survey: Addres
         }
     }
     const nearest = (candidates: Settlement[] = [], near: LatLon, km: number): Settlement | undefined =>
-        leastBy(candidates, (each) => (kmBetween(each, near) > km ? Infinity : remoteness(each, near)))
+        leastBy(candidates, (each) => (kmBetween(each, near) > km ? Infinity : remoteness(each, each.size, near)))
 
     const named: Settlements['named'] = (name, near) => {
         const key = keyOf(name)

@@ -1,4 +1,4 @@
-import type { Entry } from '../entry.ts'
+import { type Entry, VILLAGE_IMPORTANCE } from '../entry.ts'
 import { kmBetween } from '../geometry.ts'
 import type { IndexReader } from '../index-reader.ts'
 import { isPostcode, isStreetWord, longFormOf, wordSet } from '../spelling.ts'
@@ -11,7 +11,6 @@ import { townTypoReadings, typoReadings } from './typos.ts'
 
 /** Under this score a single word may be a slip for a better-known place. */
 const DOUBTFUL_SCORE = { whole: 5.4, begun: 4.2 }
-const VILLAGE_IMPORTANCE = 3
 /** Villages bear these names too. */
 const INTERCHANGE_WORDS = wordSet('kreuz dreieck')
 const MAX_WORDS_DROPPED = 3

@@ -1,5 +1,6 @@
 import { MAX_POINT_LABEL_LENGTH, MIN_PLACE_QUERY_LENGTH, type Place, positionKey } from '@motorway-traffic/shared'
 
+import type { Entry } from '../entry.ts'
 import { kmBetween } from '../geometry.ts'
 import { findHouse } from '../houses.ts'
 import type { IndexReader } from '../index-reader.ts'
@@ -26,6 +27,12 @@ const spellingCost = ({ entry }: Hit, words: QueryWord[]): number => {
     return differing.spelled === differing.text ? SPELLING_COST.umlautLeftOut : SPELLING_COST.umlautTyped
 }
 
+/** Released apps refuse an answer with a `kind` that they do not know, so a motorway's places are streets to them. */
+const kindsOf = (kind: Entry['kind']): Pick<Place, 'kind' | 'motorwayKind'> =>
+    kind === 'exit' || kind === 'interchange' || kind === 'rest-area'
+        ? { kind: 'street', motorwayKind: kind }
+        : { kind }
+
 const toSuggestion = (index: IndexReader, { entry, houseNumber }: Hit): Suggestion => {
     const isAddress = houseNumber !== undefined && entry.kind === 'street'
     const house = isAddress ? findHouse(index.housesOf(entry), houseNumber, entry) : null
@@ -34,7 +41,7 @@ const toSuggestion = (index: IndexReader, { entry, houseNumber }: Hit): Suggesti
     return {
         label,
         detail: `${postcode} ${entry.detail}`.trim(),
-        kind: house === null ? entry.kind : 'address',
+        ...kindsOf(house === null ? entry.kind : 'address'),
         importance: entry.importance,
         lat,
         lon,
