@@ -1,5 +1,7 @@
 export const MIN_ROUTE_POINTS = 2
 export const MAX_ROUTE_POINTS = 7
+export const MAX_THROUGH_POINTS = 50
+export const MAX_ROUTE_OPTIONS = 3
 export const MAX_POINT_LABEL_LENGTH = 200
 export const MAX_DEPARTURE_DAYS = 14
 

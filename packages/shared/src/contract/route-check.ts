@@ -2,7 +2,9 @@ import { z } from 'zod'
 
 import { answerSchema, instantSchema, latLonSchema } from './basics.ts'
 import { routeItemSchema } from './route-items.ts'
-import { sectionStatesSchema } from './sections.ts'
+import { throughPointSchema } from './route-request.ts'
+import { sectionSchema, sectionStatesSchema } from './sections.ts'
+import { vehicleSchema } from './vehicle.ts'
 import { verdictSchema } from './verdict.ts'
 
 export const routeResultSchema = z.object({
@@ -12,6 +14,9 @@ export const routeResultSchema = z.object({
     durationS: z.int(),
     durationTrafficS: z.int().describe('durationS plus the delay.'),
     roads: z.array(z.string()).describe('Every motorway driven, in driving order.'),
+    legStartsM: z.array(z.int()).describe('Where each leg begins: 0, then one for each stop.'),
+    hasFerry: z.boolean(),
+    hasTimedBans: z.boolean().describe('The map says that a road or turn on it is banned at some hours.'),
     fetchedAt: instantSchema,
 })
 export type RouteResult = z.infer<typeof routeResultSchema>
@@ -23,7 +28,7 @@ export const detourSchema = z.discriminatedUnion('status', [
         extraM: z.int(),
         extraS: z.int().describe('Against the usual route, delays included. Can be negative.'),
         via: z
-            .array(latLonSchema.extend({ afterPoint: z.int() }))
+            .array(throughPointSchema)
             .describe('A point on each way round, in driving order, that keeps a navigation app off the closure.'),
     }),
 ])
@@ -32,9 +37,12 @@ export type Detour = z.infer<typeof detourSchema>
 export const routeCheckAnswerSchema = answerSchema.extend({
     route: routeResultSchema,
     departAt: instantSchema,
+    vehicle: vehicleSchema.nullable().describe('As asked for.'),
     verdict: verdictSchema,
     detour: detourSchema.nullable().describe('Null unless avoidClosures was asked for.'),
     items: z.array(routeItemSchema).describe('Ordered by alongM.'),
+    leftOut: z.record(sectionSchema, z.int()).describe('How many items `nearby: false` left out.'),
     sections: sectionStatesSchema,
+    uncoveredRoads: z.array(z.string()).describe('Motorways driven on which the operator publishes nothing.'),
 })
 export type RouteCheckAnswer = z.infer<typeof routeCheckAnswerSchema>

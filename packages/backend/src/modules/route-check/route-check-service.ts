@@ -1,4 +1,11 @@
-import { judgeTrip, type LatLon, type RouteCheckRequest, SECTIONS, type TripContext } from '@motorway-traffic/shared'
+import {
+    isOnOurWay,
+    judgeTrip,
+    type LatLon,
+    type RouteCheckRequest,
+    SECTIONS,
+    type TripContext,
+} from '@motorway-traffic/shared'
 
 import { answerStamp } from '../../common/answer-stamp.ts'
 import { type Clock, toInstant } from '../../common/clock.ts'
@@ -64,6 +71,7 @@ export const createRouteCheck = ({
         const { trip, detour } =
             request.avoidClosures === true ? await findWayRound(usual, check) : { trip: usual, detour: null }
         const { route, verdict, items, sections, nowMs, departMs } = trip
+        const isLeftOut = request.nearby === false ? items.filter((item) => !isOnOurWay(item)) : []
         const { polyline, distanceM, durationS, roads } = route
         return {
             polyline,
@@ -73,14 +81,22 @@ export const createRouteCheck = ({
                 durationS,
                 durationTrafficS: durationS + verdict.delayS,
                 roads,
+                legStartsM: route.line.legStartsM.map(Math.round),
+                hasFerry: route.hasFerry,
+                hasTimedBans: route.hasTimedBans,
                 fetchedAt: toInstant(nowMs),
             },
             ...answerStamp(feed.source, nowMs),
             departAt: toInstant(departMs),
+            vehicle: request.vehicle ?? null,
             verdict,
             detour,
+            uncoveredRoads: [],
+            leftOut: Object.fromEntries(
+                SECTIONS.map((section) => [section, isLeftOut.filter((item) => item.section === section).length])
+            ) as PackedAnswer['leftOut'],
             sections,
-            items,
+            items: request.nearby === false ? items.filter(isOnOurWay) : items,
         }
     }
 }

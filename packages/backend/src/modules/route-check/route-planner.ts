@@ -15,6 +15,8 @@ export interface PlannedRoute {
     distanceM: number
     durationS: number
     roads: string[]
+    hasFerry: boolean
+    hasTimedBans: boolean
     polyline: PackedPolyline
     line: RouteLine
     entries: () => PlacedEntry[]
@@ -52,6 +54,8 @@ export const createRoutePlanner = (router: Router, index: EntryIndex, findTown: 
             distanceM: Math.round(line.track.lengthM),
             durationS: Math.round(line.durationS),
             roads: line.roads,
+            hasFerry: found.hasFerry,
+            hasTimedBans: found.hasTimedBans,
             polyline,
             line,
             entries: createRouteMatcher(line, index, findTown),

@@ -6,7 +6,7 @@ import { isEngineError } from './engine-errors.ts'
 
 interface Leg {
     shape: string
-    summary: { time: number }
+    summary: { time: number; has_ferry: boolean; has_time_restrictions: boolean }
 }
 
 // Valhalla gathers these for turn instructions even when none are asked for.

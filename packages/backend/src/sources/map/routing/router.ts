@@ -16,6 +16,8 @@ const SEARCHES_AT_ONCE = Number(process.env.UV_THREADPOOL_SIZE ?? 4)
 /** The path comes first, so that it can be worked on while the engine looks up the edges. */
 interface FoundRoute {
     path: Path
+    hasFerry: boolean
+    hasTimedBans: boolean
     traced: Promise<Route>
 }
 
@@ -37,7 +39,12 @@ export const openRouter = (tilesFile: string): Router => {
             if (found === null) return null
             const legs = found.map(({ shape, summary }) => ({ shape: decodeShape(shape), durationS: summary.time }))
             const traced = legs.map(async ({ shape, durationS }) => ({ ...(await traceLeg(engine, shape)), durationS }))
-            return { path: joinPaths(legs.map(({ shape }) => shape.path)), traced: Promise.all(traced).then(joinLegs) }
+            return {
+                hasFerry: found.some(({ summary }) => summary.has_ferry),
+                hasTimedBans: found.some(({ summary }) => summary.has_time_restrictions),
+                path: joinPaths(legs.map(({ shape }) => shape.path)),
+                traced: Promise.all(traced).then(joinLegs),
+            }
         },
         findFault: (points) => findFault(engine, points.map(toLocation)),
     }
