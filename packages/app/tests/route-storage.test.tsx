@@ -87,7 +87,7 @@ test('a failed read is not an empty list, and a save after it loses nothing', as
     await screen.findByText(/could not be read/)
     expect(screen.queryByText('No saved routes yet')).toBeNull()
 
-    await act(() => saveRoute('Newer', points))
+    await act(() => saveRoute('Newer', { points, through: [] }))
     storage.mend()
     await press('Retry')
     expect(await screen.findByText('Older')).toBeOnTheScreen()

@@ -1,9 +1,8 @@
-import type { RoutePoint } from '@motorway-traffic/shared'
 import { randomUUID } from 'expo-crypto'
 import { create } from 'zustand'
 
 import { createQueue } from '../lib/queue'
-import { type SavedRoute, savedRouteSchema } from '../lib/saved-route'
+import { type SavedRoute, savedRouteSchema, suggestedName } from '../lib/saved-route'
 import { keysUnder, readRecords, storedRecord } from '../lib/storage'
 
 const ANY_FORMAT = 'route:'
@@ -41,11 +40,14 @@ export const restoreRoutes = (): Promise<void> =>
     }).catch(() => useSavedRoutes.setState({ readFailed: true }))
 
 /** Resolves to the new route's id. Like every change, it shows in the list only once it is stored. */
-export const saveRoute = (name: string, points: RoutePoint[]): Promise<string> =>
+export const saveRoute = (name: string, { points, through }: Pick<SavedRoute, 'points' | 'through'>): Promise<string> =>
     inTurn(async () => {
         const now = new Date().toISOString()
-        const route = { id: randomUUID(), name, points, createdAt: now, updatedAt: now, lastCheckedAt: null }
-        await recordOf(route.id).write(savedRouteSchema.parse(route))
+        const route = savedRouteSchema.parse({
+            ...{ id: randomUUID(), name, points, through },
+            ...{ createdAt: now, updatedAt: now, lastCheckedAt: null },
+        })
+        await recordOf(route.id).write(route)
         useSavedRoutes.setState(({ routes }) => ({ routes: [route, ...routes] }))
         return route.id
     })
@@ -57,8 +59,17 @@ const amendRoute = (id: string, change: Partial<SavedRoute>): Promise<void> =>
         useSavedRoutes.setState(({ routes }) => ({ routes: routes.map((old) => (old.id === id ? amended : old)) }))
     })
 
-export const updateRoute = (id: string, change: Partial<Pick<SavedRoute, 'name' | 'points'>>): Promise<void> =>
-    amendRoute(id, { ...change, updatedAt: new Date().toISOString() })
+export type RouteChange = Partial<Pick<SavedRoute, 'name' | 'points' | 'through' | 'throughBack' | 'usualTimes'>>
+
+/** Through points belong to the old points, and so does a name that was only suggested. */
+const whatFollowsPoints = (old: SavedRoute | undefined, { points }: RouteChange): RouteChange => {
+    if (old === undefined || points === undefined) return {}
+    const name = old.name === suggestedName(old.points) ? suggestedName(points) : old.name
+    return { name, through: [], throughBack: [] }
+}
+
+export const updateRoute = (id: string, change: RouteChange): Promise<void> =>
+    amendRoute(id, { ...whatFollowsPoints(findSavedRoute(id), change), ...change, updatedAt: new Date().toISOString() })
 
 export const markRouteChecked = (id: string, lastCheckedAt: string): Promise<void> => amendRoute(id, { lastCheckedAt })
 

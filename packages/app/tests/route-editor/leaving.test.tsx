@@ -50,7 +50,7 @@ describe('editing a saved route', () => {
     let savedRouteId = ''
 
     beforeEach(async () => {
-        savedRouteId = await saveRoute('Commute', before)
+        savedRouteId = await saveRoute('Commute', { points: before, through: [] })
         await renderApp('RouteEditor', { points: before, savedRouteId })
         type('Destination', 'Kassel')
     })

@@ -4,7 +4,7 @@ import BookmarkCheck from 'lucide-react-native/icons/bookmark-check'
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { tripKey } from '../../lib/saved-route'
+import { suggestedName, tripKey } from '../../lib/saved-route'
 import { saveRoute, updateRoute, useSavedRoute } from '../../stores/saved-routes'
 import { maxTextGrowth, sizes } from '../../theme'
 import { Dialog } from '../ui/dialog'
@@ -13,7 +13,6 @@ import { Text } from '../ui/primitives'
 import { Tappable } from '../ui/tappable'
 
 import { RouteNameForm } from './route-name-form'
-import { suggestedName } from './route-words'
 
 interface SaveRouteButtonProps {
     points: RoutePoint[]
@@ -28,7 +27,7 @@ export const SaveRouteButton = ({ points, savedRouteId, onSaved }: SaveRouteButt
     const opened = useSavedRoute(savedRouteId)
     const saved = opened !== undefined && tripKey(opened.points) === tripKey(points) ? opened : undefined
     const save = (name: string): Promise<void> =>
-        saved === undefined ? saveRoute(name, points).then(onSaved) : updateRoute(saved.id, { name })
+        saved === undefined ? saveRoute(name, { points, through: [] }).then(onSaved) : updateRoute(saved.id, { name })
     const close = (): void => setNaming(false)
     return (
         <>
