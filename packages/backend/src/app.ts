@@ -1,19 +1,17 @@
-import { Hono } from 'hono'
+import type { Hono } from 'hono'
 
+import { type Api, createApi } from './common/api.ts'
 import type { Clock } from './common/clock.ts'
 import { ApiFailure } from './common/errors.ts'
 import type { Logger } from './common/logger.ts'
+import { admitClient, type RateLimit } from './http/admit-client.ts'
 import { answerFailure, failureResponse } from './http/failures.ts'
 import { inProgressLimit } from './http/in-progress-limit.ts'
-import { jsonBody } from './http/json-body.ts'
-import type { NodeEnv } from './http/node-env.ts'
-import { type RateLimit, rateLimit } from './http/rate-limit.ts'
 import { webBuild } from './http/web-build.ts'
+import { wholeBody } from './http/whole-body.ts'
 
-interface AppParts {
-    health: Hono
-    modules: Hono[]
-    webDir: string | undefined
+export interface AppSettings {
+    webDir?: string | undefined
     limit: RateLimit
     clock: Clock
     log: Logger
@@ -21,23 +19,35 @@ interface AppParts {
 
 const takesBody = ({ method }: { method: string }): boolean => method === 'POST' || method === 'PUT'
 
-export const createApp = ({ health, modules, webDir, limit, clock, log }: AppParts): Hono<NodeEnv> => {
-    const app = new Hono<NodeEnv>()
+/** Each map gets an app of its own. The limits on clients are shared between them. */
+export const appBuilder = ({
+    webDir,
+    limit,
+    clock,
+    log,
+}: AppSettings): ((health: Api, modules: (Api | Hono)[]) => Api) => {
+    const admit = admitClient(limit, clock)
+    const limitInProgress = inProgressLimit()
 
-    // Ahead of the rate limit: a monitor's probes and the app's own files use up no client's allowance.
-    app.route('/', health)
-    if (webDir !== undefined) app.route('/', webBuild(webDir))
+    return (health, modules) => {
+        const app = createApi()
+        // Ahead of the limits: a monitor's probes and the app's own files use up no client's allowance.
+        app.route('/', health)
+        if (webDir !== undefined) app.route('/', webBuild(webDir))
 
-    if (limit.perMinute > 0) app.use(rateLimit(limit, clock))
-    for (const module of modules) {
+        app.use(admit)
         // A module lists a route once for each of its handlers.
-        const writes = new Map(module.routes.filter(takesBody).map(({ path, method }) => [path, method]))
-        for (const [path, method] of writes) app.on(method, path, jsonBody, inProgressLimit())
-        app.route('/', module)
-    }
+        const writes = modules.flatMap(({ routes }) => routes.filter(takesBody))
+        for (const [path, method] of new Map(writes.map(({ path, method }) => [path, method]))) {
+            app.on(method, path, wholeBody)
+        }
+        app.use(limitInProgress)
+        for (const module of modules) app.route('/', module as Api)
 
-    app.notFound((context) =>
-        failureResponse(new ApiFailure('not-found', `There is no ${context.req.method} route here.`))
-    )
-    return app.onError(answerFailure(log))
+        app.notFound((context) =>
+            failureResponse(new ApiFailure('not-found', `There is no ${context.req.method} route here.`))
+        )
+        app.onError(answerFailure(log))
+        return app
+    }
 }

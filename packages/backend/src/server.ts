@@ -6,11 +6,9 @@ import { type AddressInfo, isIPv6 } from 'node:net'
 import { getRequestListener } from '@hono/node-server'
 import { SECOND_MS } from '@motorway-traffic/shared'
 import compression from 'compression'
-import type { Hono } from 'hono'
 
 import { failureResponse } from './http/failures.ts'
 import { gracefulClose } from './http/graceful-close.ts'
-import type { NodeEnv } from './http/node-env.ts'
 import { refuseUnreadable, unreadableRequest } from './http/unreadable-requests.ts'
 
 const ARRIVAL_MS = 10 * SECOND_MS
@@ -32,6 +30,8 @@ export interface RunningServer {
     close: () => Promise<void>
 }
 
+type Respond = Parameters<typeof getRequestListener>[0]
+
 type NodeMiddleware = (incoming: IncomingMessage, outgoing: ServerResponse, next: () => void) => void
 
 // The web build's files are compressed when it is built.
@@ -39,8 +39,8 @@ const isApiAnswer = (_: IncomingMessage, outgoing: ServerResponse): boolean =>
     outgoing.getHeader('Content-Type') === 'application/json'
 
 // Headers and compression are added below Hono: touching an answer there would turn its bytes into a web stream.
-const listenerFor = (app: Hono<NodeEnv>): RequestListener => {
-    const answer = getRequestListener(app.fetch, { errorHandler: () => failureResponse(unreadableRequest()) })
+const listenerFor = (respond: Respond): RequestListener => {
+    const answer = getRequestListener(respond, { errorHandler: () => failureResponse(unreadableRequest()) })
     const compress = compression({ threshold: '4kb', filter: isApiAnswer }) as NodeMiddleware
     return (incoming, outgoing) => {
         outgoing.setHeader('Cache-Control', 'no-store')
@@ -49,7 +49,7 @@ const listenerFor = (app: Hono<NodeEnv>): RequestListener => {
     }
 }
 
-export const serve = async (app: Hono<NodeEnv>, endpoint: Endpoint): Promise<RunningServer> => {
+export const serve = async (respond: Respond, endpoint: Endpoint): Promise<RunningServer> => {
     const { host, port, tls, arrivalMs = ARRIVAL_MS } = endpoint
     const limits = {
         requestTimeout: arrivalMs,
@@ -62,7 +62,7 @@ export const serve = async (app: Hono<NodeEnv>, endpoint: Endpoint): Promise<Run
         tls === undefined ? createServer(limits) : createTlsServer({ ...limits, ...tls, handshakeTimeout: arrivalMs })
     server.maxConnections = MAX_CONNECTIONS
     server.timeout = IDLE_MS
-    server.on('request', listenerFor(app)).on('clientError', refuseUnreadable)
+    server.on('request', listenerFor(respond)).on('clientError', refuseUnreadable)
     const close = gracefulClose(server)
     await once(server.listen(port, host), 'listening')
 

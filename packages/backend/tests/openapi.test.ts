@@ -1,24 +1,23 @@
 import { expect, test } from 'vitest'
 
 import published from '../../../docs/openapi.json'
-import { openApiDocument } from '../src/openapi/document.ts'
-import { OPERATIONS } from '../src/openapi/operations.ts'
-import { SCHEMAS } from '../src/openapi/schemas.ts'
+import { openApiDocument } from '../src/http/openapi-document.ts'
 
 import { backendForFile } from './support/index.ts'
 import { FEEDBACK, KOELN_TO_BERLIN } from './support/requests.ts'
 
-const QUERIES = { road: '?roadId=A1', place: '?q=Hamburg' }
-const BODIES = { RouteCheckRequest: KOELN_TO_BERLIN, FeedbackRequest: FEEDBACK, StandInSwitches: {} }
+const QUERIES = 'roadId=A1&q=Hamburg'
+const BODIES = { '/feedback': FEEDBACK, '/stand-in': {} }
 const backend = await backendForFile()
+const routes = backend.api().openAPIRegistry.definitions.flatMap(({ route }) => route ?? [])
 
 test('docs/openapi.json is what "npm run openapi" writes', () => {
-    expect(published).toEqual(JSON.parse(JSON.stringify(openApiDocument())))
+    expect(published).toEqual(JSON.parse(JSON.stringify(openApiDocument(backend.api()))))
 })
 
-test.each(OPERATIONS)('$method $path answers as documented', async ({ method, path, query, body, ...documented }) => {
-    const answer = await backend[method](path + (QUERIES[query] ?? ''), BODIES[body])
+test.each(routes)('$method $path answers as documented', async ({ method, path, responses }) => {
+    const { status, body } = await backend[method](`${path}?${QUERIES}`, BODIES[path] ?? KOELN_TO_BERLIN)
 
-    expect(answer.status).toBe(documented.status ?? 200)
-    expect(SCHEMAS[documented.answer].parse(answer.body)).toEqual(answer.body)
+    expect(status).toBeLessThan(300)
+    expect(responses[status].content['application/json'].schema.parse(body)).toEqual(body)
 })

@@ -11,5 +11,16 @@ export class ApiFailure extends Error {
     }
 }
 
+/** A refusal that comes with Retry-After. */
+export class TryLater extends ApiFailure {
+    constructor(
+        code: ErrorCode,
+        message: string,
+        readonly retryAfterS: number
+    ) {
+        super(code, message)
+    }
+}
+
 /** Something that whoever starts the command can put right. It is printed as one line, without a stack. */
 export class SetupFailure extends Error {}

@@ -2,7 +2,7 @@ import { ERROR_STATUS, type Failure } from '@motorway-traffic/shared'
 import type { ErrorHandler } from 'hono'
 import { HTTPException } from 'hono/http-exception'
 
-import { ApiFailure } from '../common/errors.ts'
+import { ApiFailure, TryLater } from '../common/errors.ts'
 import type { LogFields, Logger } from '../common/logger.ts'
 
 export const failureBody = ({ code, message, pointIndex }: ApiFailure): Failure => ({
@@ -12,7 +12,10 @@ export const failureBody = ({ code, message, pointIndex }: ApiFailure): Failure 
 export const failureResponse = (failure: ApiFailure): Response =>
     new Response(JSON.stringify(failureBody(failure)), {
         status: ERROR_STATUS[failure.code],
-        headers: { 'Content-Type': 'application/json' },
+        headers: {
+            'Content-Type': 'application/json',
+            ...(failure instanceof TryLater && { 'Retry-After': String(failure.retryAfterS) }),
+        },
     })
 
 // An error's message can quote what the client sent, so only its kind and its frames are logged.

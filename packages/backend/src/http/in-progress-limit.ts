@@ -1,24 +1,30 @@
 import type { MiddlewareHandler } from 'hono'
 
-import { ApiFailure } from '../common/errors.ts'
+import type { ApiEnv } from '../common/api.ts'
+import { TryLater } from '../common/errors.ts'
 
-import type { NodeEnv } from './node-env.ts'
+import { Tally } from './tally.ts'
 
-export const MAX_IN_PROGRESS = 256
+export const MAX_IN_PROGRESS = 1024
+/** Eight phones behind one address can each ask for 30 saved routes in the same instant. */
+export const MAX_IN_PROGRESS_PER_CLIENT = 256
 
 /** Sheds what would only wait in a queue until the client has given up. */
-export const inProgressLimit = (): MiddlewareHandler<NodeEnv> => {
-    let inProgress = 0
+export const inProgressLimit = (): MiddlewareHandler<ApiEnv> => {
+    const inProgress = new Tally()
     return async (context, next) => {
-        if (inProgress >= MAX_IN_PROGRESS) {
-            context.env.outgoing.setHeader('Retry-After', 1)
-            throw new ApiFailure('overloaded', 'The server is busy. Try again in a moment.')
+        const key = context.get('caller').client
+        if (inProgress.of(key) >= MAX_IN_PROGRESS_PER_CLIENT) {
+            throw new TryLater('rate-limited', `Over ${MAX_IN_PROGRESS_PER_CLIENT} requests at once.`, 1)
         }
-        inProgress++
+        if (inProgress.total >= MAX_IN_PROGRESS) {
+            throw new TryLater('overloaded', 'The server is busy. Try again in a moment.', 1)
+        }
+        inProgress.add(key, 1)
         try {
             await next()
         } finally {
-            inProgress--
+            inProgress.add(key, -1)
         }
     }
 }

@@ -1,33 +1,54 @@
 import { MINUTE_MS, SECOND_MS } from '@motorway-traffic/shared'
-import type { MiddlewareHandler } from 'hono'
 import { LRUCache } from 'lru-cache'
 
 import type { Clock } from '../common/clock.ts'
-import { ApiFailure } from '../common/errors.ts'
-
-import { clientKeyBehind } from './client-key.ts'
-import type { NodeEnv } from './node-env.ts'
+import { TryLater } from '../common/errors.ts'
 
 const MAX_CLIENTS = 100_000
+/** At the default of 1,200 requests that is one thread's whole minute. */
+const WORK_MS_PER_REQUEST = 50
 
-export interface RateLimit {
-    perMinute: number
-    trustedProxies: string[]
+interface Usage {
+    endMs: number
+    requests: number
+    workMs: number
 }
 
-export const rateLimit = ({ perMinute, trustedProxies }: RateLimit, clock: Clock): MiddlewareHandler<NodeEnv> => {
-    const keyOf = clientKeyBehind(trustedProxies)
-    const minutes = new LRUCache<string, { endMs: number; count: number }>({ max: MAX_CLIENTS })
-    return (context, next) => {
-        const key = keyOf(context.env.incoming)
-        const nowMs = clock()
-        const last = minutes.get(key)
-        const minute = last !== undefined && last.endMs > nowMs ? last : { endMs: nowMs + MINUTE_MS, count: 0 }
-        minutes.set(key, minute)
-        if (++minute.count <= perMinute) return next()
+export interface RateLimiter {
+    /** Throws if the client has used up its minute. `weight` is how many requests this one counts as. */
+    admit: (key: string, weight: number) => void
+    charge: (key: string, workMs: number) => void
+}
 
-        const waitS = Math.ceil((minute.endMs - nowMs) / SECOND_MS)
-        context.env.outgoing.setHeader('Retry-After', waitS)
-        throw new ApiFailure('rate-limited', `Over ${perMinute} requests in a minute. Try again in ${waitS} s.`)
+const NO_LIMIT: RateLimiter = { admit: () => undefined, charge: () => undefined }
+
+/** A client has so many requests a minute, and so much of the threads' time. */
+export const createRateLimiter = (perMinute: number, clock: Clock): RateLimiter => {
+    if (perMinute === 0) return NO_LIMIT
+    const maxWorkMs = Math.max(MINUTE_MS, perMinute * WORK_MS_PER_REQUEST)
+    const usages = new LRUCache<string, Usage>({ max: MAX_CLIENTS })
+
+    const usageOf = (key: string, nowMs: number): Usage => {
+        const last = usages.get(key)
+        if (last !== undefined && last.endMs > nowMs) return last
+        const usage = { endMs: nowMs + MINUTE_MS, requests: 0, workMs: 0 }
+        usages.set(key, usage)
+        return usage
+    }
+
+    return {
+        admit: (key, weight) => {
+            const nowMs = clock()
+            const usage = usageOf(key, nowMs)
+            usage.requests += weight
+            if (usage.requests <= perMinute && usage.workMs < maxWorkMs) return
+
+            const retryAfterS = Math.ceil((usage.endMs - nowMs) / SECOND_MS)
+            const limit = usage.requests > perMinute ? `${perMinute} requests` : `${maxWorkMs / SECOND_MS} s of work`
+            throw new TryLater('rate-limited', `Over ${limit} in a minute. Try again in ${retryAfterS} s.`, retryAfterS)
+        },
+        charge: (key, workMs) => {
+            usageOf(key, clock()).workMs += workMs
+        },
     }
 }

@@ -1,7 +1,7 @@
 import { serveStatic } from '@hono/node-server/serve-static'
 import { Hono, type MiddlewareHandler } from 'hono'
 
-import type { NodeEnv } from './node-env.ts'
+import type { ApiEnv } from '../common/api.ts'
 
 const CONTENT_SECURITY_POLICY = [
     "default-src 'none'",
@@ -24,8 +24,8 @@ const ignoreRange: MiddlewareHandler = (context, next) => {
     return next()
 }
 
-export const webBuild = (root: string): Hono<NodeEnv> => {
-    const files: MiddlewareHandler<NodeEnv> = serveStatic<NodeEnv>({
+export const webBuild = (root: string): Hono<ApiEnv> => {
+    const files: MiddlewareHandler<ApiEnv> = serveStatic<ApiEnv>({
         root,
         precompressed: true,
         onFound: (path, { env: { outgoing } }) => {
@@ -35,5 +35,5 @@ export const webBuild = (root: string): Hono<NodeEnv> => {
         },
     })
     // Only paths that can name a file, so that an API call never touches the disk.
-    return new Hono<NodeEnv>().on('GET', ['/', '/:file{.+\\.\\w+}'], ignoreRange, files)
+    return new Hono<ApiEnv>().on('GET', ['/', '/:file{.+\\.\\w+}'], ignoreRange, files)
 }

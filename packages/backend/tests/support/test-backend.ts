@@ -39,7 +39,7 @@ export const startTestBackend = async ({ now, map, ...options }: TestBackendOpti
         await backend.close()
         if (ownsDataDir) await rm(dataDir, { recursive: true, force: true })
     }
-    return { ...apiClient(backend.url), dataDir, logs, close: () => (closed ??= close()) }
+    return { ...apiClient(backend.url), api: backend.api, dataDir, logs, close: () => (closed ??= close()) }
 }
 
 export type TestBackend = Awaited<ReturnType<typeof startTestBackend>>

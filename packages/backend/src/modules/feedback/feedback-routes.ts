@@ -1,9 +1,9 @@
-import { type DataSource, feedbackRequestSchema } from '@motorway-traffic/shared'
-import { Hono } from 'hono'
+import { createRoute } from '@hono/zod-openapi'
+import { answerSchema, type DataSource, feedbackRequestSchema } from '@motorway-traffic/shared'
 
 import { answerStamp } from '../../common/answer-stamp.ts'
+import { answers, type Api, createApi, jsonBody } from '../../common/api.ts'
 import type { Clock } from '../../common/clock.ts'
-import { validated } from '../../common/validated.ts'
 
 import type { FeedbackStore } from './feedback-store.ts'
 
@@ -13,8 +13,17 @@ interface FeedbackParts {
     clock: Clock
 }
 
-export const feedbackRoutes = ({ store, source, clock }: FeedbackParts): Hono =>
-    new Hono().post('/feedback', validated('json', feedbackRequestSchema), async (context) => {
-        await store.add(context.req.valid('json'), clock())
-        return context.json(answerStamp(source, clock()), 201)
-    })
+export const feedbackRoutes = ({ store, source, clock }: FeedbackParts): Api =>
+    createApi().openapi(
+        createRoute({
+            method: 'post',
+            path: '/feedback',
+            summary: 'Stores a message; the same message sent again is stored once',
+            request: { body: jsonBody(feedbackRequestSchema) },
+            responses: answers(answerSchema, ['feedback-full'], 201),
+        }),
+        async (context) => {
+            await store.add(context.req.valid('json'), clock())
+            return context.json(answerStamp(source, clock()), 201)
+        }
+    )

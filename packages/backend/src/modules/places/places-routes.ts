@@ -1,9 +1,9 @@
-import { type DataSource, placeQuerySchema, type PlacesAnswer } from '@motorway-traffic/shared'
-import { Hono } from 'hono'
+import { createRoute } from '@hono/zod-openapi'
+import { type DataSource, placeQuerySchema, type PlacesAnswer, placesAnswerSchema } from '@motorway-traffic/shared'
 
 import { answerStamp } from '../../common/answer-stamp.ts'
+import { answers, type Api, createApi } from '../../common/api.ts'
 import type { Clock } from '../../common/clock.ts'
-import { validated } from '../../common/validated.ts'
 import type { PlaceIndex } from '../../sources/map/places/place-index.ts'
 
 interface PlacesParts {
@@ -12,8 +12,17 @@ interface PlacesParts {
     clock: Clock
 }
 
-export const placesRoutes = ({ places, source, clock }: PlacesParts): Hono =>
-    new Hono().get('/places', validated('query', placeQuerySchema), (context) => {
-        const items = places.search(context.req.valid('query').q)
-        return context.json({ ...answerStamp(source, clock()), items } satisfies PlacesAnswer)
-    })
+export const placesRoutes = ({ places, source, clock }: PlacesParts): Api =>
+    createApi().openapi(
+        createRoute({
+            method: 'get',
+            path: '/places',
+            summary: 'Suggestions for a place that is being typed',
+            request: { query: placeQuerySchema },
+            responses: answers(placesAnswerSchema),
+        }),
+        (context) => {
+            const items = places.search(context.req.valid('query').q)
+            return context.json({ ...answerStamp(source, clock()), items } satisfies PlacesAnswer)
+        }
+    )

@@ -1,19 +1,68 @@
-import type { RoadsAnswer } from '@motorway-traffic/shared'
-import { Hono } from 'hono'
+import { createRoute } from '@hono/zod-openapi'
+import {
+    chargingAnswerSchema,
+    type FeedEntry,
+    hasEnded,
+    isReportEntry,
+    parkingAnswerSchema,
+    REPORT_SECTIONS,
+    reportAsOf,
+    reportsAnswerSchema,
+    roadQuerySchema,
+    type RoadsAnswer,
+    roadsAnswerSchema,
+    type Section,
+} from '@motorway-traffic/shared'
+import type { z } from 'zod'
 
 import { answerStamp } from '../../common/answer-stamp.ts'
+import { answers, type Api, createApi } from '../../common/api.ts'
 import type { Clock } from '../../common/clock.ts'
 import { ApiFailure } from '../../common/errors.ts'
 import type { Feed } from '../../sources/operator/feed.ts'
 
-export interface FeedParts {
-    feed: Feed
-    clock: Clock
-}
+import { lookUpRoad } from './look-up-road.ts'
 
-export const roadsRoutes = ({ feed, clock }: FeedParts): Hono =>
-    new Hono().get('/roads', async (context) => {
-        const items = await feed.roads()
-        if (items.length === 0) throw new ApiFailure('unavailable', 'The operator has not sent its list of motorways.')
-        return context.json<RoadsAnswer>({ ...answerStamp(feed.source, clock()), items })
-    })
+const LISTS: { path: string; summary: string; covers: readonly Section[]; answer: z.ZodType }[] = [
+    {
+        path: '/reports',
+        summary: "A motorway's warnings, closures and roadworks, current and planned",
+        covers: REPORT_SECTIONS,
+        answer: reportsAnswerSchema,
+    },
+    { path: '/parking', summary: "A motorway's rest areas", covers: ['parking'], answer: parkingAnswerSchema },
+    { path: '/charging', summary: "A motorway's chargers", covers: ['charging'], answer: chargingAnswerSchema },
+]
+
+const itemsAsOf = (entries: readonly FeedEntry[], nowMs: number): FeedEntry['item'][] =>
+    entries
+        .filter((entry) => !isReportEntry(entry) || !hasEnded(entry.item, nowMs))
+        .map((entry) => (isReportEntry(entry) ? reportAsOf(entry.item, nowMs) : entry.item))
+
+export const roadsRoutes = ({ feed, clock }: { feed: Feed; clock: Clock }): Api => {
+    const api = createApi().openapi(
+        createRoute({
+            method: 'get',
+            path: '/roads',
+            summary: 'The motorways, in order of number',
+            responses: answers(roadsAnswerSchema, ['unavailable']),
+        }),
+        async (context) => {
+            const items = await feed.roads()
+            if (items.length === 0) throw new ApiFailure('unavailable', 'The operator has not sent its motorways yet.')
+            return context.json<RoadsAnswer>({ ...answerStamp(feed.source, clock()), items })
+        }
+    )
+    for (const { path, summary, covers, answer } of LISTS) {
+        const responses = answers(answer, ['unknown-road'])
+        api.openapi(
+            createRoute({ method: 'get', path, summary, request: { query: roadQuerySchema }, responses }),
+            async (context) => {
+                const { entries, sections } = await lookUpRoad(feed, context.req.valid('query').roadId, covers)
+                const nowMs = clock()
+                return context.json({ ...answerStamp(feed.source, nowMs), items: itemsAsOf(entries, nowMs), sections })
+            }
+        )
+    }
+    return api
+}

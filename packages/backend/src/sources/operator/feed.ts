@@ -23,8 +23,10 @@ export interface Feed {
     load: (roadIds: readonly string[], sections: readonly Section[], maxWaitMs?: number) => Promise<SectionStates>
     /** Ended reports included. An entry's section follows its own type, not the list that it came in. */
     entriesOf: (roadId: string) => readonly FeedEntry[]
-    /** Calls the listener with all that is held now, then with every change. */
-    watch: (listener: (change: FeedChange) => void) => void
+    /** Those of these loaded roads that the operator does not list and sends nothing for. `load` does not judge them. */
+    notCovered: (roadIds: readonly string[]) => string[]
+    /** Calls the listener with all that is held now, then with every change, until the result is called. */
+    watch: (listener: (change: FeedChange) => void) => () => void
     health: () => { feedLoaded: boolean; feedAgeS: number | null }
     stop: () => Promise<void>
 }

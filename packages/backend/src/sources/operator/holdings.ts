@@ -50,7 +50,7 @@ const countJoiner = (counts: TruckCounts, countedMs: number): ((entry: FeedEntry
 
 export const createHoldings = (log: Logger): Holdings => {
     const roads = new Map<string, RoadHolding>()
-    const listeners: ((change: FeedChange) => void)[] = []
+    const listeners = new Set<(change: FeedChange) => void>()
     let withCount = countJoiner(new Map(), 0)
 
     const publish = (road: RoadHolding): void => {
@@ -81,8 +81,9 @@ export const createHoldings = (log: Logger): Holdings => {
         },
         entriesOf: (roadId) => roads.get(roadId)?.entries ?? NO_ENTRIES,
         watch: (listener) => {
-            listeners.push(listener)
+            listeners.add(listener)
             listener({ removed: [], added: [...roads.values()].flatMap(({ entries }) => entries) })
+            return () => listeners.delete(listener)
         },
     }
 }

@@ -23,6 +23,8 @@ import { type Service, SERVICE_OF_SECTION } from './services.ts'
 /** Replies in the operator's format, as parsed JSON. One that throws has failed. */
 export interface LocalReplies {
     roadIds: () => readonly string[]
+    /** Whether a road that `roadIds` lacks is one that the operator does not cover. */
+    listsAllRoads?: boolean
     list: (roadId: string, service: Service) => unknown
     truckCounts: () => unknown
 }
@@ -101,6 +103,8 @@ export const openLocalFeed = ({ source, replies, clock, log }: LocalFeedOptions)
         source,
         reload,
         entriesOf: holdings.entriesOf,
+        notCovered: (roadIds) =>
+            replies.listsAllRoads === true ? roadIds.filter((roadId) => !roads.some(({ id }) => id === roadId)) : [],
         watch: holdings.watch,
         roads: () => Promise.resolve(roads),
         load: (roadIds, sections) => {

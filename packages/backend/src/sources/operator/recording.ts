@@ -31,6 +31,7 @@ export const recordedReplies = async (folder: string): Promise<LocalReplies> => 
     }
     return {
         roadIds: () => roadIds,
+        listsAllRoads: names.includes('roads.json'),
         list: (roadId, service) => {
             const file = join(folder, names.find((name) => toRoadId(name) === roadId) ?? roadId, `${service}.json`)
             return existsSync(file) ? readJson(file) : { [service]: [] }

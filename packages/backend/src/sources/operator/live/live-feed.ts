@@ -81,8 +81,11 @@ export const openLiveFeed = (options: PollerOptions): Feed => {
         onTried: (answeredMs) => holdings.takeCounts(answeredMs === null ? new Map() : counts, answeredMs ?? 0),
     })
 
+    const isCovered = (roadId: string): boolean => listedIds.includes(roadId) || holdings.entriesOf(roadId).length > 0
+
     return {
         source: 'live',
+        notCovered: (roadIds) => roadIds.filter((roadId) => !isCovered(roadId)),
         entriesOf: holdings.entriesOf,
         watch: holdings.watch,
         roads: async () => {

@@ -2,16 +2,15 @@ import type { IncomingMessage } from 'node:http'
 
 import type { MiddlewareHandler } from 'hono'
 
+import type { ApiEnv } from '../common/api.ts'
 import { ApiFailure } from '../common/errors.ts'
-
-import type { NodeEnv } from './node-env.ts'
 
 export const MAX_BODY_BYTES = 64 * 1024
 const JSON_TYPE = /^application\/json\s*(;|$)/i
 
 const tooLarge = (): ApiFailure => new ApiFailure('body-too-large', `The body is over ${MAX_BODY_BYTES} bytes.`)
 
-const receive = (incoming: IncomingMessage): Promise<string> =>
+const receive = (incoming: IncomingMessage): Promise<Buffer> =>
     new Promise((resolve, reject) => {
         const chunks: Buffer[] = []
         let size = 0
@@ -20,20 +19,18 @@ const receive = (incoming: IncomingMessage): Promise<string> =>
             if (size > MAX_BODY_BYTES) reject(tooLarge())
             else chunks.push(chunk)
         })
-        incoming.on('end', () => resolve(new TextDecoder().decode(Buffer.concat(chunks))))
+        incoming.on('end', () => resolve(Buffer.concat(chunks)))
         incoming.on('error', () => reject(new ApiFailure('invalid-request', 'The body was cut off.')))
     })
 
-/**
- * Takes in the whole body before any work starts, so that a slow sender holds no place among the requests in progress.
- * It reads Node's stream itself, since Hono's bodyLimit and c.req.json() first build a web Request and stream.
- */
-export const jsonBody: MiddlewareHandler<NodeEnv> = async (context, next) => {
+/** Takes in the whole body before any work starts, so that a slow sender holds no place among those in progress. */
+export const wholeBody: MiddlewareHandler<ApiEnv> = async (context, next) => {
     const { incoming } = context.env
     if (Number(incoming.headers['content-length']) > MAX_BODY_BYTES) throw tooLarge()
     if (!JSON_TYPE.test(incoming.headers['content-type'] ?? '')) {
         throw new ApiFailure('invalid-request', 'Send the body as JSON, with Content-Type: application/json.')
     }
-    Object.assign(context.req.bodyCache, { text: Promise.resolve(await receive(incoming)) })
+    // Hono's Node adapter serves the body from here.
+    Object.assign(incoming, { rawBody: await receive(incoming) })
     await next()
 }

@@ -25,5 +25,6 @@ export const lookUpRoad = async (feed: Feed, typedId: string, sections: readonly
     if (!roads.some(({ id }) => id === roadId)) throw unknownRoad()
 
     const states = await feed.load([roadId], sections, COLD_START_WAIT_MS - (performance.now() - askedAt))
-    return { entries: alongTheRoad(feed.entriesOf(roadId)), sections: states }
+    const entries = alongTheRoad(feed.entriesOf(roadId)).filter(({ section }) => sections.includes(section))
+    return { entries, sections: states }
 }

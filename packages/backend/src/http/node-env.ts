@@ -1,5 +1,0 @@
-import type { HttpBindings } from '@hono/node-server'
-
-export interface NodeEnv {
-    Bindings: HttpBindings
-}
