@@ -23,6 +23,7 @@ const placementSchema = z.object({
     share: z.number().describe('How much of the item is driven, from 0 to 1.'),
     drivenRoadId: z.string().nullable().describe('The motorway that the route is on there.'),
     directionUnknown: z.boolean().describe('It is taken to be on our side because nothing says which side it is on.'),
+    takesShutRamp: z.boolean().optional().describe("The route takes a slip road that this warning's text shuts."),
     relevance: relevanceSchema,
 })
 export type Placement = z.infer<typeof placementSchema>
@@ -30,7 +31,12 @@ export type PlacedEntry = FeedEntry & Placement
 
 const judgedSchema = placementSchema.extend({
     passAt: instantSchema,
-    closeCall: z.boolean().describe('A closure that is not in force at passAt, but would be if the trip ran off time.'),
+    closeCall: z
+        .boolean()
+        .describe('A closure that is not in force at passAt, but may well be when the trip gets there.'),
+    closes: z.boolean().describe('It is on our way, and shuts it for this vehicle whenever it is in force.'),
+    expectedDelayS: z.int().describe("What is left of the report's delay at passAt, for the share that is driven."),
+    mayBeGone: z.boolean().describe('It has no stated end, and passAt is over an hour after the data.'),
 })
 
 export const routeItemSchema = z.discriminatedUnion('section', [

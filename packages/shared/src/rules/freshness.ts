@@ -9,8 +9,12 @@ const TRUSTED_AGE_MS = 15 * MINUTE_MS
 export const isLiveCountStale = (liveUpdatedAt: string, nowMs: number): boolean =>
     nowMs - Date.parse(liveUpdatedAt) > TRUSTED_AGE_MS
 
+/** Data is given up on sooner when a refresh has already failed. */
+export const isOutdated = (state: SectionState | undefined, nowMs: number): boolean => {
+    if (state === undefined || state.status === 'failed' || state.fetchedAt === null) return false
+    return nowMs - Date.parse(state.fetchedAt) > (state.status === 'stale' ? REPORTS_FRESH_MS : TRUSTED_AGE_MS)
+}
+
 /** Whether the section is too incomplete or too old to call a road clear. */
 export const isUnchecked = (state: SectionState | undefined, nowMs: number): boolean =>
-    state === undefined ||
-    state.status === 'failed' ||
-    (state.fetchedAt !== null && nowMs - Date.parse(state.fetchedAt) > TRUSTED_AGE_MS)
+    state === undefined || state.status === 'failed' || isOutdated(state, nowMs)

@@ -1,79 +1,81 @@
-import type { Report } from '../contract/reports.ts'
 import type { RouteCheckAnswer } from '../contract/route-check.ts'
-import { isReportEntry, type PlacedEntry, type Placement, type RouteItem } from '../contract/route-items.ts'
+import { isReportEntry, type PlacedEntry, type RouteItem } from '../contract/route-items.ts'
 import type { Verdict } from '../contract/verdict.ts'
 
-import { countedDelays, type Delay, delayBefore } from './delays.ts'
-import { type Passage, passageOf, periodNearPassing } from './passing-times.ts'
-import { hasEnded, periodInForce, reportAsOf } from './report-times.ts'
-import { isPassing } from './report-types.ts'
-import { JAM_HORIZON_MS, type TripContext, verdictOn } from './verdict.ts'
+import { breaksBefore } from './breaks.ts'
+import { countedDelays, type Delay, delayBefore, expectedDelay, hasDelay, passageOf } from './delays.ts'
+import { HOUR_MS, SECOND_MS } from './durations.ts'
+import { hasEnded, reportAsOf } from './report-times.ts'
+import { isOnOurWay, isPassing } from './report-types.ts'
+import { isNearMiss, spanInForce, type TimedReport, timeReport } from './timed-reports.ts'
+import { contextOf, type TripContext } from './trip-context.ts'
+import { isLimitToMind, verdictOn } from './verdict.ts'
+
+const LIKELY_THERE_MS = HOUR_MS
 
 export interface JudgedTrip {
     items: RouteItem[]
     verdict: Verdict
 }
 
-export const isOnOurWay = ({ relevance }: Pick<Placement, 'relevance'>): boolean =>
-    relevance === 'affects' || relevance === 'other-time'
-
-const areJamsCurrent = ({ sections, departMs, nowMs }: TripContext): boolean => {
-    const seenAt = sections.warnings?.fetchedAt ?? null
-    return departMs - nowMs <= JAM_HORIZON_MS && (seenAt === null || nowMs - Date.parse(seenAt) <= JAM_HORIZON_MS)
-}
-
-const isMet = (report: Report, { enterMs, leaveMs }: Passage, trip: TripContext): boolean =>
-    (!isPassing(report) || areJamsCurrent(trip)) && periodInForce(report, enterMs, leaveMs) !== undefined
-
-// Whether a report is met depends on the delays before it, so they are gathered in driving order.
-const delaysMet = (entries: readonly PlacedEntry[], trip: TripContext): Delay[] => {
-    const met: Delay[] = []
-    let counted: Delay[] = []
-    for (const entry of entries) {
-        if (!isReportEntry(entry) || entry.item.delayS === null || !isOnOurWay(entry)) continue
-        // Works may last, but the delay that was measured at them does not.
-        if (entry.item.endAt === null && !areJamsCurrent(trip)) continue
-        if (!isMet(entry.item, passageOf(entry, trip.departMs, counted), trip)) continue
-        met.push({ alongM: entry.alongM, untilM: entry.untilM, delayS: entry.item.delayS * entry.share })
-        counted = countedDelays(met)
-    }
-    return counted
-}
-
-const judgeEntry = (entry: PlacedEntry, delays: readonly Delay[], trip: TripContext): RouteItem => {
-    const passage = passageOf(entry, trip.departMs, delays)
+const judgeEntry = (
+    entry: PlacedEntry,
+    timed: TimedReport | undefined,
+    delays: readonly Delay[],
+    trip: TripContext
+): RouteItem => {
+    const { departMs, vehicle } = trip
     // Filled in afterwards: V8 is several times slower to add fields after a spread, and this runs for every item.
-    const judged: RouteItem = { passAt: '', closeCall: false, ...entry }
-    judged.passAt = new Date(passage.enterMs).toISOString()
+    const judged: RouteItem = {
+        passAt: '',
+        closeCall: false,
+        closes: false,
+        expectedDelayS: 0,
+        mayBeGone: false,
+        ...entry,
+    }
+    const passS = entry.enterS + breaksBefore(entry.enterS, vehicle) + delayBefore(delays, entry.alongM)
+    judged.passAt = new Date(departMs + passS * SECOND_MS).toISOString()
     if (!isReportEntry(judged)) return judged
 
     judged.item = reportAsOf(judged.item, trip.nowMs)
-    if (!isOnOurWay(judged)) return judged
-    judged.relevance = isMet(judged.item, passage, trip) ? 'affects' : 'other-time'
+    if (timed === undefined) return judged
+
+    const { startMs, endMs } = passageOf(timed, departMs, delays)
+    const isMet = spanInForce(timed, startMs, endMs) !== undefined
+    judged.relevance = isMet ? 'affects' : 'other-time'
+    judged.closes = timed.closes
     judged.closeCall =
-        judged.relevance === 'other-time' &&
-        judged.item.kind === 'closure' &&
-        periodNearPassing(judged.item, passage.enterMs, trip.departMs) !== undefined
+        !isMet && (timed.closes || isLimitToMind(judged.item, vehicle)) && isNearMiss(timed, startMs, departMs)
+    judged.expectedDelayS = isMet ? Math.round(expectedDelay(timed, startMs)) : 0
+    judged.mayBeGone = isPassing(judged.item) && startMs - timed.seenMs > LIKELY_THERE_MS
     return judged
 }
 
 /** Applies the rules of time to entries that are placed on a route and ordered by distance. */
 export const judgeTrip = (placed: readonly PlacedEntry[], trip: TripContext): JudgedTrip => {
     const entries = placed.filter((entry) => !isReportEntry(entry) || !hasEnded(entry.item, trip.nowMs))
-    const delays = delaysMet(entries, trip)
-    const items = entries.map((entry) => judgeEntry(entry, delays, trip))
-    return { items, verdict: verdictOn(items, Math.round(delayBefore(delays, Infinity)), trip) }
+    const timed = entries.map((entry) =>
+        isReportEntry(entry) && isOnOurWay(entry) ? timeReport(entry, trip) : undefined
+    )
+    const jams = timed.filter((report) => report !== undefined).filter(hasDelay)
+    const delays = countedDelays(jams, trip.departMs)
+    const items = entries.map((entry, index) => judgeEntry(entry, timed[index], delays, trip))
+    return { items, verdict: verdictOn(items, delayBefore(delays, Infinity), trip) }
 }
 
-/** An earlier answer as it stands at `nowMs`. A departure that has passed becomes now. */
-export const judgeAgain = (answer: RouteCheckAnswer, nowMs: number): RouteCheckAnswer => {
-    const { route, sections } = answer
-    const departMs = Math.max(Date.parse(answer.departAt), nowMs)
-    const { items, verdict } = judgeTrip(answer.items, { roads: route.roads, sections, departMs, nowMs })
+/** An earlier answer as it stands at `nowMs`, for its own departure or any other. One that has passed becomes now. */
+export const judgeAgain = <Answer extends RouteCheckAnswer>(
+    answer: Answer,
+    nowMs: number,
+    departMs: number = Date.parse(answer.departAt)
+): Answer => {
+    const trip = contextOf(answer, nowMs, departMs)
+    const { items, verdict } = judgeTrip(answer.items, trip)
     return {
         ...answer,
-        route: { ...route, durationTrafficS: route.durationS + verdict.delayS },
-        departAt: new Date(departMs).toISOString(),
+        route: { ...answer.route, durationTrafficS: answer.route.durationS + verdict.delayS },
+        departAt: new Date(trip.departMs).toISOString(),
         items,
         verdict,
     }

@@ -1,4 +1,5 @@
 import type { Report, ReportKind } from '../contract/reports.ts'
+import type { Placement } from '../contract/route-items.ts'
 import type { ReportSection } from '../contract/sections.ts'
 
 export const SECTION_OF_KIND: Record<ReportKind, ReportSection> = {
@@ -7,13 +8,19 @@ export const SECTION_OF_KIND: Record<ReportKind, ReportSection> = {
     roadworks: 'roadworks',
 }
 
-export const blocksTheWay = ({ subtype }: Pick<Report, 'subtype'>): boolean => subtype === 'full' || subtype === 'ramp'
+export const isOnOurWay = ({ relevance }: Pick<Placement, 'relevance'>): boolean =>
+    relevance === 'affects' || relevance === 'other-time'
 
-export const limitsVehicles = (report: Report): boolean => report.subtype === 'vehicles' || report.maxWeightT !== null
+export const blocksTheWay = ({ subtype }: Pick<Report, 'subtype'>): boolean => subtype === 'full' || subtype === 'ramp'
 
 export const holdsUpTraffic = ({ subtype }: Pick<Report, 'subtype'>): boolean =>
     subtype === 'jam' || subtype === 'accident'
 
+/** A jam, accident, breakdown or hazard, as against something planned. */
+export const isIncident = (report: Report): boolean =>
+    holdsUpTraffic(report) ||
+    report.subtype === 'hazard' ||
+    (report.kind === 'warning' && report.subtype === 'other' && report.isBlocked)
+
 /** Says how things stand now, and nothing about later. */
-export const isPassing = (report: Report): boolean =>
-    report.endAt === null && (holdsUpTraffic(report) || report.subtype === 'hazard')
+export const isPassing = (report: Report): boolean => report.endAt === null && isIncident(report)
