@@ -1,0 +1,3 @@
+import { bilingual } from '../../lib/strings'
+
+export const departureStrings = bilingual({ title: 'When to leave' }, { title: 'Wann losfahren?' })
