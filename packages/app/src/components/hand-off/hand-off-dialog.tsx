@@ -40,9 +40,9 @@ export const HandOffDialog = ({ session, onSwitchApp, onOpen, onClose }: HandOff
             {plan === undefined ? (
                 <InsetCard>
                     <ErrorText>{t('nothingOpens')}</ErrorText>
-                    {session.points.map((point, index) => (
+                    {session.path.map((point, index) => (
                         <Box key={index}>
-                            {point.label !== '' && <Text variant="detail">{point.label}</Text>}
+                            {(point.label ?? '') !== '' && <Text variant="detail">{point.label}</Text>}
                             <Text selectable>{coordinates(point)}</Text>
                         </Box>
                     ))}

@@ -5,7 +5,7 @@ import type { HandOffSession } from './use-hand-off'
 
 /** Whatever will be different in the other app from what the user sees here. */
 export const handOffNotes = (session: HandOffSession, plan: Plan): string[] => {
-    const { refused, points } = session
+    const { refused, path } = session
     const app = t(`handOff:app.${plan.target}`)
     const fellBack = session.app !== 'system' && session.app !== plan.target && session.app !== refused
     const splitNote =
@@ -16,10 +16,8 @@ export const handOffNotes = (session: HandOffSession, plan: Plan): string[] => {
         fellBack && t('handOff:missing', { app: t(`handOff:app.${session.app}`) }),
         refused !== undefined && t('handOff:refused', { app: t(`handOff:app.${refused}`) }),
         plan.legs.length > 1 && splitNote,
-        plan.ignoresStart &&
-            !session.startsAtPhone &&
-            t('handOff:ignoresStart', { app, start: points[0]?.label ?? '' }),
-        plan.losesDetour && t('handOff:losesDetour', { app }),
+        plan.legs.some(({ to }) => path[to]?.label === null) && t('handOff:endsOnRoad'),
+        plan.ignoresStart && t('handOff:ignoresStart', { app, start: path[0]?.label ?? '' }),
         session.usedSavedPosition && t('status:savedPosition'),
     ].filter((note) => note !== false)
 }

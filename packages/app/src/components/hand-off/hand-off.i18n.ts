@@ -15,7 +15,11 @@ export const handOffStrings = bilingual(
         oneDestination: '{{app}} takes one destination at a time. Come back here for the next leg.',
         fewStops: '{{app}} takes at most {{stops}} stops at a time here. Come back for the next leg.',
         ignoresStart: '{{app}} starts from where you are, not from {{start}}.',
-        losesDetour: '{{app}} picks its own roads and may lead back to the closure.',
+        waypoint: 'Waypoint {{number}}',
+        endsOnRoad: 'A waypoint keeps you on the chosen way. It lies on the road: do not stop there.',
+        closed: 'This route is closed',
+        takeWayRound: 'Open the way {{name}}',
+        openAnyway: 'Open it anyway',
         nothingOpens: 'No navigation app could be opened. These coordinates can be copied:',
         notStored: 'This choice could not be stored, and lasts only until the app is closed.',
     },
@@ -40,7 +44,12 @@ export const handOffStrings = bilingual(
         fewStops:
             '{{app}} übernimmt hier höchstens {{stops}} Zwischenstopps auf einmal. Die nächste Etappe lässt sich dann hier öffnen.',
         ignoresStart: '{{app}} startet am aktuellen Standort, nicht in {{start}}.',
-        losesDetour: '{{app}} wählt die Strecke selbst und führt womöglich zurück zur Sperrung.',
+        waypoint: 'Wegpunkt {{number}}',
+        endsOnRoad:
+            'Ein Wegpunkt sorgt für die gewählte Strecke. Er liegt auf der Fahrbahn: Dort bitte nicht anhalten.',
+        closed: 'Diese Strecke ist gesperrt',
+        takeWayRound: 'Strecke {{name}} öffnen',
+        openAnyway: 'Trotzdem öffnen',
         nothingOpens: 'Es ließ sich keine Navi-App öffnen. Diese Koordinaten lassen sich kopieren:',
         notStored: 'Die Auswahl ließ sich nicht speichern und gilt nur, bis die App beendet wird.',
     }

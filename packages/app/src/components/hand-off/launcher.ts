@@ -15,12 +15,15 @@ const presenceOf = async (url: string): Promise<Presence> => {
     )
 }
 
+// On Android other apps answer Google's scheme too, so only a no means anything.
+const presenceOfGoogleMaps = async (): Promise<Presence> => {
+    if (platform === 'ios') return presenceOf('comgooglemaps://')
+    return (await presenceOf('google.navigation:q=0,0')) === 'missing' ? 'missing' : 'unknown'
+}
+
 export const launcher: AppLauncher = {
     inspectDevice: async () => {
-        const [google, waze] = await Promise.all([
-            presenceOf(platform === 'ios' ? 'comgooglemaps://' : 'google.navigation:q=0,0'),
-            presenceOf('waze://'),
-        ])
+        const [google, waze] = await Promise.all([presenceOfGoogleMaps(), presenceOf('waze://')])
         // Apple Maps reports as present even after it was deleted.
         const apple = platform === 'android' ? 'missing' : 'unknown'
         const geo = platform === 'android' ? 'unknown' : 'missing'

@@ -20,13 +20,16 @@ interface PlanButtonsProps {
 
 export const PlanButtons = ({ session, plan, onOpen }: PlanButtonsProps): ReactElement => {
     const { t } = useTranslation('handOff')
-    const { points, reached, device } = session
+    const { path, reached, device } = session
     const next = plan.legs.find(({ to }) => to > reached) ?? plan.legs[0]
     const whole = wholeRouteInstead(plan, session, device)
+    const nameOf = (index: number): string =>
+        path[index]?.label ??
+        t('waypoint', { number: path.slice(0, index + 1).filter(({ label }) => label === null).length })
     const labelOf = ({ from, to }: Leg, index: number): string =>
         plan.legs.length === 1
             ? t('openIn', { app: t(`app.${plan.target}`) })
-            : t('leg', { number: index + 1, from: points[from]?.label ?? '', to: points[to]?.label ?? '' })
+            : t('leg', { number: index + 1, from: nameOf(from), to: nameOf(to) })
     const opened = (leg: Leg): boolean => next !== undefined && leg.to <= next.from
     return (
         <Box gap="s">
