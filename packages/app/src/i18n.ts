@@ -8,6 +8,7 @@ import { moreStrings } from './components/more/more.i18n'
 import { motorwaysStrings } from './components/motorways/motorways.i18n'
 import { reportStrings } from './components/reports/reports.i18n'
 import { routeEditorStrings } from './components/route-editor/route-editor.i18n'
+import { routeListStrings } from './components/route-list/route-list.i18n'
 import { routeResultStrings } from './components/route-result/route-result.i18n'
 import { savedRoutesStrings } from './components/saved-routes/saved-routes.i18n'
 import { servicesStrings } from './components/services/services.i18n'
@@ -23,6 +24,7 @@ const features = {
     more: moreStrings,
     navigation: navigationStrings,
     routeResult: routeResultStrings,
+    routeList: routeListStrings,
     routeEditor: routeEditorStrings,
     status: statusStrings,
     savedRoutes: savedRoutesStrings,

@@ -6,7 +6,7 @@ import type { StackParams, TabParams } from '../src/navigation/screen-params'
 import { backend } from './support/fake-backend'
 import { loggedErrors } from './support/logged-errors'
 import { navigation, renderApp } from './support/render-app'
-import { areaWith, closureAt, listingOf, pointsThrough, tripMeeting } from './support/stored-trips'
+import { areaWith, closureAt, listingOf, pointsThrough, tripMeeting, tripThrough } from './support/stored-trips'
 
 const report = closureAt('Düren')
 const points = pointsThrough('Köln', 'Düren', 'Aachen')
@@ -32,8 +32,8 @@ const TABS: Record<keyof TabParams, [label: string, text: string]> = {
 }
 type StackName = Exclude<keyof StackParams, 'Tabs'>
 const STACK: { [Name in StackName]: [params: StackParams[Name], text: string | RegExp] } = {
-    RouteEditor: [{ points }, 'Add stop'],
-    RouteResult: [{ points }, /A 4 closed at Düren/],
+    RouteEditor: [tripThrough(points), 'Add stop'],
+    RouteResult: [tripThrough(points), /A 4 closed at Düren/],
     MotorwayDetail: [{ roadId: 'A4' }, 'No traffic reports'],
     ReportDetail: [{ report }, 'Open in navigation app'],
     RestAreaDetail: [{ area: areaWith(12) }, 'Rur-Scholle'],

@@ -14,7 +14,7 @@ export interface CachedCall<Result extends Answer> {
     /** A further reason to ask again before `freshMs` is over. */
     isOutdated?: (answer: Result, nowMs: number) => boolean
     /** What to keep when `next` follows an answer from the same source. */
-    succeed?: (next: Result, previous: Result) => Result
+    merge?: (next: Result, previous: Result) => Result
 }
 
 export const cacheKey = (...parts: string[]): string => [backendAddress(), ...parts].join('|')

@@ -39,19 +39,18 @@ export const roadsCall = (): CachedCall<RoadsAnswer> => ({
 export const reportsCall = (roadId: string): CachedCall<ReportsAnswer> => ({
     ...listing('/reports', reportsAnswerSchema, roadId),
     freshMs: REPORTS_FRESH_MS,
-    succeed: (next, previous) =>
-        keepLastGood(next, previous, ({ id, kind }) => ({ id, section: SECTION_OF_KIND[kind] })),
+    merge: (next, previous) => keepLastGood(next, previous, ({ id, kind }) => ({ id, section: SECTION_OF_KIND[kind] })),
 })
 
 export const parkingCall = (roadId: string): CachedCall<ParkingAnswer> => ({
     ...listing('/parking', parkingAnswerSchema, roadId),
     freshMs: SERVICES_FRESH_MS,
     isOutdated: countsAreDue,
-    succeed: (next, previous) => keepLastGood(next, previous, ({ id }) => ({ id, section: 'parking' })),
+    merge: (next, previous) => keepLastGood(next, previous, ({ id }) => ({ id, section: 'parking' })),
 })
 
 export const chargingCall = (roadId: string): CachedCall<ChargingAnswer> => ({
     ...listing('/charging', chargingAnswerSchema, roadId),
     freshMs: SERVICES_FRESH_MS,
-    succeed: (next, previous) => keepLastGood(next, previous, ({ id }) => ({ id, section: 'charging' })),
+    merge: (next, previous) => keepLastGood(next, previous, ({ id }) => ({ id, section: 'charging' })),
 })

@@ -1,53 +1,66 @@
-import { latLonSchema, REPORTS_FRESH_MS, routeCheckAnswerSchema, type RoutePoint } from '@motorway-traffic/shared'
+import {
+    type LatLon,
+    latLonSchema,
+    REPORTS_FRESH_MS,
+    type RouteCheckAnswer,
+    routeCheckAnswerSchema,
+    type RouteCheckRequest,
+    type RoutePoint,
+    type Vehicle,
+} from '@motorway-traffic/shared'
 import { z } from 'zod'
 
 import { locatePoints } from '../lib/locate-points'
-import { tripKey } from '../lib/saved-route'
+import { pointsKey, vehicleKey, type Way, wayKey } from '../lib/trip'
 
 import { type CachedCall, cacheKey, keepLastGood } from './cached-call'
 import { callBackend } from './client'
 
-export interface Trip {
-    points: RoutePoint[]
-    /** Null for leaving now. */
-    departAt?: string | null
-    avoidClosures?: boolean
-}
+const PATH = '/route-check'
 
-const checkedTripSchema = routeCheckAnswerSchema.extend({
-    positions: z.array(latLonSchema),
+const locatedAnswerSchema = routeCheckAnswerSchema.extend({
+    positions: z.array(latLonSchema).describe('The points as checked: "My location" is where the user was then.'),
     usedSavedPosition: z.boolean(),
 })
-type CheckedTrip = z.infer<typeof checkedTripSchema>
+export type LocatedAnswer = z.infer<typeof locatedAnswerSchema>
 
-const check = async ({ points, departAt, avoidClosures }: Trip): Promise<CheckedTrip> => {
-    const located = await locatePoints(points)
-    const positions = located.points.map(({ lat, lon }) => ({ lat, lon }))
-    const answer = await callBackend({
-        path: '/route-check',
-        schema: routeCheckAnswerSchema,
-        body: { points: positions, departAt, avoidClosures },
-    })
-    return { ...answer, positions, usedSavedPosition: located.usedSavedPosition }
+export const positionsOf = (points: readonly LatLon[]): LatLon[] => points.map(({ lat, lon }) => ({ lat, lon }))
+
+/** Names and place ids stay on the device. */
+export const requestFor = ({ points, through, heading }: Way, vehicle: Vehicle): RouteCheckRequest => ({
+    points: positionsOf(points).map((position, index) => (index === 0 ? { ...position, heading } : position)),
+    through,
+    vehicle,
+})
+
+const check = async (way: Way, vehicle: Vehicle, nearby: boolean): Promise<LocatedAnswer> => {
+    const { points, usedSavedPosition } = await locatePoints(way.points)
+    const body = { ...requestFor({ ...way, points }, vehicle), nearby }
+    const answer = await callBackend({ path: PATH, schema: routeCheckAnswerSchema, body })
+    return { ...answer, positions: positionsOf(points), usedSavedPosition }
 }
 
 // Far less than a junction is long, and more than a phone's position wanders while it lies still.
 const SAME_WAY_M = 200
 
-// Items are placed by their distance along the line, so they carry over only to the same line.
-const takesSameWay = ({ route: first }: CheckedTrip, { route: second }: CheckedTrip): boolean =>
+/** Items are placed by their distance along the line, so they carry over only to the same line. */
+export const takesSameWay = ({ route: first }: RouteCheckAnswer, { route: second }: RouteCheckAnswer): boolean =>
     Math.abs(first.distanceM - second.distanceM) <= SAME_WAY_M && first.roads.join() === second.roads.join()
 
-/** Begins the key of every check of these points, for any departure. */
-export const routeCheckKeyPrefix = (points: readonly RoutePoint[]): string =>
-    cacheKey('/route-check', tripKey(points), '')
+/** Begins the key of every check of these points, for any way and vehicle. */
+export const routeCheckKeyPrefix = (points: readonly RoutePoint[]): string => cacheKey(PATH, pointsKey(points), '')
 
-export const routeCheckCall = (trip: Trip): CachedCall<CheckedTrip> => ({
-    key: `${routeCheckKeyPrefix(trip.points)}${trip.departAt ?? 'now'}${trip.avoidClosures === true ? '|detour' : ''}`,
-    schema: checkedTripSchema,
-    ask: () => check(trip),
+/** One answer serves every departure. With `nearby` it also lists what is on the other side or not passed. */
+export const routeCheckCall = (
+    { through = [], ...rest }: Omit<Way, 'through'> & Partial<Way>,
+    vehicle: Vehicle = { kind: 'car' },
+    nearby = false
+): CachedCall<LocatedAnswer> => ({
+    key: cacheKey(PATH, wayKey({ ...rest, through }), vehicleKey(vehicle), nearby ? 'nearby' : ''),
+    schema: locatedAnswerSchema,
+    ask: () => check({ ...rest, through }, vehicle, nearby),
     freshMs: REPORTS_FRESH_MS,
-    succeed: (next, previous) => {
+    merge: (next, previous) => {
         if (!takesSameWay(next, previous)) return next
         const merged = keepLastGood(next, previous, ({ item, section }) => ({ id: item.id, section }))
         return { ...merged, items: [...merged.items].sort((first, second) => first.alongM - second.alongM) }

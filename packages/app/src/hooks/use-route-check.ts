@@ -1,47 +1,47 @@
 import { judgeAgain, type RouteCheckAnswer, type RoutePoint } from '@motorway-traffic/shared'
 import { useEffect, useEffectEvent } from 'react'
 
-import { routeCheckCall, type Trip } from '../api/route-check'
+import { type LocatedAnswer, routeCheckCall } from '../api/route-check'
+import { unconfirmed } from '../lib/data-age'
 import { isMyLocation } from '../lib/my-location'
-import { noteLastCheck } from '../stores/last-checks'
+import type { Trip } from '../lib/trip'
+import { useConnection } from '../stores/connection'
 
 import { useNow } from './use-now'
 import { type Resource, useResource } from './use-resource'
 
-interface RouteCheckOptions extends Trip {
-    savedRouteId?: string
-    enabled?: boolean
-}
-
 export interface RouteCheck extends Resource<RouteCheckAnswer> {
+    /** As it arrived, and so the same object for every departure. */
+    received: LocatedAnswer | undefined
     /** As checked: "My location" is where the user was then. */
     points: RoutePoint[]
     usedSavedPosition: boolean
 }
 
-/** The answer as it stands now, however long ago it arrived. */
-export const useRouteCheck = ({ savedRouteId, enabled = true, ...trip }: RouteCheckOptions): RouteCheck => {
-    const call = routeCheckCall(trip)
+/** The answer for the trip's departure as it stands now, however long ago it arrived. */
+export const useRouteCheck = (trip: Trip, { enabled = true, nearby = false } = {}): RouteCheck => {
+    const call = routeCheckCall(trip, trip.vehicle, nearby)
     const resource = useResource(call, enabled)
+    const offline = useConnection((connection) => connection.offline)
     const nowMs = useNow()
     const { key } = call
-    const { data } = resource
+    const { points, departAt } = trip
+    const { data: received, failure } = resource
 
     // The user may have moved, so even a fresh answer is checked again.
-    const followsUser = enabled && trip.points.some(isMyLocation)
+    const followsUser = enabled && points.some(isMyLocation)
     const refresh = useEffectEvent(resource.refresh)
     useEffect(() => {
         if (followsUser) refresh()
     }, [key, followsUser])
 
-    useEffect(() => {
-        if (savedRouteId !== undefined && data !== undefined) void noteLastCheck(savedRouteId, key, data)
-    }, [savedRouteId, key, data])
-
+    const cannotRenew = offline || failure !== undefined
+    const known = received !== undefined && cannotRenew ? unconfirmed(received) : received
     return {
         ...resource,
-        data: data === undefined ? undefined : judgeAgain(data, nowMs),
-        points: trip.points.map((point, index) => ({ ...point, ...data?.positions[index] })),
-        usedSavedPosition: data?.usedSavedPosition ?? false,
+        data: known && judgeAgain({ ...known, departAt: departAt ?? known.now }, nowMs),
+        received,
+        points: points.map((point, index) => ({ ...point, ...received?.positions[index] })),
+        usedSavedPosition: received?.usedSavedPosition ?? false,
     }
 }

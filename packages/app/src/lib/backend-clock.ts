@@ -1,4 +1,4 @@
-import { type Answer, type DataSource, dataSourceSchema } from '@motorway-traffic/shared'
+import { type Answer, type DataSource, dataSourceSchema, SECOND_MS } from '@motorway-traffic/shared'
 import { z } from 'zod'
 import { create } from 'zustand'
 
@@ -11,6 +11,9 @@ interface BackendClock {
     /** The backend's time at the last tick. */
     nowMs: number
 }
+
+// Each change of the time judges every trip on screen again, which is too much for each answer of a burst.
+const TOLERANCE_MS = 10 * SECOND_MS
 
 const record = storedRecord(
     `${CACHE_PREFIX}backend-clock:1`,
@@ -29,6 +32,9 @@ const setClock = (source: DataSource, offsetMs: number): void =>
 
 export const adoptBackendTime = ({ source, now }: Answer, address: string): void => {
     const offsetMs = Date.parse(now) - Date.now()
+    const held = useBackendClock.getState()
+    const isAlike = (first: number, second: number): boolean => Math.abs(first - second) < TOLERANCE_MS
+    if (held.source === source && isAlike(held.offsetMs, offsetMs) && isAlike(held.nowMs, Date.parse(now))) return
     setClock(source, offsetMs)
     record.write({ address, source, offsetMs }).catch(() => undefined)
 }

@@ -21,3 +21,14 @@ export const dataTimeOf = (answer: SectionedAnswer, among: readonly Section[] = 
     const reportTimes = timesOf(REPORT_SECTIONS.filter((section) => among.includes(section)))
     return Math.min(...[answer.now, ...(reportTimes.length > 0 ? reportTimes : timesOf(among))].map(Date.parse))
 }
+
+/** When the app cannot renew an answer, its sections are as stale as when the backend cannot. */
+export const unconfirmed = <Held extends { sections: SectionStates }>(answer: Held): Held => ({
+    ...answer,
+    sections: Object.fromEntries(
+        Object.entries(answer.sections).map(([section, state]) => [
+            section,
+            state.status === 'ok' ? { ...state, status: 'stale' } : state,
+        ])
+    ),
+})

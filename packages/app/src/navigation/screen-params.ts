@@ -1,14 +1,16 @@
-import type { ChargingStation, ParkingArea, Report, RoutePoint } from '@motorway-traffic/shared'
+import type { ChargingStation, ParkingArea, Report } from '@motorway-traffic/shared'
 import type { NavigatorScreenParams } from '@react-navigation/native'
 import type { NativeStackScreenProps } from '@react-navigation/native-stack'
+
+import type { Trip } from '../lib/trip'
 
 export type TabParams = Record<'SavedRoutes' | 'Motorways' | 'Services' | 'More', undefined>
 
 // A type, as React Navigation needs an index signature that an interface does not give.
 export type StackParams = {
     Tabs: NavigatorScreenParams<TabParams> | undefined
-    RouteEditor: { points: RoutePoint[]; savedRouteId?: string } | undefined
-    RouteResult: { points: RoutePoint[]; savedRouteId?: string }
+    RouteEditor: { trip: Trip; savedRouteId?: string } | undefined
+    RouteResult: { trip: Trip; savedRouteId?: string }
     MotorwayDetail: { roadId: string }
     ReportDetail: { report: Report; passing?: { at: string; isMet: boolean } }
     RestAreaDetail: { area: ParkingArea }

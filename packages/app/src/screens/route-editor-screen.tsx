@@ -16,7 +16,7 @@ import { useSavedRoute } from '../stores/saved-routes'
 
 export const RouteEditorScreen = ({ navigation, route: { params } }: StackScreen<'RouteEditor'>): ReactElement => {
     const { t } = useTranslation(['routeEditor', 'savedRoutes'])
-    const [store] = useState(() => createRouteDraft(params?.points))
+    const [store] = useState(() => createRouteDraft(params?.trip.points))
     const [storeChange, setStoreChange] = useState(true)
     const savedRoute = useSavedRoute(params?.savedRouteId)
     const { status, finish } = useFinishEditing({ store, navigation, savedRoute, storeChange })

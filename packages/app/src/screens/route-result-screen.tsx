@@ -1,4 +1,3 @@
-import type { RoutePoint } from '@motorway-traffic/shared'
 import { type ReactElement, useState } from 'react'
 import { useWindowDimensions } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -7,17 +6,18 @@ import { HandOffButton } from '../components/hand-off/hand-off-button'
 import { ResultStage } from '../components/route-result/result-stage'
 import { RouteBar } from '../components/route-result/route-bar'
 import { TripSummary } from '../components/route-result/trip-summary'
-import { useTrip } from '../components/route-result/use-trip'
+import { useChangeTrip } from '../components/route-result/use-change-trip'
 import { SaveRouteButton } from '../components/saved-routes/save-route-button'
 import { Box } from '../components/ui/primitives'
 import { useNow } from '../hooks/use-now'
+import { useRouteCheck } from '../hooks/use-route-check'
+import { wayBack, wayKey } from '../lib/trip'
 import type { StackScreen } from '../navigation/screen-params'
 import { sizes, theme } from '../theme'
 
-const reversed = (points: readonly RoutePoint[]): RoutePoint[] =>
-    [...points].reverse().map((point, order) => ({ ...point, order }))
-
-export const RouteResultScreen = ({ route: { params }, navigation }: StackScreen<'RouteResult'>): ReactElement => {
+export const RouteResultScreen = (screen: StackScreen<'RouteResult'>): ReactElement => {
+    const { navigation } = screen
+    const { trip, savedRouteId } = screen.route.params
     const nowMs = useNow()
     const insets = useSafeAreaInsets()
     const window = useWindowDimensions()
@@ -26,14 +26,10 @@ export const RouteResultScreen = ({ route: { params }, navigation }: StackScreen
         height: window.height - sizes.sheet.footer - insets.bottom,
     })
 
-    // The way back is not the saved route, and new points from the editor are never reversed.
-    const [reversedPoints, setReversedPoints] = useState<RoutePoint[]>()
-    const isReversed = reversedPoints === params.points
-    const points = isReversed ? reversed(params.points) : params.points
-    const savedRouteId = isReversed ? undefined : params.savedRouteId
-
-    const trip = useTrip(points, savedRouteId, nowMs)
-    const edit = (): void => navigation.navigate('RouteEditor', { points, savedRouteId })
+    const change = useChangeTrip(screen)
+    const check = useRouteCheck(trip)
+    const { points } = trip
+    const edit = (): void => navigation.navigate('RouteEditor', { trip, savedRouteId })
     const barTop = insets.top + theme.spacing.m
 
     return (
@@ -41,10 +37,10 @@ export const RouteResultScreen = ({ route: { params }, navigation }: StackScreen
             <Box position="absolute" zIndex={1} top={barTop} left={theme.spacing.m} right={theme.spacing.m}>
                 <RouteBar
                     points={points}
-                    refreshing={trip.check.refreshing}
+                    refreshing={check.refreshing}
                     onEdit={edit}
-                    onReverse={() => setReversedPoints(isReversed ? undefined : params.points)}
-                    onRefresh={trip.refresh}
+                    onReverse={() => change(wayBack(trip))}
+                    onRefresh={check.refresh}
                 />
             </Box>
             <Box
@@ -54,12 +50,12 @@ export const RouteResultScreen = ({ route: { params }, navigation }: StackScreen
                 onLayout={({ nativeEvent: { layout } }) => setStage({ width: layout.width, height: layout.height })}
             >
                 <ResultStage
-                    trip={trip}
+                    trip={{ id: wayKey(trip), check, refresh: check.refresh }}
                     nowMs={nowMs}
                     width={stage.width}
                     height={stage.height}
                     top={barTop + sizes.touch}
-                    summary={<TripSummary trip={trip} nowMs={nowMs} onEdit={edit} />}
+                    summary={<TripSummary trip={trip} check={check} onChange={change} nowMs={nowMs} onEdit={edit} />}
                 />
             </Box>
             <Box
@@ -74,10 +70,10 @@ export const RouteResultScreen = ({ route: { params }, navigation }: StackScreen
                 <SaveRouteButton
                     points={points}
                     savedRouteId={savedRouteId}
-                    onSaved={(id) => navigation.setParams({ points, savedRouteId: id })}
+                    onSaved={(id) => navigation.setParams({ savedRouteId: id })}
                 />
                 <Box flex={1}>
-                    <HandOffButton points={trip.check.points} detour={trip.check.data?.detour} />
+                    <HandOffButton way={trip} />
                 </Box>
             </Box>
         </Box>

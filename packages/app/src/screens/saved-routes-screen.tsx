@@ -17,7 +17,9 @@ import { Page } from '../components/ui/page'
 import { PullList } from '../components/ui/pull-list'
 import { ScrollBody } from '../components/ui/scroll-body'
 import type { SavedRoute } from '../lib/saved-route'
+import { tripOn } from '../lib/trip'
 import { useSavedRoutes } from '../stores/saved-routes'
+import { useSettings } from '../stores/settings'
 
 export const SavedRoutesScreen = (): ReactElement => {
     const { t } = useTranslation(['savedRoutes', 'navigation'])
@@ -34,7 +36,7 @@ export const SavedRoutesScreen = (): ReactElement => {
     const act = (route: SavedRoute, action: RouteAction): void => {
         const leaves = action === 'open' || action === 'edit'
         setQuestion(leaves ? undefined : { route, action })
-        const params = { points: route.points, savedRouteId: route.id }
+        const params = { trip: tripOn(route, useSettings.getState().vehicle), savedRouteId: route.id }
         if (leaves) navigation.navigate(action === 'open' ? 'RouteResult' : 'RouteEditor', params)
     }
     const isEmpty = routes.length === 0 && !readFailed && unreadableCount === 0

@@ -8,8 +8,10 @@ import { afterOpening } from '../lib/after-opening'
 import { cacheAnswer, readCachedAnswer } from '../lib/answer-cache'
 import { backendNow, isFromSource, useBackendClock } from '../lib/backend-clock'
 import { isOlderThan, sectionsWith } from '../lib/data-age'
+import { wayBack } from '../lib/trip'
 
 import { useSavedRoutes } from './saved-routes'
+import { useSettings } from './settings'
 
 const MAX_UNWATCHED_ANSWERS = 6
 
@@ -55,8 +57,11 @@ const restore = <Result extends Answer>(call: CachedCall<Result>): Promise<void>
     return restoring
 }
 
-const savedRouteKeys = (): Set<string> =>
-    new Set(useSavedRoutes.getState().routes.map(({ points }) => routeCheckCall({ points }).key))
+const savedRouteKeys = (): Set<string> => {
+    const { vehicle } = useSettings.getState()
+    const ways = useSavedRoutes.getState().routes.flatMap((route) => [route, wayBack(route)])
+    return new Set(ways.map((way) => routeCheckCall(way, vehicle).key))
+}
 
 const askAndKeep = async <Result extends Answer>(call: CachedCall<Result>): Promise<Outcome<Result>> => {
     try {
@@ -64,7 +69,7 @@ const askAndKeep = async <Result extends Answer>(call: CachedCall<Result>): Prom
         const next = await call.ask()
         const previous = answerTo(call).data
         const continues = previous?.source === next.source && Date.parse(previous.now) <= Date.parse(next.now)
-        const data = continues ? (call.succeed?.(next, previous) ?? next) : next
+        const data = continues ? (call.merge?.(next, previous) ?? next) : next
         amend(call.key, () => ({ data, failure: undefined, asking: undefined }))
         void afterOpening().then(() => cacheAnswer(call.key, data, savedRouteKeys()))
         return { data }

@@ -1,4 +1,4 @@
-import { REPORT_SECTIONS, sectionSchema } from '@motorway-traffic/shared'
+import { REPORT_SECTIONS, sectionSchema, vehicleSchema } from '@motorway-traffic/shared'
 import { z } from 'zod'
 import { create } from 'zustand'
 
@@ -8,8 +8,10 @@ import { storedRecord } from '../lib/storage'
 const settingsSchema = z.object({
     preferredNavApp: z.enum(NAVIGATION_APPS),
     lastRoadId: z.string().nullable(),
-    servicesRouteId: z.string().nullable().describe('Services lists along this saved route, or else the last road.'),
+    servicesRouteId: z.string().nullable().describe('Services lists along this saved route, or else its road.'),
+    servicesRoadId: z.string().nullable(),
     shownSections: z.array(sectionSchema),
+    vehicle: vehicleSchema,
     lastLeg: z.object({ route: z.string(), endsAtPoint: z.int(), openedAtMs: z.number() }).nullable(),
 })
 export type Settings = z.infer<typeof settingsSchema>
@@ -18,7 +20,9 @@ export const useSettings = create<Settings>(() => ({
     preferredNavApp: 'system',
     lastRoadId: null,
     servicesRouteId: null,
+    servicesRoadId: null,
     shownSections: [...REPORT_SECTIONS],
+    vehicle: { kind: 'car' },
     lastLeg: null,
 }))
 
@@ -26,7 +30,14 @@ export const useSettings = create<Settings>(() => ({
 const recordOf = (name: keyof Settings): ReturnType<typeof storedRecord<unknown>> =>
     storedRecord<unknown>(`setting:1:${name}`, settingsSchema.shape[name])
 
+// The first release had one road for both tabs.
+const separateServicesRoad = async (): Promise<void> => {
+    const own = recordOf('servicesRoadId')
+    if ((await own.read()) === undefined) await own.write((await recordOf('lastRoadId').read()) ?? null)
+}
+
 export const restoreSettings = async (): Promise<void> => {
+    await separateServicesRoad().catch(() => undefined)
     await Promise.allSettled(
         settingsSchema.keyof().options.map(async (name) => {
             const value = await recordOf(name).read()

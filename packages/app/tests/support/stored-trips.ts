@@ -13,6 +13,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage'
 import { act } from '@testing-library/react-native'
 
 import { tickBackendClock } from '../../src/lib/backend-clock'
+import { type Trip, tripOn } from '../../src/lib/trip'
 
 const realNow = Date.now
 
@@ -42,7 +43,7 @@ export const storeRoute = (name: string, points = pointsThrough('Köln', 'Aachen
 }
 
 const UNKNOWN =
-    'startAt endAt direction stretch projectId delayS averageSpeedKmh lengthM speedLimitKmh maxWidthM maxWeightT'
+    'rampKind hazard lanesLeft diversion startAt endAt direction stretch projectId delayS averageSpeedKmh lengthM speedLimitKmh maxWidthM maxWeightT'
 
 export const closureAt = (place: string, change: Partial<Report> = {}) =>
     ({
@@ -50,11 +51,21 @@ export const closureAt = (place: string, change: Partial<Report> = {}) =>
         ...{ id: place, roadId: 'A4', kind: 'closure', subtype: 'full', title: `A 4 at ${place}`, subtitle: '', place },
         ...{ lat: 50, lon: 7, extentCoords: [], extentKind: 'point', onRamp: false, description: [], lanes: [] },
         ...{ windows: [], timeUnreadable: false, isFuture: false, isBlocked: true, fetchedAt: inMinutes(0) },
+        ...{ isTrafficShifted: false, shut: [], inBothDirections: false, bansTrucks: false },
         ...change,
     }) as Report
 
 export const areaWith = (liveTruckFree: number | null, change: Partial<ParkingArea> = {}): ParkingArea => ({
-    ...{ id: 'p1', roadId: 'A4', name: 'Rur-Scholle', lat: 50, lon: 7, direction: 'Köln', facilities: [] },
+    ...{
+        id: 'p1',
+        roadId: 'A4',
+        name: 'Rur-Scholle',
+        lat: 50,
+        lon: 7,
+        direction: 'Köln',
+        facilities: [],
+        nearTown: null,
+    },
     ...{ carSpaces: 20, truckSpaces: 40, liveTruckFree, liveUpdatedAt: liveTruckFree === null ? null : inMinutes(0) },
     ...change,
 })
@@ -92,10 +103,28 @@ export const tripMeeting = (reports: Report[] = [], failed: Section[] = []) => {
             durationS: 2700,
             durationTrafficS: 2700,
             roads: ['A4'],
+            legStartsM: [0],
+            hasFerry: false,
+            hasTimedBans: false,
             fetchedAt: now,
         },
         polyline: pointsThrough('Köln', 'Aachen').map(({ lat, lon }) => ({ lat, lon })),
     }
     const judged = judgeTrip(placed, { roads: route.roads, sections, departMs: Date.now(), nowMs: Date.now() })
-    return { now, sections, route, departAt: now, detour: null, ...judged }
+    return {
+        now,
+        sections,
+        route,
+        departAt: now,
+        detour: null,
+        vehicle: null,
+        leftOut: {},
+        uncoveredRoads: [],
+        ...judged,
+    }
 }
+
+/** The parameters of the editor and the result. */
+export const tripThrough = (points: RoutePoint[], change: Partial<Trip> = {}) => ({
+    trip: { ...tripOn({ points, through: [] }, { kind: 'car' }), ...change },
+})

@@ -4,8 +4,10 @@ import { useState } from 'react'
 import type { StoreApi } from 'zustand'
 
 import type { SavedRoute } from '../../lib/saved-route'
+import { tripOn } from '../../lib/trip'
 import type { StackScreen } from '../../navigation/screen-params'
 import { updateRoute } from '../../stores/saved-routes'
+import { useSettings } from '../../stores/settings'
 
 import type { RouteDraft } from './route-draft'
 import { haveSamePlaces } from './route-fields'
@@ -24,7 +26,10 @@ export const useFinishEditing = (editing: Editing): { status: 'idle' | 'busy' | 
     // Earlier versions of the route leave the stack. Back leads to this editor, or to the list if the route is saved.
     const showResult = (points: RoutePoint[], savedRouteId?: string): void => {
         store.getState().keep()
-        navigation.push('RouteResult', { points, savedRouteId })
+        navigation.push('RouteResult', {
+            trip: tripOn({ points, through: [] }, useSettings.getState().vehicle),
+            savedRouteId,
+        })
         navigation.dispatch((state) => {
             const routes = [...state.routes.slice(0, 1), ...state.routes.slice(savedRouteId === undefined ? -2 : -1)]
             return CommonActions.reset({ ...state, routes, index: routes.length - 1 })

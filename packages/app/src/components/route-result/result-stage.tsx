@@ -61,7 +61,6 @@ export const ResultStage = ({ trip, nowMs, width, height, top, summary }: Result
                 tripId={trip.id}
                 points={trip.check.points}
                 route={trip.check.data?.route}
-                bypassed={trip.isOnWayRound ? trip.usual.data?.route.polyline : undefined}
                 items={shownItems(items, sections, nearbyOpen)}
                 frame={{ width, height, top, bottom }}
                 focus={focus}

@@ -2,6 +2,8 @@ import Pencil from 'lucide-react-native/icons/pencil'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import type { RouteCheck } from '../../hooks/use-route-check'
+import type { Trip } from '../../lib/trip'
 import { DataStatus } from '../status/data-status'
 import { failureMessage } from '../status/failure-message'
 import { Button } from '../ui/button'
@@ -13,19 +15,19 @@ import { VerdictLine } from '../verdict/verdict-line'
 import { DepartureButton } from './departure-button'
 import { SectionChips } from './section-chips'
 import { TripFigures } from './trip-figures'
+import type { ChangeTrip } from './use-change-trip'
 import { useOpenDetail } from './use-open-detail'
-import type { Trip } from './use-trip'
-import { WayRound } from './way-round'
 
 interface TripSummaryProps {
     trip: Trip
+    check: RouteCheck
+    onChange: ChangeTrip
     nowMs: number
     onEdit: () => void
 }
 
-export const TripSummary = ({ trip, nowMs, onEdit }: TripSummaryProps): ReactElement => {
+export const TripSummary = ({ trip, check, onChange, nowMs, onEdit }: TripSummaryProps): ReactElement => {
     const { t } = useTranslation('routeResult')
-    const { check, departAt, setDepartAt } = trip
     const { data: answer, failure } = check
     const openDetail = useOpenDetail()
     const mention = answer?.verdict.worst ?? answer?.verdict.closeCall ?? answer?.verdict.vehicleLimits[0]
@@ -46,10 +48,14 @@ export const TripSummary = ({ trip, nowMs, onEdit }: TripSummaryProps): ReactEle
         <Box paddingHorizontal="l" paddingBottom="s" gap="s">
             {answer !== undefined && <VerdictLine answer={answer} onPress={named && (() => openDetail(named))} />}
             {status}
-            <WayRound trip={trip} />
             <Box flexDirection="row" flexWrap="wrap" alignItems="center" gap="s">
                 {answer !== undefined && <TripFigures answer={answer} />}
-                <DepartureButton departAt={departAt} answer={answer} nowMs={nowMs} onChange={setDepartAt} />
+                <DepartureButton
+                    departAt={trip.departAt}
+                    answer={answer}
+                    nowMs={nowMs}
+                    onChange={(departAt) => onChange({ departAt })}
+                />
             </Box>
             {answer !== undefined && <SectionChips answer={answer} />}
         </Box>

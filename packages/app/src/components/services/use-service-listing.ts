@@ -6,6 +6,8 @@ import { useResource } from '../../hooks/use-resource'
 import { useRouteCheck } from '../../hooks/use-route-check'
 import { formatKilometres } from '../../lib/format'
 import type { SavedRoute } from '../../lib/saved-route'
+import { tripOn } from '../../lib/trip'
+import { useSettings } from '../../stores/settings'
 
 import type { ServiceListing } from './service-list'
 import type { ServiceEntry } from './service-words'
@@ -20,7 +22,10 @@ export const useServiceListing = (
     const onRoad = route === undefined && roadId !== null
     const parking = useResource(parkingCall(roadId ?? ''), onRoad && section === 'parking')
     const charging = useResource(chargingCall(roadId ?? ''), onRoad && section === 'charging')
-    const check = useRouteCheck({ points: route?.points ?? [], savedRouteId: route?.id, enabled: route !== undefined })
+    const vehicle = useSettings((settings) => settings.vehicle)
+    const check = useRouteCheck(tripOn({ points: [], through: [], ...route }, vehicle), {
+        enabled: route !== undefined,
+    })
 
     if (route !== undefined) {
         const rows = (check.data?.items ?? []).flatMap((entry) => {
