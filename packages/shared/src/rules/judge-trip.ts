@@ -6,8 +6,8 @@ import { breaksBefore } from './breaks.ts'
 import { countedDelays, type Delay, delayBefore, expectedDelay, hasDelay, passageOf } from './delays.ts'
 import { HOUR_MS, SECOND_MS } from './durations.ts'
 import { hasEnded, reportAsOf } from './report-times.ts'
-import { isOnOurWay, isPassing } from './report-types.ts'
-import { isNearMiss, spanInForce, type TimedReport, timeReport } from './timed-reports.ts'
+import { isPassing } from './report-types.ts'
+import { isNearMiss, spanInForce, type TimedReport, timeReports } from './timed-reports.ts'
 import { contextOf, type TripContext } from './trip-context.ts'
 import { isLimitToMind, verdictOn } from './verdict.ts'
 
@@ -54,13 +54,12 @@ const judgeEntry = (
 
 /** Applies the rules of time to entries that are placed on a route and ordered by distance. */
 export const judgeTrip = (placed: readonly PlacedEntry[], trip: TripContext): JudgedTrip => {
-    const entries = placed.filter((entry) => !isReportEntry(entry) || !hasEnded(entry.item, trip.nowMs))
-    const timed = entries.map((entry) =>
-        isReportEntry(entry) && isOnOurWay(entry) ? timeReport(entry, trip) : undefined
-    )
-    const jams = timed.filter((report) => report !== undefined).filter(hasDelay)
-    const delays = countedDelays(jams, trip.departMs)
-    const items = entries.map((entry, index) => judgeEntry(entry, timed[index], delays, trip))
+    const reports = timeReports(placed, trip)
+    const delays = countedDelays(reports.filter(hasDelay), trip.departMs)
+    const timed = new Map<PlacedEntry, TimedReport>(reports.map((report) => [report.entry, report]))
+    const items = placed
+        .filter((entry) => timed.has(entry) || !isReportEntry(entry) || !hasEnded(entry.item, trip.nowMs))
+        .map((entry) => judgeEntry(entry, timed.get(entry), delays, trip))
     return { items, verdict: verdictOn(items, delayBefore(delays, Infinity), trip) }
 }
 

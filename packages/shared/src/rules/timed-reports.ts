@@ -1,12 +1,12 @@
 import { memoByIdentity } from '../common/memo-by-identity.ts'
 import type { Report } from '../contract/reports.ts'
-import type { PlacedEntry } from '../contract/route-items.ts'
+import { isReportEntry, type PlacedEntry } from '../contract/route-items.ts'
 
 import { breaksBefore } from './breaks.ts'
 import { closesTheWay } from './closing.ts'
 import { HOUR_MS, MINUTE_MS } from './durations.ts'
-import { endMsOf, periodsOf, startMsOf } from './report-times.ts'
-import { isPassing } from './report-types.ts'
+import { endMsOf, hasEnded, periodsOf, startMsOf } from './report-times.ts'
+import { isOnOurWay, isPassing } from './report-types.ts'
 import type { TripContext } from './trip-context.ts'
 
 const INCIDENT_LASTS_MS = 6 * HOUR_MS
@@ -14,7 +14,7 @@ const INCIDENT_SHUTS_MS = 2 * HOUR_MS
 const OFF_TIME_MS = 30 * MINUTE_MS
 const LATE_SHARE_OF_DRIVING = 0.4
 
-export type PlacedReportEntry = Extract<PlacedEntry, { item: Report }>
+type PlacedReportEntry = Extract<PlacedEntry, { item: Report }>
 
 export interface Span {
     startMs: number
@@ -45,7 +45,7 @@ const seenMsOf = ({ section, item }: PlacedReportEntry, { sections, nowMs }: Tri
     return fetchedAt === null ? nowMs : Math.max(Date.parse(fetchedAt), Date.parse(item.fetchedAt))
 }
 
-export const timeReport = (entry: PlacedReportEntry, trip: TripContext): TimedReport => {
+const timeReport = (entry: PlacedReportEntry, trip: TripContext): TimedReport => {
     const { item, enterS, leaveS } = entry
     const timed: TimedReport = {
         entry,
@@ -67,6 +67,13 @@ export const timeReport = (entry: PlacedReportEntry, trip: TripContext): TimedRe
     if (timed.closes) timed.doubtUntilMs = timed.seenMs + INCIDENT_LASTS_MS
     return timed
 }
+
+/** The reports on our way that have not ended, in driving order. */
+export const timeReports = (placed: readonly PlacedEntry[], trip: TripContext): TimedReport[] =>
+    placed
+        .filter(isReportEntry)
+        .filter((entry) => isOnOurWay(entry) && !hasEnded(entry.item, trip.nowMs))
+        .map((entry) => timeReport(entry, trip))
 
 /** The first span in which the report is in force at some time from `fromMs` to `toMs`. */
 export const spanInForce = ({ spans }: TimedReport, fromMs: number, toMs: number): Span | undefined => {

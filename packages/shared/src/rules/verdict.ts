@@ -3,7 +3,7 @@ import { isReportEntry, type RouteItem, type RouteReport } from '../contract/rou
 import { REPORT_SECTIONS, type ReportSection } from '../contract/sections.ts'
 import type { Mention, Verdict, VerdictLevel } from '../contract/verdict.ts'
 
-import { breaksBefore } from './breaks.ts'
+import { breaksBefore, freeTripS } from './breaks.ts'
 import { barrierOf, limitInQuestion } from './closing.ts'
 import { drivingBans } from './driving-bans.ts'
 import { DAY_MS, HOUR_MS, SECOND_MS } from './durations.ts'
@@ -75,7 +75,7 @@ export const verdictOn = (items: readonly RouteItem[], delayS: number, trip: Tri
     const closeCalls = reports.filter(({ closeCall }) => closeCall).map((call) => toMention(call, trip))
     const coverage = coverageOf(trip)
     const breakS = breaksBefore(durationS, vehicle)
-    const arriveMs = departMs + (durationS + delayS + breakS) * SECOND_MS
+    const arriveMs = departMs + (freeTripS(trip) + delayS) * SECOND_MS
 
     const levels: [VerdictLevel, boolean][] = [
         ['closed', closure !== undefined],

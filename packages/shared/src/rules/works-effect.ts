@@ -1,6 +1,10 @@
 import { memoByIdentity } from '../common/memo-by-identity.ts'
 import type { Report } from '../contract/reports.ts'
 
+import { DAY_MS } from './durations.ts'
+import { endMsOf, periodsOf, startMsOf } from './report-times.ts'
+
+const LONGEST_WHILE_MS = 4 * DAY_MS
 const LOW_LIMIT_KMH = 80
 const NARROW_LANE_M = 3
 const LONGEST_DAY_SITE_M = 10_000
@@ -36,6 +40,13 @@ export const hasNarrowLanes = (report: Report): boolean =>
 /** Short-term works that are filed over a long stretch are somewhere on it, not all along it. */
 export const movesAlong = ({ subtype, lengthM }: Report): boolean =>
     subtype === 'daily' && lengthM !== null && lengthM > LONGEST_DAY_SITE_M
+
+/** Works of a night or a weekend that another departure escapes, and that leave at most half of the lanes. */
+export const narrowsForAWhile = (report: Report): boolean => {
+    const lanes = lanesOf(report)
+    if (report.kind !== 'roadworks' || report.onRamp || lanes === null || lanes.open * 2 > lanes.usual) return false
+    return periodsOf(report).every((period) => endMsOf(period) - startMsOf(period) <= LONGEST_WHILE_MS)
+}
 
 /** How much roadworks do to a driver, to rank them: 0 for nothing, about 100 for one lane left of three. */
 export const worksWeight = memoByIdentity((report: Report): number => {
