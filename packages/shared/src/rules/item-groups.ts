@@ -1,4 +1,4 @@
-import { isReportEntry, type RouteItem, type RouteReport } from '../contract/route-items.ts'
+import { type FeedEntry, isReportEntry, type RouteItem, type RouteReport } from '../contract/route-items.ts'
 import type { Section } from '../contract/sections.ts'
 
 import { follows } from './delays.ts'
@@ -22,6 +22,16 @@ export interface ItemGroup<Entry extends RouteItem = RouteItem> {
 
 export const bearsOnTrip = ({ relevance, closeCall }: RouteItem): boolean => relevance === 'affects' || closeCall
 
+/** What shuts this vehicle's way, or may do so when it gets there. */
+export const threatensTrip = (entry: RouteItem): boolean => entry.closes && bearsOnTrip(entry)
+
+/** Where a driver looks for it: whatever shuts the way is a closure, and shifted traffic is roadworks. */
+export const shownSection = (entry: FeedEntry & { closes?: boolean }): Section => {
+    if (!isReportEntry(entry)) return entry.section
+    if (entry.closes === true || entry.item.isBlocked) return 'closures'
+    return entry.item.isTrafficShifted ? 'roadworks' : entry.section
+}
+
 /** Orders the reports of one section by what they do to this trip. */
 export const severityOf = ({ item, closes, expectedDelayS }: RouteReport): number =>
     (closes ? CLOSES : 0) +
@@ -35,7 +45,6 @@ const effectOf = ({ item }: RouteReport): string =>
     [item.subtype, item.onRamp, item.lanes, item.speedLimitKmh, item.maxWidthM, item.maxWeightT, item.hazard].join()
 
 const repeats = (earlier: RouteReport, later: RouteReport): boolean => {
-    if (earlier.closes !== later.closes) return false
     const overlaps = !follows(earlier, later)
     if (later.item.subtype === 'jam') return overlaps && earlier.item.subtype === 'jam'
     const isSamePlace = overlaps || (later.section === 'roadworks' && earlier.item.stretch === later.item.stretch)
@@ -45,6 +54,7 @@ const repeats = (earlier: RouteReport, later: RouteReport): boolean => {
 const belongsTo = ({ lead, members, untilM }: ItemGroup<RouteReport>, entry: RouteReport): boolean => {
     if (lead.section !== entry.section || lead.relevance !== entry.relevance || lead.closeCall !== entry.closeCall)
         return false
+    if (lead.closes !== entry.closes || shownSection(lead) !== shownSection(entry)) return false
     const { projectId } = entry.item
     if (entry.section === 'roadworks' && projectId !== null && projectId === lead.item.projectId) return true
     return entry.alongM <= untilM && members.some((member) => !follows(member, entry) && repeats(member, entry))
@@ -93,6 +103,6 @@ export const groupItems = <Entry extends RouteItem>(items: readonly Entry[]): It
 /** How many things of each section bear on the trip, close calls included. */
 export const countBySection = (items: readonly RouteItem[]): Record<Section, number> => {
     const counts = { warnings: 0, closures: 0, roadworks: 0, parking: 0, charging: 0 }
-    for (const { lead } of groupItems(items.filter(bearsOnTrip))) counts[lead.section] += 1
+    for (const { lead } of groupItems(items.filter(bearsOnTrip))) counts[shownSection(lead)] += 1
     return counts
 }

@@ -20,7 +20,7 @@ export interface NearestDepartures {
 export const nearestDepartures = (outlook: readonly OutlookRun[], departMs: number): NearestDepartures => {
     const passable = outlook.filter(({ state }) => state === 'open' || state === 'narrowed')
     return {
-        beforeMs: passable.findLast(({ lastMs }) => lastMs < departMs)?.lastMs,
+        beforeMs: passable.filter(({ lastMs }) => lastMs < departMs).at(-1)?.lastMs,
         afterMs: passable.find(({ firstMs }) => firstMs > departMs)?.firstMs,
     }
 }
