@@ -49,7 +49,10 @@ describe('types', () => {
         ['accident', warningText('Unfall', 'Im Stillstand')],
         ['hazard', warningText('Fahrzeug-Hindernis', 'defekter LKW, rechter Fahrstreifen gesperrt')],
         ['works', warningText('Zusammengesetzte Verkehrsinformation', 'Bauarbeiten, Staugefahr')],
-        ['works', warningText('Zusammengesetzte Verkehrsinformation', 'linker Fahrstreifen gesperrt')],
+        ['hazard', warningText('Zusammengesetzte Verkehrsinformation', 'linker Fahrstreifen gesperrt')],
+        ['hazard', warningText('Zusammengesetzte Verkehrsinformation', 'brennender Bus, Löscharbeiten, gesperrt')],
+        ['hazard', warningText('Zusammengesetzte Verkehrsinformation', 'Bergungsarbeiten im Baustellenbereich')],
+        ['hazard', warningText('Zusammengesetzte Verkehrsinformation', 'Baustelle, defekter Bus')],
         ['works', warningText('Fahrbahnmanagement')],
         ['other', warningText('Zusammengesetzte Verkehrsinformation', 'Notrufsäulen ausgefallen')],
     ])('a warning is %s: %j', (subtype, description) => {
@@ -74,36 +77,56 @@ describe('types', () => {
 
 describe('names', () => {
     const MAIN = 'A7: Nordstadt -> Südheim'
+    const ENTRY = 'Auffahrt auf die A7: AK Eichhof (in Richtung Ulmen)'
     const EXIT = 'Abfahrt von der A7: AS Birkenau (aus Richtung Eichhof)'
 
     it.each([
-        ['A7 | Verkehrsmeldung', PLACE_LINE, 'Birkenau – Erlenbach', false],
-        ['A7 | Birkenau - Birkenau', PLACE_LINE, 'Birkenau', false],
-        ['Baustelle', `${MAIN}, 0.3 km vor AS Birkenau, aus Richtung Eichhof`, 'Birkenau', false],
-        ['Baustelle', `${MAIN}, in Höhe AD Birkenau, aus Richtung Eichhof`, 'Birkenau', false],
-        ['Baustelle', 'A7: km 1.5 --> km 0.4', 'km 1.5 – km 0.4', false],
-        ['A7 | Verkehrsmeldung', 'A7 S', null, false],
-        ['A7 | Los 2 - Bauteil 4', EXIT, 'Birkenau', true],
-        ['Brückenprüfung', `Von ${PLACE_LINE} nach ${EXIT}`, 'Birkenau', true],
-        [
-            'Brückenprüfung',
-            `Von Auffahrt auf die A7: AK Eichhof (in Richtung Ulmen) nach ${PLACE_LINE}`,
-            'Eichhof',
-            true,
-        ],
-        ['Brückenprüfung', 'Auffahrt auf die B999', 'B999', true],
-        ['Brückenprüfung', 'Abfahrt von der A7', null, true],
-        ['A7 | AS Birkenau (17a) - AK Erlenbach (18)', '', 'Birkenau – Erlenbach', false],
-        ['A7 | A7 Nordstadt Richtung Südheim Ausfahrt Birkenau', '', 'Birkenau', true],
-    ])('%s with "%s" is at %s', (title, placeLine, stretch, onRamp) => {
-        expect(readReport(rawRoadworks({ title, description: worksText([], placeLine) }))).toMatchObject({
+        ['A7 | Verkehrsmeldung', PLACE_LINE, 'Birkenau – Erlenbach', null],
+        ['A7 | Birkenau - Birkenau', '', 'Birkenau', null],
+        ['Baustelle', `${MAIN}, 0.3 km vor AS Birkenau, aus Richtung Eichhof`, 'Birkenau', null],
+        ['Baustelle', `${MAIN}, in Höhe AD Birkenau, aus Richtung Eichhof`, 'Birkenau', null],
+        ['A7 | Ulmen - Ost - Ulmen - Ost', `${MAIN}, 0.3 km vor AS Ulmen - Ost`, 'Ulmen-Ost', null],
+        ['A7 | Fuchsloch - Birkenau', `${MAIN}, zwischen 1.1 km hinter Fuchsloch und AS Birkenau`, 'Birkenau', null],
+        ['A7 | Fuchsloch - Dachsbau', `${MAIN}, zwischen Fuchsloch und Dachsbau`, 'Fuchsloch – Dachsbau', null],
+        ['Baustelle', 'A7: km 1.5 --> km 0.4', 'km 1.5 – km 0.4', null],
+        ['A7 | Verkehrsmeldung', 'A7 S', null, null],
+        ['A7 | Los 2 - Bauteil 4', EXIT, 'Birkenau', 'exit'],
+        ['Brückenprüfung', `Von ${PLACE_LINE} nach ${EXIT}`, 'Birkenau', 'exit'],
+        ['Brückenprüfung', `Von ${ENTRY} nach ${PLACE_LINE}`, 'Eichhof', 'entry'],
+        ['Brückenprüfung', `Von A2: km 12.5 nach ${PLACE_LINE}`, 'Birkenau – Erlenbach', 'link'],
+        ['Brückenprüfung', 'Auffahrt auf die B999', 'B999', 'exit'],
+        ['Brückenprüfung', 'Abfahrt von der B999', 'B999', 'entry'],
+        ['Brückenprüfung', 'Abfahrt von der A7', null, 'exit'],
+    ])('%s with "%s" is at %s', (title, placeLine, stretch, rampKind) => {
+        const short = { geometry: undefined, extent: '52.1,10.1,52.097,10.1' }
+        expect(readReport(rawRoadworks({ ...short, title, description: worksText([], placeLine) }))).toMatchObject({
             stretch,
-            onRamp,
+            rampKind,
+            onRamp: rampKind !== null,
         })
     })
 
+    it('keeps both ends of a long stretch, and names the junction in a sentence', () => {
+        const description = worksText([], `${MAIN}, zwischen 1.1 km hinter Fuchsloch und AS Birkenau`)
+        const long = { geometry: undefined, extent: '52.1,10.1,52,10.1', description }
+        expect(readReport(rawRoadworks(long))).toMatchObject({ stretch: 'Fuchsloch – Birkenau', place: 'Birkenau' })
+    })
+
+    it.each([`Von ${PLACE_LINE} nach ${EXIT}`, `Von ${ENTRY} nach ${PLACE_LINE}`])(
+        'a warning of kilometres is on the main line, but a closure stays a ramp: %s',
+        (placeLine) => {
+            const description = worksText([], placeLine)
+            expect(readReport(rawWarning({ description }))).toMatchObject({
+                onRamp: false,
+                stretch: 'Birkenau – Erlenbach',
+            })
+            const closure = rawClosure({ description, display_type: 'CLOSURE_ENTRY_EXIT' })
+            expect(readReport(closure)).toMatchObject({ onRamp: true, isBlocked: false })
+        }
+    )
+
     it.each([
-        ['Oststadt Richtung Westheim', '', { from: 'Oststadt', to: 'Westheim' }],
+        [' Oststadt -> Westheim', '', { from: 'Oststadt', to: 'Westheim' }],
         ['', PLACE_LINE, { from: 'Nordstadt', to: 'Südheim' }],
         [' AS Birkenau (aus Richtung Eichhof)', EXIT, null],
         [' km 1.5 --> km 0.4', 'A7: km 1.5 --> km 0.4', null],
@@ -148,7 +171,6 @@ describe('positions', () => {
 
     it.each([
         ['52.1,10.1,52.08,10.11', 'ends', [start, end]],
-        ['10.1,52.08,10.11,52.1', 'ends', [start, end]],
         ['10.05,52.05,10.15,52.15', 'point', [start]],
         ['52.1,10.1,52.1,10.1', 'point', [start]],
         [undefined, 'point', [start]],

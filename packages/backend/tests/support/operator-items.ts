@@ -94,3 +94,14 @@ export const rawCharger = (fields: Fields = {}) => ({
     ],
     ...fields,
 })
+
+/** A warning in the wording of 2025: the place, then set phrases between commas. */
+export const rawIncident = (phrases: string, fields: Fields = {}) =>
+    rawWarning({
+        description: [
+            ...warningText('Zusammengesetzte Verkehrsinformation'),
+            '',
+            `A7 Nordstadt Richtung Südheim zwischen Birkenau und Ausfahrt Erlenbach ${phrases}`,
+        ],
+        ...fields,
+    })

@@ -7,80 +7,85 @@ const ROAD = String.raw`[A-Z]{1,3} ?\d+[a-z]?`
 const OFFSET = String.raw`(?:[\d.,]+ km (?:vor|hinter) )?`
 const RAMP = '(?:Abfahrt von der|Auffahrt auf die)'
 const MAX_NAME_LENGTH = 80
+// Up to this length one junction places a report, and the lay-by at its other end adds nothing.
+const SHORT_STRETCH_M = 5000
 
-const RAMP_LINE = new RegExp(`^(?:${RAMP} ${ROAD}|Von (?:${ROAD}:|${RAMP}) )`)
+const RAMP_LINE = new RegExp(`^(?:${RAMP} ${ROAD}|Von (?:${ROAD}:|${RAMP}|Zufahrtsstraße) )`)
 const MAIN_LINE = new RegExp(`^${ROAD}: `)
 const RAMP_JUNCTION = new RegExp(`${RAMP} ${ROAD}[^:]{0,30}: (.+?)(?: \\((?:aus|in) Richtung | nach |$)`)
-const RAMP_OF_LESSER_ROAD = new RegExp(`^${RAMP} ((?!A)${ROAD})`)
+const RAMP_OF_LESSER_ROAD = new RegExp(`${RAMP} ((?!A)${ROAD})`)
 const INTERCHANGE = new RegExp(`; in ${ROAD}: (.+?) auf die `)
 const BETWEEN = new RegExp(`(?:^|, )zwischen ${OFFSET}(.+?) und ${OFFSET}(.+?)(?: nach | Gefahr |[,;]|$)`)
 const NEAR = /, (?:[\d.,]+ km (?:vor|hinter)|in Höhe) (.+?)(?:, aus Richtung |$)/
 const KILOMETRES = /: (km -?[\d.]+) --> (km -?[\d.]+)$/
+const JUNCTION = /^A[SKD] |Kreuz\b|Dreieck\b/
 
 const TITLE_PAIR = new RegExp(`^${ROAD} \\| ([^|]+?) - ([^|]+)$`)
 const TITLE_NAME = new RegExp(`^${ROAD} \\| (?!Verkehrs|Baustelle|Sperrung|Warnung|${ROAD} )([^|]+)$`)
-// The format of 2021 has no place line, and names a ramp in the title.
-const TITLE_RAMP = new RegExp(
-    `\\| ${ROAD} .+? Richtung .+? (?:(?:Einfahrt|Ausfahrt)(?: zu[mr]| vo[mn](?: der)?)? (.+?)(?: (?:von|zur) .+)?` +
-        '|((?:Kreuz|Dreieck|Rastplatz|Raststätte) .+?|\\S+ (?:Kreuz|Dreieck))(?: Überleitung .+)?)$'
-)
 
 const ARROW = /^([^,()]+?) -> ([^,]+)$/
-const TOWARDS = /^([^,()]+?) Richtung ([^,()]+)$/
 const LINE_ARROW = new RegExp(`${ROAD}: ([^,:]+?) -> ([^,]+)`)
-const TITLE_TOWARDS = new RegExp(
-    `\\| ${ROAD} (?:[^,]+, )?([^,:]+?) Richtung ([^,]+?)` +
-        ' (?:Einfahrt|Ausfahrt|Kreuz|Dreieck|Rastplatz|Raststätte|\\S+er Kreuz) '
-)
 
 export const isPlaceLine = (line: string): boolean => MAIN_LINE.test(line) || RAMP_LINE.test(line)
 
-/** "AS Pansdorf (17)" is Pansdorf. */
-const toName = (junction: string): string => junction.replace(/^(?:AS|AK|AD) | \(\d+[a-zA-Z]?\)$/g, '').trim()
-
-const namesIn = (lines: readonly string[], pattern: RegExp): string[] =>
-    firstMatch(lines, pattern)
-        .map((group) => toName(group ?? ''))
-        .filter((name) => name !== '' && name.length <= MAX_NAME_LENGTH)
+/** "AS Rosenheim - West" is Rosenheim-West, so that a dash between spaces only ever separates two places. */
+const toName = (junction: string): string =>
+    junction.replace(/^A[SKD] | - AlD \d+$| \(\d+[a-z]?\)$/g, '').replace(/ [-–] /g, '-')
 
 const firstFound = (sources: readonly [readonly string[], RegExp][]): string[] => {
     for (const [lines, pattern] of sources) {
-        const names = namesIn(lines, pattern)
+        const names = firstMatch(lines, pattern)
+            .map((group = '') => group.trim())
+            .filter((name) => name !== '' && name.length <= MAX_NAME_LENGTH)
         if (names.length > 0) return names
     }
     return []
 }
 
-type PlaceNames = Pick<Report, 'direction' | 'stretch' | 'place' | 'onRamp'>
+/** The ramps of a federal road are named from its side: its entry is the motorway's exit. */
+const rampKindOf = (line: string): Report['rampKind'] => {
+    const [, verb, road = ''] = new RegExp(`(${RAMP}) (${ROAD})`).exec(line) ?? []
+    if (verb === undefined) return 'link'
+    return verb.startsWith('Abfahrt') === road.startsWith('A') ? 'exit' : 'entry'
+}
 
-export const readPlaceNames = ({ title, subtitle }: RawItem, lines: readonly string[]): PlaceNames => {
+type PlaceNames = Pick<Report, 'direction' | 'stretch' | 'place' | 'onRamp' | 'rampKind'>
+
+/** `apartM` is the distance between the report's ends. */
+export const readPlaceNames = ({ title, subtitle }: RawItem, lines: readonly string[], apartM: number): PlaceNames => {
     const placeLine = lines.filter(isPlaceLine).slice(0, 1)
-    const hasRampLine = placeLine.some((line) => RAMP_LINE.test(line))
+    const rampLine = placeLine.filter((line) => RAMP_LINE.test(line))
     // A ramp's title is a free project name.
-    const titleLine = hasRampLine ? [] : [title]
+    const titleLine = rampLine.length > 0 ? [] : [title]
 
-    const junctions = firstFound([
-        [placeLine, RAMP_JUNCTION],
-        [placeLine, INTERCHANGE],
-        [titleLine, TITLE_RAMP],
-        [titleLine, TITLE_PAIR],
+    const ends = firstFound([
+        [rampLine, RAMP_JUNCTION],
+        [rampLine, INTERCHANGE],
         [placeLine, BETWEEN],
         [placeLine, NEAR],
+        [titleLine, TITLE_PAIR],
         [titleLine, TITLE_NAME],
-        [placeLine, RAMP_OF_LESSER_ROAD],
+        [rampLine, RAMP_OF_LESSER_ROAD],
         [lines, BETWEEN],
     ])
-    const stretch = [...new Set(junctions.length > 0 ? junctions : namesIn(placeLine, KILOMETRES))].join(' – ')
+    const junctions = ends.filter((name) => JUNCTION.test(name))
+    const shown = junctions.length > 0 && apartM <= SHORT_STRETCH_M ? junctions : ends
+    const names = shown.length > 0 ? shown : firstFound([[placeLine, KILOMETRES]])
     const [from, to] = firstFound([
         [[subtitle], ARROW],
-        [[subtitle], TOWARDS],
         [placeLine, LINE_ARROW],
-        [titleLine, TITLE_TOWARDS],
     ])
     return {
         direction: from === undefined || to === undefined ? null : { from, to },
-        stretch: stretch === '' ? null : stretch,
-        place: junctions[0] ?? null,
-        onRamp: hasRampLine || firstMatch(titleLine, TITLE_RAMP).length > 0,
+        stretch: names.length === 0 ? null : [...new Set(names.map(toName))].join(' – '),
+        place: [...junctions, ...ends].map(toName)[0] ?? null,
+        onRamp: rampLine.length > 0,
+        rampKind: rampLine.map(rampKindOf)[0] ?? null,
     }
+}
+
+/** The same lines with "Von A8: … nach Abfahrt von der A8: …" cut down to its part on the main carriageway. */
+export const withMainLineOnly = (lines: readonly string[]): string[] => {
+    const mainPart = new RegExp(`^Von (?:.+? nach )??(${ROAD}: [^,:]+ -> .+?)(?: nach |;|$)`)
+    return lines.map((line) => firstMatch([line], mainPart)[0] ?? line)
 }

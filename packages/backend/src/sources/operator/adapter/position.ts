@@ -9,7 +9,6 @@ import type { RawItem } from './raw-item.ts'
 
 const LINE_TOLERANCE_M = 3
 const MAX_LINE_POINTS = 20_000
-const CORNER_SHARE_OF_DIAGONAL = 0.1
 
 const degrees = z.union([z.number(), z.string().transform(Number)])
 const coordinateSchema = z.union([
@@ -33,28 +32,17 @@ const simplified = (line: readonly LatLon[], ruler: CheapRuler): LatLon[] => {
     return simplify(inMetres, LINE_TOLERANCE_M, true).flatMap(({ x, y }) => toPosition([x / ruler.kx, y / ruler.ky]))
 }
 
-/**
- * `extent` is the first and last point today, and was a bounding box with swapped axes in 2021. Either way an item
- * that starts at one corner ends at the opposite one. Of one that starts elsewhere, the box does not tell the end.
- */
-const farEndOf = (extent: string, start: LatLon, ruler: CheapRuler): LatLon[] => {
-    const [a = NaN, b = NaN, c = NaN, d = NaN] = extent.split(',', 4).map(Number)
-    const latFirst = Math.abs(a - start.lat) < Math.abs(b - start.lat)
-    const nearestFirst = (values: [number, number], to: number): [number, number] =>
-        values.sort((first, second) => Math.abs(first - to) - Math.abs(second - to))
-    const [nearLat, farLat] = nearestFirst(latFirst ? [a, c] : [b, d], start.lat)
-    const [nearLon, farLon] = nearestFirst(latFirst ? [b, d] : [a, c], start.lon)
-    const offCornerM = ruler.distance([start.lon, start.lat], [nearLon, nearLat])
-    const diagonalM = ruler.distance([nearLon, nearLat], [farLon, farLat])
-    return offCornerM <= diagonalM * CORNER_SHARE_OF_DIAGONAL ? toPosition([farLon, farLat]) : []
+/** `extent` is the first and the last point. */
+const farEndOf = (extent: string): LatLon[] => {
+    const [, , lat, lon] = extent.split(',', 4).map(Number)
+    return toPosition([lon, lat])
 }
 
 const hasLength = (points: readonly LatLon[]): boolean => new Set(points.map(positionKey)).size > 1
 
 export const extentOf = (raw: RawItem, start: LatLon): Pick<Report, 'extentCoords' | 'extentKind'> => {
-    const ruler = new CheapRuler(start.lat, 'meters')
-    const line = simplified(lineOf(raw), ruler)
+    const line = simplified(lineOf(raw), new CheapRuler(start.lat, 'meters'))
     if (hasLength(line)) return { extentCoords: line, extentKind: 'line' }
-    const ends = [start, ...farEndOf(raw.extent, start, ruler)]
+    const ends = [start, ...farEndOf(raw.extent)]
     return hasLength(ends) ? { extentCoords: ends, extentKind: 'ends' } : { extentCoords: [start], extentKind: 'point' }
 }

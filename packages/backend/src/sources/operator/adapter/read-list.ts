@@ -6,6 +6,7 @@ import { SERVICE_OF_SECTION } from '../services.ts'
 
 import { positionOf } from './position.ts'
 import { rawItemSchema } from './raw-item.ts'
+import { markShiftedTraffic } from './shifted-traffic.ts'
 import { toChargingStation } from './to-charging-station.ts'
 import { toParkingArea } from './to-parking-area.ts'
 import { toReport } from './to-report.ts'
@@ -57,5 +58,6 @@ export const readList = (
         }
     }
     if (unplaced > 0 && entries.size === 0) throw new Error(`None of the ${unplaced} items has a position`)
+    markShiftedTraffic(entries)
     return { entries, unplaced }
 }

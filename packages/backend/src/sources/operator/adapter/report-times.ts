@@ -28,7 +28,7 @@ const withoutWindows = (startMs: number | null, endMs: number | null, timeUnread
 
 const unreadable = (startMs: number | null): ReportTimes => withoutWindows(startMs, null, true)
 
-const fromWindows = (spansMs: readonly (readonly [number, number])[], startMs: number | null): ReportTimes => {
+export const fromWindows = (spansMs: readonly (readonly [number, number])[], startMs: number | null): ReportTimes => {
     const windows = spansMs
         .filter(([start, end]) => start < end)
         .map(([start, end]) => ({ startAt: toInstant(start), endAt: toInstant(end) }))

@@ -1,7 +1,5 @@
 import type { Report, ReportKind, ReportSection, ReportSubtype } from '@motorway-traffic/shared'
 
-import type { RawItem } from './raw-item.ts'
-
 const KIND_OF_TYPE: [RegExp, ReportKind][] = [
     [/CLOSURE|WEIGHT_LIMIT/, 'closure'],
     [/ROADWORKS/, 'roadworks'],
@@ -13,22 +11,8 @@ const KIND_OF_LIST: Record<ReportSection, ReportKind> = {
     roadworks: 'roadworks',
 }
 
-/** The first that matches decides. A lane that is shut for a breakdown opens again soon, so hazards come before it. */
-const WARNING_WORDS: [RegExp, ReportSubtype][] = [
-    [/\bUnfall(?:stelle|aufnahme)?\b/, 'accident'],
-    [/Baustelle|[Aa]rbeiten\b|erneuerung|nstandsetzung|Fahrbahnmanagement/, 'works'],
-    [/Hindernis|Gefahr|defekt|Falschfahrer|Nebel|[Gg]lätte|Sichtbehinderung/, 'hazard'],
-    [/gesperrt|[Ss]perrung|verengt|verengung|Verkehrsführung/, 'works'],
-    [/Angespannte Verkehrslage|Stillstand|(?:Stockender|Langsamer|Dichter) Verkehr|\bStau\b|Reisezeitverlust/i, 'jam'],
-]
-
-const warningSubtype = ({ abnormalTrafficType, description }: RawItem, delayS: number | null): ReportSubtype => {
-    const text = description.join('\n')
-    const named = WARNING_WORDS.find(([words]) => words.test(text))?.[1]
-    const isCongested = abnormalTrafficType !== '' || delayS !== null
-    if (named === 'accident' || named === 'works') return named
-    return isCongested ? 'jam' : (named ?? 'other')
-}
+export const readKind = (type: string, list: ReportSection): ReportKind =>
+    KIND_OF_TYPE.find(([pattern]) => pattern.test(type))?.[1] ?? KIND_OF_LIST[list]
 
 /** A type that we do not know closes the road for everyone, as far as we can tell. */
 const closureSubtype = (type: string, onRamp: boolean): ReportSubtype => {
@@ -36,14 +20,8 @@ const closureSubtype = (type: string, onRamp: boolean): ReportSubtype => {
     return type.includes('ENTRY_EXIT') || (onRamp && type !== 'CLOSURE') ? 'ramp' : 'full'
 }
 
-export const readReportType = (
-    raw: RawItem,
-    list: ReportSection,
-    { onRamp, delayS }: Pick<Report, 'onRamp' | 'delayS'>
-): Pick<Report, 'kind' | 'subtype'> => {
-    const type = raw.display_type
-    const kind = KIND_OF_TYPE.find(([pattern]) => pattern.test(type))?.[1] ?? KIND_OF_LIST[list]
-    if (kind === 'closure') return { kind, subtype: closureSubtype(type, onRamp) }
-    if (kind === 'roadworks') return { kind, subtype: type.includes('SHORT_TERM') ? 'daily' : 'permanent' }
-    return { kind, subtype: warningSubtype(raw, delayS) }
+/** For closures and roadworks. A warning's subtype is in its text. */
+export const readSubtype = (type: string, { kind, onRamp }: Pick<Report, 'kind' | 'onRamp'>): ReportSubtype => {
+    if (kind === 'closure') return closureSubtype(type, onRamp)
+    return type.includes('SHORT_TERM') ? 'daily' : 'permanent'
 }

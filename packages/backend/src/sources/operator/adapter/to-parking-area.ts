@@ -12,7 +12,7 @@ const spacesIn = (lines: readonly string[], pattern: RegExp): number | null => {
 
 export const toParkingArea = (raw: RawItem, located: Located): ParkingArea => {
     const lines = toSingleLines(raw.description)
-    const name = raw.subtitle.replace(/^\(([^()]*)\)$/, '$1')
+    const name = raw.subtitle
     return {
         ...located,
         name: name === '' ? roadDisplayName(located.roadId) : name,

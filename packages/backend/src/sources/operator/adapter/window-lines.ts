@@ -20,14 +20,18 @@ const hoursOn = (day: number, from?: string, until?: string): WallSpan => {
 const readWeekdays = (names: string): number[] =>
     names === 'Tag' ? [...WEEKDAYS.keys()] : names.split(/, | und /).map((name) => WEEKDAYS.indexOf(name))
 
+/** The same hours on every day from the first to the last, or null for a range that is impossible or too long. */
+export const dailySpans = (firstDay: number, lastDay: number, from?: string, until?: string): WallSpan[] | null => {
+    const length = (lastDay - firstDay) / DAY_MS + 1
+    if (!(length >= 1 && length <= MAX_RECURRENCE_DAYS)) return null
+    return Array.from({ length }, (_, index) => hoursOn(firstDay + index * DAY_MS, from, until))
+}
+
 const recurringSpans = ([, names = '', first, last, from, until]: RegExpExecArray): WallSpan[] | null => {
     const weekdays = readWeekdays(names)
-    const firstDay = readDate(first)
-    const length = (readDate(last) - firstDay) / DAY_MS + 1
-    if (weekdays.includes(-1) || !(length >= 1 && length <= MAX_RECURRENCE_DAYS)) return null
-    return Array.from({ length }, (_, index) => firstDay + index * DAY_MS)
-        .filter((day) => weekdays.includes(new Date(day).getUTCDay()))
-        .map((day) => hoursOn(day, from, until))
+    const days = dailySpans(readDate(first), readDate(last), from, until)
+    if (days === null || weekdays.includes(-1) || days.some(({ start }) => Number.isNaN(start))) return null
+    return days.filter(({ start }) => weekdays.includes(new Date(start).getUTCDay()))
 }
 
 const spansOf = (line: string): WallSpan[] | null => {
