@@ -3,6 +3,7 @@ import { bilingual } from '../lib/strings'
 export const navigationStrings = bilingual(
     {
         routeCheck: 'Route check',
+        routeCheckTab: 'Route check',
         motorways: 'Motorways',
         services: 'Services',
         more: 'More',
@@ -11,6 +12,7 @@ export const navigationStrings = bilingual(
     },
     {
         routeCheck: 'Routencheck',
+        routeCheckTab: 'Routen',
         motorways: 'Autobahnen',
         services: 'Rasten',
         more: 'Mehr',

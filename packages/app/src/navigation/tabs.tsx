@@ -51,7 +51,7 @@ export const Tabs = (): ReactElement => {
                 tabBarLabelPosition: 'below-icon',
             }}
         >
-            <Screen name="SavedRoutes" component={SavedRoutesScreen} options={tab(t('routeCheck'), Route)} />
+            <Screen name="SavedRoutes" component={SavedRoutesScreen} options={tab(t('routeCheckTab'), Route)} />
             <Screen name="Motorways" component={MotorwaysScreen} options={tab(t('motorways'), Signpost)} />
             <Screen name="Services" component={ServicesScreen} options={tab(t('services'), SquareParking)} />
             <Screen name="More" component={MoreScreen} options={tab(t('more'), Ellipsis)} />

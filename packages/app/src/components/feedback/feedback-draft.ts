@@ -68,7 +68,7 @@ export const sendFeedback = async (): Promise<void> => {
         keep({ ...BLANK, status: 'sent' })
     } catch (failure) {
         setState({ failure: failure as RequestFailure })
-        keep({ ...draft, status: 'failed' })
+        keep({ ...getState().draft, status: 'failed' })
     }
 }
 

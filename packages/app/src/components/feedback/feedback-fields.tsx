@@ -1,4 +1,4 @@
-import { feedbackCategorySchema, MAX_FEEDBACK_LENGTH, MIN_FEEDBACK_LENGTH } from '@motorway-traffic/shared'
+import { feedbackCategorySchema, feedbackLength, MAX_FEEDBACK_LENGTH, MIN_FEEDBACK_LENGTH } from '@motorway-traffic/shared'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
@@ -46,7 +46,7 @@ export const FeedbackFields = ({ triedToSend }: { triedToSend: boolean }): React
                     style={{ height: sizes.messageField, textAlignVertical: 'top' }}
                 />
                 <Text variant="caption" textAlign="right">
-                    {t('counter', { length: draft.message.trim().length, limit: MAX_FEEDBACK_LENGTH })}
+                    {t('counter', { length: feedbackLength(draft.message), limit: MAX_FEEDBACK_LENGTH })}
                 </Text>
             </Box>
             <TextField
