@@ -9,6 +9,7 @@ export const sizes = {
     ring: 2,
     signWidth: 48,
     signHeight: 28,
+    signColumn: 78,
     swipeAction: 80,
     dialogWidth: 400,
     roomyForm: 440,
@@ -16,6 +17,9 @@ export const sizes = {
     messageField: 160,
     glyph: { tiny: 12, small: 16, regular: 20, large: 24, hero: 48 },
     placeColumn: 68,
+    outlook: { row: 28, bar: 20, label: 60, mark: 3, swatch: 16 },
+    selectionBar: 4,
+    strip: { axis: 16, line: 4, low: 8, mid: 14, high: 22, leastWidth: 4, reach: 6 },
     figuresColumn: 150,
     lane: { width: 44, height: 72, barrier: 6 },
     sheet: { lip: 20, grip: 36, low: 96, footer: 65 },
@@ -38,6 +42,7 @@ export const maxTextGrowth = { underGlyph: 1.1, bar: 1.3 }
 
 export const PRESSED_OPACITY = 0.6
 export const DISABLED_OPACITY = 0.3
+export const FAINT_OPACITY = 0.4
 
 export const theme = createTheme({
     colors: {

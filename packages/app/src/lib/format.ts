@@ -1,15 +1,29 @@
-import { BERLIN_ZONE } from '@motorway-traffic/shared'
+import { BERLIN_ZONE, HOUR_MS, MINUTE_MS } from '@motorway-traffic/shared'
 import { t } from 'i18next'
 
 import { locale } from './language'
 
-const berlinFormat = (options: Intl.DateTimeFormatOptions): ((instant: number | string) => string) => {
-    const format = new Intl.DateTimeFormat(locale, { timeZone: BERLIN_ZONE, ...options })
-    return (instant) => format.format(new Date(instant))
+const MAX_KEPT_TEXTS = 2000
+
+/** `Intl` is slow on a phone and lists repeat their times, so texts are kept. Each holds for `stepMs`. */
+const berlinFormat = (
+    options: Intl.DateTimeFormatOptions,
+    stepMs = HOUR_MS
+): ((instant: number | string) => string) => {
+    let format: Intl.DateTimeFormat | undefined
+    const texts = new Map<number, string>()
+    return (instant) => {
+        const step = Math.floor(new Date(instant).getTime() / stepMs)
+        format ??= new Intl.DateTimeFormat(locale, { timeZone: BERLIN_ZONE, ...options })
+        const text = texts.get(step) ?? format.format(step * stepMs)
+        if (texts.size >= MAX_KEPT_TEXTS) texts.clear()
+        texts.set(step, text)
+        return text
+    }
 }
 
 /** 20:05 */
-export const formatClock = berlinFormat({ hour: '2-digit', minute: '2-digit', hourCycle: 'h23' })
+export const formatClock = berlinFormat({ hour: '2-digit', minute: '2-digit', hourCycle: 'h23' }, MINUTE_MS)
 /** Sat 20 Jun */
 export const formatDay = berlinFormat({ weekday: 'short', day: 'numeric', month: 'short' })
 /** Sat */
@@ -47,3 +61,8 @@ export const formatDuration = (seconds: number): string => {
 /** "12 free · 14:05", leaving out what is missing. */
 export const joinFacts = (...facts: (string | false | null | undefined)[]): string =>
     facts.filter((fact) => typeof fact === 'string' && fact !== '').join(' · ')
+
+export const capitalised = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1)
+
+/** Keeps a figure with its unit, or a short phrase on one line. */
+export const unbroken = (text: string): string => text.replaceAll(' ', '\u00A0')

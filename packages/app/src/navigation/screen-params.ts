@@ -1,7 +1,8 @@
-import type { ChargingStation, ParkingArea, Report } from '@motorway-traffic/shared'
+import type { ChargingStation, ParkingArea } from '@motorway-traffic/shared'
 import type { NavigatorScreenParams } from '@react-navigation/native'
 import type { NativeStackScreenProps } from '@react-navigation/native-stack'
 
+import type { ReportParams } from '../components/reports/report-params'
 import type { Trip } from '../lib/trip'
 
 export type TabParams = Record<'SavedRoutes' | 'Motorways' | 'Services' | 'More', undefined>
@@ -12,7 +13,7 @@ export type StackParams = {
     RouteEditor: { trip: Trip; savedRouteId?: string } | undefined
     RouteResult: { trip: Trip; savedRouteId?: string }
     MotorwayDetail: { roadId: string }
-    ReportDetail: { report: Report; passing?: { at: string; isMet: boolean } }
+    ReportDetail: ReportParams
     RestAreaDetail: { area: ParkingArea }
     ChargingDetail: { station: ChargingStation }
     ServiceScope: undefined

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
 
 import { reportsCall } from '../api/roads'
 import { MotorwayReports } from '../components/motorways/motorway-reports'
-import { roadName } from '../components/roads/road-name'
 import { RoadSign } from '../components/roads/road-sign'
 import { RefreshButton } from '../components/status/refresh-button'
 import { Page } from '../components/ui/page'
@@ -10,18 +10,19 @@ import { useResource } from '../hooks/use-resource'
 import type { StackScreen } from '../navigation/screen-params'
 
 export const MotorwayDetailScreen = ({ route, navigation }: StackScreen<'MotorwayDetail'>): ReactElement => {
+    const { t } = useTranslation('motorways')
     const { roadId } = route.params
     const resource = useResource(reportsCall(roadId))
     return (
         <Page
-            title={roadName(roadId)}
+            title={t('title')}
             badge={<RoadSign roadId={roadId} />}
             actions={<RefreshButton refreshing={resource.refreshing} refresh={resource.refresh} />}
         >
             <MotorwayReports
                 roadId={roadId}
                 resource={resource}
-                onOpen={(report) => navigation.navigate('ReportDetail', { report })}
+                onOpen={(params) => navigation.navigate('ReportDetail', params)}
             />
         </Page>
     )

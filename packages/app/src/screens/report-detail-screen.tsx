@@ -1,33 +1,51 @@
-import { SECTION_OF_KIND } from '@motorway-traffic/shared'
-import type { ReactElement } from 'react'
+import { SECTION_OF_KIND, shownSection } from '@motorway-traffic/shared'
+import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { HandOffButton } from '../components/hand-off/hand-off-button'
+import { PartSwitch } from '../components/reports/part-switch'
 import { ReportDetails } from '../components/reports/report-details'
+import { roadOf } from '../components/reports/report-params'
 import { RoadSign } from '../components/roads/road-sign'
 import { SECTION_LOOKS } from '../components/roads/section-looks'
 import { Disc } from '../components/ui/disc'
 import { Page } from '../components/ui/page'
-import { Box } from '../components/ui/primitives'
+import { Box, Text } from '../components/ui/primitives'
 import { ScrollBody } from '../components/ui/scroll-body'
 import type { StackScreen } from '../navigation/screen-params'
+import { maxTextGrowth } from '../theme'
 
 export const ReportDetailScreen = ({ route: { params } }: StackScreen<'ReportDetail'>): ReactElement => {
     const { t } = useTranslation('reports')
-    const { report, passing } = params
+    const [index, setIndex] = useState(0)
+    const parts = [params, ...(params.others ?? [])]
+    const part = parts[index] ?? params
+    const { report, passing } = part
+    const section = shownSection({ section: SECTION_OF_KIND[report.kind], item: report, closes: passing?.closes })
+    const type = report.isBlocked ? 'full' : report.subtype
     return (
         <Page
-            title={t(`type.${report.subtype}`)}
-            badge={<Disc {...SECTION_LOOKS[SECTION_OF_KIND[report.kind]]} />}
+            title={report.isTrafficShifted ? t('type.permanent') : t(`type.${type}`)}
+            badge={<Disc {...SECTION_LOOKS[section]} />}
             actions={
                 <Box paddingRight="m">
-                    <RoadSign roadId={report.roadId} />
+                    <RoadSign roadId={roadOf(part)} />
                 </Box>
             }
-            footer={<HandOffButton to={report} />}
+            footer={
+                <>
+                    {section === 'closures' && (
+                        <Text variant="detail" textAlign="center" maxFontSizeMultiplier={maxTextGrowth.bar}>
+                            {t('detail.leadsToClosure')}
+                        </Text>
+                    )}
+                    <HandOffButton to={report} />
+                </>
+            }
         >
+            {parts.length > 1 && <PartSwitch index={index} count={parts.length} onChange={setIndex} />}
             <ScrollBody>
-                <ReportDetails report={report} passing={passing} />
+                <ReportDetails part={part} dataAt={params.dataAt} />
             </ScrollBody>
         </Page>
     )

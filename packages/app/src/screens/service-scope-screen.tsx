@@ -19,7 +19,7 @@ export const ServiceScopeScreen = ({ navigation }: StackScreen<'ServiceScope'>):
         navigation.goBack()
     }
     const chooseRoad = (roadId: string): void => {
-        void changeSetting('lastRoadId', roadId)
+        void changeSetting('servicesRoadId', roadId)
         chooseRoute(null)
     }
     return (

@@ -21,11 +21,11 @@ export const ServicesScreen = (): ReactElement => {
     const { t } = useTranslation(['services', 'navigation'])
     const navigation = useNavigation()
     const [section, setSection] = useState<(typeof KINDS)[number]>('parking')
-    const { lastRoadId, servicesRouteId } = useSettings()
+    const { servicesRoadId, servicesRouteId } = useSettings()
     const route = useSavedRoute(servicesRouteId ?? undefined)
-    const listing = useServiceListing(section, route, lastRoadId)
+    const listing = useServiceListing(section, route, servicesRoadId)
     const { refreshing, refresh } = listing.resource
-    const scope = route?.id ?? lastRoadId
+    const scope = route?.id ?? servicesRoadId
     return (
         <Page
             isTab
@@ -33,7 +33,11 @@ export const ServicesScreen = (): ReactElement => {
             actions={scope !== null && <RefreshButton refreshing={refreshing} refresh={refresh} />}
         >
             <Box paddingHorizontal="l" paddingTop="m" paddingBottom="xs" gap="s">
-                <ScopeButton route={route} roadId={lastRoadId} onPress={() => navigation.navigate('ServiceScope')} />
+                <ScopeButton
+                    route={route}
+                    roadId={servicesRoadId}
+                    onPress={() => navigation.navigate('ServiceScope')}
+                />
                 <SegmentedControl
                     label={t('kind')}
                     options={KINDS.map((value) => ({ value, label: t(value) }))}

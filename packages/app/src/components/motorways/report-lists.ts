@@ -1,29 +1,87 @@
-import { hasEnded, isPlanned, type Report, type ReportKind } from '@motorway-traffic/shared'
+import { type Report, startMsOf } from '@motorway-traffic/shared'
+import { t } from 'i18next'
+
+import { plainWords } from '../../lib/plain-words'
+
+import type { MotorwayEntry } from './motorway-entries'
+import type { Direction, RoadDirections } from './road-directions'
 
 export type WorksPeriod = 'current' | 'planned'
-type ReportListName = 'warnings' | 'closures' | WorksPeriod
+export type ReportListName = 'warnings' | 'closures' | WorksPeriod
 
-const CLOSURE_GROUPS = ['full', 'ramp', 'other'] as const
-type ClosureGroup = (typeof CLOSURE_GROUPS)[number]
+export interface ReportFilter {
+    direction: Direction | 'both'
+    place: string
+}
 
-/** Each keeps the backend's order along the road. */
-export const reportLists = (reports: readonly Report[], nowMs: number): Record<ReportListName, Report[]> => {
-    const of = (wanted: ReportKind): Report[] =>
-        reports.filter((report) => report.kind === wanted && !hasEnded(report, nowMs))
+// The towns of a direction are left out: they can be an hour away.
+const namesPlace = ({ stretch, place, title, subtitle, direction }: Report, typed: readonly string[]): boolean => {
+    const names = plainWords([stretch, place, title, direction === null ? subtitle : ''].join(' ')).join(' ')
+    return typed.every((word) => names.includes(word))
+}
+
+/** In driving order. What names no direction is kept for both. */
+export const filterEntries = (
+    entries: readonly MotorwayEntry[],
+    { direction, place }: ReportFilter,
+    directions: RoadDirections | undefined
+): MotorwayEntry[] => {
+    const typed = plainWords(place)
+    const kept = entries.filter(
+        ({ reports: [report] }) =>
+            (direction === 'both' || (directions?.of(report) ?? direction) === direction) &&
+            (typed.length === 0 || namesPlace(report, typed))
+    )
+    return direction === 'backward' ? kept.reverse() : kept
+}
+
+/** A carriageway that a warning shuts is among both the warnings and the closures. */
+export const reportLists = (entries: readonly MotorwayEntry[]): Record<ReportListName, MotorwayEntry[]> => {
+    const works = entries.filter(({ reports }) => reports[0].kind === 'roadworks')
     return {
-        warnings: of('warning'),
-        closures: of('closure'),
-        current: of('roadworks').filter((report) => !isPlanned(report, nowMs)),
-        planned: of('roadworks').filter((report) => isPlanned(report, nowMs)),
+        warnings: entries.filter(({ reports }) => reports[0].kind === 'warning'),
+        closures: entries.filter(({ reports, section }) => reports[0].kind === 'closure' || section === 'closures'),
+        current: works.filter(({ plannedFor }) => plannedFor === undefined),
+        planned: works.filter(({ plannedFor }) => plannedFor !== undefined),
     }
 }
 
-const groupOf = ({ subtype }: Report): ClosureGroup => (subtype === 'full' || subtype === 'ramp' ? subtype : 'other')
+export type ReportListRow = { entry: MotorwayEntry } | { heading: string }
 
-export type ReportListRow = { report: Report } | { group: ClosureGroup; count: number }
+const underHeadings = (groups: [string, MotorwayEntry[]][]): ReportListRow[] =>
+    groups.flatMap(([heading, entries]) =>
+        entries.length === 0
+            ? []
+            : [{ heading: `${heading} (${entries.length})` }, ...entries.map((entry) => ({ entry }))]
+    )
 
-export const withClosureHeadings = (closures: readonly Report[]): ReportListRow[] =>
-    CLOSURE_GROUPS.flatMap((group) => {
-        const rows = closures.filter((report) => groupOf(report) === group).map((report) => ({ report }))
-        return rows.length === 0 ? [] : [{ group, count: rows.length }, ...rows]
-    })
+const CLOSURE_GROUPS = ['full', 'ramp', 'other'] as const
+
+const groupOf = ({ reports: [{ isBlocked, subtype }] }: MotorwayEntry): (typeof CLOSURE_GROUPS)[number] => {
+    if (isBlocked) return 'full'
+    return subtype === 'ramp' ? 'ramp' : 'other'
+}
+
+const closureRows = (closures: readonly MotorwayEntry[]): ReportListRow[] => {
+    const among = (inForce: boolean, group: string): MotorwayEntry[] =>
+        closures.filter((entry) => entry.inForce === inForce && groupOf(entry) === group)
+    return underHeadings([
+        [t('motorways:group.inForce'), CLOSURE_GROUPS.flatMap((group) => among(true, group))],
+        ...CLOSURE_GROUPS.map((group): [string, MotorwayEntry[]] => [
+            t(`motorways:group.${group}`),
+            among(false, group),
+        ]),
+    ])
+}
+
+const plannedRows = (works: readonly MotorwayEntry[]): ReportListRow[] => {
+    const byStart = [...works].sort((first, second) => startMsOf(first.reports[0]) - startMsOf(second.reports[0]))
+    const days = new Set(byStart.map(({ plannedFor }) => plannedFor ?? ''))
+    return underHeadings([...days].map((day) => [day, works.filter(({ plannedFor }) => plannedFor === day)]))
+}
+
+/** Closures that are in force come first, and planned works go by day. Each group keeps the order along the road. */
+export const rowsOf = (name: ReportListName, entries: readonly MotorwayEntry[]): ReportListRow[] => {
+    if (name === 'closures') return closureRows(entries)
+    return name === 'planned' ? plannedRows(entries) : entries.map((entry) => ({ entry }))
+}

@@ -1,10 +1,9 @@
-import { endMsOf, holdsUpTraffic, type Report, startMsOf } from '@motorway-traffic/shared'
+import { endMsOf, holdsUpTraffic, movesAlong, type Report, startMsOf } from '@motorway-traffic/shared'
 import { t } from 'i18next'
 
-import { formatClock, formatDate, formatDuration, formatNumber, formatWeekday } from '../../lib/format'
+import { formatClock, formatDate, formatDuration, formatNumber, formatWeekday, joinFacts } from '../../lib/format'
 
 import { formatEndClock } from './period-text'
-import { directionText, stretchBeyondTitle } from './report-facts'
 
 interface Fact {
     label: string
@@ -20,15 +19,23 @@ export const detailFacts = (report: Report): Fact[] => {
     const missing = t('reports:detail.notReported')
     const [startMs, endMs] = [startMsOf(report), endMsOf(report)]
     const unknownDelay = holdsUpTraffic(report) ? missing : ''
-    const direction = directionText(report)
+    const { direction, subtitle } = report
+    const heading = direction === null ? subtitle : `${direction.from} → ${direction.to}`
     const facts = [
+        ['diversion', report.diversion ?? ''],
         ['delay', report.delayS === null || report.delayS === 0 ? unknownDelay : `+${formatDuration(report.delayS)}`],
         ['averageSpeed', inUnit(report.averageSpeedKmh, 'km/h')],
-        ['direction', direction === '' ? missing : direction],
-        ['stretch', stretchBeyondTitle(report)],
+        [
+            'direction',
+            joinFacts(heading === '' ? missing : heading, report.inBothDirections && t('reports:bothDirections')),
+        ],
+        ['stretch', report.stretch ?? ''],
         ['start', report.startAt === null ? missing : fullMoment(startMs, formatClock(startMs))],
         ['end', report.endAt === null ? missing : fullMoment(endMs - 1, formatEndClock(endMs))],
-        ['length', inUnit(report.lengthM === null ? null : report.lengthM / 1000, 'km')],
+        [
+            movesAlong(report) ? 'movesWithin' : 'length',
+            inUnit(report.lengthM === null ? null : report.lengthM / 1000, 'km'),
+        ],
         ['speedLimit', inUnit(report.speedLimitKmh, 'km/h')],
         ['width', inUnit(report.maxWidthM, 'm')],
         ['weight', inUnit(report.maxWeightT, 't')],

@@ -10,6 +10,8 @@ import { type Colour, sizes } from '../../theme'
 import { Glyph } from '../ui/glyph'
 import { Box, Text } from '../ui/primitives'
 
+import { lanesText } from './lane-text'
+
 const { width, height, barrier } = sizes.lane
 
 const LOOKS: Record<Lane, { width: number; fill: Colour; icon?: LucideIcon; ink?: Colour }> = {
@@ -25,7 +27,6 @@ const LOOKS: Record<Lane, { width: number; fill: Colour; icon?: LucideIcon; ink?
 /** The road's cross-section as the driver sees it, with the same in words below. */
 export const LaneDrawing = ({ lanes }: { lanes: readonly Lane[] }): ReactElement => {
     const { t } = useTranslation('reports', { keyPrefix: 'lanes' })
-    const words = lanes.filter((lane) => lane !== 'edge').map((lane) => t(lane))
     return (
         <>
             <Box flexDirection="row" justifyContent="center" gap="xs" height={height} aria-hidden>
@@ -46,7 +47,7 @@ export const LaneDrawing = ({ lanes }: { lanes: readonly Lane[] }): ReactElement
                     )
                 })}
             </Box>
-            <Text variant="detail">{t('summary', { lanes: words.join(', ') })}</Text>
+            <Text variant="detail">{t('summary', { lanes: lanesText(lanes) })}</Text>
         </>
     )
 }

@@ -1,8 +1,9 @@
-import { hasEnded, isPassing, periodInForce, type Report, SECTION_OF_KIND } from '@motorway-traffic/shared'
+import { hasEnded, SECTION_OF_KIND } from '@motorway-traffic/shared'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { useNow } from '../../hooks/use-now'
+import { formatMoment, joinFacts } from '../../lib/format'
 import { SmallMap } from '../map/small-map'
 import { SourceLabel } from '../status/source-label'
 import { FactLine } from '../ui/fact-line'
@@ -11,36 +12,31 @@ import { Box, Text } from '../ui/primitives'
 import { TitledPart } from '../ui/titled-part'
 
 import { detailFacts } from './detail-facts'
+import { effectsOf } from './effect-text'
 import { LaneDrawing } from './lane-drawing'
-import { roughMoment } from './period-text'
+import type { ReportPart } from './report-params'
+import { isOldData, stateOf } from './report-state'
 import { scheduleLines } from './schedule-text'
+import { SummaryLine } from './summary-lines'
 
-interface ReportDetailsProps {
-    report: Report
-    /** When the route that it was opened from gets there, and whether it is met then. */
-    passing?: { at: string; isMet: boolean }
-}
-
-export const ReportDetails = ({ report, passing }: ReportDetailsProps): ReactElement => {
+export const ReportDetails = ({ part, dataAt }: { part: ReportPart; dataAt: string }): ReactElement => {
     const { t } = useTranslation('reports')
     const nowMs = useNow()
-    const applies = passing?.isMet ?? periodInForce(report, nowMs) !== undefined
-    const stateText = (): string => {
-        if (report.timeUnreadable) return t('timeUnreadable')
-        if (passing === undefined) return t(applies ? 'inForce' : 'notInForce')
-        const time = roughMoment(passing.at, nowMs)
-        if (isPassing(report)) return applies ? t('onYourWay', { time }) : t('mayHaveCleared')
-        return t(applies ? 'inForceOnPassing' : 'notInForceOnPassing', { time })
-    }
+    const { report, passing } = part
+    const state = stateOf(part, dataAt, nowMs)
+    const dataTime = t('dataFrom', { time: formatMoment(dataAt, nowMs) })
     return (
         <>
             <SourceLabel />
             <SmallMap entry={{ section: SECTION_OF_KIND[report.kind], item: report }} />
             <Box gap="xs">
-                <Text variant="heading">{report.title}</Text>
-                <Text variant="detailStrong" color={applies ? 'works' : 'textSoft'}>
-                    {stateText()}
+                <Text variant="heading">{joinFacts(...effectsOf(report, passing))}</Text>
+                <Text>{report.title}</Text>
+                <Text variant="detailStrong" color={state.applies ? 'works' : 'textSoft'}>
+                    {state.text}
                 </Text>
+                <SummaryLine text={report.isTrafficShifted ? t('shiftedRemark') : ''} />
+                <SummaryLine text={dataTime} color={isOldData(dataAt, nowMs) ? 'works' : 'textQuiet'} />
             </Box>
             {report.windows.length > 1 && !hasEnded(report, nowMs) && (
                 <TitledPart title={t('detail.windows')}>

@@ -63,7 +63,7 @@ const weekdaysText = (weekdays: Set<number>): string => {
         .join(', ')
 }
 
-const seriesText = (series: Series, nowMs: number): string => {
+const seriesText = (series: Series, nowMs: number, hasBegun: boolean): string => {
     const [first, last] = [series[0], lastOf(series)]
     if (first === last) return periodText(first.period, nowMs)
 
@@ -71,8 +71,11 @@ const seriesText = (series: Series, nowMs: number): string => {
     const endDay = formatDayOfMonth(endMs - 1)
     // A bare date would leave open whether the night that begins on it is included.
     const end = dayNumberOf(endMs - 1) === last.day ? endDay : `${endDay}, ${formatEndClock(endMs)}`
+    // Works that only pause for the weekend give no first day, which would make them look planned.
+    const today = dayNumberOf(nowMs)
+    const goesOn = hasBegun && countDays(weekdaysOf(series), today + 1, first.day - 1) === 0
     const span =
-        first.day <= dayNumberOf(nowMs)
+        first.day <= today || goesOn
             ? t('reports:until', { end })
             : `${formatDayOfMonth(startMsOf(first.period))} – ${end}`
     return `${weekdaysText(weekdaysOf(series))}, ${formatHours(first.period)}, ${span}`
@@ -83,7 +86,7 @@ export const scheduleLines = (report: ReportTimes, nowMs: number): string[] => {
     if (report.timeUnreadable) return [t('reports:timeUnreadable')]
     const remaining = periodsOf(report).filter((period) => endMsOf(period) > nowMs)
     return toSeries(remaining).map((series, index, all) => {
-        const period = seriesText(series, nowMs)
+        const period = seriesText(series, nowMs, startMsOf(periodsOf(report)[0] ?? report) <= nowMs)
         // The "until" of the line above is not the end of it all.
         return (all[index - 1]?.length ?? 1) > 1 ? t('reports:also', { period }) : period
     })

@@ -1,3 +1,4 @@
+import { roadDisplayName } from '@motorway-traffic/shared'
 import ChevronDown from 'lucide-react-native/icons/chevron-down'
 import Route from 'lucide-react-native/icons/route'
 import type { ReactElement } from 'react'
@@ -5,7 +6,6 @@ import { useTranslation } from 'react-i18next'
 
 import type { SavedRoute } from '../../lib/saved-route'
 import { sizes } from '../../theme'
-import { roadName } from '../roads/road-name'
 import { RoadSign } from '../roads/road-sign'
 import { Glyph } from '../ui/glyph'
 import { Text } from '../ui/primitives'
@@ -20,7 +20,7 @@ interface ScopeButtonProps {
 /** Shows which motorway or route is listed, and leads to the choice of another. */
 export const ScopeButton = ({ route, roadId, onPress }: ScopeButtonProps): ReactElement => {
     const { t } = useTranslation('services')
-    const road = roadId === null ? undefined : roadName(roadId)
+    const road = roadId === null ? undefined : roadDisplayName(roadId)
     const chosen = route === undefined ? road : t('along', { name: route.name })
     return (
         <Tappable
@@ -38,7 +38,9 @@ export const ScopeButton = ({ route, roadId, onPress }: ScopeButtonProps): React
         >
             {route !== undefined && <Glyph icon={Route} color="routeLine" />}
             {route === undefined && roadId !== null && <RoadSign roadId={roadId} />}
-            <Text style={{ flex: 1 }}>{chosen ?? t('choose')}</Text>
+            <Text style={{ flex: 1 }}>
+                {route === undefined && roadId !== null ? t('wholeRoad') : (chosen ?? t('choose'))}
+            </Text>
             <Glyph icon={ChevronDown} />
         </Tappable>
     )

@@ -27,6 +27,7 @@ export const ServiceList = ({
         entry.section === 'parking'
             ? navigation.navigate('RestAreaDetail', { area: entry.item })
             : navigation.navigate('ChargingDetail', { station: entry.item })
+    const hasLiveCounts = rows.some(({ entry }) => entry.section === 'parking' && entry.item.liveTruckFree !== null)
     return (
         <ResourceList
             resource={resource}
@@ -34,7 +35,9 @@ export const ServiceList = ({
             data={rows}
             // A route that comes back the same way passes a site twice.
             keyExtractor={({ entry, lead }) => `${entry.item.id} ${lead ?? ''}`}
-            renderItem={({ item }) => <ServiceRow {...item} onPress={() => open(item.entry)} />}
+            renderItem={({ item }) => (
+                <ServiceRow {...item} hasLiveCounts={hasLiveCounts} onPress={() => open(item.entry)} />
+            )}
             empty={
                 <EmptyState icon={SECTION_LOOKS[section].icon} title={t(`empty.${section}`)} hint={t('emptyHint')} />
             }

@@ -9,12 +9,12 @@ import { Page } from '../ui/page'
 import { Box, Text } from '../ui/primitives'
 import { ScrollBody } from '../ui/scroll-body'
 
-import type { ServiceEntry } from './service-words'
+import { type ServiceEntry, siteText } from './service-words'
 
 /** What a rest area's and a charger's detail have in common: map, name, place and hand-off. */
 export const ServicePage = ({ entry, children }: { entry: ServiceEntry; children: ReactNode }): ReactElement => {
     const { t } = useTranslation('services')
-    const { name, roadId, direction } = entry.item
+    const { name, roadId } = entry.item
     return (
         <Page
             title={t(entry.section === 'parking' ? 'restArea' : 'station')}
@@ -29,11 +29,9 @@ export const ServicePage = ({ entry, children }: { entry: ServiceEntry; children
                     </Text>
                     <Box flexDirection="row" alignItems="center" gap="s">
                         <RoadSign roadId={roadId} />
-                        {direction !== '' && (
-                            <Text color="textSoft" style={{ flexShrink: 1 }}>
-                                {t('towards', { town: direction })}
-                            </Text>
-                        )}
+                        <Text color="textSoft" style={{ flexShrink: 1 }}>
+                            {siteText(entry.item)}
+                        </Text>
                     </Box>
                 </Box>
                 {children}

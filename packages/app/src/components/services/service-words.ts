@@ -11,9 +11,14 @@ import { formatNumber, joinFacts } from '../../lib/format'
 
 export type ServiceEntry = Extract<FeedEntry, { section: 'parking' | 'charging' }>
 
-/** "A 1 towards Bremen" */
-export const whereabouts = ({ roadId, direction }: ServiceEntry['item']): string =>
-    `${roadDisplayName(roadId)}${direction === '' ? '' : ` ${t('services:towards', { town: direction })}`}`
+/** "towards Bremen", or where the operator names no direction, "near Oyten". */
+export const siteText = (site: ServiceEntry['item']): string => {
+    if (site.direction !== '') return t('services:towards', { town: site.direction })
+    return 'nearTown' in site && site.nearTown !== null ? t('services:near', { town: site.nearTown }) : ''
+}
+
+export const whereabouts = (site: ServiceEntry['item']): string =>
+    `${roadDisplayName(site.roadId)} ${siteText(site)}`.trim()
 
 const restAreaFacts = ({ truckSpaces, facilities }: ParkingArea): string =>
     joinFacts(

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { SegmentedControl } from '../ui/segmented-control'
+
+import type { ReportFilter } from './report-lists'
+import type { RoadDirections } from './road-directions'
+import { SearchField } from './search-field'
+
+interface ReportFiltersProps {
+    filter: ReportFilter
+    directions: RoadDirections | undefined
+    onChange: (filter: ReportFilter) => void
+}
+
+export const ReportFilters = ({ filter, directions, onChange }: ReportFiltersProps): ReactElement => {
+    const { t } = useTranslation('motorways')
+    return (
+        <>
+            <SearchField
+                label={t('place')}
+                value={filter.place}
+                onChangeText={(place) => onChange({ ...filter, place })}
+            />
+            {directions !== undefined && (
+                <SegmentedControl
+                    label={t('direction')}
+                    options={[
+                        { value: 'both', label: t('bothDirections') },
+                        { value: 'forward', label: `→ ${directions.towards.forward}` },
+                        { value: 'backward', label: `→ ${directions.towards.backward}` },
+                    ]}
+                    value={filter.direction}
+                    onChange={(direction) => onChange({ ...filter, direction })}
+                />
+            )}
+        </>
+    )
+}

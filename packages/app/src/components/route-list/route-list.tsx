@@ -1,0 +1,119 @@
+import type { FlashListRef } from '@shopify/flash-list'
+import { type ReactElement, useEffect, useEffectEvent, useRef } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { PlaceholderRows } from '../ui/placeholder-rows'
+import { Box, Text } from '../ui/primitives'
+import { PullList } from '../ui/pull-list'
+import { RetryCard } from '../ui/retry-card'
+
+import { FindingRow } from './finding-row'
+import { type Finding, isNew } from './findings'
+import { FoldRow } from './fold-row'
+import type { ListRow } from './list-rows'
+import { RouteStrip } from './route-strip'
+import { SectionChips } from './section-chips'
+import { useOpenDetail } from './use-open-detail'
+import type { RouteListModel } from './use-route-list'
+
+// About one row, a quarter of the default: each one drawn ahead delays the first view.
+const ROOM_AHEAD = 64
+
+interface RouteListProps {
+    list: RouteListModel
+    /** Stands above the strip and the chips. */
+    header: ReactElement
+    isLoading: boolean
+    refreshing: boolean
+    refresh: () => void
+    /** A row was asked for on the map, which must then be in view. */
+    onShowOnMap: () => void
+}
+
+export const RouteList = ({
+    list,
+    header,
+    isLoading,
+    refreshing,
+    refresh,
+    onShowOnMap,
+}: RouteListProps): ReactElement => {
+    const { t } = useTranslation('routeList')
+    const { wayId, answer, rows, findings, met, selectedKey, reveal, nowMs, newIds, nearby } = list
+    const { toggleFold, showOnMap, showInList } = list
+    const openDetail = useOpenDetail(answer)
+
+    const scroller = useRef<FlashListRef<ListRow>>(null)
+    const scrollTo = useEffectEvent((key: string) => {
+        const index = rows.findIndex((row) => row.key === key)
+        if (index >= 0) void scroller.current?.scrollToIndex({ index })
+    })
+    // Again once what is nearby has come, since only then is the list long enough.
+    const isPending = rows.some(({ type }) => type === 'pending')
+    useEffect(() => {
+        if (reveal !== undefined) scrollTo(reveal.key)
+    }, [reveal, isPending])
+    useEffect(() => scroller.current?.scrollToOffset({ offset: 0 }), [wayId])
+
+    const focusOn = (finding: Finding): void => {
+        onShowOnMap()
+        showOnMap(finding)
+    }
+    const renderRow = ({ item: row }: { item: ListRow }): ReactElement => {
+        switch (row.type) {
+            case 'finding':
+                return (
+                    <FindingRow
+                        finding={row.finding}
+                        selected={row.key === selectedKey}
+                        isNew={isNew(row.finding, newIds)}
+                        nowMs={nowMs}
+                        onOpen={openDetail}
+                        onShowOnMap={focusOn}
+                    />
+                )
+            case 'fold':
+                return <FoldRow row={row} newIds={newIds} nowMs={nowMs} onToggle={toggleFold} />
+            case 'filtered':
+                return (
+                    <Text variant="detail" color="textQuiet" paddingHorizontal="l" paddingVertical="m">
+                        {t('filteredOut', { count: row.count })}
+                    </Text>
+                )
+            case 'pending':
+                return nearby.failure === undefined ? (
+                    <PlaceholderRows />
+                ) : (
+                    <Box paddingHorizontal="l" paddingBottom="m">
+                        <RetryCard message={nearby.failure} onRetry={nearby.load} />
+                    </Box>
+                )
+        }
+    }
+
+    return (
+        <PullList
+            ref={scroller}
+            testID="result-list"
+            drawDistance={ROOM_AHEAD}
+            data={rows}
+            keyExtractor={({ key }) => key}
+            getItemType={({ type }) => type}
+            renderItem={renderRow}
+            ListHeaderComponent={
+                <>
+                    {header}
+                    {answer !== undefined && (
+                        <Box paddingHorizontal="l" paddingBottom="s">
+                            <RouteStrip findings={findings} distanceM={answer.route.distanceM} onChoose={showInList} />
+                            <SectionChips answer={answer} met={met} />
+                        </Box>
+                    )}
+                </>
+            }
+            ListEmptyComponent={isLoading ? <PlaceholderRows /> : null}
+            busy={refreshing}
+            refresh={refresh}
+        />
+    )
+}

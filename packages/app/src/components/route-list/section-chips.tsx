@@ -1,0 +1,66 @@
+import { type RouteCheckAnswer, type Section, SECTIONS } from '@motorway-traffic/shared'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { changeSetting, useSettings } from '../../stores/settings'
+import { sizes } from '../../theme'
+import { SECTION_LOOKS } from '../roads/section-looks'
+import { Disc } from '../ui/disc'
+import { Box, Text } from '../ui/primitives'
+import { Tappable } from '../ui/tappable'
+
+import type { Finding } from './findings'
+
+/** Null where a number would claim more than is known. */
+const countOf = ({ sections, verdict }: RouteCheckAnswer, met: readonly Finding[], section: Section): number | null =>
+    verdict.noMotorway || sections[section]?.status === 'failed' || verdict.unchecked.some((other) => other === section)
+        ? null
+        : met.filter((finding) => finding.section === section).length
+
+const toggle = (section: Section): void => {
+    const shown = useSettings.getState().shownSections
+    void changeSetting(
+        'shownSections',
+        SECTIONS.filter((other) => shown.includes(other) !== (other === section))
+    )
+}
+
+const SectionChip = ({ section, count }: { section: Section; count: number | null }): ReactElement => {
+    const { t } = useTranslation(['common', 'routeList'])
+    const active = useSettings(({ shownSections }) => shownSections.includes(section))
+    return (
+        <Tappable
+            role="checkbox"
+            aria-checked={active}
+            aria-label={`${t(`section.${section}`)} ${count ?? t('routeList:notChecked')}`}
+            onPress={() => toggle(section)}
+            flexGrow={1}
+            alignItems="center"
+            justifyContent="center"
+            borderRadius="input"
+            borderWidth={sizes.hairline}
+            borderColor="outline"
+            backgroundColor={active ? 'hairline' : 'none'}
+        >
+            <Box flexDirection="row" alignItems="center" gap="xs">
+                <Disc {...SECTION_LOOKS[section]} size="small" muted={!active} />
+                <Text variant="detailStrong">{count ?? '?'}</Text>
+            </Box>
+            <Text variant="caption" color={active ? 'text' : 'textSoft'}>
+                {t(`section.${section}`)}
+            </Text>
+        </Tappable>
+    )
+}
+
+/** Counts, filters and the map's legend in one. */
+export const SectionChips = ({ answer, met }: { answer: RouteCheckAnswer; met: readonly Finding[] }): ReactElement => {
+    const { t } = useTranslation('routeList')
+    return (
+        <Box role="group" aria-label={t('filters')} flexDirection="row" flexWrap="wrap" gap="xs">
+            {SECTIONS.map((section) => (
+                <SectionChip key={section} section={section} count={countOf(answer, met, section)} />
+            ))}
+        </Box>
+    )
+}
