@@ -3,6 +3,7 @@ import { LRUCache } from 'lru-cache'
 
 import type { Clock } from '../common/clock.ts'
 import { TryLater } from '../common/errors.ts'
+import { steadyClock } from '../common/steady-clock.ts'
 
 const MAX_CLIENTS = 100_000
 /** At the default of 1,200 requests that is one thread's whole minute. */
@@ -25,6 +26,7 @@ const NO_LIMIT: RateLimiter = { admit: () => undefined, charge: () => undefined 
 /** A client has so many requests a minute, and so much of the threads' time. */
 export const createRateLimiter = (perMinute: number, clock: Clock): RateLimiter => {
     if (perMinute === 0) return NO_LIMIT
+    const { now } = steadyClock(clock)
     const maxWorkMs = Math.max(MINUTE_MS, perMinute * WORK_MS_PER_REQUEST)
     const usages = new LRUCache<string, Usage>({ max: MAX_CLIENTS })
 
@@ -38,7 +40,7 @@ export const createRateLimiter = (perMinute: number, clock: Clock): RateLimiter 
 
     return {
         admit: (key, weight) => {
-            const nowMs = clock()
+            const nowMs = now()
             const usage = usageOf(key, nowMs)
             usage.requests += weight
             if (usage.requests <= perMinute && usage.workMs < maxWorkMs) return
@@ -48,7 +50,7 @@ export const createRateLimiter = (perMinute: number, clock: Clock): RateLimiter 
             throw new TryLater('rate-limited', `Over ${limit} in a minute. Try again in ${retryAfterS} s.`, retryAfterS)
         },
         charge: (key, workMs) => {
-            usageOf(key, clock()).workMs += workMs
+            usageOf(key, now()).workMs += workMs
         },
     }
 }

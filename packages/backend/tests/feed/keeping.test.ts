@@ -114,7 +114,7 @@ describe('after failures', () => {
         const operator = await mockOperatorForTest({ roads: MANY_ROADS })
         operator.fail(/warning/, hang)
         const backend = await backendOn(operator.url, {
-            pace: { refreshMs: everyMs(1000), firstRetryMs: 1, replyMs: 200 },
+            pace: { refreshMs: everyMs(1000), firstRetryMs: 1, replyMs: 100 },
         })
         await backend.untilFeedLoaded()
 

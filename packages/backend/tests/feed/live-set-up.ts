@@ -64,3 +64,15 @@ export const checkTrip = async (backend: TestBackend) =>
 export const idsOf = ({ items }: { items: { id: string }[] }) => items.map(({ id }) => id)
 
 export const eventually = <Value>(read: () => Value) => expect.poll(read, { timeout: 15_000, interval: 25 })
+
+/** Fields that move an invented item onto the trip. */
+export const ON_THE_TRIP = {
+    coordinate: { lat: 51.75, long: 10.1 },
+    geometry: {
+        type: 'LineString',
+        coordinates: [
+            [10.1, 51.75],
+            [10.1, 51.7],
+        ],
+    },
+}

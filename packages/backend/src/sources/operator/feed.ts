@@ -1,5 +1,7 @@
 import type { DataSource, FeedEntry, Road, Section, SectionStates } from '@motorway-traffic/shared'
 
+import type { FeedHealth } from './feed-health.ts'
+
 /** The longest that a request waits for the operator, which leaves time to answer within 8 s. */
 export const COLD_START_WAIT_MS = 6500
 
@@ -27,6 +29,6 @@ export interface Feed {
     notCovered: (roadIds: readonly string[]) => string[]
     /** Calls the listener with all that is held now, then with every change, until the result is called. */
     watch: (listener: (change: FeedChange) => void) => () => void
-    health: () => { feedLoaded: boolean; feedAgeS: number | null }
+    health: () => FeedHealth
     stop: () => Promise<void>
 }

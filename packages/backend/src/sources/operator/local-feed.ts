@@ -1,9 +1,7 @@
 import {
     type DataSource,
     MINUTE_MS,
-    REPORT_SECTIONS,
     type Road,
-    SECOND_MS,
     type Section,
     SECTIONS,
     type SectionState,
@@ -12,11 +10,12 @@ import {
 import { type Clock, toInstant } from '../../common/clock.ts'
 import type { Logger } from '../../common/logger.ts'
 
-import type { ListName } from './adapter/read-list.ts'
+import { type ListName, readList } from './adapter/read-list.ts'
 import { readTruckCounts, type TruckCounts } from './adapter/truck-counts.ts'
+import { createEntryStore } from './entry-store.ts'
 import { reasonOf } from './failure-reason.ts'
+import { feedHealth } from './feed-health.ts'
 import type { Feed } from './feed.ts'
-import { createHoldings } from './holdings.ts'
 import { toRoads } from './road-list.ts'
 import { type Service, SERVICE_OF_SECTION } from './services.ts'
 
@@ -49,7 +48,7 @@ interface LocalFeedOptions {
 
 /** A feed whose replies are at hand, so that it is always fresh and nobody waits for it. */
 export const openLocalFeed = ({ source, replies, clock, log }: LocalFeedOptions): LocalFeed => {
-    const holdings = createHoldings(log)
+    const store = createEntryStore(log)
     let roads: Road[] = []
     let broken: ListName[] = []
     let conditions: Conditions = {}
@@ -58,7 +57,7 @@ export const openLocalFeed = ({ source, replies, clock, log }: LocalFeedOptions)
 
     const stampCounts = (): void => {
         countedMs = clock()
-        holdings.takeCounts(counts, countedMs - (conditions.countAgeMs ?? 0))
+        store.takeCounts(counts, countedMs - (conditions.countAgeMs ?? 0))
     }
 
     const readCounts = (): TruckCounts => {
@@ -71,13 +70,13 @@ export const openLocalFeed = ({ source, replies, clock, log }: LocalFeedOptions)
     }
 
     const read = (list: ListName): void => {
-        if (conditions.failed?.includes(list.section) === true) return holdings.drop(list)
+        if (conditions.failed?.includes(list.section) === true) return store.drop(list)
         const service = SERVICE_OF_SECTION[list.section]
         try {
-            holdings.take(list, replies.list(list.roadId, service), clock())
+            store.put(list, readList(replies.list(list.roadId, service), list, clock(), store.listOf(list)))
         } catch (error) {
             log.warn('feed-list-failed', { list: `${list.roadId}.${service}`, reason: reasonOf(error) })
-            holdings.drop(list)
+            store.drop(list)
             broken.push(list)
         }
     }
@@ -102,19 +101,23 @@ export const openLocalFeed = ({ source, replies, clock, log }: LocalFeedOptions)
     return {
         source,
         reload,
-        entriesOf: holdings.entriesOf,
+        entriesOf: store.entriesOf,
         notCovered: (roadIds) =>
             replies.listsAllRoads === true ? roadIds.filter((roadId) => !roads.some(({ id }) => id === roadId)) : [],
-        watch: holdings.watch,
+        watch: store.watch,
         roads: () => Promise.resolve(roads),
         load: (roadIds, sections) => {
             if (counts.size > 0 && Math.abs(clock() - countedMs) >= MINUTE_MS) stampCounts()
             return Promise.resolve(Object.fromEntries(sections.map((section) => [section, stateOf(roadIds, section)])))
         },
-        health: () => {
-            const ageMs = Math.max(...REPORT_SECTIONS.map((section) => conditions.staleMs?.[section] ?? 0))
-            return { feedLoaded: true, feedAgeS: Math.round(ageMs / SECOND_MS) }
-        },
+        health: () => ({
+            feedLoaded: true,
+            ...feedHealth({
+                roadIds: roads.map(({ id }) => id),
+                stateOf: (roadId, section) => stateOf([roadId], section),
+                nowMs: clock(),
+            }),
+        }),
         stop: () => Promise.resolve(),
     }
 }

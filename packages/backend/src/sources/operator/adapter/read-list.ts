@@ -1,3 +1,5 @@
+import { setImmediate as nextTurn } from 'node:timers/promises'
+
 import { type FeedEntry, type Section, SECTION_OF_KIND } from '@motorway-traffic/shared'
 import { z } from 'zod'
 
@@ -19,7 +21,15 @@ export interface ListName {
 /** By the digest of the operator's item, so that the next reading can reuse what has not changed. */
 export type ListEntries = ReadonlyMap<string, FeedEntry>
 
+type Digested = [digest: string, entry: FeedEntry]
+
+export interface ReadList {
+    entries: ListEntries
+    unplaced: number
+}
+
 const MAX_ITEMS = 20_000
+const ITEMS_PER_TURN = 100
 
 const envelopeSchema = z.record(z.string(), z.unknown())
 
@@ -35,29 +45,51 @@ const toEntry = (item: unknown, digest: string, { roadId, section }: ListName, a
     return { section: SECTION_OF_KIND[report.kind], item: report }
 }
 
-/** Throws for a reply that is not this list or of which nothing can be used: neither is an empty road. */
-export const readList = (
+/** Throws for a reply that is not this list, which is no empty road. */
+export const itemsOf = (body: unknown, section: Section): unknown[] => {
+    const service = SERVICE_OF_SECTION[section]
+    const items = envelopeSchema.safeParse(body).data?.[service]
+    if (!Array.isArray(items)) throw new Error(`The reply holds no list named ${service}`)
+    if (items.length > MAX_ITEMS) throw new Error(`The list has over ${MAX_ITEMS} items`)
+    return items
+}
+
+/** Leaves out the items that cannot be placed. */
+const readItems = (items: readonly unknown[], list: ListName, arrivedMs: number, earlier?: ListEntries): Digested[] =>
+    items.flatMap((item): Digested[] => {
+        try {
+            const digest = digestOf(JSON.stringify(item))
+            return [[digest, earlier?.get(digest) ?? toEntry(item, digest, list, arrivedMs)]]
+        } catch {
+            return []
+        }
+    })
+
+const toReadList = (placed: Digested[], sent: number): ReadList => {
+    if (sent > 0 && placed.length === 0) throw new Error(`None of the ${sent} items has a position`)
+    const entries = new Map(placed)
+    markShiftedTraffic(entries)
+    return { entries, unplaced: sent - placed.length }
+}
+
+/** Throws for a reply of which nothing can be used. */
+export const readList = (body: unknown, list: ListName, arrivedMs: number, earlier?: ListEntries): ReadList => {
+    const items = itemsOf(body, list.section)
+    return toReadList(readItems(items, list, arrivedMs, earlier), items.length)
+}
+
+/** The same in slices, between which requests are answered. */
+export const readListInTurns = async (
     body: unknown,
     list: ListName,
     arrivedMs: number,
     earlier?: ListEntries
-): { entries: ListEntries; unplaced: number } => {
-    const service = SERVICE_OF_SECTION[list.section]
-    const items = envelopeSchema.safeParse(body).data?.[service]
-    if (!Array.isArray(items)) throw new Error(`The reply holds no list named ${service}`)
-    if (items.length > MAX_ITEMS) throw new Error(`The list has over ${MAX_ITEMS} items`)
-
-    const entries = new Map<string, FeedEntry>()
-    let unplaced = 0
-    for (const item of items as unknown[]) {
-        try {
-            const digest = digestOf(JSON.stringify(item))
-            entries.set(digest, earlier?.get(digest) ?? toEntry(item, digest, list, arrivedMs))
-        } catch {
-            unplaced += 1
-        }
+): Promise<ReadList> => {
+    const items = itemsOf(body, list.section)
+    const placed: Digested[] = []
+    for (let first = 0; first < items.length; first += ITEMS_PER_TURN) {
+        await nextTurn()
+        placed.push(...readItems(items.slice(first, first + ITEMS_PER_TURN), list, arrivedMs, earlier))
     }
-    if (unplaced > 0 && entries.size === 0) throw new Error(`None of the ${unplaced} items has a position`)
-    markShiftedTraffic(entries)
-    return { entries, unplaced }
+    return toReadList(placed, items.length)
 }

@@ -1,17 +1,20 @@
-import { HOUR_MS, SECOND_MS } from '@motorway-traffic/shared'
+import { DAY_MS, HOUR_MS, SECOND_MS } from '@motorway-traffic/shared'
 
 /** Over twenty times the largest list that is known. */
 const MAX_REPLY_BYTES = 16 * 1024 * 1024
 const MAX_REDIRECTS = 3
 const MAX_RETRY_AFTER_MS = HOUR_MS
+const MAX_AGE_MS = 365 * DAY_MS
 
 export interface Reply {
-    text: string
+    /** Null if the reply with the ETag that we sent still holds. */
+    text: string | null
     etag: string | null
+    /** How long it has lain in a cache. */
+    ageMs: number
 }
 
-/** The operator asks us to slow down. */
-export class Refusal extends Error {
+export class AskedToWait extends Error {
     constructor(
         message: string,
         readonly retryAfterMs: number | null
@@ -25,6 +28,13 @@ const readRetryAfter = (header: string | null): number | null => {
     const waitMs = /^\d+$/.test(header) ? Number(header) * SECOND_MS : Date.parse(header) - Date.now()
     return waitMs > 0 ? Math.min(waitMs, MAX_RETRY_AFTER_MS) : null
 }
+
+const orZero = (ms: number): number => (ms > 0 ? Math.min(ms, MAX_AGE_MS) : 0)
+
+/** nginx sends no Age, so it passes on the operator's Date beside its own. Our clock plays no part. */
+const ageMsOf = (headers: Headers): number =>
+    orZero(Number(headers.get('age')) * SECOND_MS) +
+    orZero(Date.parse(headers.get('date') ?? '') - Date.parse(headers.get('x-origin-date') ?? ''))
 
 const fetchWithinOrigin = async (url: URL, init: RequestInit, redirectsLeft = MAX_REDIRECTS): Promise<Response> => {
     const response = await fetch(url, { ...init, redirect: 'manual' })
@@ -49,8 +59,7 @@ const readText = async (body: AsyncIterable<Uint8Array> | null): Promise<string>
     return new TextDecoder().decode(Buffer.concat(chunks))
 }
 
-/** Null if the reply with this ETag still holds. */
-export const fetchReply = async (url: URL, etag: string | null, signal: AbortSignal): Promise<Reply | null> => {
+export const fetchReply = async (url: URL, etag: string | null, signal: AbortSignal): Promise<Reply> => {
     const headers = {
         Accept: 'application/json',
         'User-Agent': 'motorway-traffic',
@@ -58,10 +67,12 @@ export const fetchReply = async (url: URL, etag: string | null, signal: AbortSig
     }
     const response = await fetchWithinOrigin(url, { headers, signal })
     const { status } = response
-    if (status === 304 && etag !== null) return null
-    if (status === 200) return { text: await readText(response.body), etag: response.headers.get('etag') }
+    if (status === 200 || (status === 304 && etag !== null)) {
+        const text = status === 200 ? await readText(response.body) : null
+        return { text, etag: response.headers.get('etag'), ageMs: ageMsOf(response.headers) }
+    }
 
     const retryAfterMs = readRetryAfter(response.headers.get('retry-after'))
-    if (status === 429 || retryAfterMs !== null) throw new Refusal(`HTTP ${status}`, retryAfterMs)
+    if (status === 429 || retryAfterMs !== null) throw new AskedToWait(`HTTP ${status}`, retryAfterMs)
     throw new Error(`HTTP ${status}`)
 }

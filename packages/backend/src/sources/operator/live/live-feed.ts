@@ -1,58 +1,27 @@
 import { setTimeout as sleep } from 'node:timers/promises'
 
-import { REPORT_SECTIONS, SECOND_MS, type Section, SECTIONS, type SectionState } from '@motorway-traffic/shared'
+import { type Section, SECTIONS, type SectionState } from '@motorway-traffic/shared'
 
-import { toInstant } from '../../../common/clock.ts'
+import { type Clock, toInstant } from '../../../common/clock.ts'
+import { steadyClock } from '../../../common/steady-clock.ts'
 import { readRoadIds } from '../adapter/read-road-ids.ts'
 import { readTruckCounts, type TruckCounts } from '../adapter/truck-counts.ts'
+import { createEntryStore } from '../entry-store.ts'
+import { feedHealth } from '../feed-health.ts'
 import type { Feed } from '../feed.ts'
-import { createHoldings } from '../holdings.ts'
 import { toRoads } from '../road-list.ts'
-import { SERVICE_OF_SECTION } from '../services.ts'
 
-import { type Polled, type PollerOptions, startPoller } from './poller.ts'
-import { watchWarningSilence } from './warning-silence.ts'
+import { type PollerOptions, startPoller } from './poller.ts'
+import { pollRoadLists } from './road-lists.ts'
 
-const oldestAnswerMs = (lists: readonly Polled[]): number =>
-    lists.reduce((oldest, { kept }) => Math.min(oldest, kept.stamp?.answeredMs ?? Infinity), Infinity)
-
-const stateOf = (lists: readonly Polled[], nowMs: number): SectionState => {
-    const oldestMs = lists.length === 0 ? nowMs : oldestAnswerMs(lists)
-    const worst = (['failed', 'stale'] as const).find((wanted) => lists.some(({ status }) => status === wanted))
-    return { status: worst ?? 'ok', fetchedAt: oldestMs === Infinity ? null : toInstant(oldestMs) }
-}
-
-export const openLiveFeed = (options: PollerOptions): Feed => {
-    const { pace, clock, log } = options
-    const holdings = createHoldings(log)
-    const poller = startPoller(options)
-    const lists = new Map<string, Record<Section, Polled>>()
-    let listedIds: string[] = []
+export const openLiveFeed = (options: Omit<PollerOptions, 'clock'> & { clock: Clock }): Feed => {
+    const { pace, log } = options
+    const clock = steadyClock(options.clock)
+    const store = createEntryStore(log)
+    const poller = startPoller({ ...options, clock })
+    const lists = pollRoadLists({ poller, store, pace, clock, log, restoreRoads: () => roadList.reply.restore() })
+    let listedIds = new Set<string>()
     let counts: TruckCounts = new Map()
-    const silence = watchWarningSilence(() => listedIds.map((id) => [id, listsOf(id).warnings]), clock, log)
-
-    const subscribeToList = (roadId: string, section: Section): Polled =>
-        poller.subscribe({
-            name: `${roadId}.${SERVICE_OF_SECTION[section]}`,
-            path: `${roadId}/services/${SERVICE_OF_SECTION[section]}`,
-            refreshMs: pace.refreshMs[section],
-            rank: SECTIONS.indexOf(section),
-            patienceMs: pace.coldStartMs,
-            keepsCopy: true,
-            take: (body, arrivedMs) => {
-                const size = holdings.take({ roadId, section }, body, arrivedMs)
-                if (section === 'warnings') silence.noteList(roadId, size, arrivedMs)
-            },
-            onTried: silence.noteTry,
-        })
-
-    const listsOf = (roadId: string): Record<Section, Polled> => {
-        const known = lists.get(roadId)
-        if (known !== undefined) return known
-        const subscribed = SECTIONS.map((section) => [section, subscribeToList(roadId, section)])
-        lists.set(roadId, Object.fromEntries(subscribed) as Record<Section, Polled>)
-        return listsOf(roadId)
-    }
 
     const roadList = poller.subscribe({
         name: 'roads',
@@ -62,8 +31,8 @@ export const openLiveFeed = (options: PollerOptions): Feed => {
         patienceMs: pace.coldStartMs,
         keepsCopy: true,
         take: (body) => {
-            listedIds = readRoadIds(body)
-            listedIds.forEach(listsOf)
+            listedIds = new Set(readRoadIds(body))
+            listedIds.forEach(lists.of)
         },
     })
 
@@ -78,42 +47,56 @@ export const openLiveFeed = (options: PollerOptions): Feed => {
         take: (body) => {
             counts = readTruckCounts(body)
         },
-        onTried: (answeredMs) => holdings.takeCounts(answeredMs === null ? new Map() : counts, answeredMs ?? 0),
+        onTried: (answeredMs) =>
+            store.takeCounts(answeredMs === null ? new Map() : counts, clock.toClock(answeredMs ?? 0)),
     })
 
-    const isCovered = (roadId: string): boolean => listedIds.includes(roadId) || holdings.entriesOf(roadId).length > 0
+    // The operator answers for any road, with empty lists. Without its list of roads, a failure may hide items.
+    const isCovered = (roadId: string): boolean =>
+        listedIds.has(roadId) ||
+        store.entriesOf(roadId).length > 0 ||
+        (listedIds.size === 0 && Object.values(lists.of(roadId)).some(({ status }) => status === 'failed'))
+
+    const stateOf = (roadIds: readonly string[], section: Section): SectionState => {
+        const states = lists.statesOf(roadIds, section)
+        const oldestMs = states.length === 0 ? clock.now() : Math.min(...states.map(({ answeredMs }) => answeredMs))
+        const worst = (['failed', 'stale'] as const).find((wanted) => states.some(({ status }) => status === wanted))
+        return { status: worst ?? 'ok', fetchedAt: oldestMs === Infinity ? null : toInstant(clock.toClock(oldestMs)) }
+    }
 
     return {
         source: 'live',
+        entriesOf: store.entriesOf,
+        watch: store.watch,
         notCovered: (roadIds) => roadIds.filter((roadId) => !isCovered(roadId)),
-        entriesOf: holdings.entriesOf,
-        watch: holdings.watch,
         roads: async () => {
-            await roadList.kept.restore()
-            if (listedIds.length === 0) await roadList.hurry()
-            if (listedIds.length === 0) return []
-            return toRoads([...listedIds, ...[...lists.keys()].filter((id) => holdings.entriesOf(id).length > 0)])
+            await roadList.reply.restore()
+            if (listedIds.size === 0) await roadList.hurry()
+            return listedIds.size === 0 ? [] : toRoads(lists.roadIds().filter(isCovered))
         },
         load: async (roadIds, sections, maxWaitMs = pace.coldStartMs) => {
-            const listsIn = (section: Section): Polled[] => roadIds.map((roadId) => listsOf(roadId)[section])
-            const wanted = [...sections.flatMap(listsIn), ...(sections.includes('parking') ? [truckCounts] : [])]
+            const wanted = [
+                ...roadIds.flatMap((roadId) => sections.map((section) => lists.of(roadId)[section])),
+                ...(sections.includes('parking') ? [truckCounts] : []),
+                ...(listedIds.size === 0 ? [roadList] : []),
+            ]
             const waits = wanted.flatMap((list) => list.hurry() ?? [])
-            if (waits.length > 0)
+            if (waits.length > 0) {
                 await Promise.race([Promise.all(waits), sleep(Math.max(maxWaitMs, 0), null, { ref: false })])
-
-            const judge = (section: Section): SectionState => {
-                const state = stateOf(listsIn(section), clock())
-                return section === 'warnings' && silence.isTooLong() ? { ...state, status: 'failed' } : state
             }
-            return Object.fromEntries(sections.map((section) => [section, judge(section)]))
+            const covered = roadIds.filter(isCovered)
+            return Object.fromEntries(sections.map((section) => [section, stateOf(covered, section)]))
         },
         health: () => {
-            const inSections = (sections: readonly Section[]): Polled[] =>
-                [...lists.values()].flatMap((road) => sections.map((section) => road[section]))
-            const oldestMs = oldestAnswerMs(inSections(REPORT_SECTIONS))
+            const all = lists.roadIds().flatMap((roadId) => SECTIONS.map((section) => lists.of(roadId)[section]))
             return {
-                feedLoaded: [roadList, truckCounts, ...inSections(SECTIONS)].every(({ isTried }) => isTried),
-                feedAgeS: oldestMs === Infinity ? null : Math.max(0, Math.round((clock() - oldestMs) / SECOND_MS)),
+                feedLoaded: [roadList, truckCounts, ...all].every(({ isTried }) => isTried),
+                ...feedHealth({
+                    roadIds: listedIds.size === 0 ? [] : lists.roadIds().filter(isCovered),
+                    stateOf: (roadId, section) => stateOf([roadId], section),
+                    isTried: (roadId, section) => lists.of(roadId)[section].isTried,
+                    nowMs: clock.toClock(clock.now()),
+                }),
             }
         },
         stop: poller.stop,

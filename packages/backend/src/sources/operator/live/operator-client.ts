@@ -1,8 +1,8 @@
-import { fetchReply, Refusal, type Reply } from './fetch-reply.ts'
+import { AskedToWait, fetchReply, type Reply } from './fetch-reply.ts'
 import type { Pace } from './pace.ts'
 
 export interface OperatorClient {
-    ask: (path: string, etag: string | null) => Promise<Reply | null>
+    ask: (path: string, etag: string | null) => Promise<Reply>
     close: () => void
 }
 
@@ -26,7 +26,7 @@ export const createOperatorClient = (base: URL, { replyMs, firstRetryMs }: Pace)
         ask: async (path, etag) => {
             if (isClosed) throw new Error('The feed has stopped')
             const pauseMs = pausedUntilMs - performance.now()
-            if (pauseMs > 0) throw new Refusal('The operator asked us to wait', pauseMs)
+            if (pauseMs > 0) throw new AskedToWait('The operator asked us to wait', pauseMs)
 
             const request = new AbortController()
             const timer = setTimeout(() => request.abort(new Error(`No whole reply within ${replyMs} ms`)), replyMs)
@@ -35,7 +35,7 @@ export const createOperatorClient = (base: URL, { replyMs, firstRetryMs }: Pace)
                 return await fetchReply(new URL(path, base), etag, request.signal)
             } catch (error) {
                 request.abort()
-                if (error instanceof Refusal) noteRefusal(path, error.retryAfterMs ?? firstRetryMs)
+                if (error instanceof AskedToWait) noteRefusal(path, error.retryAfterMs ?? firstRetryMs)
                 throw error
             } finally {
                 clearTimeout(timer)

@@ -31,8 +31,20 @@ const MAX_RETRY_MS = 5 * MINUTE_MS
 const RETRY_GROWTH = 3
 const JITTER = 0.2
 
-/** Up to a fifth early, so that lists which were loaded together drift apart. */
-export const nextDelayMs = (refreshMs: number, firstRetryMs: number, failures: number): number => {
+/** Up to a fifth early, so that lists which were loaded together drift apart. Time in a cache counts as waited. */
+export const nextDelayMs = (refreshMs: number, firstRetryMs: number, failures: number, ageMs: number): number => {
     const retryMs = Math.min(firstRetryMs * RETRY_GROWTH ** (failures - 1), MAX_RETRY_MS, refreshMs)
-    return (failures === 0 ? refreshMs : retryMs) * (1 - JITTER * Math.random())
+    const early = 1 - JITTER * Math.random()
+    return failures > 0
+        ? retryMs * early
+        : Math.max(refreshMs * early - ageMs, Math.min(firstRetryMs, refreshMs * early))
+}
+
+/**
+ * When requests queue up, each step of rank lets more urgent lists overtake this one for as long as a reply may take.
+ * None waits for ever. The services are spread out, or they would all take their turn together.
+ */
+export const rankOf = (section: Section): number => {
+    const services = 40 + 60 * Math.random()
+    return { warnings: 0, closures: 18, roadworks: 30, parking: services, charging: services }[section]
 }

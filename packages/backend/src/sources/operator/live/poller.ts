@@ -1,14 +1,14 @@
 import { setTimeout as sleep } from 'node:timers/promises'
 
-import type { SectionState } from '@motorway-traffic/shared'
+import { SECOND_MS, type SectionState } from '@motorway-traffic/shared'
 import PQueue from 'p-queue'
 
-import type { Clock } from '../../../common/clock.ts'
 import type { Logger } from '../../../common/logger.ts'
+import type { SteadyClock } from '../../../common/steady-clock.ts'
 import { reasonOf } from '../failure-reason.ts'
 
-import { Refusal } from './fetch-reply.ts'
-import { KeptReply, type ReplySource } from './kept-reply.ts'
+import { AskedToWait } from './fetch-reply.ts'
+import { LastGoodReply, type ReplySource } from './last-good-reply.ts'
 import { createOperatorClient } from './operator-client.ts'
 import { nextDelayMs, type Pace } from './pace.ts'
 import { openSavedCopies } from './saved-copies.ts'
@@ -16,11 +16,11 @@ import { openSavedCopies } from './saved-copies.ts'
 const MAX_PARALLEL_REQUESTS = 6
 const WAITED_FOR_RANK = -1000
 /** Lists that hang must not keep the working ones from their turn. */
-const FAILED_BEFORE_RANK = 30
+const FAILING_RANK = 30
 
 interface Subscription extends ReplySource {
     refreshMs: number
-    /** Each step lets more urgent lists overtake this one for as long as a reply may take. None waits for ever. */
+    /** See `rankOf`. */
     rank: number
     /** How long users wait for the first reply. */
     patienceMs: number
@@ -30,14 +30,14 @@ interface Subscription extends ReplySource {
 }
 
 export interface Polled {
-    readonly kept: KeptReply
+    readonly reply: LastGoodReply
     readonly isTried: boolean
     readonly status: SectionState['status']
     /** Puts the first try at the head of the queue. Null once there is nothing to wait for, or no more patience. */
     hurry: () => Promise<void> | null
 }
 
-interface Poller {
+export interface Poller {
     subscribe: (subscription: Subscription) => Polled
     stop: () => Promise<void>
 }
@@ -46,22 +46,24 @@ export interface PollerOptions {
     base: URL
     dataDir: string
     pace: Pace
-    clock: Clock
+    clock: SteadyClock
     log: Logger
 }
 
 /** Keeps replies fresh on a schedule of its own. Users can change the order of first tries, never their number. */
 export const startPoller = ({ base, dataDir, pace, clock, log }: PollerOptions): Poller => {
     const client = createOperatorClient(base, pace)
-    const copies = openSavedCopies(dataDir, base, log)
+    const copies = openSavedCopies(dataDir, base, clock, log)
     const requests = new PQueue({ concurrency: MAX_PARALLEL_REQUESTS })
     // One at a time, so that users are answered in between.
     const restores = new PQueue({ concurrency: 1 })
+    // A step back is noticed only by a reading that is earlier than the last.
+    const clockWatch = setInterval(clock.now, SECOND_MS).unref()
     let isStopped = false
 
     const subscribe = (subscription: Subscription): Polled => {
         const { name, refreshMs, rank, patienceMs, keepsCopy, onTried } = subscription
-        const kept = new KeptReply(subscription, { client, copies: keepsCopy ? copies : null, clock })
+        const reply = new LastGoodReply(subscription, { client, copies: keepsCopy ? copies : null, clock })
         let phase: 'queued' | 'asked' | 'tried' = 'queued'
         let failures = 0
         let waiting: Promise<void> | null | undefined
@@ -69,21 +71,26 @@ export const startPoller = ({ base, dataDir, pace, clock, log }: PollerOptions):
 
         const refresh = async (): Promise<void> => {
             let retryAfterMs = 0
+            let ageMs = 0
             try {
-                await kept.refresh()
+                ageMs = await reply.refresh()
+                if (ageMs > refreshMs) throw new Error('A cache answered with an old reply')
                 if (failures > 0) log.info('feed-list-recovered', { list: name })
                 failures = 0
             } catch (error) {
                 if (failures === 0 && !isStopped) log.warn('feed-list-failed', { list: name, reason: reasonOf(error) })
                 failures += 1
-                if (error instanceof Refusal) retryAfterMs = error.retryAfterMs ?? 0
+                if (error instanceof AskedToWait) retryAfterMs = error.retryAfterMs ?? 0
             }
             phase = 'tried'
-            onTried?.(failures === 0 ? (kept.stamp?.answeredMs ?? null) : null)
+            onTried?.(failures === 0 ? (reply.facts?.answeredMs ?? null) : null)
             endWaiting?.()
-            await kept.saving
-            const delayMs = Math.max(nextDelayMs(refreshMs, pace.firstRetryMs, failures), Math.ceil(retryAfterMs))
-            setTimeout(() => enqueue(refresh, failures === 0 ? 0 : FAILED_BEFORE_RANK), delayMs).unref()
+            await reply.saving
+            const delayMs = Math.max(
+                nextDelayMs(refreshMs, pace.firstRetryMs, failures, ageMs),
+                Math.ceil(retryAfterMs)
+            )
+            setTimeout(() => enqueue(refresh, failures > 1 ? FAILING_RANK : 0), delayMs).unref()
         }
 
         const tryFirst = async (): Promise<void> => {
@@ -98,7 +105,7 @@ export const startPoller = ({ base, dataDir, pace, clock, log }: PollerOptions):
         }
 
         const waitForFirstTry = async (): Promise<void> => {
-            void kept.restore()
+            void reply.restore()
             enqueue(tryFirst, WAITED_FOR_RANK)
             await Promise.race([
                 new Promise<void>((resolve) => (endWaiting = resolve)),
@@ -107,15 +114,15 @@ export const startPoller = ({ base, dataDir, pace, clock, log }: PollerOptions):
             waiting = null
         }
 
-        void restores.add(() => kept.restore(), { priority: -rank })
+        void restores.add(() => reply.restore(), { priority: -rank })
         enqueue(tryFirst, 0)
         return {
-            kept,
+            reply,
             get isTried() {
                 return phase === 'tried'
             },
             get status() {
-                if (kept.stamp === null) return 'failed'
+                if (reply.facts === null) return 'failed'
                 return phase === 'tried' && failures === 0 ? 'ok' : 'stale'
             },
             hurry: () => {
@@ -130,6 +137,7 @@ export const startPoller = ({ base, dataDir, pace, clock, log }: PollerOptions):
         subscribe,
         stop: async () => {
             isStopped = true
+            clearInterval(clockWatch)
             requests.clear()
             restores.clear()
             client.close()

@@ -24,8 +24,8 @@ export const watchWarningSilence = (
     // A list that has been stuck for an hour proves nothing, whatever it holds.
     const findSilentSinceMs = (): number => {
         const lists = listsByRoad()
-        if (lists.some(([, { kept, isTried }]) => !isTried && kept.stamp === null)) return Infinity
-        const answeredMs = ([, { kept }]: [string, Polled]): number => kept.stamp?.answeredMs ?? -Infinity
+        if (lists.some(([, { reply, isTried }]) => !isTried && reply.facts === null)) return Infinity
+        const answeredMs = ([, { reply }]: [string, Polled]): number => reply.facts?.answeredMs ?? -Infinity
         const newestMs = Math.max(...lists.map(answeredMs))
         const current = lists.filter((list) => newestMs - answeredMs(list) <= HOUR_MS)
         if (current.length === 0) return Infinity

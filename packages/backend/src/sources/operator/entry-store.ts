@@ -1,9 +1,11 @@
+import { setImmediate as nextTurn } from 'node:timers/promises'
+
 import { type FeedEntry, memoByIdentity, type Section } from '@motorway-traffic/shared'
 
 import { toInstant } from '../../common/clock.ts'
 import type { Logger } from '../../common/logger.ts'
 
-import { type ListEntries, type ListName, readList } from './adapter/read-list.ts'
+import type { ListEntries, ListName, ReadList } from './adapter/read-list.ts'
 import { freeTruckSpaces, type TruckCounts } from './adapter/truck-counts.ts'
 import type { Feed, FeedChange } from './feed.ts'
 
@@ -11,16 +13,21 @@ import type { Feed, FeedChange } from './feed.ts'
 const PRECEDENCE: readonly Section[] = ['closures', 'roadworks', 'warnings', 'parking', 'charging']
 
 const NO_ENTRIES: readonly FeedEntry[] = []
+const NO_LIST: ListEntries = new Map()
 
-interface RoadHolding {
+const ENTRIES_PER_TURN = 1000
+
+interface StoredRoad {
     lists: Map<Section, ListEntries>
     entries: readonly FeedEntry[]
 }
 
 /** The network's entries in memory, however the replies were obtained. */
-interface Holdings extends Pick<Feed, 'entriesOf' | 'watch'> {
-    /** Gives the number of entries. Throws, and keeps what it has, if the reply is of no use. */
-    take: (list: ListName, body: unknown, arrivedMs: number) => number
+export interface EntryStore extends Pick<Feed, 'entriesOf' | 'watch'> {
+    put: (list: ListName, read: ReadList) => void
+    /** The same in slices, between which requests are answered. No item that stays is missing at any time. */
+    putInTurns: (list: ListName, read: ReadList) => Promise<void>
+    listOf: (list: ListName) => ListEntries
     drop: (list: ListName) => void
     takeCounts: (counts: TruckCounts, countedMs: number) => void
 }
@@ -48,12 +55,12 @@ const countJoiner = (counts: TruckCounts, countedMs: number): ((entry: FeedEntry
         return { ...entry, item: { ...entry.item, liveTruckFree, liveUpdatedAt: toInstant(countedMs) } }
     })
 
-export const createHoldings = (log: Logger): Holdings => {
-    const roads = new Map<string, RoadHolding>()
+export const createEntryStore = (log: Logger): EntryStore => {
+    const roads = new Map<string, StoredRoad>()
     const listeners = new Set<(change: FeedChange) => void>()
     let withCount = countJoiner(new Map(), 0)
 
-    const publish = (road: RoadHolding): void => {
+    const publish = (road: StoredRoad): void => {
         const entries = oneForEachId([...road.lists.values()].flatMap((list) => [...list.values()])).map(withCount)
         const change = { removed: lacking(road.entries, entries), added: lacking(entries, road.entries) }
         if (change.removed.length + change.added.length === 0) return
@@ -61,15 +68,36 @@ export const createHoldings = (log: Logger): Holdings => {
         for (const listener of listeners) listener(change)
     }
 
+    const listOf: EntryStore['listOf'] = ({ roadId, section }) => roads.get(roadId)?.lists.get(section) ?? NO_LIST
+
+    const set = ({ roadId, section }: ListName, entries: ListEntries): void => {
+        const road = roads.get(roadId) ?? { lists: new Map<Section, ListEntries>(), entries: NO_ENTRIES }
+        road.lists.set(section, entries)
+        roads.set(roadId, road)
+        publish(road)
+    }
+
+    const put: EntryStore['put'] = (list, { entries, unplaced }) => {
+        if (unplaced > 0) log.warn('feed-items-unplaced', { ...list, count: unplaced })
+        set(list, entries)
+    }
+
     return {
-        take: (list, body, arrivedMs) => {
-            const road = roads.get(list.roadId) ?? { lists: new Map<Section, ListEntries>(), entries: NO_ENTRIES }
-            const { entries, unplaced } = readList(body, list, arrivedMs, road.lists.get(list.section))
-            if (unplaced > 0) log.warn('feed-items-unplaced', { ...list, count: unplaced })
-            road.lists.set(list.section, entries)
-            roads.set(list.roadId, road)
-            publish(road)
-            return entries.size
+        listOf,
+        put,
+        putInTurns: async (list, read) => {
+            const [earlier, next] = [listOf(list), read.entries]
+            const added = [...next].filter(([digest]) => !earlier.has(digest))
+            const gone = [...earlier].filter(([digest]) => !next.has(digest))
+            for (let count = ENTRIES_PER_TURN; count < added.length; count += ENTRIES_PER_TURN) {
+                set(list, new Map([...added.slice(0, count), ...earlier]))
+                await nextTurn()
+            }
+            for (let count = ENTRIES_PER_TURN; count < gone.length; count += ENTRIES_PER_TURN) {
+                set(list, new Map([...next, ...gone.slice(count)]))
+                await nextTurn()
+            }
+            put(list, read)
         },
         drop: ({ roadId, section }) => {
             const road = roads.get(roadId)
@@ -77,7 +105,7 @@ export const createHoldings = (log: Logger): Holdings => {
         },
         takeCounts: (counts, countedMs) => {
             withCount = countJoiner(counts, countedMs)
-            roads.forEach(publish)
+            for (const road of roads.values()) if (road.lists.has('parking')) publish(road)
         },
         entriesOf: (roadId) => roads.get(roadId)?.entries ?? NO_ENTRIES,
         watch: (listener) => {

@@ -1,0 +1,99 @@
+import { type Section, SECTIONS } from '@motorway-traffic/shared'
+
+import type { Logger } from '../../../common/logger.ts'
+import type { SteadyClock } from '../../../common/steady-clock.ts'
+import { readListInTurns } from '../adapter/read-list.ts'
+import type { EntryStore } from '../entry-store.ts'
+import { SERVICE_OF_SECTION } from '../services.ts'
+
+import { guardAgainstCollapse, type GuardedList } from './collapse-guard.ts'
+import { type Pace, rankOf } from './pace.ts'
+import type { Polled, Poller } from './poller.ts'
+import { watchWarningSilence } from './warning-silence.ts'
+
+export type RoadList = Polled & GuardedList
+
+/** How one list stands. `answeredMs` is by the steady clock, and Infinity without data. */
+export interface ListState {
+    status: Polled['status']
+    answeredMs: number
+}
+
+export interface RoadLists {
+    /** A road that is new is polled from now on. */
+    of: (roadId: string) => Record<Section, RoadList>
+    roadIds: () => string[]
+    statesOf: (roadIds: readonly string[], section: Section) => ListState[]
+}
+
+interface RoadListParts {
+    poller: Poller
+    store: EntryStore
+    pace: Pace
+    clock: SteadyClock
+    log: Logger
+    /** Resolves once the roads from before a restart are known. */
+    restoreRoads: () => Promise<void>
+}
+
+const bySection = <Value>(create: (section: Section) => Value): Record<Section, Value> =>
+    Object.fromEntries(SECTIONS.map((section) => [section, create(section)])) as Record<Section, Value>
+
+/** Each road's five lists, polled into the store. */
+export const pollRoadLists = ({ poller, store, pace, clock, log, restoreRoads }: RoadListParts): RoadLists => {
+    const roads = new Map<string, Record<Section, RoadList>>()
+    const listsIn = (section: Section): RoadList[] => [...roads.values()].map((lists) => lists[section])
+    const guards = bySection((section) => guardAgainstCollapse(section, () => listsIn(section), clock))
+    const silence = watchWarningSilence(() => [...roads].map(([id, { warnings }]) => [id, warnings]), clock.now, log)
+
+    const subscribe = (roadId: string, section: Section): RoadList => {
+        const polled = poller.subscribe({
+            name: `${roadId}.${SERVICE_OF_SECTION[section]}`,
+            path: `${roadId}/services/${SERVICE_OF_SECTION[section]}`,
+            refreshMs: pace.refreshMs[section],
+            rank: rankOf(section),
+            patienceMs: pace.coldStartMs,
+            keepsCopy: true,
+            take: async (body, arrivedMs) => {
+                const name = { roadId, section }
+                const read = await readListInTurns(body, name, clock.toClock(arrivedMs), list.entries())
+                if (list.reply.facts !== null) {
+                    await restoreRoads()
+                    await guards[section].check(list, read.entries.size, arrivedMs)
+                }
+                await store.putInTurns(name, read)
+                if (section === 'warnings') silence.noteList(roadId, list.entries().size, arrivedMs)
+            },
+            onTried: (answeredMs) => {
+                if (answeredMs !== null) guards[section].clear(list)
+                silence.noteTry()
+            },
+        })
+        const list: RoadList = Object.assign(polled, { entries: () => store.listOf({ roadId, section }) })
+        return list
+    }
+
+    const of: RoadLists['of'] = (roadId) => {
+        const lists = roads.get(roadId) ?? bySection((section) => subscribe(roadId, section))
+        roads.set(roadId, lists)
+        return lists
+    }
+
+    return {
+        of,
+        roadIds: () => [...roads.keys()],
+        statesOf: (roadIds, section) => {
+            const isSilent = section === 'warnings' && silence.isTooLong()
+            const trustedUntilMs = guards[section].trustedUntilMs()
+            return roadIds.map((roadId) => {
+                const { status, reply, entries } = of(roadId)[section]
+                const answeredMs = reply.facts?.answeredMs ?? Infinity
+                if (isSilent || status === 'failed') return { status: 'failed', answeredMs }
+                const isDoubtful = trustedUntilMs < Infinity && entries().size === 0
+                return isDoubtful
+                    ? { status: 'stale', answeredMs: Math.min(answeredMs, trustedUntilMs) }
+                    : { status, answeredMs }
+            })
+        },
+    }
+}
