@@ -55,6 +55,8 @@ const config: ExpoConfig = {
         [
             'expo-build-properties',
             {
+                // Built with the current iOS SDK, an app without the scene life cycle crashes at launch.
+                ios: { enableSceneSupport: true },
                 android: {
                     usesCleartextTraffic: false,
                     manifestQueries: {

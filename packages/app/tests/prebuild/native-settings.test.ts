@@ -71,3 +71,9 @@ test('the app is told which platform has a key, and a blank one is none', () => 
     const { extra } = JSON.parse(expo(['config', '--json'], { GOOGLE_MAPS_ANDROID_KEY: ' ', GOOGLE_MAPS_IOS_KEY: 'k' }))
     expect(extra.platformsWithMapsKey).toEqual(['ios'])
 })
+
+test('the iOS app adopts the scene life cycle', () => {
+    expect(plist()).toMatch(
+        /UIApplicationSceneManifest<.*UISceneDelegateClassName<\/key><string>[\w.$()]*SceneDelegate</s
+    )
+})
