@@ -23,6 +23,8 @@ export const watchDevice = (): (() => void) => {
     )
     const appState = AppState.addEventListener('change', (state) => {
         tickBackendClock()
+        // iOS tells an app in the background of no change of network.
+        if (state === 'active') void NetInfo.refresh()
         useConnection.setState({ inBackground: state === 'background' })
     })
     const timer = setInterval(tickBackendClock, TICK_MS)
