@@ -5,6 +5,7 @@ import type { ReactElement, ReactNode } from 'react'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 
+import { TapShield } from './components/ui/tap-shield'
 import { useDeviceState } from './hooks/use-device-state'
 import { theme } from './theme'
 
@@ -15,6 +16,7 @@ export const Providers = ({ children }: { children: ReactNode }): ReactElement =
             <SafeAreaProvider>
                 <ThemeProvider theme={theme}>{restored && children}</ThemeProvider>
             </SafeAreaProvider>
+            <TapShield />
         </GestureHandlerRootView>
     )
 }

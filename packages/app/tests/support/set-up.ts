@@ -26,6 +26,12 @@ jest.mock('react-native-maps', () => {
     return { __esModule: true, default: View, Marker: View, Polyline: View, PROVIDER_GOOGLE: 'google' }
 })
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default)
+// Jest does no hit testing, so the browser tests cover it.
+jest.mock('../../src/components/ui/tap-shield', () => ({
+    TapShield: () => null,
+    noteTap: () => {},
+    useShieldOnChange: () => {},
+}))
 jest.mock('../../src/lib/after-opening', () => ({ afterOpening: jest.fn(async () => {}) }))
 jest.mock('zustand', () => require('./restartable-zustand').zustand)
 

@@ -5,6 +5,7 @@ import { SafeAreaView } from 'react-native-safe-area-context'
 import { floatingShadow, sizes, theme } from '../../theme'
 
 import { Box, Text } from './primitives'
+import { TapShield, useShieldOnChange } from './tap-shield'
 
 interface DialogProps {
     title: string
@@ -13,34 +14,38 @@ interface DialogProps {
 }
 
 /** Open for as long as it is rendered. `Alert.alert` does nothing on the web, so questions are asked with this. */
-export const Dialog = ({ title, onClose, children }: DialogProps): ReactElement => (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
-        <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: theme.colors.scrim }}>
-            <Pressable style={StyleSheet.absoluteFill} onPress={onClose} aria-hidden tabIndex={-1} />
-            <SafeAreaView
-                style={{ flex: 1, justifyContent: 'center', padding: theme.spacing.l, pointerEvents: 'box-none' }}
-            >
-                <Box
-                    alignSelf="center"
-                    width="100%"
-                    maxWidth={sizes.dialogWidth}
-                    maxHeight="100%"
-                    backgroundColor="page"
-                    borderRadius="sheet"
-                    borderWidth={sizes.hairline}
-                    borderColor="hairline"
-                    style={floatingShadow}
+export const Dialog = ({ title, onClose, children }: DialogProps): ReactElement => {
+    useShieldOnChange()
+    return (
+        <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+            <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: theme.colors.scrim }}>
+                <Pressable style={StyleSheet.absoluteFill} onPress={onClose} aria-hidden tabIndex={-1} />
+                <SafeAreaView
+                    style={{ flex: 1, justifyContent: 'center', padding: theme.spacing.l, pointerEvents: 'box-none' }}
                 >
-                    <ScrollView keyboardShouldPersistTaps="handled">
-                        <Box padding="l" gap="m">
-                            <Text variant="heading" role="heading">
-                                {title}
-                            </Text>
-                            {children}
-                        </Box>
-                    </ScrollView>
-                </Box>
-            </SafeAreaView>
-        </KeyboardAvoidingView>
-    </Modal>
-)
+                    <Box
+                        alignSelf="center"
+                        width="100%"
+                        maxWidth={sizes.dialogWidth}
+                        maxHeight="100%"
+                        backgroundColor="page"
+                        borderRadius="sheet"
+                        borderWidth={sizes.hairline}
+                        borderColor="hairline"
+                        style={floatingShadow}
+                    >
+                        <ScrollView keyboardShouldPersistTaps="handled">
+                            <Box padding="l" gap="m">
+                                <Text variant="heading" role="heading">
+                                    {title}
+                                </Text>
+                                {children}
+                            </Box>
+                        </ScrollView>
+                    </Box>
+                </SafeAreaView>
+            </KeyboardAvoidingView>
+            <TapShield />
+        </Modal>
+    )
+}

@@ -4,6 +4,8 @@ import { Pressable, type PressableProps, type ViewProps } from 'react-native'
 
 import { type Colour, PRESSED_OPACITY, sizes, type Theme } from '../../theme'
 
+import { noteTap } from './tap-shield'
+
 type PlainPressableProps = Omit<PressableProps, 'style' | 'children'> & {
     style?: ViewProps['style']
     children?: ReactNode
@@ -14,7 +16,7 @@ const PressableBox = createBox<Theme, PlainPressableProps>(Pressable)
 export type TappableProps = BoxProps<Theme> & PlainPressableProps & { pressedColor?: Colour }
 
 /** Every control is built on this: large enough for a thumb, and it shows that it was pressed. */
-export const Tappable = ({ pressedColor, ...props }: TappableProps): ReactElement => {
+export const Tappable = ({ pressedColor, onPress, ...props }: TappableProps): ReactElement => {
     const [pressed, setPressed] = useState(false)
     const pressedLook = pressedColor === undefined ? { opacity: PRESSED_OPACITY } : { backgroundColor: pressedColor }
     return (
@@ -24,6 +26,10 @@ export const Tappable = ({ pressedColor, ...props }: TappableProps): ReactElemen
             minWidth={sizes.touch}
             {...props}
             {...(pressed ? pressedLook : {})}
+            onPress={(event) => {
+                noteTap()
+                onPress?.(event)
+            }}
             onPressIn={() => setPressed(true)}
             onPressOut={() => setPressed(false)}
         />
