@@ -1,9 +1,8 @@
 import { sum } from '@motorway-traffic/shared'
 import AsyncStorage from '@react-native-async-storage/async-storage'
-import { deflateSync, inflateSync, strFromU8, strToU8 } from 'fflate'
 import type { z } from 'zod'
 
-import { parseJson } from './parse-json'
+import { pack, unpack } from './packing'
 import { createQueue } from './queue'
 import { CACHE_PREFIX, keysUnder, removeKeys } from './storage'
 
@@ -36,38 +35,43 @@ const surplus = (mostWantedFirst: readonly Slot[], incomingBytes: number): Slot[
         return index + 1 >= MAX_ANSWERS || bytesUpToHere + incomingBytes > MAX_TOTAL_BYTES
     })
 
-// A long route's answer is over a megabyte of text that repeats itself, and packs to about a fifth.
-const pack = (text: string): string => btoa(strFromU8(deflateSync(strToU8(text), { level: 1 }), true))
-const unpack = (packed: string): string => strFromU8(inflateSync(strToU8(atob(packed), true)))
-
 const inTurn = createQueue()
+
+const readPacked = async (name: string): Promise<string | null> => {
+    const slot = (await newestFirst()).find((candidate) => candidate.name === name)
+    return slot === undefined ? null : AsyncStorage.getItem(slot.key)
+}
 
 /** Undefined if there is none, or it is damaged or cannot be read. */
 export const readCachedAnswer = <Value>(name: string, schema: z.ZodType<Value>): Promise<Value | undefined> =>
-    inTurn(async () => {
-        const slot = (await newestFirst()).find((candidate) => candidate.name === name)
-        const packed = slot === undefined ? null : await AsyncStorage.getItem(slot.key)
-        return packed === null ? undefined : parseJson(unpack(packed), schema)
-    }).catch(() => undefined)
+    inTurn(() => readPacked(name))
+        .then((packed) => (packed === null ? undefined : unpack(packed, schema)))
+        .catch(() => undefined)
+
+const writePacked = async (name: string, packed: string, favoured: ReadonlySet<string>): Promise<void> => {
+    const bytes = packed.length
+    if (bytes > MAX_ANSWER_BYTES) return
+    const slots = await newestFirst()
+    const others = slots
+        .filter((slot) => slot.name !== name)
+        .sort((first, second) => Number(favoured.has(second.name)) - Number(favoured.has(first.name)))
+    await removeKeys(surplus(others, bytes).map(({ key }) => key))
+    await AsyncStorage.setItem(`${PREFIX}${(slots[0]?.sequence ?? 0) + 1}:${bytes}:${name}`, packed)
+    await removeKeys(slots.filter((slot) => slot.name === name).map(({ key }) => key))
+}
+
+// Packing is slow and nobody waits for it, so reading does not queue behind it.
+const inTurnToPack = createQueue()
 
 /** Never rejects. The oldest answers make room for it, and the `favoured` names last of all. */
 export const cacheAnswer = (name: string, answer: unknown, favoured: ReadonlySet<string>): Promise<void> =>
-    inTurn(async () => {
-        const slots = await newestFirst()
-        const packed = pack(JSON.stringify(answer))
-        const bytes = packed.length
-        if (bytes > MAX_ANSWER_BYTES) return
-
-        const others = slots
-            .filter((slot) => slot.name !== name)
-            .sort((first, second) => Number(favoured.has(second.name)) - Number(favoured.has(first.name)))
-        await removeKeys(surplus(others, bytes).map(({ key }) => key))
-        await AsyncStorage.setItem(`${PREFIX}${(slots[0]?.sequence ?? 0) + 1}:${bytes}:${name}`, packed)
-        await removeKeys(slots.filter((slot) => slot.name === name).map(({ key }) => key))
+    inTurnToPack(async () => {
+        const packed = await pack(answer)
+        await inTurn(() => writePacked(name, packed, favoured))
     }).catch(() => undefined)
 
 export const dropCachedAnswers = (namePrefix: string): Promise<void> =>
-    inTurn(async () => {
+    inTurnToPack(async () => {
         const slots = await newestFirst()
         await removeKeys(slots.filter(({ name }) => name.startsWith(namePrefix)).map(({ key }) => key))
     }).catch(() => undefined)
