@@ -1,6 +1,7 @@
 import { use as withPlugin } from 'i18next'
 import { initReactI18next } from 'react-i18next'
 
+import { departureStrings } from './components/departure/departure.i18n'
 import { feedbackStrings } from './components/feedback/feedback.i18n'
 import { handOffStrings } from './components/hand-off/hand-off.i18n'
 import { mapStrings } from './components/map/map.i18n'
@@ -12,8 +13,11 @@ import { routeListStrings } from './components/route-list/route-list.i18n'
 import { routeResultStrings } from './components/route-result/route-result.i18n'
 import { savedRoutesStrings } from './components/saved-routes/saved-routes.i18n'
 import { servicesStrings } from './components/services/services.i18n'
+import { shareStrings } from './components/share/share.i18n'
 import { statusStrings } from './components/status/status.i18n'
+import { vehicleStrings } from './components/vehicle/vehicle.i18n'
 import { verdictStrings } from './components/verdict/verdict.i18n'
+import { waysStrings } from './components/ways/ways.i18n'
 import { commonStrings } from './lib/common.i18n'
 import { language } from './lib/language'
 import { navigationStrings } from './navigation/navigation.i18n'
@@ -33,6 +37,10 @@ const features = {
     services: servicesStrings,
     map: mapStrings,
     reports: reportStrings,
+    departure: departureStrings,
+    vehicle: vehicleStrings,
+    ways: waysStrings,
+    share: shareStrings,
     verdict: verdictStrings,
 }
 

@@ -18,7 +18,7 @@ import { callBackend } from './client'
 
 const PATH = '/route-check'
 
-const locatedAnswerSchema = routeCheckAnswerSchema.extend({
+export const locatedAnswerSchema = routeCheckAnswerSchema.extend({
     positions: z.array(latLonSchema).describe('The points as checked: "My location" is where the user was then.'),
     usedSavedPosition: z.boolean(),
 })
@@ -27,15 +27,15 @@ export type LocatedAnswer = z.infer<typeof locatedAnswerSchema>
 export const positionsOf = (points: readonly LatLon[]): LatLon[] => points.map(({ lat, lon }) => ({ lat, lon }))
 
 /** Names and place ids stay on the device. */
-export const requestFor = ({ points, through, heading }: Way, vehicle: Vehicle): RouteCheckRequest => ({
+export const requestFor = ({ points, through, heading }: Way, vehicle: Vehicle | null): RouteCheckRequest => ({
     points: positionsOf(points).map((position, index) => (index === 0 ? { ...position, heading } : position)),
     through,
     vehicle,
 })
 
-const check = async (way: Way, vehicle: Vehicle, nearby: boolean): Promise<LocatedAnswer> => {
-    const { points, usedSavedPosition } = await locatePoints(way.points)
-    const body = { ...requestFor({ ...way, points }, vehicle), nearby }
+const check = async (way: Way, vehicle: Vehicle | null, nearby: boolean): Promise<LocatedAnswer> => {
+    const { points, usedSavedPosition, heading = way.heading } = await locatePoints(way.points)
+    const body = { ...requestFor({ ...way, points, heading }, vehicle), nearby }
     const answer = await callBackend({ path: PATH, schema: routeCheckAnswerSchema, body })
     return { ...answer, positions: positionsOf(points), usedSavedPosition }
 }
@@ -53,7 +53,7 @@ export const routeCheckKeyPrefix = (points: readonly RoutePoint[]): string => ca
 /** One answer serves every departure. With `nearby` it also lists what is on the other side or not passed. */
 export const routeCheckCall = (
     { through = [], ...rest }: Omit<Way, 'through'> & Partial<Way>,
-    vehicle: Vehicle = { kind: 'car' },
+    vehicle: Vehicle | null = null,
     nearby = false
 ): CachedCall<LocatedAnswer> => ({
     key: cacheKey(PATH, wayKey({ ...rest, through }), vehicleKey(vehicle), nearby ? 'nearby' : ''),

@@ -14,7 +14,8 @@ export interface Way {
 export interface Trip extends Way {
     /** Null for leaving now. */
     departAt: string | null
-    vehicle: Vehicle
+    /** Null until the user has stated one. */
+    vehicle: Vehicle | null
 }
 
 /** Equal for the same places, whatever they are called and wherever the user is by now. */
@@ -27,7 +28,8 @@ export const throughKey = (through: readonly ThroughPoint[]): string =>
 export const wayKey = ({ points, through, heading }: Way): string =>
     [pointsKey(points), throughKey(through), heading ?? ''].join('|')
 
-export const vehicleKey = (vehicle: Vehicle): string => {
+export const vehicleKey = (vehicle: Vehicle | null): string => {
+    if (vehicle === null) return ''
     const { kind, topSpeedKmh, widthM, weightT } = withDefaults(vehicle)
     return [kind, topSpeedKmh, widthM, weightT].join()
 }
@@ -42,7 +44,11 @@ export const wayBack = ({ points }: Pick<Way, 'points'>): Way => ({
     heading: undefined,
 })
 
-export const tripOn = ({ points, through, heading }: Way, vehicle: Vehicle, departAt: string | null = null): Trip => ({
+export const tripOn = (
+    { points, through, heading }: Way,
+    vehicle: Vehicle | null,
+    departAt: string | null = null
+): Trip => ({
     points,
     through,
     heading,

@@ -2,22 +2,22 @@ import { type ReactElement, useState } from 'react'
 import { useWindowDimensions } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
-import { HandOffButton } from '../components/hand-off/hand-off-button'
+import { FromHereButton } from '../components/from-here/from-here-button'
+import { ResultFooter } from '../components/route-result/result-footer'
 import { ResultStage } from '../components/route-result/result-stage'
 import { RouteBar } from '../components/route-result/route-bar'
 import { TripSummary } from '../components/route-result/trip-summary'
 import { useChangeTrip } from '../components/route-result/use-change-trip'
-import { SaveRouteButton } from '../components/saved-routes/save-route-button'
 import { Box } from '../components/ui/primitives'
+import { useWays } from '../components/ways/use-ways'
 import { useNow } from '../hooks/use-now'
 import { useRouteCheck } from '../hooks/use-route-check'
-import { wayBack, wayKey } from '../lib/trip'
+import { wayBack } from '../lib/trip'
 import type { StackScreen } from '../navigation/screen-params'
 import { sizes, theme } from '../theme'
 
-export const RouteResultScreen = (screen: StackScreen<'RouteResult'>): ReactElement => {
-    const { navigation } = screen
-    const { trip, savedRouteId } = screen.route.params
+export const RouteResultScreen = ({ navigation, route: { params } }: StackScreen<'RouteResult'>): ReactElement => {
+    const { trip, savedRouteId } = params
     const nowMs = useNow()
     const insets = useSafeAreaInsets()
     const window = useWindowDimensions()
@@ -26,22 +26,17 @@ export const RouteResultScreen = (screen: StackScreen<'RouteResult'>): ReactElem
         height: window.height - sizes.sheet.footer - insets.bottom,
     })
 
-    const change = useChangeTrip(screen)
     const check = useRouteCheck(trip)
-    const { points } = trip
-    const edit = (): void => navigation.navigate('RouteEditor', { trip, savedRouteId })
+    const ways = useWays(trip, check)
+    const change = useChangeTrip(navigation, trip)
+    const edit = (): void => navigation.navigate('RouteEditor', params)
     const barTop = insets.top + theme.spacing.m
+    const shown = { trip, check, onChange: change }
 
     return (
         <Box flex={1} backgroundColor="page">
             <Box position="absolute" zIndex={1} top={barTop} left={theme.spacing.m} right={theme.spacing.m}>
-                <RouteBar
-                    points={points}
-                    refreshing={check.refreshing}
-                    onEdit={edit}
-                    onReverse={() => change(wayBack(trip))}
-                    onRefresh={check.refresh}
-                />
+                <RouteBar check={check} onEdit={edit} onReverse={() => change(wayBack(trip))} />
             </Box>
             <Box
                 id="result-stage"
@@ -50,32 +45,30 @@ export const RouteResultScreen = (screen: StackScreen<'RouteResult'>): ReactElem
                 onLayout={({ nativeEvent: { layout } }) => setStage({ width: layout.width, height: layout.height })}
             >
                 <ResultStage
-                    trip={{ id: wayKey(trip), check, refresh: check.refresh }}
+                    {...shown}
+                    {...stage}
+                    ways={ways}
+                    newIds={undefined}
                     nowMs={nowMs}
-                    width={stage.width}
-                    height={stage.height}
                     top={barTop + sizes.touch}
-                    summary={<TripSummary trip={trip} check={check} onChange={change} nowMs={nowMs} onEdit={edit} />}
+                    summary={<TripSummary {...shown} ways={ways} nowMs={nowMs} onEdit={edit} />}
+                    action={
+                        check.received !== undefined && (
+                            <FromHereButton
+                                trip={trip}
+                                answer={check.received}
+                                onRest={(rest) => navigation.setParams({ trip: rest, savedRouteId: undefined })}
+                            />
+                        )
+                    }
                 />
             </Box>
-            <Box
-                flexDirection="row"
-                gap="s"
-                paddingHorizontal="l"
-                paddingTop="s"
-                borderTopWidth={sizes.hairline}
-                borderColor="hairline"
-                style={{ paddingBottom: insets.bottom + theme.spacing.s }}
-            >
-                <SaveRouteButton
-                    points={points}
-                    savedRouteId={savedRouteId}
-                    onSaved={(id) => navigation.setParams({ savedRouteId: id })}
-                />
-                <Box flex={1}>
-                    <HandOffButton way={trip} />
-                </Box>
-            </Box>
+            <ResultFooter
+                {...shown}
+                savedRouteId={savedRouteId}
+                suggestion={ways.suggestion}
+                onSaved={(id) => navigation.setParams({ savedRouteId: id })}
+            />
         </Box>
     )
 }

@@ -50,9 +50,10 @@ export const watchAnswer = (key: string): (() => void) => {
 }
 
 const restore = <Result extends Answer>(call: CachedCall<Result>): Promise<void> => {
+    if (answerTo(call).data !== undefined) return Promise.resolve()
     const restoring =
         answerTo(call).restoring ??
-        readCachedAnswer(call.key, call.schema).then((data) => amend(call.key, () => ({ data })))
+        readCachedAnswer(call.key, call.schema).then((stored) => amend(call.key, ({ data = stored }) => ({ data })))
     amend(call.key, () => ({ restoring }))
     return restoring
 }
@@ -65,8 +66,9 @@ const savedRouteKeys = (): Set<string> => {
 
 const askAndKeep = async <Result extends Answer>(call: CachedCall<Result>): Promise<Outcome<Result>> => {
     try {
-        await restore(call)
         const next = await call.ask()
+        // Unpacking is slow, and the stored answer has something to add only where a section failed.
+        if (sectionsWith('failed', next).length > 0) await restore(call)
         const previous = answerTo(call).data
         const continues = previous?.source === next.source && Date.parse(previous.now) <= Date.parse(next.now)
         const data = continues ? (call.merge?.(next, previous) ?? next) : next
@@ -85,6 +87,12 @@ export const refreshAnswer = <Result extends Answer>(call: CachedCall<Result>): 
     const asking = answerTo(call).asking ?? askAndKeep(call)
     amend(call.key, () => ({ asking }))
     return asking
+}
+
+/** Shows an answer that was worked out on the device while the backend is asked for the real one. */
+export const startFrom = <Result extends Answer>(call: CachedCall<Result>, data: Result): void => {
+    amend(call.key, () => ({ data }))
+    void refreshAnswer(call)
 }
 
 export const isDue = <Result extends Answer>(call: CachedCall<Result>, data: Result, nowMs: number): boolean =>

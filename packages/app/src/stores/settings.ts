@@ -11,7 +11,7 @@ const settingsSchema = z.object({
     servicesRouteId: z.string().nullable().describe('Services lists along this saved route, or else its road.'),
     servicesRoadId: z.string().nullable(),
     shownSections: z.array(sectionSchema),
-    vehicle: vehicleSchema,
+    vehicle: vehicleSchema.nullable(),
     lastLeg: z.object({ route: z.string(), endsAtPoint: z.int(), openedAtMs: z.number() }).nullable(),
 })
 export type Settings = z.infer<typeof settingsSchema>
@@ -22,7 +22,7 @@ export const useSettings = create<Settings>(() => ({
     servicesRouteId: null,
     servicesRoadId: null,
     shownSections: [...REPORT_SECTIONS],
-    vehicle: { kind: 'car' },
+    vehicle: null,
     lastLeg: null,
 }))
 

@@ -110,7 +110,14 @@ export const tripMeeting = (reports: Report[] = [], failed: Section[] = []) => {
         },
         polyline: pointsThrough('Köln', 'Aachen').map(({ lat, lon }) => ({ lat, lon })),
     }
-    const judged = judgeTrip(placed, { roads: route.roads, sections, departMs: Date.now(), nowMs: Date.now() })
+    const judged = judgeTrip(placed, {
+        roads: route.roads,
+        uncoveredRoads: [],
+        durationS: route.durationS,
+        sections,
+        departMs: Date.now(),
+        nowMs: Date.now(),
+    })
     return {
         now,
         sections,
@@ -126,5 +133,5 @@ export const tripMeeting = (reports: Report[] = [], failed: Section[] = []) => {
 
 /** The parameters of the editor and the result. */
 export const tripThrough = (points: RoutePoint[], change: Partial<Trip> = {}) => ({
-    trip: { ...tripOn({ points, through: [] }, { kind: 'car' }), ...change },
+    trip: { ...tripOn({ points, through: [] }, null), ...change },
 })

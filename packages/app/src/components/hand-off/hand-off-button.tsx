@@ -14,7 +14,6 @@ import { HandOffDialog } from './hand-off-dialog'
 import { useHandOff } from './use-hand-off'
 
 type HandOffButtonProps = ({ to: LatLon } | { way: Way }) & {
-    label?: string
     /** Set while the way is closed, which the user is then asked about. */
     closure?: Closure
 }
@@ -24,7 +23,7 @@ const wayTo = ({ lat, lon }: LatLon): Way => ({
     through: [],
 })
 
-export const HandOffButton = ({ label, closure, ...target }: HandOffButtonProps): ReactElement => {
+export const HandOffButton = ({ closure, ...target }: HandOffButtonProps): ReactElement => {
     const { t } = useTranslation('handOff')
     const way = 'to' in target ? wayTo(target.to) : target.way
     const handOff = useHandOff()
@@ -35,7 +34,7 @@ export const HandOffButton = ({ label, closure, ...target }: HandOffButtonProps)
         <Box flexDirection="row" gap="s">
             <Button
                 flex={1}
-                label={label ?? t('open')}
+                label={t('open')}
                 paddingHorizontal="s"
                 maxFontSizeMultiplier={maxTextGrowth.bar}
                 busy={busy}

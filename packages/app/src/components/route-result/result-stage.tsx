@@ -1,49 +1,47 @@
-import { type ReactElement, useDeferredValue, useState } from 'react'
+import { type ReactElement, type ReactNode, useDeferredValue, useState } from 'react'
 import { StyleSheet } from 'react-native'
 
-import { useSettings } from '../../stores/settings'
+import type { RouteCheck } from '../../hooks/use-route-check'
+import { isAtPhone } from '../../lib/my-location'
+import { type Trip, wayKey } from '../../lib/trip'
 import { sizes, theme } from '../../theme'
+import { RouteList } from '../route-list/route-list'
+import { useRouteList } from '../route-list/use-route-list'
 import { Box } from '../ui/primitives'
+import type { Ways } from '../ways/use-ways'
 
-import { listRows, shownItems } from './list-rows'
-import { ResultList } from './result-list'
 import { ResultSheet, type SheetStop } from './result-sheet'
 import { RouteMap } from './route-map'
-import { type ListActions, useListState } from './use-list-state'
-import type { Trip } from './use-trip'
+import type { ChangeTrip } from './use-change-trip'
+import { useNearby } from './use-nearby'
 
-const HALF_SHARE = 0.6
-const NO_ITEMS: never[] = []
+// Room for the verdict, the figures, the strip, the chips and three rows on a phone of ordinary size.
+const HALF_SHARE = 0.68
 
 interface ResultStageProps {
     trip: Trip
+    check: RouteCheck
+    ways: Ways
+    newIds: readonly string[] | undefined
     nowMs: number
     width: number
     height: number
     /** Where the bar that floats over the map ends. */
     top: number
     summary: ReactElement
+    /** Floats over the map, just above the sheet. */
+    action: ReactNode
+    onChange: ChangeTrip
 }
 
 /** The map and the sheet over it, which show the same items and follow each other's selection. */
-export const ResultStage = ({ trip, nowMs, width, height, top, summary }: ResultStageProps): ReactElement => {
+export const ResultStage = (props: ResultStageProps): ReactElement => {
+    const { trip, check, ways, newIds, nowMs, width, height, top, summary, action, onChange } = props
+    const { data: answer, failure, points } = check
     const [stop, setStop] = useState<SheetStop>('half')
-    const [{ nearbyOpen, openProjects, selectedKey, focus, reveal }, listActions] = useListState(trip.id)
-    // Never deferred: FlashList changes its layouts while rendering, so an interrupted render can corrupt them.
-    const sections = useSettings((settings) => settings.shownSections)
-    const items = trip.check.data?.items ?? NO_ITEMS
-
-    const actions: ListActions = {
-        ...listActions,
-        showOnMap: (entries) => {
-            setStop('half')
-            listActions.showOnMap(entries)
-        },
-    }
-    const showInList = (key: string): void => {
-        setStop('half')
-        listActions.showInList(key)
-    }
+    const wayId = wayKey(trip)
+    const list = useRouteList({ wayId, answer, nowMs, newIds, nearby: useNearby(trip) })
+    const showMap = (): void => setStop('half')
 
     const half = Math.round(height * HALF_SHARE)
     const heights = {
@@ -52,20 +50,31 @@ export const ResultStage = ({ trip, nowMs, width, height, top, summary }: Result
         full: Math.max(height - top - theme.spacing.xxl, half + 1),
     }
     const bottom = stop === 'low' ? heights.low : half
+    const otherWays = ways.all.flatMap((way) =>
+        way === ways.shown || way.option === undefined
+            ? []
+            : { polyline: way.option.line, onPress: () => onChange({ through: way.through }) }
+    )
     // The sheet holds the answer, so it is painted first. The map waits for the first outcome, and then stays.
     const [hasMap, setHasMap] = useState(false)
-    if (!hasMap && (trip.check.data ?? trip.check.failure) !== undefined) setHasMap(true)
+    if (!hasMap && (answer ?? failure) !== undefined) setHasMap(true)
     const map = useDeferredValue(
         hasMap && (
             <RouteMap
-                tripId={trip.id}
-                points={trip.check.points}
-                route={trip.check.data?.route}
-                items={shownItems(items, sections, nearbyOpen)}
+                tripId={wayId}
+                points={points}
+                route={answer?.route}
+                otherWays={otherWays}
+                avoided={ways.avoided.map(({ item }) => item)}
+                position={check.usedSavedPosition ? undefined : points.find(isAtPhone)}
+                items={list.findings.flatMap(({ parts }) => parts)}
                 frame={{ width, height, top, bottom }}
-                focus={focus}
-                selectedKey={selectedKey}
-                onSelect={showInList}
+                focus={list.focus}
+                selectedKey={list.selectedKey}
+                onSelect={(key) => {
+                    showMap()
+                    list.showInList(key)
+                }}
             />
         ),
         false
@@ -75,15 +84,17 @@ export const ResultStage = ({ trip, nowMs, width, height, top, summary }: Result
             <Box backgroundColor="mapAbroad" style={StyleSheet.absoluteFill}>
                 {map}
             </Box>
+            <Box position="absolute" left={theme.spacing.m} bottom={bottom + theme.spacing.xl}>
+                {action}
+            </Box>
             <ResultSheet stageHeight={height} heights={heights} stop={stop} onStop={setStop}>
-                <ResultList
-                    trip={trip}
+                <RouteList
+                    list={list}
                     header={summary}
-                    rows={listRows(items, { sections, nearbyOpen, openProjects })}
-                    selectedKey={selectedKey}
-                    reveal={reveal}
-                    nowMs={nowMs}
-                    actions={actions}
+                    isLoading={answer === undefined && failure === undefined}
+                    refreshing={check.refreshing}
+                    refresh={check.refresh}
+                    onShowOnMap={showMap}
                 />
             </ResultSheet>
         </>

@@ -1,4 +1,3 @@
-import type { RoutePoint } from '@motorway-traffic/shared'
 import { useNavigation } from '@react-navigation/native'
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down'
 import ChevronLeft from 'lucide-react-native/icons/chevron-left'
@@ -6,6 +5,7 @@ import Pencil from 'lucide-react-native/icons/pencil'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import type { RouteCheck } from '../../hooks/use-route-check'
 import { joinFacts } from '../../lib/format'
 import { floatingShadow, maxTextGrowth } from '../../theme'
 import { RefreshButton } from '../status/refresh-button'
@@ -15,16 +15,15 @@ import { Box, Text } from '../ui/primitives'
 import { Tappable } from '../ui/tappable'
 
 interface RouteBarProps {
-    points: readonly RoutePoint[]
-    refreshing: boolean
+    check: RouteCheck
     onEdit: () => void
     onReverse: () => void
-    onRefresh: () => void
 }
 
-export const RouteBar = ({ points, refreshing, onEdit, onReverse, onRefresh }: RouteBarProps): ReactElement => {
+export const RouteBar = ({ check, onEdit, onReverse }: RouteBarProps): ReactElement => {
     const { t } = useTranslation(['common', 'routeResult'])
     const navigation = useNavigation()
+    const { points, refreshing, refresh } = check
     const names = points.map(({ label }) => label)
     const stops = points.length > 2 && t('routeResult:stops', { count: points.length - 2 })
     return (
@@ -50,7 +49,7 @@ export const RouteBar = ({ points, refreshing, onEdit, onReverse, onRefresh }: R
                 <Glyph icon={Pencil} color="text" />
             </Tappable>
             <IconButton icon={ArrowUpDown} label={t('routeResult:reverse')} onPress={onReverse} />
-            <RefreshButton refreshing={refreshing} refresh={onRefresh} />
+            <RefreshButton refreshing={refreshing} refresh={refresh} />
         </Box>
     )
 }

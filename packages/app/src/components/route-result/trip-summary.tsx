@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 
 import type { RouteCheck } from '../../hooks/use-route-check'
 import type { Trip } from '../../lib/trip'
+import { useOpenDetail } from '../route-list/use-open-detail'
 import { DataStatus } from '../status/data-status'
 import { failureMessage } from '../status/failure-message'
 import { Button } from '../ui/button'
@@ -11,25 +12,27 @@ import { ErrorText } from '../ui/error-text'
 import { InsetCard } from '../ui/inset-card'
 import { Box } from '../ui/primitives'
 import { VerdictLine } from '../verdict/verdict-line'
+import type { Ways } from '../ways/use-ways'
+import { WayAdvice } from '../ways/way-advice'
+import { WaysButton } from '../ways/ways-button'
 
 import { DepartureButton } from './departure-button'
-import { SectionChips } from './section-chips'
 import { TripFigures } from './trip-figures'
 import type { ChangeTrip } from './use-change-trip'
-import { useOpenDetail } from './use-open-detail'
 
 interface TripSummaryProps {
     trip: Trip
     check: RouteCheck
+    ways: Ways
     onChange: ChangeTrip
     nowMs: number
     onEdit: () => void
 }
 
-export const TripSummary = ({ trip, check, onChange, nowMs, onEdit }: TripSummaryProps): ReactElement => {
+export const TripSummary = ({ trip, check, ways, onChange, nowMs, onEdit }: TripSummaryProps): ReactElement => {
     const { t } = useTranslation('routeResult')
     const { data: answer, failure } = check
-    const openDetail = useOpenDetail()
+    const openDetail = useOpenDetail(answer)
     const mention = answer?.verdict.worst ?? answer?.verdict.closeCall ?? answer?.verdict.vehicleLimits[0]
     const named = answer?.items.find(({ item, alongM }) => item.id === mention?.id && alongM === mention.alongM)
 
@@ -48,6 +51,7 @@ export const TripSummary = ({ trip, check, onChange, nowMs, onEdit }: TripSummar
         <Box paddingHorizontal="l" paddingBottom="s" gap="s">
             {answer !== undefined && <VerdictLine answer={answer} onPress={named && (() => openDetail(named))} />}
             {status}
+            <WayAdvice ways={ways} onChoose={(through) => onChange({ through })} />
             <Box flexDirection="row" flexWrap="wrap" alignItems="center" gap="s">
                 {answer !== undefined && <TripFigures answer={answer} />}
                 <DepartureButton
@@ -57,7 +61,7 @@ export const TripSummary = ({ trip, check, onChange, nowMs, onEdit }: TripSummar
                     onChange={(departAt) => onChange({ departAt })}
                 />
             </Box>
-            {answer !== undefined && <SectionChips answer={answer} />}
+            {answer !== undefined && <WaysButton ways={ways} onChoose={(through) => onChange({ through })} />}
         </Box>
     )
 }

@@ -7,9 +7,9 @@ export type ChangeTrip = (change: Partial<Trip>) => void
 
 /** The editor that Back leads to gets the change too. */
 export const useChangeTrip =
-    ({ navigation, route }: StackScreen<'RouteResult'>): ChangeTrip =>
+    (navigation: StackScreen<'RouteResult'>['navigation'], shown: Trip): ChangeTrip =>
     (change) => {
-        const trip = { ...route.params.trip, ...change }
+        const trip = { ...shown, ...change }
         const below = navigation.getState().routes.at(-2)
         navigation.setParams({ trip })
         if (below?.name === 'RouteEditor')

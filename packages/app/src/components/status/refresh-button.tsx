@@ -1,12 +1,8 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ActivityIndicator } from 'react-native'
 
-import { sizes, theme } from '../../theme'
-import { Glyph } from '../ui/glyph'
-import { Box } from '../ui/primitives'
-import { Tappable } from '../ui/tappable'
+import { IconButton } from '../ui/icon-button'
 
 interface RefreshButtonProps {
     refreshing: boolean
@@ -16,21 +12,5 @@ interface RefreshButtonProps {
 
 export const RefreshButton = ({ refreshing, refresh, label }: RefreshButtonProps): ReactElement => {
     const { t } = useTranslation()
-    return (
-        <Tappable
-            aria-label={label ?? t('refresh')}
-            aria-busy={refreshing}
-            onPress={refresh}
-            alignItems="center"
-            justifyContent="center"
-        >
-            {refreshing ? (
-                <Box width={sizes.glyph.large} aria-hidden>
-                    <ActivityIndicator color={theme.colors.text} />
-                </Box>
-            ) : (
-                <Glyph icon={RefreshCw} color="text" />
-            )}
-        </Tappable>
-    )
+    return <IconButton icon={RefreshCw} label={label ?? t('refresh')} busy={refreshing} onPress={refresh} />
 }

@@ -15,12 +15,13 @@ export const SegmentedControl = <Value extends string>(props: ChoiceProps<Value>
         backgroundColor="recessed"
         borderRadius="card"
     >
-        {props.options.map(({ value, label }) => {
+        {props.options.map(({ value, label, spoken }) => {
             const chosen = value === props.value
             return (
                 <Tappable
                     key={value}
                     role="radio"
+                    aria-label={spoken}
                     aria-checked={chosen}
                     onPress={() => props.onChange(value)}
                     flexGrow={1}

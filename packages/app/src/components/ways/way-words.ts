@@ -1,0 +1,58 @@
+import { type Deviation, roadDisplayName, type RouteReport, type Turning } from '@motorway-traffic/shared'
+import { t } from 'i18next'
+
+import { formatDistance, formatDuration } from '../../lib/format'
+
+import type { ComparedWay, Suggestion } from './compare-ways'
+
+// Less is the slip roads at either end.
+const MIN_OFF_MOTORWAY_M = 500
+
+/** "via A 67" */
+export const viaOf = ({ through, option }: ComparedWay): string => {
+    const via = option?.via ?? []
+    if (via.length > 0) return t('ways:via', { via: via.join(', ') })
+    return t(through.length === 0 ? 'ways:usual' : 'ways:kept')
+}
+
+export const nameOf = (way: ComparedWay): string => {
+    const via = viaOf(way)
+    if (way.option === undefined || way.option.via.length === 0) return via
+    if (way.through.length === 0) return t('ways:usualVia', { via })
+    return t(way.option.isWayRound ? 'ways:roundVia' : 'ways:otherVia', { via })
+}
+
+export const suggestionOf = ({ way, reason, extraS }: Suggestion): string => {
+    const values = { via: viaOf(way), time: formatDuration(Math.abs(extraS)) }
+    if (reason === 'time') return t('ways:quicker', values)
+    return t(extraS > 0 ? 'ways:roundLonger' : 'ways:round', values)
+}
+
+const turningOf = (turn: 'leave' | 'rejoin', { name, isJunction, roadId }: Turning): string => {
+    const place = name === null ? '' : t(isJunction ? 'ways:at' : 'ways:near', { name })
+    return roadId === null
+        ? t(`ways:${turn}Route`, { place })
+        : t(`ways:${turn}`, { place, road: roadDisplayName(roadId) })
+}
+
+const deviationOf = ({ leaves, roads, rejoins }: Deviation): string => {
+    const steps = [
+        turningOf('leave', leaves),
+        roads.length > 0 && t('ways:take', { roads: roads.join(', ') }),
+        rejoins !== null && turningOf('rejoin', rejoins),
+    ]
+    return `${steps.filter((step) => step !== false).join(', ')}.`
+}
+
+/** How the way differs from the usual route, and what its time and verdict leave out. */
+export const explanationOf = ({ option }: ComparedWay, avoided: readonly RouteReport[]): string[] => {
+    if (option === undefined || option.through.length === 0) return []
+    const diversions = [...new Set(avoided.flatMap(({ item }) => item.diversion ?? []))]
+    return [
+        ...option.deviations.map(deviationOf),
+        option.offMotorwayM >= MIN_OFF_MOTORWAY_M &&
+            t('ways:offMotorway', { distance: formatDistance(option.offMotorwayM) }),
+        avoided.length > 0 && t('ways:divertedTraffic'),
+        diversions.length > 0 && t('ways:diversion', { diversions: diversions.join(', ') }),
+    ].filter((sentence) => sentence !== false)
+}
