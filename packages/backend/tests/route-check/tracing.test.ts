@@ -7,7 +7,7 @@ import { expect, test } from 'vitest'
 import { measureRoute, secondsAt } from '../../src/modules/route-check/geometry/route-line.ts'
 import { findImportedMap } from '../../src/sources/map/import/map-folder.ts'
 import { engineConfig } from '../../src/sources/map/routing/engine-config.ts'
-import { findLegs } from '../../src/sources/map/routing/find-legs.ts'
+import { searchBetween } from '../../src/sources/map/routing/find-leg.ts'
 import { joinLegs } from '../../src/sources/map/routing/route.ts'
 import { decodeShape, halvesOf } from '../../src/sources/map/routing/shape.ts'
 import { traceLeg } from '../../src/sources/map/routing/trace-leg.ts'
@@ -16,8 +16,7 @@ import { preparedDataDir } from '../support/data-dirs.ts'
 
 const map = await findImportedMap(join(await preparedDataDir(), 'stand-in-map'))
 const engine = new Actor(engineConfig(map.tilesFile))
-const [leg] = await findLegs(engine, ['Köln', 'Berlin'].map(pointOf))
-const shape = decodeShape(leg.shape)
+const [{ shape }] = await searchBetween(engine, ['Köln', 'Berlin'].map(pointOf))
 
 const lineBy = async (tracer) => measureRoute(joinLegs([await traceLeg(tracer, shape)]))
 

@@ -1,22 +1,58 @@
-import { gunzipSync } from 'node:zlib'
+import { gzipSync } from 'node:zlib'
 
-import { routeCheckRequestSchema } from '@motorway-traffic/shared'
-import { Hono } from 'hono'
+import { createRoute } from '@hono/zod-openapi'
+import {
+    type ErrorCode,
+    routeCheckAnswerSchema,
+    routeCheckRequestSchema,
+    routeOptionsAnswerSchema,
+    routeOptionsRequestSchema,
+} from '@motorway-traffic/shared'
+import type { Context } from 'hono'
 
-import { validated } from '../../common/validated.ts'
+import { answers, type Api, createApi, jsonBody } from '../../common/api.ts'
 
-import { gzipAnswer } from './answer-body.ts'
-import { createRouteCheck, type RouteCheckParts } from './route-check-service.ts'
+import { answerJson } from './answer-body.ts'
+import { checkRoute } from './route-check-service.ts'
+import { findOptions } from './route-options-service.ts'
+import { createTripOpener, type RouteCheckParts } from './trip-checker.ts'
 
 const ACCEPTS_GZIP = /\bgzip\b(?!\s*;\s*q=0(?:\.0*)?\s*(?:,|$))/i
+const FAILURES: ErrorCode[] = ['departure-too-far', 'point-off-map', 'point-unreachable']
 
-export const routeCheckRoutes = (parts: RouteCheckParts): Hono => {
-    const checkRoute = createRouteCheck(parts)
-    return new Hono().post('/route-check', validated('json', routeCheckRequestSchema), async (context) => {
-        const body = gzipAnswer(await checkRoute(context.req.valid('json')))
-        const headers = { 'Content-Type': 'application/json', Vary: 'Accept-Encoding' }
-        return ACCEPTS_GZIP.test(context.req.header('Accept-Encoding') ?? '')
-            ? context.body(body, 200, { ...headers, 'Content-Encoding': 'gzip' })
-            : context.body(gunzipSync(body), 200, headers)
-    })
+const routeCheck = createRoute({
+    method: 'post',
+    path: '/route-check',
+    summary: 'A route, what lies on it, and the verdict for a departure',
+    request: { body: jsonBody(routeCheckRequestSchema) },
+    responses: answers(routeCheckAnswerSchema, FAILURES),
+})
+
+const routeOptions = createRoute({
+    method: 'post',
+    path: '/route-options',
+    summary: 'Up to three clearly different ways, each with its verdict',
+    request: { body: jsonBody(routeOptionsRequestSchema) },
+    responses: answers(routeOptionsAnswerSchema, FAILURES),
+})
+
+/** Compressed here and not on the thread pool, where a known route would wait behind other users' new ones. */
+const send = (context: Context, json: string): Response => {
+    const headers = { 'Content-Type': 'application/json', Vary: 'Accept-Encoding' }
+    return ACCEPTS_GZIP.test(context.req.header('Accept-Encoding') ?? '')
+        ? context.body(gzipSync(json, { level: 1 }), 200, { ...headers, 'Content-Encoding': 'gzip' })
+        : context.body(json, 200, headers)
+}
+
+export const routeCheckRoutes = (parts: RouteCheckParts): Api => {
+    const openTrip = createTripOpener(parts)
+    return createApi()
+        .openapi(routeCheck, async (context) => {
+            const request = context.req.valid('json')
+            return send(context, answerJson(await checkRoute(openTrip(request, context.get('caller')), request)))
+        })
+        .openapi(routeOptions, async (context) => {
+            const trip = openTrip(context.req.valid('json'), context.get('caller'))
+            return send(context, JSON.stringify(await findOptions(trip, parts.places)))
+        })
 }

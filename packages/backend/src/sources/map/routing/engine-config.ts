@@ -1,14 +1,14 @@
+import { MAX_ROUTE_OPTIONS, MAX_THROUGH_POINTS } from '@motorway-traffic/shared'
 import type { ValhallaConfig } from '@valhallajs/valhallajs'
 
 export const MAX_SNAP_DISTANCE_M = 5000
-export const MAX_AVOIDED_PLACES = 200
 
 // More than seven points anywhere on earth can add up to, so that one far away is refused as off the map.
 const MAX_ROUTE_M = 150_000_000
 
 const costingLimits = {
     max_distance: MAX_ROUTE_M,
-    max_locations: 20,
+    max_locations: MAX_THROUGH_POINTS + 2,
     max_matrix_distance: 0,
     max_matrix_location_pairs: 0,
 }
@@ -27,7 +27,7 @@ export const engineConfig = (tilesFile: string): ValhallaConfig => ({
     // An archive is mapped into memory and shared. From a folder, each thread would read and keep its own copies.
     mjolnir: { tile_extract: tilesFile },
     loki: {
-        actions: ['route', 'trace_attributes'],
+        actions: ['route', 'trace_attributes', 'locate', 'tile'],
         use_connectivity: false,
         service_defaults: {
             radius: 0,
@@ -37,7 +37,7 @@ export const engineConfig = (tilesFile: string): ValhallaConfig => ({
             street_side_tolerance: 5,
             street_side_max_distance: 1000,
             heading_tolerance: 60,
-            mvt_min_zoom_road_class: [7, 7, 8, 11, 11, 12, 13, 14],
+            mvt_min_zoom_road_class: [7, 7, 8, 10, 11, 12, 13, 30],
             mvt_cache_min_zoom: 11,
             mvt_max_age: '0',
         },
@@ -79,11 +79,11 @@ export const engineConfig = (tilesFile: string): ValhallaConfig => ({
             max_alternates_shape: 0,
         },
         status: { allow_verbose: false },
-        max_exclude_locations: MAX_AVOIDED_PLACES,
+        max_exclude_locations: 1_000_000,
         max_reachability: 100,
-        max_radius: 200,
+        max_radius: 5000,
         max_timedep_distance: 0,
-        max_alternates: 0,
+        max_alternates: MAX_ROUTE_OPTIONS,
         max_exclude_polygons_length: 0,
         max_exclude_polygons_vertices: 0,
         min_linear_cost_factor: 1,

@@ -9,6 +9,8 @@ export interface RouteEdge {
     kind: 'motorway' | 'ramp' | 'other'
     /** Two motorways can share a carriageway. */
     roadIds: readonly string[]
+    /** The road's number as signed, or else its name. A ramp has none. */
+    sign?: string | undefined
 }
 
 /** From one point of a trip to the next. */
@@ -38,8 +40,14 @@ export const joinLegs = (legs: readonly RouteLeg[]): Route => {
     let offset = 0
     for (const { path, edges, durationS } of legs) {
         route.legStarts.push(offset)
-        for (const { firstVertex, startS, kind, roadIds } of edges) {
-            route.edges.push({ firstVertex: firstVertex + offset, startS: startS + route.durationS, kind, roadIds })
+        for (const { firstVertex, startS, kind, roadIds, sign } of edges) {
+            route.edges.push({
+                firstVertex: firstVertex + offset,
+                startS: startS + route.durationS,
+                kind,
+                roadIds,
+                sign,
+            })
         }
         offset += path.lats.length
         route.durationS += durationS

@@ -1,51 +1,35 @@
-import type { LatLon, Path } from '@motorway-traffic/shared'
-import { Actor } from '@valhallajs/valhallajs'
-import PQueue from 'p-queue'
+import type { LatLon } from '@motorway-traffic/shared'
 
-import { engineConfig } from './engine-config.ts'
+import type { Caller } from '../../../common/caller.ts'
+
+import { type Engine, openEngine } from './engine.ts'
 import { findFault, type PointFault } from './find-fault.ts'
-import { findLegs, toLocation } from './find-legs.ts'
-import { joinLegs, joinPaths, type Route } from './route.ts'
-import { decodeShape } from './shape.ts'
+import { findLeg, type FoundLeg, type LegQuery } from './find-leg.ts'
+import { joinLegs, type Route } from './route.ts'
 import { traceLeg } from './trace-leg.ts'
 
-// libuv's pool is first come, first served. Handed every waiting search, it would run them all before any trace,
-// and then stand idle while their results are matched. It gets one for each of its threads.
-const SEARCHES_AT_ONCE = Number(process.env.UV_THREADPOOL_SIZE ?? 4)
-
-/** The path comes first, so that it can be worked on while the engine looks up the edges. */
-interface FoundRoute {
-    path: Path
-    hasFerry: boolean
-    hasTimedBans: boolean
-    traced: Promise<Route>
-}
-
 export interface Router {
-    /** Null when the points are not connected, or only through the places to avoid. */
-    route: (points: readonly LatLon[], avoid?: readonly LatLon[]) => Promise<FoundRoute | null>
-    /** Says which point kept `route` from finding a way. */
-    findFault: (points: readonly LatLon[]) => Promise<PointFault>
+    /** The best way first. Empty when the points are not connected, or only through the places to avoid. */
+    findLeg: (leg: LegQuery, caller: Caller) => Promise<FoundLeg[]>
+    /** Looks up the roads, and the times at this top speed. */
+    trace: (legs: readonly FoundLeg[], topSpeedKmh: number | undefined, caller: Caller) => Promise<Route>
+    /** Says which point kept a leg from being found. Null if none did. */
+    findFault: (points: readonly LatLon[], caller: Caller) => Promise<PointFault | null>
+    engineFor: (caller: Caller) => Engine
 }
 
 export const openRouter = (tilesFile: string): Router => {
-    const engine = new Actor(engineConfig(tilesFile))
-    const searches = new PQueue({ concurrency: SEARCHES_AT_ONCE })
+    const engineFor = openEngine(tilesFile)
     return {
-        route: async (points, avoid) => {
-            const found = await searches.add(() => findLegs(engine, points.map(toLocation), avoid), {
-                throwOnTimeout: true,
+        findLeg: (leg, caller) => findLeg(engineFor(caller), leg),
+        trace: async (legs, topSpeedKmh, caller) => {
+            const traced = legs.map(async ({ shape, durationS }) => {
+                const leg = await traceLeg(engineFor(caller), shape, topSpeedKmh)
+                return topSpeedKmh === undefined ? { ...leg, durationS } : leg
             })
-            if (found === null) return null
-            const legs = found.map(({ shape, summary }) => ({ shape: decodeShape(shape), durationS: summary.time }))
-            const traced = legs.map(async ({ shape, durationS }) => ({ ...(await traceLeg(engine, shape)), durationS }))
-            return {
-                hasFerry: found.some(({ summary }) => summary.has_ferry),
-                hasTimedBans: found.some(({ summary }) => summary.has_time_restrictions),
-                path: joinPaths(legs.map(({ shape }) => shape.path)),
-                traced: Promise.all(traced).then(joinLegs),
-            }
+            return joinLegs(await Promise.all(traced))
         },
-        findFault: (points) => findFault(engine, points.map(toLocation)),
+        findFault: (points, caller) => findFault(engineFor(caller), points),
+        engineFor,
     }
 }

@@ -64,16 +64,26 @@ const readNodeField = (tag: number, node: TracedNode, reader: PbfReader): void =
 const NO_ROADS: readonly string[] = []
 
 // The neighbours write theirs without the space, and Austria's A12 is not ours.
-const motorwaysNamed = new LRUCache<string, readonly string[]>({
-    max: 1000,
-    memoMethod: (names) => names.split(';').flatMap((name) => (name.startsWith('A ') ? (toRoadId(name) ?? []) : [])),
+const motorwaysAmong = (names: readonly string[]): string[] =>
+    names.flatMap((name) => (name.startsWith('A ') ? (toRoadId(name) ?? []) : []))
+
+// European numbers are on few signs.
+const ROAD_NUMBER = /^(?!E ?\d)[A-Z][a-zA-Z]? ?\d/
+
+const roadsNamed = new LRUCache<string, Pick<RouteEdge, 'roadIds' | 'sign'>>({
+    max: 5000,
+    memoMethod: (joined) => {
+        const names = joined === '' ? [] : joined.split(';')
+        return { roadIds: motorwaysAmong(names), sign: names.find((name) => ROAD_NUMBER.test(name)) ?? names[0] }
+    },
 })
 
 const toRouteEdge = ({ names, roadClass, use, firstVertex }: TracedEdge, startS: number): RouteEdge => {
-    if (RAMP_USES.includes(use)) return { firstVertex, startS, kind: 'ramp', roadIds: NO_ROADS }
+    if (RAMP_USES.includes(use)) return { firstVertex, startS, kind: 'ramp', roadIds: NO_ROADS, sign: undefined }
+    const { roadIds, sign } = roadsNamed.memo(names.join(';'))
     // District roads round Augsburg are numbered "A 1" too.
-    if (roadClass > TRUNK_CLASS) return { firstVertex, startS, kind: 'other', roadIds: NO_ROADS }
-    return { firstVertex, startS, kind: 'motorway', roadIds: motorwaysNamed.memo(names.join(';')) }
+    if (roadClass > TRUNK_CLASS) return { firstVertex, startS, kind: 'other', roadIds: NO_ROADS, sign }
+    return { firstVertex, startS, kind: 'motorway', roadIds, sign }
 }
 
 const readLegField = (tag: number, leg: TracedLeg, reader: PbfReader): void => {

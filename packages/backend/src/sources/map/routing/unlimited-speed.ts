@@ -1,8 +1,7 @@
 import { readdir, readFile, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
 
-/** What the law advises where there is no limit. */
-const ADVISORY_KMH = 130
+import { ADVISORY_KMH } from './costing.ts'
 
 // Byte offsets in graphtileheader.h, directededge.h and edgeinfo.h. Valhalla keeps them within a major version.
 const HEADER = { size: 272, counts: 40, transitionCount: 48, edgeInfoStart: 104 }

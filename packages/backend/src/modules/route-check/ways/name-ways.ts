@@ -1,0 +1,44 @@
+import { positionAt } from '@motorway-traffic/shared'
+
+import { leastBy } from '../../../common/collections.ts'
+import type { NearbyPlaces } from '../../../sources/map/places/nearby.ts'
+import type { PlannedRoute } from '../route-planner.ts'
+
+import { differencesOf, lengthM } from './differences.ts'
+import { metresBySign } from './signs.ts'
+
+const WHOLE = { startM: 0, endM: Infinity }
+const MIN_OWN_M = 1000
+const SECOND_NAME_SHARE = 0.4
+const MOTORWAY_WEIGHT = 3
+
+/** The one or two roads of which it drives the most that no other way does, in driving order. */
+const ownRoads = (route: PlannedRoute, others: readonly PlannedRoute[]): string[] => {
+    const othersM = others.map(({ signs }) => metresBySign(signs, WHOLE))
+    const roads = [...metresBySign(route.signs, WHOLE)].flatMap(([sign, drivenM]) => {
+        const ownM = drivenM - Math.max(0, ...othersM.map((metres) => metres.get(sign) ?? 0))
+        return ownM < MIN_OWN_M ? [] : { sign, weight: ownM * (sign.startsWith('A ') ? MOTORWAY_WEIGHT : 1) }
+    })
+    const [first = 0, second = 0] = roads.map(({ weight }) => weight).sort((a, b) => b - a)
+    const least = Math.max(second, SECOND_NAME_SHARE * first)
+    return roads.flatMap(({ sign, weight }) => (weight >= least ? sign : [])).slice(0, 2)
+}
+
+const ownTown = (
+    { line: { track } }: PlannedRoute,
+    others: readonly PlannedRoute[],
+    places: NearbyPlaces
+): string[] => {
+    const differences = others.flatMap(
+        ({ line }) => leastBy(differencesOf(track, line.track), (each) => -lengthM(each)) ?? []
+    )
+    const { startM, endM } = leastBy(differences, lengthM) ?? { startM: 0, endM: track.lengthM }
+    const town = places.townNear(positionAt(track, (startM + endM) / 2))
+    return town === null ? [] : [town.label]
+}
+
+/** What follows "via". */
+export const nameWay = (route: PlannedRoute, others: readonly PlannedRoute[], places: NearbyPlaces): string[] => {
+    const roads = ownRoads(route, others)
+    return roads.length > 0 ? roads : ownTown(route, others, places)
+}
