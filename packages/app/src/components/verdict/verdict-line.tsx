@@ -1,51 +1,57 @@
-import type { RouteCheckAnswer } from '@motorway-traffic/shared'
-import ChevronRight from 'lucide-react-native/icons/chevron-right'
-import type { ReactElement } from 'react'
+import type { RouteCheckAnswer, RouteItem, RouteReport } from '@motorway-traffic/shared'
+import Info from 'lucide-react-native/icons/info'
+import { type ReactElement, useState } from 'react'
+import { useTranslation } from 'react-i18next'
 
+import { joinFacts } from '../../lib/format'
 import { Disc } from '../ui/disc'
-import { Glyph } from '../ui/glyph'
+import { IconButton } from '../ui/icon-button'
 import { Box, Text } from '../ui/primitives'
 import { Tappable } from '../ui/tappable'
 
-import { verdictCaveats } from './verdict-caveats'
+import { tripStatements } from './trip-statements'
+import { VerdictDetails } from './verdict-details'
 import { verdictLook } from './verdict-look'
-import { verdictStatements } from './verdict-sentence'
-
-const ROW = { flexDirection: 'row', alignItems: 'center', gap: 's' } as const
 
 interface VerdictLineProps {
     answer: RouteCheckAnswer
-    /** Opens the report that it names. */
-    onPress?: () => void
+    /** The closures that this way goes round. */
+    avoids?: readonly RouteReport[]
+    onOpen: (entry: RouteItem) => void
 }
 
-export const VerdictLine = ({ answer, onPress }: VerdictLineProps): ReactElement => {
-    const { verdict } = answer
-    const [worst, ...others] = verdictStatements(verdict, Date.parse(answer.departAt))
-    const words = (
-        <>
-            <Disc {...verdictLook(verdict)} />
-            <Box flex={1} paddingLeft="xs">
-                <Text variant="heading">{worst}</Text>
-                {others.map((statement) => (
-                    <Text key={statement} variant="detail" color="text">
-                        {statement}
-                    </Text>
-                ))}
-            </Box>
-        </>
-    )
+/** The worst thing in full and the others in a few words. A tap opens the report that it names. */
+export const VerdictLine = ({ answer, avoids = [], onOpen }: VerdictLineProps): ReactElement => {
+    const { t } = useTranslation('verdict')
+    const [detailed, setDetailed] = useState(false)
+    const statements = tripStatements(answer, avoids)
+    const [{ title, detail, about }, ...others] = statements
+    const named = answer.items.find(({ item, alongM }) => item.id === about?.id && alongM === about.alongM)
     return (
-        <Box gap="xs" role="status" aria-live="polite" testID={`verdict-${verdict.level}`}>
-            {onPress === undefined ? (
-                <Box {...ROW}>{words}</Box>
-            ) : (
-                <Tappable {...ROW} onPress={onPress}>
-                    {words}
-                    <Glyph icon={ChevronRight} color="textQuiet" size="small" />
+        <Box flexDirection="row" alignItems="flex-start">
+            <Box flex={1} role="status" aria-live="polite" testID={`verdict-${answer.verdict.level}`}>
+                <Tappable
+                    flexDirection="row"
+                    alignItems="center"
+                    gap="s"
+                    onPress={() => (named === undefined ? setDetailed(true) : onOpen(named))}
+                >
+                    <Disc {...verdictLook(answer.verdict)} />
+                    <Box flex={1}>
+                        <Text variant="heading">{title}</Text>
+                        {detail !== '' && <Text variant="detail">{detail}</Text>}
+                        {others.length > 0 && (
+                            <Text variant="detail" color="text">
+                                {joinFacts(...others.map((other) => other.title))}
+                            </Text>
+                        )}
+                    </Box>
                 </Tappable>
+            </Box>
+            <IconButton quiet icon={Info} label={t('details')} alignItems="flex-end" onPress={() => setDetailed(true)} />
+            {detailed && (
+                <VerdictDetails answer={answer} statements={statements} onOpen={onOpen} onClose={() => setDetailed(false)} />
             )}
-            <Text variant="caption">{verdictCaveats(answer)}</Text>
         </Box>
     )
 }

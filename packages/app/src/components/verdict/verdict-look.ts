@@ -16,8 +16,9 @@ const LEVEL_LOOKS: Record<VerdictLevel, DiscLook> = {
 }
 
 /** The look of the sentence's first statement, so a narrowly missed closure is never green. */
-export const verdictLook = ({ level, closeCall, vehicleLimits }: Verdict): DiscLook => {
-    if (level !== 'clear' && level !== 'restricted') return LEVEL_LOOKS[level]
+export const verdictLook = ({ level, closeCall, drivingBan, vehicleLimits }: Verdict): DiscLook => {
+    if (level === 'closed' || level === 'unknown') return LEVEL_LOOKS[level]
     if (closeCall !== null) return { ...LEVEL_LOOKS.restricted, icon: ClockAlert }
-    return vehicleLimits.length > 0 ? { ...LEVEL_LOOKS.restricted, icon: Truck } : LEVEL_LOOKS[level]
+    const isAboutVehicle = drivingBan !== null || (level !== 'delayed' && vehicleLimits.length > 0)
+    return isAboutVehicle ? { ...LEVEL_LOOKS.restricted, icon: Truck } : LEVEL_LOOKS[level]
 }

@@ -1,0 +1,101 @@
+import {
+    DAY_MS,
+    departureToArriveBy,
+    MAX_DEPARTURE_DAYS,
+    MINUTE_MS,
+    type RouteCheckAnswer,
+} from '@motorway-traffic/shared'
+import { type ReactElement, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { joinFacts } from '../../lib/format'
+import { Button } from '../ui/button'
+import { Dialog } from '../ui/dialog'
+import { Disc } from '../ui/disc'
+import { ErrorText } from '../ui/error-text'
+import { Box, Text } from '../ui/primitives'
+import { SegmentedControl } from '../ui/segmented-control'
+import { verdictLook } from '../verdict/verdict-look'
+import { verdictHeadline } from '../verdict/verdict-sentence'
+
+import { OutlookChart } from './outlook-chart'
+import { TimeSteppers } from './time-steppers'
+import { arrivalOf, type DepartureProps, leavingText, toDepartAt } from './trip-times'
+import { quarterAfter } from './wall-clock'
+
+const MODES = ['leave', 'arrive'] as const
+
+/** The time that the user asks for, which may be one that cannot be had. */
+interface Wish {
+    mode: (typeof MODES)[number]
+    atMs: number
+    problem?: 'past' | 'tooFar' | 'tooLate'
+}
+
+interface DepartureDialogProps extends DepartureProps {
+    departAt: string | null
+    answer: RouteCheckAnswer | undefined
+    onClose: () => void
+}
+
+/** Each choice takes effect at once, and its verdict shows below the outlook. */
+export const DepartureDialog = ({ departAt, answer, nowMs, onChange, onClose }: DepartureDialogProps): ReactElement => {
+    const { t } = useTranslation('departure')
+    const departMs = departAt === null ? nowMs : Math.max(nowMs, Date.parse(departAt))
+    const lastMs = nowMs + MAX_DEPARTURE_DAYS * DAY_MS
+    const [wish, setWish] = useState<Wish>({ mode: 'leave', atMs: departMs })
+
+    const choose = (mode: Wish['mode'], atMs: number): void => {
+        const wantedMs = mode === 'arrive' && answer !== undefined ? departureToArriveBy(answer, nowMs, atMs) : atMs
+        if (wantedMs === undefined) setWish({ mode, atMs, problem: 'tooLate' })
+        else if (wantedMs <= nowMs - MINUTE_MS) setWish({ mode, atMs, problem: 'past' })
+        else setWish({ mode, atMs, problem: atMs > lastMs && quarterAfter(wantedMs) > lastMs ? 'tooFar' : undefined })
+        onChange(toDepartAt(Math.min(wantedMs ?? nowMs, lastMs), nowMs))
+    }
+    const arrival = answer === undefined ? '' : arrivalOf(answer)
+
+    return (
+        <Dialog title={t('title')} onClose={onClose}>
+            {answer !== undefined && (
+                <>
+                    <OutlookChart
+                        answer={answer}
+                        nowMs={nowMs}
+                        onPick={(atMs) => choose('leave', Math.min(Math.max(atMs, nowMs), lastMs))}
+                    />
+                    <Box flexDirection="row" alignItems="center" gap="s" role="status" aria-live="polite">
+                        <Disc {...verdictLook(answer.verdict)} />
+                        <Box flex={1}>
+                            <Text variant="detailStrong">{verdictHeadline(answer.verdict, departMs)}</Text>
+                            <Text variant="detail">
+                                {joinFacts(leavingText(departAt, nowMs), t('arrive', { time: arrival }))}
+                            </Text>
+                        </Box>
+                    </Box>
+                    <SegmentedControl
+                        label={t('modes')}
+                        options={MODES.map((value) => ({ value, label: t(`mode.${value}`) }))}
+                        value={wish.mode}
+                        onChange={(mode) =>
+                            setWish({ mode, atMs: mode === 'leave' ? departMs : Date.parse(answer.verdict.arriveAt) })
+                        }
+                    />
+                </>
+            )}
+            <TimeSteppers atMs={wish.atMs} onChange={(atMs) => choose(wish.mode, atMs)} />
+            {wish.problem !== undefined && <ErrorText>{t(wish.problem, { time: arrival })}</ErrorText>}
+            <Box flexDirection="row" flexWrap="wrap" gap="s">
+                <Button
+                    look="outlined"
+                    flexGrow={1}
+                    label={t('now')}
+                    onPress={() => {
+                        onChange(null)
+                        onClose()
+                    }}
+                />
+                <Button flexGrow={1} label={t('done')} onPress={onClose} />
+            </Box>
+        </Dialog>
+    )
+}

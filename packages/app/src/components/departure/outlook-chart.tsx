@@ -1,0 +1,73 @@
+import {
+    DAY_MS,
+    DEPARTURE_STATES,
+    MAX_DEPARTURE_DAYS,
+    outlookOf,
+    type RouteCheckAnswer,
+    WORKS_HORIZON_MS,
+} from '@motorway-traffic/shared'
+import { type ReactElement, useMemo } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { maxTextGrowth, sizes } from '../../theme'
+import { Box, Text } from '../ui/primitives'
+
+import { midnightsOf, outlookDays } from './outlook-days'
+import { OutlookWeek } from './outlook-week'
+import { StateBar } from './state-bar'
+
+const AXIS_HOURS = ['00', '06', '12', '18']
+
+interface OutlookChartProps {
+    answer: RouteCheckAnswer
+    nowMs: number
+    onPick: (departMs: number) => void
+}
+
+/** The route's next 14 days at a glance, by time of departure. */
+export const OutlookChart = ({ answer, nowMs, onPick }: OutlookChartProps): ReactElement => {
+    const { t } = useTranslation('departure')
+    const midnights = useMemo(() => midnightsOf(nowMs, nowMs + MAX_DEPARTURE_DAYS * DAY_MS), [nowMs])
+    // Another departure gives another answer with the same outlook, and then no bar needs drawing again.
+    const written = JSON.stringify(outlookOf(answer, nowMs))
+    const days = useMemo(() => outlookDays(JSON.parse(written) as ReturnType<typeof outlookOf>, midnights), [written, midnights])
+    const sureDays = days.filter(({ startMs }) => startMs <= nowMs + WORKS_HORIZON_MS).length
+    const week = { nowMs, departMs: Date.parse(answer.departAt), onPick }
+    const shown = DEPARTURE_STATES.filter((state) => days.some(({ parts }) => parts.some((part) => part.state === state)))
+    const { unchecked, noMotorway } = answer.verdict
+    return (
+        <Box gap="xs">
+            {(unchecked.length > 0 || noMotorway) && (
+                <Text variant="caption" color="works">
+                    {t('unchecked')}
+                </Text>
+            )}
+            <Box aria-hidden flexDirection="row" style={{ marginLeft: sizes.outlook.label }}>
+                {AXIS_HOURS.map((hour) => (
+                    <Box key={hour} flex={1} paddingLeft="xs" borderLeftWidth={sizes.hairline} borderColor="outline">
+                        <Text variant="caption" maxFontSizeMultiplier={maxTextGrowth.underGlyph}>
+                            {hour}:00
+                        </Text>
+                    </Box>
+                ))}
+            </Box>
+            <OutlookWeek {...week} days={days.slice(0, sureDays)} label={t('thisWeek')} />
+            <Text variant="caption" aria-hidden>
+                {t('lessCertain')}
+            </Text>
+            <OutlookWeek {...week} days={days.slice(sureDays)} label={t('lessCertain')} />
+            <Box aria-hidden flexDirection="row" flexWrap="wrap" columnGap="m">
+                {shown.map((state) => (
+                    <Box key={state} flexDirection="row" alignItems="center" gap="xs">
+                        <Box width={sizes.outlook.swatch} height={sizes.outlook.swatch} backgroundColor="recessed">
+                            <StateBar state={state} />
+                        </Box>
+                        <Text variant="caption" color="textSoft">
+                            {t(`state.${state}`)}
+                        </Text>
+                    </Box>
+                ))}
+            </Box>
+        </Box>
+    )
+}

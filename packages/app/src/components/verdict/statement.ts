@@ -1,0 +1,19 @@
+import type { Mention } from '@motorway-traffic/shared'
+
+/** One thing that the verdict says. Its title stands alone, and its detail continues the sentence. */
+export interface Statement {
+    title: string
+    detail: string
+    sentence: string
+    /** The report that it is about. */
+    about?: Pick<Mention, 'id' | 'alongM'>
+}
+
+const capitalised = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1)
+
+export const statement = (title: string, detail = '', about?: Mention, joint = ', '): Statement => ({
+    title: capitalised(title),
+    detail,
+    sentence: capitalised(detail === '' ? title : title + joint + detail),
+    about,
+})
