@@ -2,7 +2,7 @@ import { describe, expect, test } from 'vitest'
 
 import { judgeAgain, MINUTE_MS } from '../src/index.ts'
 
-import { CLOSURE, during, freshSections, inMinutes, JAM, judge, NOW_MS, onRoute } from './invented-trip.ts'
+import { CLOSURE, during, inMinutes, JAM, judge, NOW_MS, onRoute } from './invented-trip.ts'
 
 const judged = (entry, options) => judge([entry], options).items[0]
 
@@ -40,9 +40,10 @@ describe('a report on our way', () => {
 
 describe('a later departure', () => {
     test.each([
-        ['jam', 120, 'affects'],
-        ['jam', 121, 'other-time'],
-        ['hazard', 121, 'other-time'],
+        ['jam', 354, 'affects'],
+        ['jam', 356, 'other-time'],
+        ['accident', 356, 'other-time'],
+        ['hazard', 356, 'other-time'],
         ['works', 5000, 'affects'],
         ['other', 5000, 'affects'],
     ])('a %s warning with no end, leaving in %i minutes: %s', (subtype, leaveIn, relevance) => {
@@ -84,22 +85,22 @@ describe('judging an earlier answer again', () => {
         onRoute(10, 12, { ...JAM, delayS: 300 }),
         onRoute(20, 21, { ...CLOSURE, ...during([600, 900]) }),
     ]
-    const answerOn = (placed) => ({
-        route: { roads: ['A7'], durationS: 3600 },
-        departAt: inMinutes(0),
-        sections: freshSections,
-        ...judge(placed),
-    })
 
     test("drops what has ended and the morning's jam, and brings tonight's closure forward", () => {
-        const evening = judgeAgain(answerOn(entries), NOW_MS + 600 * MINUTE_MS)
+        const evening = judgeAgain(judge(entries, { minutes: 60 }), NOW_MS + 600 * MINUTE_MS)
         expect(evening.items.map(({ relevance }) => relevance)).toEqual(['other-time', 'affects'])
         expect(evening).toMatchObject({ departAt: inMinutes(600), route: { durationTrafficS: 3600 } })
         expect(evening.verdict.level).toBe('closed')
     })
 
+    test('gives any other departure as if it had been asked for', () => {
+        const later = judgeAgain(judge(entries), NOW_MS, NOW_MS + 590 * MINUTE_MS)
+        expect(later).toEqual(judge(entries, { leaveIn: 590 }))
+        expect(judgeAgain(later, NOW_MS, NOW_MS)).toEqual(judge(entries))
+    })
+
     test('turns an old clear into unknown', () => {
-        expect(judgeAgain(answerOn([]), NOW_MS + 15 * MINUTE_MS).verdict.level).toBe('clear')
-        expect(judgeAgain(answerOn([]), NOW_MS + 16 * MINUTE_MS).verdict.level).toBe('unknown')
+        expect(judgeAgain(judge([]), NOW_MS + 15 * MINUTE_MS).verdict.level).toBe('clear')
+        expect(judgeAgain(judge([]), NOW_MS + 16 * MINUTE_MS).verdict.level).toBe('unknown')
     })
 })

@@ -1,7 +1,7 @@
 import { withDefaults } from '../contract/vehicle.ts'
 import type { DrivingBan } from '../contract/verdict.ts'
 
-import { fromBerlinTime, toBerlinTime } from './berlin-time.ts'
+import { fromBerlinTime } from './berlin-time.ts'
 import { DAY_MS } from './durations.ts'
 import type { TripContext } from './trip-context.ts'
 
@@ -48,12 +48,21 @@ const banOn = (date: Date): DrivingBan[] => {
     return [{ kind, startAt: at(HOURS[kind][0]), endAt: at(HOURS[kind][1]) }]
 }
 
+// Asking the time zone is slow, and every departure of a truck asks for the same few days.
+const bansByDay = new Map<number, DrivingBan[]>()
+
+const bansOnDay = (day: number): DrivingBan[] => {
+    const bans = bansByDay.get(day) ?? banOn(new Date(day * DAY_MS))
+    bansByDay.set(day, bans)
+    return bans
+}
+
 /** The bans for this vehicle that are in force at some time between the two instants. */
 export const drivingBans = (fromMs: number, toMs: number, vehicle: TripContext['vehicle']): DrivingBan[] => {
     if (vehicle?.kind !== 'truck' || (withDefaults(vehicle).weightT ?? 0) <= HEAVY_TRUCK_T) return []
-    const { year, month, day } = toBerlinTime(fromMs)
-    const days = Math.ceil((toMs - fromMs) / DAY_MS) + 2
-    return Array.from({ length: days }, (_, ahead) => new Date(Date.UTC(year, month - 1, day + ahead)))
-        .flatMap(banOn)
+    // A ban ends on its own date in UTC, but may begin on the one before.
+    const [firstDay, lastDay] = [Math.floor(fromMs / DAY_MS), Math.floor(toMs / DAY_MS) + 1]
+    return Array.from({ length: lastDay - firstDay + 1 }, (_, ahead) => firstDay + ahead)
+        .flatMap(bansOnDay)
         .filter(({ startAt, endAt }) => Date.parse(startAt) < toMs && Date.parse(endAt) > fromMs)
 }

@@ -35,7 +35,7 @@ export const hasLowLimit = ({ speedLimitKmh }: Pick<Report, 'speedLimitKmh'>): b
 
 /** The stated width is that of all open lanes together. */
 export const hasNarrowLanes = (report: Report): boolean =>
-    report.maxWidthM !== null && report.maxWidthM <= NARROW_LANE_M * (lanesOf(report)?.open ?? 1)
+    report.maxWidthM !== null && report.maxWidthM < NARROW_LANE_M * (lanesOf(report)?.open ?? 1)
 
 /** Short-term works that are filed over a long stretch are somewhere on it, not all along it. */
 export const movesAlong = ({ subtype, lengthM }: Report): boolean =>

@@ -10,7 +10,11 @@ import { shortMoment, weekdayAndClock } from '../verdict/short-moment'
 import { type DepartureProps, toDepartAt } from './trip-times'
 
 /** Buttons for the nearest departures that get through, when this one does not or only just. */
-export const DepartureOffers = ({ answer, nowMs, onChange }: DepartureProps & { answer: RouteCheckAnswer }): ReactElement[] => {
+export const DepartureOffers = ({
+    answer,
+    nowMs,
+    onChange,
+}: DepartureProps & { answer: RouteCheckAnswer }): ReactElement[] => {
     const { t } = useTranslation('departure')
     const { level, closeCall } = answer.verdict
     if (level !== 'closed' && closeCall?.closes !== true) return []

@@ -1,18 +1,16 @@
 import {
-    DAY_MS,
     DEPARTURE_STATES,
-    MAX_DEPARTURE_DAYS,
     outlookOf,
     type RouteCheckAnswer,
     WORKS_HORIZON_MS,
 } from '@motorway-traffic/shared'
-import { type ReactElement, useMemo } from 'react'
+import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { maxTextGrowth, sizes } from '../../theme'
 import { Box, Text } from '../ui/primitives'
 
-import { midnightsOf, outlookDays } from './outlook-days'
+import { outlookDays } from './outlook-days'
 import { OutlookWeek } from './outlook-week'
 import { StateBar } from './state-bar'
 
@@ -24,16 +22,16 @@ interface OutlookChartProps {
     onPick: (departMs: number) => void
 }
 
-/** The route's next 14 days at a glance, by time of departure. */
+/** The route's next 14 days at a glance, by time of departure. Give it a new `key` when the data or the time change. */
 export const OutlookChart = ({ answer, nowMs, onPick }: OutlookChartProps): ReactElement => {
     const { t } = useTranslation('departure')
-    const midnights = useMemo(() => midnightsOf(nowMs, nowMs + MAX_DEPARTURE_DAYS * DAY_MS), [nowMs])
     // Another departure gives another answer with the same outlook, and then no bar needs drawing again.
-    const written = JSON.stringify(outlookOf(answer, nowMs))
-    const days = useMemo(() => outlookDays(JSON.parse(written) as ReturnType<typeof outlookOf>, midnights), [written, midnights])
+    const [days] = useState(() => outlookDays(outlookOf(answer, nowMs)))
     const sureDays = days.filter(({ startMs }) => startMs <= nowMs + WORKS_HORIZON_MS).length
     const week = { nowMs, departMs: Date.parse(answer.departAt), onPick }
-    const shown = DEPARTURE_STATES.filter((state) => days.some(({ parts }) => parts.some((part) => part.state === state)))
+    const shown = DEPARTURE_STATES.filter((state) =>
+        days.some(({ parts }) => parts.some((part) => part.state === state))
+    )
     const { unchecked, noMotorway } = answer.verdict
     return (
         <Box gap="xs">

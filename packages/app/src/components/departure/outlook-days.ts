@@ -26,7 +26,7 @@ export interface OutlookDay extends Span {
 }
 
 /** The midnights from today's to the one that ends the last day of the outlook. */
-export const midnightsOf = (nowMs: number, lastMs: number): number[] => {
+const midnightsOf = (nowMs: number, lastMs: number): number[] => {
     const today = toBerlinTime(nowMs)
     const midnights: number[] = []
     while ((midnights.at(-1) ?? nowMs) <= lastMs)
@@ -34,8 +34,9 @@ export const midnightsOf = (nowMs: number, lastMs: number): number[] => {
     return midnights
 }
 
-export const outlookDays = (outlook: readonly OutlookRun[], midnights: readonly number[]): OutlookDay[] =>
-    midnights.slice(0, -1).map((startMs, index) => {
+export const outlookDays = (outlook: readonly OutlookRun[]): OutlookDay[] => {
+const midnights = midnightsOf(outlook[0]?.firstMs ?? 0, outlook.at(-1)?.lastMs ?? 0)
+return midnights.slice(0, -1).map((startMs, index) => {
         const endMs = midnights[index + 1] ?? startMs
         const parts = outlook
             .map(({ state, firstMs, lastMs }, run) => ({
@@ -47,6 +48,7 @@ export const outlookDays = (outlook: readonly OutlookRun[], midnights: readonly 
         // Berlin's noon is on the same date in UTC.
         return { startMs, endMs, parts, dayOfMonth: new Date(startMs + DAY_MS / 2).getUTCDate() }
     })
+}
 
 /** Where the clock stands, from 0 to 1. Only the two days on which it changes need the time zone. */
 export const shareOfDay = ({ startMs, endMs }: Span, atMs: number): number => {

@@ -18,7 +18,7 @@ interface DayRowProps {
     chosenMs: number | undefined
 }
 
-const DayRow = memo(function DayRow({ day, isToday, chosenMs }: DayRowProps): ReactElement {
+const DayBar = ({ day, isToday, chosenMs }: DayRowProps): ReactElement => {
     const { t } = useTranslation('departure')
     return (
         <Box accessible role="img" aria-label={spokenDay(day)} flexDirection="row" alignItems="center" height={row}>
@@ -39,7 +39,9 @@ const DayRow = memo(function DayRow({ day, isToday, chosenMs }: DayRowProps): Re
             </Box>
         </Box>
     )
-})
+}
+
+const DayRow = memo(DayBar)
 
 interface OutlookWeekProps {
     days: readonly OutlookDay[]

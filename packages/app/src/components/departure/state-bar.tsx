@@ -12,7 +12,12 @@ const SHAPES: Record<DepartureState, ViewStyle> = {
     narrowed: { height: '35%', backgroundColor: colors.works },
     banned: { height: '70%', borderWidth: sizes.hairline, borderStyle: 'dashed', borderColor: colors.textSoft },
     'close-call': { height: '100%', borderWidth: sizes.hairline, borderColor: colors.errorText },
-    closed: { height: '100%', borderWidth: sizes.hairline, borderColor: colors.errorText, backgroundColor: colors.closed },
+    closed: {
+        height: '100%',
+        borderWidth: sizes.hairline,
+        borderColor: colors.errorText,
+        backgroundColor: colors.closed,
+    },
 }
 
 export const percent = (share: number): DimensionValue => `${100 * share}%`
@@ -25,5 +30,7 @@ interface StateBarProps {
 }
 
 export const StateBar = ({ state, from = 0, to = 1 }: StateBarProps): ReactElement => (
-    <View style={[SHAPES[state], { position: 'absolute', bottom: 0, left: percent(from), width: percent(to - from) }]} />
+    <View
+        style={[SHAPES[state], { position: 'absolute', bottom: 0, left: percent(from), width: percent(to - from) }]}
+    />
 )

@@ -40,12 +40,20 @@ export const TimeSteppers = ({ atMs, onChange }: TimeSteppersProps): ReactElemen
         <Box>
             <Box flexDirection="row" flexWrap="wrap">
                 <Box {...STEPPER}>
-                    <IconButton icon={ChevronLeft} label={t('dayBefore')} onPress={() => onChange(daysLater(atMs, -1))} />
+                    <IconButton
+                        icon={ChevronLeft}
+                        label={t('dayBefore')}
+                        onPress={() => onChange(daysLater(atMs, -1))}
+                    />
                     <Box alignItems="center">
                         <Text variant="caption">{formatWeekday(atMs)}</Text>
                         <Text variant="detailStrong">{formatDayOfMonth(atMs)}</Text>
                     </Box>
-                    <IconButton icon={ChevronRight} label={t('dayAfter')} onPress={() => onChange(daysLater(atMs, 1))} />
+                    <IconButton
+                        icon={ChevronRight}
+                        label={t('dayAfter')}
+                        onPress={() => onChange(daysLater(atMs, 1))}
+                    />
                 </Box>
                 <Box {...STEPPER}>
                     <IconButton icon={Minus} label={t('earlier')} onPress={() => onChange(quarterBefore(atMs))} />

@@ -5,7 +5,9 @@ const CLOCK = /^([01]?\d|2[0-3])(?:[:.,\s]?([0-5]\d))?[:.,]?\s*(?:uhr|h)?$/i
 /** The instant on the day of `dayMs` that "16:15", "16.15", "1615" or "9" means in Germany. */
 export const atTypedClock = (dayMs: number, text: string): number | undefined => {
     const [, hour, minute = '0'] = CLOCK.exec(text.trim()) ?? []
-    return hour === undefined ? undefined : fromBerlinTime({ ...toBerlinTime(dayMs), hour: Number(hour), minute: Number(minute) })
+    return hour === undefined
+        ? undefined
+        : fromBerlinTime({ ...toBerlinTime(dayMs), hour: Number(hour), minute: Number(minute) })
 }
 
 /** The same time on the clock, also across a change of the clocks. */

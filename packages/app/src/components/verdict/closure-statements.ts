@@ -19,7 +19,9 @@ const subjectOf = ({ barrier, roadId, rampKind, maxWeightT, maxWidthM }: Mention
     if (barrier === 'ramp') return t(`verdict:ramp.${rampKind ?? 'unknown'}`)
     if (barrier === 'width' && maxWidthM !== null) return t('verdict:widthLimit', { width: formatNumber(maxWidthM) })
     if (maxWeightT === null) return t('verdict:truckBan')
-    return t(barrier === 'trucks' ? 'verdict:truckBanOver' : 'verdict:weightLimit', { weight: formatNumber(maxWeightT) })
+    return t(barrier === 'trucks' ? 'verdict:truckBanOver' : 'verdict:weightLimit', {
+        weight: formatNumber(maxWeightT),
+    })
 }
 
 const wordsFor = (mention: Mention): { what: string; where: string; context?: 'limit' } => ({
@@ -60,7 +62,12 @@ export const closeCallStatement = (call: Mention, referenceMs: number): Statemen
 }
 
 export const avoidedStatement = (closure: Mention, referenceMs: number): Statement =>
-    statement(t('verdict:avoided', { closure: closureHeadline(closure) }), untilOf(closure, referenceMs), undefined, ' ')
+    statement(
+        t('verdict:avoided', { closure: closureHeadline(closure) }),
+        untilOf(closure, referenceMs),
+        undefined,
+        ' '
+    )
 
 export const comingStatement = (closure: Mention, referenceMs: number): Statement => {
     const time = shortMoment(startMsOf(closure), referenceMs)

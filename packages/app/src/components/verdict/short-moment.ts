@@ -6,7 +6,8 @@ const WEEKDAY_SUFFICES_MS = 6 * DAY_MS
 const HOUR_MATTERS_MS = 30 * DAY_MS
 
 /** "Mon 05:00" */
-export const weekdayAndClock = (instantMs: number): string => `${formatWeekday(instantMs)}\u00A0${formatClock(instantMs)}`
+export const weekdayAndClock = (instantMs: number): string =>
+    `${formatWeekday(instantMs)}\u00A0${formatClock(instantMs)}`
 
 /** As few words as leave no doubt to someone who has `referenceMs` in mind. */
 export const shortMoment = (instantMs: number, referenceMs: number): string => {

@@ -1,5 +1,7 @@
 import type { Mention } from '@motorway-traffic/shared'
 
+import { capitalised } from '../../lib/format'
+
 /** One thing that the verdict says. Its title stands alone, and its detail continues the sentence. */
 export interface Statement {
     title: string
@@ -8,8 +10,6 @@ export interface Statement {
     /** The report that it is about. */
     about?: Pick<Mention, 'id' | 'alongM'>
 }
-
-const capitalised = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1)
 
 export const statement = (title: string, detail = '', about?: Mention, joint = ', '): Statement => ({
     title: capitalised(title),

@@ -21,7 +21,7 @@ export const warningStatement = ({ worst, delayS, delayIncomplete, jamCount }: V
 }
 
 const stretchOf = (works: Mention): string => {
-    const [from, to, ...more] = works.stretch?.split(' – ') ?? []
+    const [from = '', to, ...more] = works.stretch?.split(' – ') ?? []
     const isPair = to !== undefined && to !== from && more.length === 0
     return isPair ? t('verdict:between', { from, to }) : placeOf(works).trim()
 }

@@ -19,8 +19,8 @@ const firstBreakOf = (answer: RouteCheckAnswer, departMs: number): Statement[] =
     breakPlan(answer)
         .slice(0, 1)
         .map(({ dueMs, restAreas }) => {
-            const words = { time: shortMoment(dueMs, departMs), name: restAreas.at(-1)?.item.name }
-            return statement(t(words.name === undefined ? 'verdict:breakDue' : 'verdict:breakAt', words))
+            const words = { time: shortMoment(dueMs, departMs), name: restAreas.at(-1)?.item.name ?? '' }
+            return statement(t(words.name === '' ? 'verdict:breakDue' : 'verdict:breakAt', words))
         })
 
 /** A motorway that shuts within a day matters to whoever sets off late. */
@@ -28,10 +28,15 @@ const closingSoonOf = ({ items, vehicle }: RouteCheckAnswer, departMs: number): 
     comingUp(items, departMs)
         .filter(({ period }) => startMsOf(period) > departMs && startMsOf(period) < departMs + DAY_MS)
         .slice(0, 1)
-        .map(({ entry, period }) => comingStatement({ ...toMention(entry, { departMs, vehicle }), ...period }, departMs))
+        .map(({ entry, period }) =>
+            comingStatement({ ...toMention(entry, { departMs, vehicle }), ...period }, departMs)
+        )
 
 /** The verdict's statements, and what else changes this answer. `avoids` are the closures that the way goes round. */
-export const tripStatements = (answer: RouteCheckAnswer, avoids: readonly RouteReport[]): [Statement, ...Statement[]] => {
+export const tripStatements = (
+    answer: RouteCheckAnswer,
+    avoids: readonly RouteReport[]
+): [Statement, ...Statement[]] => {
     const { verdict, route, vehicle } = answer
     const departMs = Date.parse(answer.departAt)
     const [first, ...others] = verdictStatements(verdict, departMs)
@@ -44,5 +49,10 @@ export const tripStatements = (answer: RouteCheckAnswer, avoids: readonly RouteR
         ...(exceedsDailyDriving(answer) ? [statement(t('verdict:longDay'), t('verdict:longDayDetail'))] : []),
     ]
     if (verdict.level === 'closed' || verdict.closeCall !== null) return [first, ...more]
-    return [first, ...more, ...(more.length === 0 ? closingSoonOf(answer, departMs) : []), ...firstBreakOf(answer, departMs)]
+    return [
+        first,
+        ...more,
+        ...(more.length === 0 ? closingSoonOf(answer, departMs) : []),
+        ...firstBreakOf(answer, departMs),
+    ]
 }

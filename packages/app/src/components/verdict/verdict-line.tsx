@@ -17,11 +17,12 @@ interface VerdictLineProps {
     answer: RouteCheckAnswer
     /** The closures that this way goes round. */
     avoids?: readonly RouteReport[]
-    onOpen: (entry: RouteItem) => void
+    onOpen?: (entry: RouteItem) => void
+    onPress?: () => void
 }
 
 /** The worst thing in full and the others in a few words. A tap opens the report that it names. */
-export const VerdictLine = ({ answer, avoids = [], onOpen }: VerdictLineProps): ReactElement => {
+export const VerdictLine = ({ answer, avoids = [], onPress, onOpen = () => onPress?.() }: VerdictLineProps): ReactElement => {
     const { t } = useTranslation('verdict')
     const [detailed, setDetailed] = useState(false)
     const statements = tripStatements(answer, avoids)
@@ -48,9 +49,20 @@ export const VerdictLine = ({ answer, avoids = [], onOpen }: VerdictLineProps): 
                     </Box>
                 </Tappable>
             </Box>
-            <IconButton quiet icon={Info} label={t('details')} alignItems="flex-end" onPress={() => setDetailed(true)} />
+            <IconButton
+                quiet
+                icon={Info}
+                label={t('details')}
+                alignItems="flex-end"
+                onPress={() => setDetailed(true)}
+            />
             {detailed && (
-                <VerdictDetails answer={answer} statements={statements} onOpen={onOpen} onClose={() => setDetailed(false)} />
+                <VerdictDetails
+                    answer={answer}
+                    statements={statements}
+                    onOpen={onOpen}
+                    onClose={() => setDetailed(false)}
+                />
             )}
         </Box>
     )

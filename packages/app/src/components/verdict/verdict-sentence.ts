@@ -9,7 +9,8 @@ import { conflictStatement, warningStatement, worksStatement } from './traffic-s
 export { closureHeadline } from './closure-statements'
 
 const gapOf = ({ noMotorway, uncoveredRoads, unchecked, outdated }: Verdict): Statement | null => {
-    if (noMotorway) return uncoveredRoads.length > 0 ? null : statement(t('verdict:noMotorway'), t('verdict:notChecked'))
+    if (noMotorway)
+        return uncoveredRoads.length > 0 ? null : statement(t('verdict:noMotorway'), t('verdict:notChecked'))
     const [first, second, third] = unchecked.map((section) => t(`verdict:section.${section}`))
     if (first === undefined) return null
     const named = second === undefined ? first : t('verdict:both', { first, second })
