@@ -33,7 +33,16 @@ describe('roadworks', () => {
 
     test('are ranked by what they do', () => {
         const worstOf = (count) => judge(fromMildToWorst.slice(0, count + 1)).verdict.worstWorks?.alongM
-        expect(fromMildToWorst.map((_, count) => worstOf(count))).toEqual([undefined, 1000, 2000, 3000, 4000, 5000, 6000, 7000])
+        expect(fromMildToWorst.map((_, count) => worstOf(count))).toEqual([
+            undefined,
+            1000,
+            2000,
+            3000,
+            4000,
+            5000,
+            6000,
+            7000,
+        ])
     })
 
     test('cost nothing only if their lane plan says so and the vehicle fits', () => {
@@ -55,12 +64,19 @@ describe('what is met as one thing', () => {
 
     test('a jam that is reported twice, but not the next jam or an accident in it', () => {
         const entries = [jam(1, 9, 5), jam(2, 6, 8), onRoute(5, 5, { ...JAM, subtype: 'accident' }), jam(9, 12, 3)]
-        expect(grouped(entries)).toEqual([['2-6', 1, 2], ['5-5', 1, 1], ['9-12', 1, 1]])
+        expect(grouped(entries)).toEqual([
+            ['2-6', 1, 2],
+            ['5-5', 1, 1],
+            ['9-12', 1, 1],
+        ])
     })
 
     test("a project's parts, identical ones once, led by the worst", () => {
         const entries = [part(1, 2, '#^^|x'), part(2, 3, '#^^|x'), part(4, 5, '#x^|x'), part(90, 91, '#^^|x')]
-        expect(grouped(entries)).toEqual([['4-5', 2, 3], ['90-91', 1, 1]])
+        expect(grouped(entries)).toEqual([
+            ['4-5', 2, 3],
+            ['90-91', 1, 1],
+        ])
     })
 
     test('never a part that is idle with one that is in force', () => {

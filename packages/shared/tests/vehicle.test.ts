@@ -59,7 +59,9 @@ describe("a truck's breaks", () => {
     })
 
     test('are due sooner along the route behind a jam', () => {
-        expect(named(judge([jam(1, 2, 30), restArea(235), restArea(250)], { vehicle: TRUCK, minutes: 300 }))).toEqual([[235]])
+        expect(named(judge([jam(1, 2, 30), restArea(235), restArea(250)], { vehicle: TRUCK, minutes: 300 }))).toEqual([
+            [235],
+        ])
     })
 
     test('do not make up for over nine hours at the wheel', () => {

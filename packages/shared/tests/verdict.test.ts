@@ -29,7 +29,12 @@ describe('the level', () => {
         ['one of two motorways not covered', [], { roads: ['A7', 'A26'], uncoveredRoads: ['A26'] }, 'clear'],
         ['a carriageway shut by a warning', [onRoute(1, 2, { ...JAM, isBlocked: true })], {}, 'closed'],
         ['a shut exit that we pass', [onRoute(1, 2, { ...JAM, shut: ['exit'] })], {}, 'delayed'],
-        ['a shut exit that we take', [onRoute(1, 2, { ...JAM, shut: ['exit'] }, { takesShutRamp: true })], {}, 'closed'],
+        [
+            'a shut exit that we take',
+            [onRoute(1, 2, { ...JAM, shut: ['exit'] }, { takesShutRamp: true })],
+            {},
+            'closed',
+        ],
         ['shifted traffic', [shifted], {}, 'restricted'],
         ['failed chargers', [], { sections: { charging: FAILED } }, 'clear'],
     ])('with %s', (_, entries, options, level) => {

@@ -11,8 +11,6 @@ export const SECTION_OF_KIND: Record<ReportKind, ReportSection> = {
 export const isOnOurWay = ({ relevance }: Pick<Placement, 'relevance'>): boolean =>
     relevance === 'affects' || relevance === 'other-time'
 
-export const blocksTheWay = ({ subtype }: Pick<Report, 'subtype'>): boolean => subtype === 'full' || subtype === 'ramp'
-
 export const holdsUpTraffic = ({ subtype }: Pick<Report, 'subtype'>): boolean =>
     subtype === 'jam' || subtype === 'accident'
 

@@ -58,7 +58,8 @@ export const DepartureDialog = ({ departAt, answer, nowMs, onChange, onClose }: 
         <Dialog title={t('title')} onClose={onClose}>
             {answer !== undefined && (
                 <>
-                    <OutlookChart key={`${answer.now} ${nowMs}`}
+                    <OutlookChart
+                        key={`${answer.now} ${nowMs}`}
                         answer={answer}
                         nowMs={nowMs}
                         onPick={(atMs) => choose('leave', Math.min(Math.max(atMs, nowMs), lastMs))}

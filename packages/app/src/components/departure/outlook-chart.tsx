@@ -1,9 +1,4 @@
-import {
-    DEPARTURE_STATES,
-    outlookOf,
-    type RouteCheckAnswer,
-    WORKS_HORIZON_MS,
-} from '@motorway-traffic/shared'
+import { DEPARTURE_STATES, outlookOf, type RouteCheckAnswer, WORKS_HORIZON_MS } from '@motorway-traffic/shared'
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 

@@ -35,8 +35,8 @@ const midnightsOf = (nowMs: number, lastMs: number): number[] => {
 }
 
 export const outlookDays = (outlook: readonly OutlookRun[]): OutlookDay[] => {
-const midnights = midnightsOf(outlook[0]?.firstMs ?? 0, outlook.at(-1)?.lastMs ?? 0)
-return midnights.slice(0, -1).map((startMs, index) => {
+    const midnights = midnightsOf(outlook[0]?.firstMs ?? 0, outlook.at(-1)?.lastMs ?? 0)
+    return midnights.slice(0, -1).map((startMs, index) => {
         const endMs = midnights[index + 1] ?? startMs
         const parts = outlook
             .map(({ state, firstMs, lastMs }, run) => ({

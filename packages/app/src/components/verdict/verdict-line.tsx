@@ -22,7 +22,12 @@ interface VerdictLineProps {
 }
 
 /** The worst thing in full and the others in a few words. A tap opens the report that it names. */
-export const VerdictLine = ({ answer, avoids = [], onPress, onOpen = () => onPress?.() }: VerdictLineProps): ReactElement => {
+export const VerdictLine = ({
+    answer,
+    avoids = [],
+    onPress,
+    onOpen = () => onPress?.(),
+}: VerdictLineProps): ReactElement => {
     const { t } = useTranslation('verdict')
     const [detailed, setDetailed] = useState(false)
     const statements = tripStatements(answer, avoids)
