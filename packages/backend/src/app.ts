@@ -1,5 +1,3 @@
-import type { Hono } from 'hono'
-
 import { type Api, createApi } from './common/api.ts'
 import type { Clock } from './common/clock.ts'
 import { ApiFailure } from './common/errors.ts'
@@ -20,12 +18,7 @@ export interface AppSettings {
 const takesBody = ({ method }: { method: string }): boolean => method === 'POST' || method === 'PUT'
 
 /** Each map gets an app of its own. The limits on clients are shared between them. */
-export const appBuilder = ({
-    webDir,
-    limit,
-    clock,
-    log,
-}: AppSettings): ((health: Api, modules: (Api | Hono)[]) => Api) => {
+export const appBuilder = ({ webDir, limit, clock, log }: AppSettings): ((health: Api, modules: Api[]) => Api) => {
     const admit = admitClient(limit, clock)
     const limitInProgress = inProgressLimit()
 
@@ -42,7 +35,7 @@ export const appBuilder = ({
             app.on(method, path, wholeBody)
         }
         app.use(limitInProgress)
-        for (const module of modules) app.route('/', module as Api)
+        for (const module of modules) app.route('/', module)
 
         app.notFound((context) =>
             failureResponse(new ApiFailure('not-found', `There is no ${context.req.method} route here.`))

@@ -38,7 +38,7 @@ export const startBackend = async (settings: BackendSettings): Promise<RunningBa
         const app = buildApp(healthRoutes({ feed, mapDate: map.mapDate, clock }), [
             routeCheckRoutes({ router, feed, places, clock }),
             placesRoutes({ places, source, clock }),
-            roadsRoutes({ feed, clock }),
+            roadsRoutes({ feed, router, clock }),
             feedbackRoutes({ store, source, clock }),
             ...(standIn === null ? [] : [standInRoutes({ standIn, clock })]),
         ])

@@ -7,6 +7,7 @@ import { getRequestListener } from '@hono/node-server'
 import { SECOND_MS } from '@motorway-traffic/shared'
 import compression from 'compression'
 
+import { limitConnections } from './http/connection-limit.ts'
 import { failureResponse } from './http/failures.ts'
 import { gracefulClose } from './http/graceful-close.ts'
 import { refuseUnreadable, unreadableRequest } from './http/unreadable-requests.ts'
@@ -15,6 +16,8 @@ const ARRIVAL_MS = 10 * SECOND_MS
 // Longer than the 60 s for which common proxies keep an idle connection, so that they close it first.
 const IDLE_MS = 65 * SECOND_MS
 const MAX_CONNECTIONS = 10_000
+// A mobile network puts hundreds of phones behind one address.
+const CONNECTIONS_PER_CLIENT = 1000
 
 export interface Endpoint {
     host: string
@@ -22,6 +25,8 @@ export interface Endpoint {
     tls?: { cert: Buffer; key: Buffer } | undefined
     /** How long a request may take to arrive. */
     arrivalMs?: number | undefined
+    connectionsPerClient?: number | undefined
+    limit: { trustedProxies: string[] }
 }
 
 export interface RunningServer {
@@ -50,7 +55,7 @@ const listenerFor = (respond: Respond): RequestListener => {
 }
 
 export const serve = async (respond: Respond, endpoint: Endpoint): Promise<RunningServer> => {
-    const { host, port, tls, arrivalMs = ARRIVAL_MS } = endpoint
+    const { host, port, tls, limit, arrivalMs = ARRIVAL_MS, connectionsPerClient = CONNECTIONS_PER_CLIENT } = endpoint
     const limits = {
         requestTimeout: arrivalMs,
         keepAliveTimeout: IDLE_MS,
@@ -61,6 +66,7 @@ export const serve = async (respond: Respond, endpoint: Endpoint): Promise<Runni
     const server =
         tls === undefined ? createServer(limits) : createTlsServer({ ...limits, ...tls, handshakeTimeout: arrivalMs })
     server.maxConnections = MAX_CONNECTIONS
+    limitConnections(server, connectionsPerClient, limit.trustedProxies)
     server.timeout = IDLE_MS
     server.on('request', listenerFor(respond)).on('clientError', refuseUnreadable)
     const close = gracefulClose(server)

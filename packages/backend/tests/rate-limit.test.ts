@@ -1,15 +1,19 @@
 import { expect, test } from 'vitest'
 
+import { clientKeyBehind } from '../src/http/client-key.ts'
+import { createRateLimiter } from '../src/http/rate-limit.ts'
+
 import { backendForTest, movableClock } from './support/index.ts'
 import { refusalOf } from './support/requests.ts'
 
-const statusesFor = async (trustedProxies, forwardedFor) => {
-    const backend = await backendForTest({ limit: { perMinute: 1, trustedProxies } })
-    const statuses = []
-    for (const value of forwardedFor) {
-        statuses.push((await backend.request('/roads', { headers: { 'X-Forwarded-For': value } })).status)
-    }
-    return statuses
+const clientsFor = (trustedProxies, forwardedFor) => {
+    const keys = forwardedFor.map((value) =>
+        clientKeyBehind(trustedProxies)({
+            socket: { remoteAddress: '127.0.0.1' },
+            headers: { 'x-forwarded-for': value },
+        })
+    )
+    return keys.map((key, index) => (keys.indexOf(key) === index ? 'new' : 'same'))
 }
 
 test('a client past its limit is told how long to wait, and is served after that', async () => {
@@ -27,21 +31,58 @@ test('a client past its limit is told how long to wait, and is served after that
     expect((await backend.get('/roads')).status).toBe(200)
 })
 
+test('the wait stays under a minute when the clock steps back', () => {
+    const clock = movableClock('2026-06-13T12:00:00Z')
+    const limiter = createRateLimiter(1, clock)
+    limiter.admit('a', 1)
+    clock.advance(15_000)
+    expect(() => limiter.admit('a', 1)).toThrow(expect.objectContaining({ retryAfterS: 45 }))
+    clock.advance(-3 * 3600_000)
+    expect(() => limiter.admit('a', 1)).toThrow(expect.objectContaining({ retryAfterS: 45 }))
+    clock.advance(45_000)
+    expect(() => limiter.admit('a', 1)).not.toThrow()
+})
+
+test('a few heavy requests use up a minute, for their client alone', () => {
+    const limiter = createRateLimiter(1200, movableClock('2026-06-13T12:00:00Z'))
+    limiter.charge('a', 59_000)
+    expect(() => limiter.admit('a', 1)).not.toThrow()
+    limiter.charge('a', 1000)
+    expect(() => limiter.admit('a', 1)).toThrow(expect.objectContaining({ code: 'rate-limited', retryAfterS: 60 }))
+    expect(() => limiter.admit('b', 1)).not.toThrow()
+})
+
+test('requests for the drawn map count as an eighth each', async () => {
+    const backend = await backendForTest({ limit: { perMinute: 2, trustedProxies: [] } })
+    for (let view = 0; view < 8; view += 1) await backend.post('/map-tiles', {})
+    expect([(await backend.get('/roads')).status, (await backend.get('/roads')).status]).toEqual([200, 429])
+})
+
 test.each([
-    ['is ignored by default', [], ['192.0.2.1', '192.0.2.2'], [200, 429]],
-    ['is ignored from a peer that is not the proxy', ['198.51.100.1'], ['192.0.2.1', '192.0.2.2'], [200, 429]],
-    ['tells clients apart behind the proxy', ['loopback'], ['192.0.2.1', '192.0.2.2', '192.0.2.1'], [200, 200, 429]],
-    ['counts only as the proxy wrote it', ['loopback'], ['192.0.2.8, 192.0.2.1', '192.0.2.9, 192.0.2.1'], [200, 429]],
-    ['passes two proxies', ['loopback', '10.0.0.0/8'], ['192.0.2.1, 10.0.0.1', '192.0.2.2, 10.0.0.1'], [200, 200]],
-    ['groups an IPv6 network', ['loopback'], ['2001:db8::1', '2001:db8::2', '2001:db8:0:1::1'], [200, 429, 200]],
-    ['reads IPv4 in IPv6', ['loopback'], ['::ffff:192.0.2.1', '::ffff:192.0.2.2', '192.0.2.1'], [200, 200, 429]],
+    ['is ignored by default', [], ['192.0.2.1', '192.0.2.2'], ['new', 'same']],
+    ['is ignored from a peer that is not the proxy', ['198.51.100.1'], ['192.0.2.1', '192.0.2.2'], ['new', 'same']],
+    [
+        'tells clients apart behind the proxy',
+        ['loopback'],
+        ['192.0.2.1', '192.0.2.2', '192.0.2.1'],
+        ['new', 'new', 'same'],
+    ],
+    [
+        'counts only as the proxy wrote it',
+        ['loopback'],
+        ['192.0.2.8, 192.0.2.1', '192.0.2.9, 192.0.2.1'],
+        ['new', 'same'],
+    ],
+    ['passes two proxies', ['loopback', '10.0.0.0/8'], ['192.0.2.1, 10.0.0.1', '192.0.2.2, 10.0.0.1'], ['new', 'new']],
+    ['groups an IPv6 network', ['loopback'], ['2001:db8::1', '2001:db8::2', '2001:db8:0:1::1'], ['new', 'same', 'new']],
+    ['reads IPv4 in IPv6', ['loopback'], ['::ffff:192.0.2.1', '::ffff:192.0.2.2', '192.0.2.1'], ['new', 'new', 'same']],
     [
         'may carry a port',
         ['loopback'],
         ['192.0.2.1:1', '192.0.2.1:2', '[2001:db8::1]:1', '2001:db8::1'],
-        [200, 429, 200, 429],
+        ['new', 'same', 'new', 'same'],
     ],
-    ['may be no address', ['loopback'], ['unknown', 'unknown'], [200, 429]],
-])('X-Forwarded-For %s', async (_, trustedProxies, forwardedFor, statuses) => {
-    expect(await statusesFor(trustedProxies, forwardedFor)).toEqual(statuses)
+    ['may be no address', ['loopback'], ['unknown', 'unknown'], ['new', 'same']],
+])('X-Forwarded-For %s', (_, trustedProxies, forwardedFor, clients) => {
+    expect(clientsFor(trustedProxies, forwardedFor)).toEqual(clients)
 })

@@ -1,4 +1,5 @@
 import type { IncomingMessage } from 'node:http'
+import type { Socket } from 'node:net'
 
 import ipaddr from 'ipaddr.js'
 import proxyAddress from 'proxy-addr'
@@ -17,4 +18,10 @@ const networkOf = (address: string): string => {
 export const clientKeyBehind = (trustedProxies: string[]): ((incoming: IncomingMessage) => string) => {
     const isTrusted = proxyAddress.compile(trustedProxies)
     return (incoming) => networkOf(withoutPort(proxyAddress(incoming, isTrusted)))
+}
+
+/** The same for a connection, before any request. Null for a trusted proxy. */
+export const peerKeyBehind = (trustedProxies: string[]): ((socket: Socket) => string | null) => {
+    const isTrusted = proxyAddress.compile(trustedProxies)
+    return ({ remoteAddress = '' }) => (isTrusted(remoteAddress, 0) ? null : networkOf(remoteAddress))
 }

@@ -7,6 +7,10 @@ const RECORDED_AT = {
     recorded: '2026-06-13T19:46:00+02:00',
     'recorded-jams-2025': '2025-06-01T13:55:00+02:00',
     'recorded-jams-2026': '2026-10-25T16:35:00+01:00',
+    'recorded-jams-2026-more': '2026-10-25T16:45:00+01:00',
+    'recorded-rush-hour-2025': '2025-06-04T07:11:00+02:00',
+    'recorded-evening-2025': '2025-06-05T16:29:00+02:00',
+    'recorded-a81': '2026-10-02T13:32:00+02:00',
 }
 
 /** Settings for a backend on the real map with this recording at its own time. */

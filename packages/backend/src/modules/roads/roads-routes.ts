@@ -19,9 +19,11 @@ import { answerStamp } from '../../common/answer-stamp.ts'
 import { answers, type Api, createApi } from '../../common/api.ts'
 import type { Clock } from '../../common/clock.ts'
 import { ApiFailure } from '../../common/errors.ts'
+import type { Router } from '../../sources/map/routing/router.ts'
 import type { Feed } from '../../sources/operator/feed.ts'
 
 import { lookUpRoad } from './look-up-road.ts'
+import { createMisfiledFilter } from './misfiled-entries.ts'
 
 const LISTS: { path: string; summary: string; covers: readonly Section[]; answer: z.ZodType }[] = [
     {
@@ -39,7 +41,8 @@ const itemsAsOf = (entries: readonly FeedEntry[], nowMs: number): FeedEntry['ite
         .filter((entry) => !isReportEntry(entry) || !hasEnded(entry.item, nowMs))
         .map((entry) => (isReportEntry(entry) ? reportAsOf(entry.item, nowMs) : entry.item))
 
-export const roadsRoutes = ({ feed, clock }: { feed: Feed; clock: Clock }): Api => {
+export const roadsRoutes = ({ feed, router, clock }: { feed: Feed; router: Router; clock: Clock }): Api => {
+    const withoutMisfiled = createMisfiledFilter(router)
     const api = createApi().openapi(
         createRoute({
             method: 'get',
@@ -59,8 +62,13 @@ export const roadsRoutes = ({ feed, clock }: { feed: Feed; clock: Clock }): Api 
             createRoute({ method: 'get', path, summary, request: { query: roadQuerySchema }, responses }),
             async (context) => {
                 const { entries, sections } = await lookUpRoad(feed, context.req.valid('query').roadId, covers)
+                const onTheRoad = await withoutMisfiled(entries, context.get('caller'))
                 const nowMs = clock()
-                return context.json({ ...answerStamp(feed.source, nowMs), items: itemsAsOf(entries, nowMs), sections })
+                return context.json({
+                    ...answerStamp(feed.source, nowMs),
+                    items: itemsAsOf(onTheRoad, nowMs),
+                    sections,
+                })
             }
         )
     }
