@@ -1,21 +1,49 @@
 import type { Place } from '@motorway-traffic/shared'
 
-import { bestMatch, fullName } from '../../src/components/route-editor/best-match'
+import { fullName, matchTypedName } from '../../src/components/route-editor/best-match'
 
+let placeCount = 0
+
+/** Each lies far from the others. */
 const place = (kind: Place['kind'], label: string, detail: string, importance = 6): Place => ({
     kind,
     label,
     detail,
     placeId: detail,
-    lat: 50,
+    lat: 48 + placeCount++ / 10,
     lon: 8,
     importance,
 })
 
 const MAIN_STREETS = [place('street', 'Hauptstraße', 'Berlin · Schöneberg'), place('street', 'Hauptstraße', 'Kiel')]
 
+const TWINS = [
+    { ...place('town', 'Erlberg', '86316 · Augsburg 6 km', 5.1), qualifier: 'bei Augsburg' },
+    place('town', 'Erlberg (Hessen)', '61169 · Hanau 25 km', 5),
+]
+const SPAS = [place('town', 'Quellheim', '66424', 5.2), place('town', 'Bad Quellheim v. d. Höhe', '61348', 5.3)]
+const CHURCH_STREETS = ['Baden-Baden · Oos', 'Rheinfelden (Baden)'].map((town) => place('street', 'Kirchweg', town))
+const MILL_LANES = ['Neustadt in Holstein', 'Neustadt (Dosse)'].map((town) => place('street', 'Mühlweg', town))
+
 test.each([
-    ['Münster', [place('town', 'Münster', '48143'), place('town', 'Münster', '86692')], 'Münster'],
+    ['Erlberg', TWINS, 'ambiguous'],
+    ['Erlberg Bayern', TWINS, 'ambiguous'],
+    ['Erlberg Augsburg', TWINS, 'Erlberg (bei Augsburg)'],
+    ['Erlberg Hess.', TWINS.toReversed(), 'Erlberg (Hessen)'],
+    ['Quellheim', SPAS, 'ambiguous'],
+    ['Bad Quellheim', SPAS.toReversed(), 'Bad Quellheim v. d. Höhe'],
+    ['Kirchweg 5, Baden-Baden', CHURCH_STREETS, 'Kirchweg, Baden-Baden'],
+    ['Hauptstraße 5, Hessen', MAIN_STREETS, 'ambiguous'],
+    ['Hauptstraße 10827', MAIN_STREETS, 'Hauptstraße, Berlin'],
+    ['Mühlweg Neustadt', MILL_LANES, 'ambiguous'],
+    ['Mühlweg Neustadt Holstein', MILL_LANES, 'Mühlweg, Neustadt in Holstein'],
+    ['Gasthof Amerika', [place('town', 'Amerika', 'Penig', 3)], 'ambiguous'],
+    [
+        'Kreuz Erlberg',
+        [{ ...place('street', 'Autobahnkreuz Erlberg', 'Ulm'), motorwayKind: 'interchange' }],
+        'Autobahnkreuz Erlberg',
+    ],
+    ['Münster', [place('town', 'Münster', '48143'), place('town', 'Münster', '86692', 3.7)], 'Münster'],
     ['Frankf', [place('town', 'Frankfurt am Main', '60311')], 'Frankfurt am Main'],
     ['Deutz', [place('district', 'Deutz', 'Köln')], 'Deutz, Köln'],
     ['Domstr. 12', [place('street', 'Domstraße', 'Köln')], 'Domstraße, Köln'],
@@ -34,6 +62,11 @@ test.each([
     ['FRA', [place('airport', 'Flughafen Frankfurt', 'FRA · Frankfurt')], 'Flughafen Frankfurt'],
     ['Atlantis', [], 'noMatch'],
 ])('%s, typed without picking', (query, places, expected) => {
-    const match = bestMatch(query, places)
+    const match = matchTypedName(query, { items: places })
     expect(typeof match === 'string' ? match : fullName(match)).toBe(expected)
+})
+
+test('a place abroad is not taken for its small namesake', () => {
+    const items = [place('town', 'Linz am Rhein', '53545', 4.4)]
+    expect(matchTypedName('Linz', { items, abroad: { label: 'Linz', country: 'AT' } })).toBe('abroad')
 })

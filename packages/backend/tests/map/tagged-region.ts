@@ -28,7 +28,28 @@ export const saveTaggedRegion = (file: string) => {
     node([50.53, 8.5], { place: 'hamlet', name: 'Adler' })
 
     for (const lon of [8.05, 8.056]) node([50.03, lon], { highway: 'motorway_junction', name: 'Orlener Kreuz' })
-    node([50.04, 8.05], { highway: 'motorway_junction', name: 'Erlengrund' })
+    for (const lat of [50.04, 50.046]) node([lat, 8.05], { highway: 'motorway_junction', name: 'Erlengrund', ref: '7' })
+    node([50.01, 8.12], { highway: 'motorway_junction', name: 'Sankt Orlen / Haindorf', ref: '8' })
+    node([50.2, 8.05], { highway: 'motorway_junction', name: 'Autobahndreieck Haindorf', ref: '9' })
+    node([50.1, 8.05], { highway: 'motorway_junction', name: 'Fuchsbau Ost' })
+    outline([50.103, 8.051], 0.001, { highway: 'services', name: 'Fuchsbau Ost' })
+    node([50.15, 8.05], { highway: 'rest_area', name: 'Parkplatz Dachsloch' })
+
+    node([50, 7.7], { place: 'town', name: 'Kirchweiler', population: '9000' })
+    node([50, 6.5], { place: 'town', name: 'Kirchweiler', population: '8000', postal_code: '61700' })
+
+    // Towns that share their name with a place abroad, or with a region.
+    node([49, 7], { place: 'town', name: 'Graz', population: '5000' })
+    node([49, 7], { 'addr:postcode': '66001', 'addr:city': 'Graz an der Blies' })
+    road([49.001, 7], { name: 'Uferweg' })
+    node([49, 9], { place: 'town', name: 'Bern', population: '40000' })
+    node([48.5, 8], { place: 'town', name: 'Baden-Baden', population: '50000' })
+    node([48.5, 9], { place: 'town', name: 'Brandenburg am See', population: '50000' })
+    for (const spot of [
+        [48.501, 9],
+        [50.006, 8],
+    ])
+        road(spot, { name: 'Lindenallee' })
 
     road([50.002, 8], { name: 'Erlenbacher Straße', old_name: 'Poststraße' })
     road([50.002, 8.004], { name: 'Erlenbacher Straße' })

@@ -10,6 +10,10 @@ export const placeSchema = z.object({
     placeId: z.string(),
     label: z.string(),
     detail: z.string().describe('Tells namesakes apart.'),
+    qualifier: z
+        .string()
+        .optional()
+        .describe('Add it in brackets to a `label` that is shown without `detail` and could mean another town.'),
     kind: z.enum(['town', 'district', 'street', 'address', 'postcode', 'station', 'airport', 'coordinates']),
     motorwayKind: motorwayPlaceKindSchema.optional().describe('Set on a place of a motorway. Its `kind` is `street`.'),
     importance: z.number().describe('About the decimal logarithm of the number of people who might mean it.'),

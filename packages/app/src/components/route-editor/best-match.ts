@@ -1,10 +1,18 @@
-import type { Place } from '@motorway-traffic/shared'
+import { distanceBetween, type Place, type PlacesAnswer } from '@motorway-traffic/shared'
+
+import { plainWords } from '../../lib/plain-words'
 
 // From about 80,000 and 2,500 people.
 const IMPORTANCE = { city: 5.5, town: 4 }
+/** A namesake with a fifth of the people is meant too often to guess. */
+const RIVAL_IMPORTANCE_GAP = 0.7
+/** Pieces of one street or town lie closer than this. */
+const SAME_PLACE_M = 3000
+const POSTCODE = /\b\d{5}\b/
 
 /** Every town has its Hauptstraße and its Altstadt. */
-const needsItsTown = ({ kind }: Place): boolean => kind === 'street' || kind === 'address' || kind === 'district'
+const needsItsTown = ({ kind, motorwayKind }: Place): boolean =>
+    motorwayKind === undefined && (kind === 'street' || kind === 'address' || kind === 'district')
 
 const letterCount = (name: string): number =>
     name
@@ -12,44 +20,74 @@ const letterCount = (name: string): number =>
         .replace(/stra(ß|ss)e/gi, 'str')
         .replace(/[\s\d.,-]/g, '').length
 
-const wordsOf = (text: string): string[] =>
-    text
-        .toLowerCase()
-        .normalize('NFD')
-        .replace(/[\u0300-\u036f]/g, '')
-        .replace(/([aou])e/g, '$1')
-        .replaceAll('ß', 'ss')
-        .match(/[a-z\d]+/g) ?? []
+const wordsOf = ({ label, detail }: Place): string[] => plainWords(`${label} ${detail}`)
+
+/** "Bad Homburg vor der Höhe" and "Homburg (Saar)" are both called Homburg. */
+const calledName = (town: string): string => town.replace(/^Bad /, '').replace(/\s*[(/,].*| [a-z].*/, '')
+
+const nameOf = ({ kind, label }: Place): string => (kind === 'town' ? calledName(label) : label)
+
+const townOf = ({ detail }: Place): string => detail.split(' · ')[0] ?? ''
+
+/** Another place of the same name, about as likely, that nothing typed rules out. */
+const isRival = (query: string, best: Place, other: Place): boolean => {
+    const typed = plainWords(query)
+    const has = (place: Place, word: string): boolean => wordsOf(place).some((each) => each.startsWith(word))
+    const isInTypedTown = (place: Place): boolean =>
+        plainWords(calledName(townOf(place).replace(POSTCODE, ''))).every((word) => typed.includes(word))
+    const isRuledOut =
+        // The search has favoured what lies near a postcode, which the detail does not always show.
+        POSTCODE.test(query) ||
+        typed.some((word) => word.length > 2 && has(best, word) && !has(other, word)) ||
+        (needsItsTown(best) && isInTypedTown(best) && !isInTypedTown(other))
+    return (
+        other.kind === best.kind &&
+        nameOf(other) === nameOf(best) &&
+        other.importance > best.importance - RIVAL_IMPORTANCE_GAP &&
+        distanceBetween(other, best) > SAME_PLACE_M &&
+        !isRuledOut
+    )
+}
 
 /** Not from part of its name ("Paris" is not Pariser Platz), nor among namesakes without a town. */
 const isClearStreet = (query: string, street: Place, others: readonly Place[]): boolean => {
     // One letter more is a house number's, as in 12a.
-    const needed = others.some(({ label }) => label === street.label) ? 2 : 0
+    const needed =
+        others.some(({ kind, label }) => kind === street.kind && label === street.label) && !POSTCODE.test(query)
+            ? 2
+            : 0
     return letterCount(query) - letterCount(street.label) >= needed
 }
 
 /**
- * Only a city is guessed from a beginning or a slip: "Wien" is not Wienhausen, nor "Zürich" Aurich. And a village
- * takes a second word, such as its postcode, as there are hamlets named Prag and Salzburg.
+ * Only a city is guessed from a beginning or a slip: "Wienh" is not yet Wienhausen. And a village takes a second word
+ * that fits it, such as its postcode, as there are hamlets named Amerika and Kalifornien.
  */
-const isClearName = (query: string, { kind, label, detail, importance }: Place): boolean => {
-    const [typed, known] = [wordsOf(query), wordsOf(`${label} ${detail}`)]
-    const [hasWholeWord, hasSecondWord] = [typed.some((word) => known.includes(word)), typed.length > 1]
-    if (kind !== 'town') return hasWholeWord || hasSecondWord
-    if (importance >= IMPORTANCE.city) return true
-    return hasWholeWord && (importance >= IMPORTANCE.town || hasSecondWord)
+const isClearName = (query: string, place: Place): boolean => {
+    const typed = plainWords(query)
+    const knownWords = typed.filter((word) => wordsOf(place).includes(word)).length
+    if (place.kind !== 'town') return knownWords > 0 || typed.length > 1
+    return place.importance >= IMPORTANCE.city || knownWords >= (place.importance >= IMPORTANCE.town ? 1 : 2)
 }
 
 /** The place that a typed name means when no suggestion was picked. */
-export const bestMatch = (query: string, [best, ...others]: readonly Place[]): Place | 'noMatch' | 'ambiguous' => {
+export const matchTypedName = (
+    query: string,
+    { items: [best, ...others], abroad }: Pick<PlacesAnswer, 'items' | 'abroad'>
+): Place | 'noMatch' | 'ambiguous' | 'abroad' => {
+    if (abroad !== undefined) return 'abroad'
     if (best === undefined) return 'noMatch'
     if (best.kind === 'coordinates') return best
     const isClear = needsItsTown(best) ? isClearStreet(query, best, others) : isClearName(query, best)
-    return isClear ? best : 'ambiguous'
+    return isClear && !others.some((other) => isRival(query, best, other)) ? best : 'ambiguous'
 }
+
+export const bestMatch = (query: string, items: Place[]): Place | 'noMatch' | 'ambiguous' =>
+    matchTypedName(query, { items }) as Place | 'noMatch' | 'ambiguous'
 
 /** The name to show where the detail line is not, as on the result and in the saved routes. */
 export const fullName = (place: Place): string => {
-    const [town = ''] = place.detail.split(' · ')
+    if (place.qualifier !== undefined) return `${place.label} (${place.qualifier})`
+    const town = townOf(place)
     return needsItsTown(place) && !place.label.includes(town) ? `${place.label}, ${town}` : place.label
 }

@@ -22,7 +22,7 @@ export const placesRoutes = ({ places, source, clock }: PlacesParts): Api =>
             responses: answers(placesAnswerSchema),
         }),
         (context) => {
-            const items = places.search(context.req.valid('query').q)
-            return context.json({ ...answerStamp(source, clock()), items } satisfies PlacesAnswer)
+            const suggestions = places.suggest(context.req.valid('query').q)
+            return context.json({ ...answerStamp(source, clock()), ...suggestions } satisfies PlacesAnswer)
         }
     )

@@ -8,6 +8,7 @@ import { keyOf } from '../places/spelling.ts'
 import { createDiskBuckets } from './disk-buckets.ts'
 import { createAddressSurvey } from './entries/address-survey.ts'
 import { createGazetteer } from './entries/gazetteer.ts'
+import { motorwayEntries } from './entries/motorway-entries.ts'
 import { gatherPostcodes, postcodeEntry } from './entries/postcode-entries.ts'
 import { settlementEntries } from './entries/settlement-entries.ts'
 import { type NamedMark, streetEntries } from './entries/street-entries.ts'
@@ -58,6 +59,7 @@ export const buildPlaces = async ({ placesFile, ...reading }: PlacesBuild, job: 
     addEntries(settlementEntries(gazetteer, postcodes))
     addEntries(postcodes.map((area) => postcodeEntry(area, gazetteer)))
     addEntries(transportEntries(landmarks, gazetteer))
+    addEntries(motorwayEntries(landmarks, gazetteer))
     for await (const { items, shareDone } of marksByName.drain()) {
         reportStreets(shareDone)
         addEntries(streetEntries(items, gazetteer))

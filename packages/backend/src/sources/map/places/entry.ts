@@ -11,12 +11,14 @@ const MAX_WORDS_IN_NAME = 16
 /** Every village has at least this importance, and a town in its own right the second. */
 export const VILLAGE_IMPORTANCE = 3
 export const TOWN_IMPORTANCE = 3.6
+/** A town of 10,000 people. */
+export const WELL_KNOWN_IMPORTANCE = 4.6
 
 export type EntrySummary = LatLon & Pick<Place, 'label' | 'importance'> & { kind: Place['kind'] | MotorwayPlaceKind }
 
 export const isJunction = ({ kind }: EntrySummary): boolean => kind === 'exit' || kind === 'interchange'
 
-interface EntryWith<Name> extends EntrySummary, Pick<Place, 'detail'> {
+interface EntryWith<Name> extends EntrySummary, Pick<Place, 'detail' | 'qualifier'> {
     /** Its own name first. */
     names: Name[]
     /** What people add to the name to say which one they mean: town, postcode, "Bahnhof". */
@@ -62,7 +64,7 @@ export const packEntry = (entry: NewEntry): PackedEntry => {
     const names = [pack(entry.names, packName), pack(entry.towns, packArea), pack(entry.surroundings, packArea)]
     pack([code], packName)
     const row = [kind, label, detail, toSteps(lat), toSteps(lon), Math.round(importance * 1000), postcode, code]
-    return [[...row, ...names].join(FIELD_BREAK), terms.join(' '), entry.houses ?? null]
+    return [[...row, ...names, entry.qualifier].join(FIELD_BREAK), terms.join(' '), entry.houses ?? null]
 }
 
 const unpackNames = (text = ''): string[][] => (text === '' ? [] : text.split('|').map((name) => name.split(' ')))
@@ -82,6 +84,8 @@ export const unpackEntry = (row: string): Entry => {
         towns: unpackNames(names[1]),
         surroundings: unpackNames(names[2]),
         postcode: postcode === '' ? undefined : postcode,
+        // Last in the row, since a released format's rows end before it.
+        qualifier: names[3] === '' ? undefined : names[3],
         code: code === '' ? undefined : code,
     }
 }

@@ -24,9 +24,7 @@ export interface NearbyPlaces {
 
 const searchable = (places: EntrySummary[]): ((box: readonly number[]) => NamedPlace[]) => {
     const tree = new RBush<BBox & { place: NamedPlace }>().load(
-        places.map(({ label, importance, lat, lon }) => {
-            return { minX: lon, minY: lat, maxX: lon, maxY: lat, place: { label, importance, lat, lon } }
-        })
+        places.map((place) => ({ minX: place.lon, minY: place.lat, maxX: place.lon, maxY: place.lat, place }))
     )
     return ([minX = 0, minY = 0, maxX = 0, maxY = 0]) =>
         tree.search({ minX, minY, maxX, maxY }).map(({ place }) => place)

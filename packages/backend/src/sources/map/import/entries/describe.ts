@@ -12,4 +12,8 @@ export const namesOf = (settlement: Settlement | undefined): string[] =>
 
 /** The town's name, and the way to a city where other towns share it. */
 export const describeTown = (town: Settlement | undefined, gazetteer: Gazetteer, district?: string): string =>
-    joinDetail(town?.name, district, town && gazetteer.hasNamesake(town) ? gazetteer.signpost(town)?.text : undefined)
+    joinDetail(
+        town?.postalName ?? town?.name,
+        district,
+        town && gazetteer.hasNamesake(town) ? gazetteer.signpost(town)?.text : undefined
+    )

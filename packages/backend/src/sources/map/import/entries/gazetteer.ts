@@ -25,7 +25,7 @@ export interface Gazetteer extends Settlements {
     townOf: (settlement: Settlement) => Settlement | undefined
     districtAt: (position: LatLon, town: Settlement | undefined) => Settlement | undefined
     /** The nearest larger city, written as on a road sign: "Lübeck 27 km". */
-    signpost: (settlement: Settlement) => { city: string; text: string } | undefined
+    signpost: (settlement: Settlement) => { city: string; km: number; text: string } | undefined
     hasNamesake: (town: Settlement) => boolean
 }
 
@@ -69,7 +69,8 @@ export const createGazetteer = (landmarks: Located<Landmark>[], survey: AddressS
             const city = leastBy(larger, (each) => kmBetween(each, settlement))
             if (city === undefined) return undefined
             const name = withoutQualifier(city.name)
-            return { city: name, text: `${name} ${Math.round(kmBetween(city, settlement))} km` }
+            const km = Math.round(kmBetween(city, settlement))
+            return { city: name, km, text: `${name} ${km} km` }
         }),
         hasNamesake: memoByValue(
             (town) => town.size < CITY_SIZE && (townsByName.get(keyOf(town.name))?.length ?? 0) > 1

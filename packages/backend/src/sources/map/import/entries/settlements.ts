@@ -22,6 +22,8 @@ const MIN_ADDRESSES = 4
 
 export interface Settlement extends LatLon {
     name: string
+    /** The longer name that its addresses use, such as "Linz am Rhein" for Linz. */
+    postalName?: string
     otherNames: string[]
     placeType: string
     /** The decimal logarithm of its population. */
@@ -113,7 +115,10 @@ export const gatherSettlements = (landmarks: Located<Landmark>[], survey: Addres
         const isCredible = namesStreets && count >= MIN_ADDRESSES
         if (known !== undefined) {
             known.isTown ||= isCredible && isNamedByItsAddresses(known)
-            if (known.size < CITY_SIZE && withoutQualifier(city) === known.name) addOtherName(known, city)
+            if (known.size < CITY_SIZE && city !== known.name && withoutQualifier(city) === known.name) {
+                addOtherName(known, city)
+                known.postalName ??= city
+            }
         } else if (isCredible || (namesStreets && mappedAround({ lat, lon }, NEIGHBOUR_KM).length === 0)) {
             const town = { name: city, otherNames: [], placeType: 'municipality', lat, lon }
             add(toSettlement({ ...town, kind: 'settlement', population: count * PEOPLE_PER_ADDRESS }))

@@ -13,7 +13,6 @@ import {
     isRoad,
     type Landmark,
     readAddress,
-    readInterchange,
     readLandmark,
     readRoad,
     type StreetMark,
@@ -74,7 +73,7 @@ export const readFeatures = async (reading: FeatureReading, job: ImportJob): Pro
                 if (seen.ways > 0) throw unsortedFile()
                 nodes.see(id, block)
                 if (tags === null) return
-                const [mark, landmark] = [readInterchange(tags) ?? readAddress(tags), readLandmark(tags)]
+                const [mark, landmark] = [readAddress(tags), readLandmark(tags)]
                 if (mark !== null) onMark(Object.assign(mark, { lat, lon }))
                 if (landmark !== null) landmarks.push({ ...landmark, lat, lon })
             },

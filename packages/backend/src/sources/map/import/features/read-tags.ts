@@ -2,15 +2,14 @@ import type { Tags } from '../pbf/decode-block.ts'
 
 const MAX_NAME_LENGTH = 120
 const POSTCODE = /^\d{5}$/
-const INTERCHANGE = /(?:kreuz|dreieck)\b/i
 const OTHER_NAME_KEYS = ['name:de', 'name:en', 'official_name', 'short_name', 'alt_name', 'loc_name', 'old_name']
 const PLACE_TYPES = 'city town municipality village hamlet borough suburb quarter neighbourhood'.split(' ')
-const SMALL_ROADS = 'unclassified residential living_street service road pedestrian services rest_area'.split(' ')
+const SMALL_ROADS = 'unclassified residential living_street service road pedestrian'.split(' ')
 const STREET_TYPES = new Set(['trunk', 'primary', 'secondary', 'tertiary', ...SMALL_ROADS])
 const LOCAL_RAILWAYS = ['subway', 'light_rail', 'funicular', 'miniature', 'monorail']
 
 export const WANTED_KEYS: ReadonlySet<string> = new Set([
-    ...['name', ...OTHER_NAME_KEYS, 'place', 'population', 'postal_code', 'highway', 'railway', 'station'],
+    ...['name', ...OTHER_NAME_KEYS, 'place', 'population', 'postal_code', 'highway', 'ref', 'railway', 'station'],
     ...['aeroway', 'iata', 'aerodrome', 'aerodrome:type'],
     ...['addr:street', 'addr:place', 'addr:housenumber', 'addr:postcode', 'addr:city', 'addr:suburb'],
 ])
@@ -26,14 +25,15 @@ export interface StreetMark {
     isRoad?: true
 }
 
-/** A settlement, station, airport or terminal. There are few enough to keep in memory. */
+/** Whatever has a name and is no street. There are few enough to keep in memory. */
 export interface Landmark {
-    kind: 'settlement' | 'station' | 'airport' | 'terminal'
+    kind: 'settlement' | 'station' | 'airport' | 'terminal' | 'junction' | 'rest-area'
     name: string
     otherNames: string[]
     placeType?: string
     population?: number
     iata?: string
+    /** An airfield, an underground station, an exit with no number or a rest area with no services. */
     isMinor?: boolean
 }
 
@@ -53,12 +53,6 @@ export const readRoad = (tags: Tags): StreetMark | null => {
     return { street, otherNames: otherNamesOf(tags), isRoad: true }
 }
 
-/** A mere exit bears the name of its town or district, which is found as that. */
-export const readInterchange = (tags: Tags): StreetMark | null => {
-    const street = tags.highway === 'motorway_junction' ? cleaned(tags.name) : undefined
-    return street !== undefined && INTERCHANGE.test(street) ? { street, isRoad: true } : null
-}
-
 export const readAddress = (tags: Tags): StreetMark | null => {
     const street = cleaned(tags['addr:street'] ?? tags['addr:place'])
     const ofPlace: Tags = PLACE_TYPES.includes(tags.place ?? '') ? tags : {}
@@ -76,6 +70,12 @@ export const readLandmark = (tags: Tags): Landmark | null => {
     if (tags.aeroway === 'terminal') return { kind: 'terminal', name: '', otherNames: [] }
     const name = cleaned(tags.name)
     if (name === undefined) return null
+    if (tags.highway === 'motorway_junction') {
+        return { kind: 'junction', name, otherNames: otherNamesOf(tags), isMinor: tags.ref === undefined }
+    }
+    if (tags.highway === 'services' || tags.highway === 'rest_area') {
+        return { kind: 'rest-area', name, otherNames: otherNamesOf(tags), isMinor: tags.highway === 'rest_area' }
+    }
     if (tags.aeroway === 'aerodrome') {
         const isMinor = !isPublicAirport(tags, name)
         return { kind: 'airport', name, otherNames: otherNamesOf(tags), iata: cleaned(tags.iata), isMinor }

@@ -1,4 +1,4 @@
-import { type Entry, VILLAGE_IMPORTANCE } from '../entry.ts'
+import { type Entry, VILLAGE_IMPORTANCE, WELL_KNOWN_IMPORTANCE } from '../entry.ts'
 import { kmBetween } from '../geometry.ts'
 import type { IndexReader } from '../index-reader.ts'
 import { isPostcode, isStreetWord, longFormOf, wordSet } from '../spelling.ts'
@@ -17,12 +17,16 @@ const MAX_WORDS_DROPPED = 3
 const MAX_TOWNS_OF_POSTCODE = 8
 const DISTANCE_COST = { perKm: 0.1, most: 1.5 }
 
-export type Hit = Match & { entry: Entry }
+export type Hit = Match & {
+    entry: Entry
+    /** Found by dropping words of the query. */
+    isFromPart: boolean
+}
 
 const hitsAmong = (entries: Entry[], words: QueryWord[], readings: Reading[]): Hit[] =>
     entries.flatMap((entry) => {
         const match = matchEntry(entry, words, readings)
-        return match === null ? [] : [{ ...match, entry }]
+        return match === null ? [] : [{ ...match, entry, isFromPart: false }]
     })
 
 const lookUp = (index: IndexReader, words: QueryWord[], readings: Reading[]): Hit[] =>
@@ -65,17 +69,20 @@ const lookUpPart = (index: IndexReader, words: QueryWord[], postcodeTowns: strin
             words.slice(start, start + words.length - dropped)
         )
         const hits = parts.flatMap((part) => lookUpWholeName(index, part, postcodeTowns))
-        if (hits.length > 0) return hits
+        if (hits.length > 0) return hits.map((hit) => ({ ...hit, isFromPart: true }))
     }
     return []
 }
 
 const orElse = (hits: Hit[], next: () => Hit[]): Hit[] => (hits.length > 0 ? hits : next())
 
+export const areasOfPostcode = (index: IndexReader, { text }: QueryWord): Entry[] =>
+    index.find([`"${text}"`]).filter(({ kind }) => kind === 'postcode')
+
 /** A postcode stands for its towns and favours what is near: maps lack it on many streets, and people misremember it. */
 const lookUpNear = (index: IndexReader, words: QueryWord[], postcode: QueryWord): Hit[] => {
     const plainly = (some: QueryWord[]): Reading[] => plainReadings(some, index.vocabulary)
-    const areas = index.find([`"${postcode.text}"`]).filter(({ kind }) => kind === 'postcode')
+    const areas = areasOfPostcode(index, postcode)
     const towns = [...new Set(areas.flatMap((area) => area.towns.map((town) => town.join(''))))].slice(
         0,
         MAX_TOWNS_OF_POSTCODE
@@ -90,8 +97,28 @@ const lookUpNear = (index: IndexReader, words: QueryWord[], postcode: QueryWord)
     })
 }
 
-export const findHits = (index: IndexReader, words: QueryWord[]): Hit[] => {
+const lookUpAnyhow = (index: IndexReader, words: QueryWord[]): Hit[] => {
     const postcode = words.find(({ text }) => isPostcode(text))
     if (postcode !== undefined && words.length > 1) return lookUpNear(index, words, postcode)
     return orElse(lookUpWithTypos(index, words, []), () => lookUpPart(index, words, []))
+}
+
+/** Every town has its Hauptstraße, so one whose town was not typed is no more than a guess. */
+const isPinnedDown = ({ entry }: Hit, words: QueryWord[]): boolean =>
+    (entry.kind !== 'street' && entry.kind !== 'district') ||
+    [...entry.towns, ...entry.surroundings].some((area) =>
+        words.some(({ text, isOptional }) => !isOptional && area.includes(text))
+    )
+
+/** A region's name may be left out, but not where it could be the only town that was typed. */
+export const findHits = (index: IndexReader, words: QueryWord[]): Hit[] => {
+    const asRegion = lookUpAnyhow(index, words)
+    if (!words.some(({ mayBeTown }) => mayBeTown)) return asRegion
+    const townWords = words.map((word) => (word.mayBeTown ? { ...word, isOptional: false } : word))
+    const pinned = asRegion.filter((hit) => isPinnedDown(hit, words))
+    if (pinned.length > 0) return [...pinned, ...lookUp(index, townWords, plainReadings(townWords, index.vocabulary))]
+    const asTown = lookUpAnyhow(index, townWords).filter(
+        ({ isFromPart, entry }) => !isFromPart || entry.kind === 'postcode' || entry.importance >= WELL_KNOWN_IMPORTANCE
+    )
+    return orElse(asTown, () => asRegion)
 }

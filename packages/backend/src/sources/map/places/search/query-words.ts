@@ -22,17 +22,30 @@ export interface QueryWord {
     /** The last word, or one with a full stop. */
     mayGoOn: boolean
     isOptional: boolean
+    /** A region's name standing by itself, as that of Brandenburg or Baden-Baden does. */
+    mayBeTown: boolean
 }
 
 export const readWords = (query: string): QueryWord[] => {
     const found = (spelledOut(query).replace(COUNTRY, '').match(QUERY_WORD) ?? []).slice(0, MAX_WORDS)
     const clipped = found.flatMap((word, index) => (/..\./.test(word) ? [index] : [])).slice(0, MAX_FULL_STOPS)
-    const words = found.map((word, index) => {
-        const spelled = word.replace(/[ .]/, '')
-        const text = isNumber(spelled) ? spelled : withoutUmlauts(spelled)
+    const spellings = found.map((word) => word.replace(/[ .]/, ''))
+    const texts = spellings.map((spelled) => (isNumber(spelled) ? spelled : withoutUmlauts(spelled)))
+    const words = texts.map((text, index) => {
+        const isQualifier = index > 0 && QUALIFIERS.has(text)
+        const isInDoubleName = [texts[index - 1], texts[index + 1]].some(
+            (next = '') => next !== text && QUALIFIERS.has(next)
+        )
         const isLast = index === found.length - 1
-        const isOptional = isSlight(text) ? !isLast || isNumber(text) : index > 0 && QUALIFIERS.has(text)
-        return { text, spelled, mayGoOn: isLast || clipped.includes(index), isOptional }
+        const isOptional = isSlight(text) ? !isLast || isNumber(text) : isQualifier
+        const mayGoOn = isLast || clipped.includes(index)
+        return {
+            text,
+            spelled: spellings[index] ?? text,
+            mayGoOn,
+            isOptional,
+            mayBeTown: isQualifier && !isInDoubleName,
+        }
     })
     return words.every(({ isOptional }) => isOptional) ? words.map((word) => ({ ...word, isOptional: false })) : words
 }

@@ -1,4 +1,10 @@
-import { MAX_POINT_LABEL_LENGTH, MIN_PLACE_QUERY_LENGTH, type Place, positionKey } from '@motorway-traffic/shared'
+import {
+    MAX_POINT_LABEL_LENGTH,
+    MIN_PLACE_QUERY_LENGTH,
+    type Place,
+    type PlacesAnswer,
+    positionKey,
+} from '@motorway-traffic/shared'
 
 import type { Entry } from '../entry.ts'
 import { kmBetween } from '../geometry.ts'
@@ -6,6 +12,7 @@ import { findHouse } from '../houses.ts'
 import type { IndexReader } from '../index-reader.ts'
 import { spelledOut, withoutUmlauts } from '../spelling.ts'
 
+import { findAbroad } from './abroad.ts'
 import { readCoordinates } from './coordinates.ts'
 import { findHits, type Hit } from './find-hits.ts'
 import { type QueryWord, readWords } from './query-words.ts'
@@ -15,6 +22,8 @@ const NAMESAKES = { favoured: 3, costOfOthers: 1.4 }
 const SAME_PLACE_KM = 1.5
 const BONUS = { knownHouse: 0.4, codeInCapitals: 4 }
 const SPELLING_COST = { umlautTyped: 1.2, umlautLeftOut: 0.7 }
+
+export type Suggestions = Pick<PlacesAnswer, 'items' | 'abroad'>
 
 type Suggestion = Omit<Place, 'placeId'>
 
@@ -37,9 +46,10 @@ const toSuggestion = (index: IndexReader, { entry, houseNumber }: Hit): Suggesti
     const isAddress = houseNumber !== undefined && entry.kind === 'street'
     const house = isAddress ? findHouse(index.housesOf(entry), houseNumber, entry) : null
     const { lat, lon, postcode = '' } = house ?? entry
-    const label = house === null ? entry.label : `${entry.label} ${houseNumber}`
+    const name = entry.kind === 'exit' ? `Ausfahrt ${entry.label}` : entry.label
     return {
-        label,
+        label: house === null ? name : `${name} ${houseNumber}`,
+        qualifier: entry.qualifier,
         detail: `${postcode} ${entry.detail}`.trim(),
         ...kindsOf(house === null ? entry.kind : 'address'),
         importance: entry.importance,
@@ -66,16 +76,8 @@ const distinct = (suggestions: Suggestion[]): Suggestion[] => {
 
 const bestFirst = (a: { score: number }, b: { score: number }): number => b.score - a.score
 
-const suggestions = (index: IndexReader, query: string): Suggestion[] => {
-    const position = readCoordinates(query)
-    if (position !== null) {
-        return [
-            { label: `${position.lat}, ${position.lon}`, detail: '', kind: 'coordinates', importance: 0, ...position },
-        ]
-    }
-    if ((query.match(/[\p{L}\d]/gu)?.length ?? 0) < MIN_PLACE_QUERY_LENGTH) return []
-    const words = readWords(query)
-    const scored = findHits(index, words).map((hit) => {
+const ranked = (index: IndexReader, query: string, words: QueryWord[], hits: Hit[]): Suggestion[] => {
+    const scored = hits.map((hit) => {
         const suggestion = toSuggestion(index, hit)
         const bonus =
             (suggestion.kind === 'address' ? BONUS.knownHouse : 0) +
@@ -89,8 +91,19 @@ const suggestions = (index: IndexReader, query: string): Suggestion[] => {
 }
 
 /** An id is made of what the place is, not of its row, so that it outlasts the next import. */
-export const suggestPlaces = (index: IndexReader, query: string): Place[] =>
-    suggestions(index, query).map((place) => ({
-        placeId: `${place.kind}:${positionKey(place)}:${place.label}`.slice(0, MAX_POINT_LABEL_LENGTH),
-        ...place,
-    }))
+const withId = (place: Suggestion): Place => ({
+    placeId: `${place.kind}:${positionKey(place)}:${place.label}`.slice(0, MAX_POINT_LABEL_LENGTH),
+    ...place,
+})
+
+export const suggestPlaces = (index: IndexReader, query: string): Suggestions => {
+    const position = readCoordinates(query)
+    if (position !== null) {
+        const label = `${position.lat}, ${position.lon}`
+        return { items: [withId({ label, detail: '', kind: 'coordinates', importance: 0, ...position })] }
+    }
+    if ((query.match(/[\p{L}\d]/gu)?.length ?? 0) < MIN_PLACE_QUERY_LENGTH) return { items: [] }
+    const words = readWords(query)
+    const hits = findHits(index, words)
+    return { items: ranked(index, query, words, hits).map(withId), abroad: findAbroad(index, words, hits) }
+}

@@ -1,0 +1,63 @@
+import type { PlaceAbroad } from '@motorway-traffic/shared'
+
+import { placeAbroadNamed } from '../abroad-names.ts'
+import { WELL_KNOWN_IMPORTANCE } from '../entry.ts'
+import type { IndexReader } from '../index-reader.ts'
+import { isPostcode, isSlight, longFormOf, wordSet } from '../spelling.ts'
+
+import { areasOfPostcode, type Hit } from './find-hits.ts'
+import type { QueryWord } from './query-words.ts'
+
+const MAX_WORDS_IN_NAME = 3
+const IN_ANY_CITY = wordSet('bahnhof hauptbahnhof flughafen flugplatz')
+
+interface NameInQuery {
+    place: PlaceAbroad
+    name: string[]
+    /** The query's other words, as far as they could tell one place from another. */
+    others: string[]
+    isLast: boolean
+}
+
+const holdsAll = (words: string[], wanted: string[]): boolean => wanted.every((word) => words.includes(word))
+
+const namesAbroadIn = (words: QueryWord[]): NameInQuery[] => {
+    const texts = words.map(({ text }) => longFormOf(text))
+    return texts.flatMap((_, start) =>
+        texts.slice(start, start + MAX_WORDS_IN_NAME).flatMap((_last, index) => {
+            const name = texts.slice(start, start + index + 1)
+            const place = placeAbroadNamed(name.join(''))
+            if (place === undefined) return []
+            const others = texts.filter((text) => !name.includes(text) && !isSlight(text) && !IN_ANY_CITY.has(text))
+            return [{ place, name, others, isLast: start + name.length === texts.length }]
+        })
+    )
+}
+
+/** Whether the query points to this place of the map, though it holds the name of one abroad. */
+const isMeant = ({ entry, isFromPart }: Hit, { name, others, isLast }: NameInQuery): boolean => {
+    const holdsName = (words: string[]): boolean => holdsAll(words, name)
+    const holdsOther = (words: string[]): boolean => words.some((word) => others.some((each) => word.startsWith(each)))
+    const areas = [...entry.towns, ...entry.surroundings]
+    const all = [...entry.names, ...areas]
+
+    if (entry.kind === 'town' && entry.importance >= WELL_KNOWN_IMPORTANCE) {
+        // "Hotel Amsterdam Köln" is in Köln, and "Café Berlin, Amsterdam" is not in Berlin.
+        if (isFromPart && !isLast && entry.names.some(holdsOther)) return true
+        // A sizeable namesake, or the very place on a map that reaches so far.
+        if (entry.names.some((words) => words.join('') === name.join(''))) return true
+    }
+    // "Linz am Rhein", or "Linz Bonn".
+    return all.some((words) => holdsName(words) && holdsOther(words)) || (all.some(holdsName) && areas.some(holdsOther))
+}
+
+/** The place outside the map that the query more likely means than any of its hits. */
+export const findAbroad = (index: IndexReader, words: QueryWord[], hits: Hit[]): PlaceAbroad | undefined => {
+    const postcode = words.find(({ text }) => isPostcode(text))
+    // France and Italy have five digits too, so they must be those of a town of this name.
+    const hasOurPostcode = ({ name }: NameInQuery): boolean =>
+        postcode !== undefined &&
+        areasOfPostcode(index, postcode).some(({ towns }) => towns.some((town) => holdsAll(town, name)))
+    return namesAbroadIn(words).find((found) => !hasOurPostcode(found) && !hits.some((hit) => isMeant(hit, found)))
+        ?.place
+}
