@@ -2,9 +2,10 @@
 import { version } from '../../../package.json'
 
 import { type Command, readCommand } from './command/command-line.ts'
-import { DEFAULT_DATA_DIR } from './command/data-dir.ts'
+import { dataDirOf } from './command/data-dir.ts'
 import { HELP } from './command/help.ts'
 import { printFeedback } from './command/print-feedback.ts'
+import { runImport } from './command/run-import.ts'
 import { checkStart, runServer } from './command/run-server.ts'
 import { SetupFailure } from './common/errors.ts'
 import { createLogger } from './common/logger.ts'
@@ -14,7 +15,8 @@ const log = createLogger(console.error)
 const run = async (command: Command): Promise<void> => {
     if (command.name === 'help') console.log(HELP)
     else if (command.name === 'version') console.log(version)
-    else if (command.name === 'feedback') await printFeedback(command.flags['data-dir'] ?? DEFAULT_DATA_DIR, log)
+    else if (command.name === 'feedback') await printFeedback(dataDirOf(command.flags), log)
+    else if (command.name === 'import') await runImport(command.flags)
     else if (command.name === 'check') await checkStart(command.flags)
     else await runServer(command.flags, log)
 }

@@ -1,12 +1,11 @@
 import { existsSync } from 'node:fs'
-import { join } from 'node:path'
 
 import type { Clock } from './common/clock.ts'
 import { SetupFailure } from './common/errors.ts'
 import type { Logger } from './common/logger.ts'
 import { type FollowedMap, followMap, type MapParts, unchangingMap } from './sources/map/import/follow-map.ts'
 import { importMap } from './sources/map/import/import-map.ts'
-import { findImportedMap, type ImportedMap } from './sources/map/import/map-folder.ts'
+import { findImportedMap, type ImportedMap, mapDirIn } from './sources/map/import/map-folder.ts'
 import type { Feed } from './sources/operator/feed.ts'
 import { DEFAULT_FEED_ADDRESS, openFeed, type Pace, recordedReplies } from './sources/operator/index.ts'
 import { openStandIn, type StandIn } from './sources/stand-in/stand-in.ts'
@@ -24,14 +23,11 @@ export interface SourceSettings {
 }
 
 interface Sources {
-    map: ImportedMap
     /** Opens the map, and each one that is imported later. */
     followMap: <Parts extends MapParts>(open: (map: ImportedMap) => Parts) => FollowedMap<Parts>
     feed: Feed
     standIn: StandIn | null
 }
-
-export const mapDirIn = (dataDir: string): string => join(dataDir, 'map')
 
 const realMap = async ({ dataDir, map, onProgress, signal }: SourceSettings): Promise<ImportedMap | null> => {
     const mapDir = mapDirIn(dataDir)
@@ -56,14 +52,14 @@ export const openSources = async (settings: SourceSettings): Promise<Sources> =>
     const { dataDir, feed, pace, clock, log, onProgress } = settings
     const map = settings.sample === true ? null : await realMap(settings)
     if (map !== null) {
+        if (map.notice !== undefined) onProgress(map.notice)
         const address = feed ?? DEFAULT_FEED_ADDRESS
         return {
-            map,
             followMap: (open) => followMap({ map, mapDir: mapDirIn(dataDir), log }, open),
             feed: await openFeed({ address, dataDir, pace, clock, log }),
             standIn: null,
         }
     }
     const standIn = await openStandIn({ dataDir, clock, log, onProgress })
-    return { map: standIn.map, followMap: (open) => unchangingMap(open(standIn.map)), feed: standIn.feed, standIn }
+    return { followMap: (open) => unchangingMap(open(standIn.map)), feed: standIn.feed, standIn }
 }

@@ -28,6 +28,8 @@ test.each([
     [['--now', '2026-02-30T19:46:00Z'], '--now'],
     [['--feed', 'docs'], '--map'],
     [['check', '--feed', 'docs'], '--map'],
+    [['import'], '--map'],
+    [['import', '--map', 'no-such.osm.pbf'], 'no-such.osm.pbf'],
     [['--sample', '--feed', 'docs'], '--sample'],
     [['--map', 'no-such.osm.pbf', '--feed', 'docs'], 'no-such.osm.pbf'],
     [['--map', 'package.json', '--feed', 'docs'], 'docs'],

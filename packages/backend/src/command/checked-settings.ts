@@ -11,13 +11,19 @@ import { clockStartingAt } from '../common/clock.ts'
 import { SetupFailure } from '../common/errors.ts'
 import { isWebAddress } from '../common/web-address.ts'
 import type { Endpoint } from '../server.ts'
+import { findImportedMap, mapDirIn } from '../sources/map/import/map-folder.ts'
 
-import { DEFAULT_DATA_DIR, prepareDataDir } from './data-dir.ts'
+import { dataDirOf, prepareDataDir } from './data-dir.ts'
 import { explained } from './explained.ts'
 import type { Flags } from './flags.ts'
 
 // The bundle and the web build lie side by side in dist/.
 const BUNDLED_WEB_DIR = join(import.meta.dirname, 'web')
+
+type CheckedSettings = Omit<BackendSettings, 'log' | 'onProgress'> & {
+    /** To import while the map on disk is served. */
+    laterMap?: string | undefined
+}
 
 const checkSource = async (
     flag: string,
@@ -53,10 +59,13 @@ const checkPort = ({ host, port }: Flags): Promise<void> =>
     })
 
 /** Refuses whatever can be seen to be wrong now, rather than after an import that takes an hour. */
-export const checkedSettings = async (flags: Flags): Promise<Omit<BackendSettings, 'log' | 'onProgress'>> => {
+export const checkedSettings = async (flags: Flags): Promise<CheckedSettings> => {
     const { map, feed, sample, now, host, port } = flags
     if (sample && (map ?? feed) !== undefined) throw new SetupFailure('--sample cannot go with --map or --feed.')
-    await checkSource('--map', map, (file) => accessSync(file, constants.R_OK))
+    const dataDir = dataDirOf(flags)
+    // Nothing about a new map may keep a good one from being served.
+    const hasGoodMap = (await findImportedMap(mapDirIn(dataDir)).catch(() => null)) !== null
+    if (!hasGoodMap) await checkSource('--map', map, (file) => accessSync(file, constants.R_OK))
     await checkSource('--feed', feed, readdirSync)
 
     const trustedProxies = flags['trust-proxy']?.split(/\s*,\s*/) ?? []
@@ -64,10 +73,20 @@ export const checkedSettings = async (flags: Flags): Promise<Omit<BackendSetting
     const tls = await readTls(flags)
     const webDir = await findWebDir(flags['web-dir'])
     await checkPort(flags)
-    const dataDir = resolve(flags['data-dir'] ?? DEFAULT_DATA_DIR)
     await prepareDataDir(dataDir)
 
     const clock = now === undefined ? Date.now : clockStartingAt(now)
     const limit = { perMinute: flags['rate-limit'], trustedProxies }
-    return { map, feed, sample, clock, dataDir, host, port, tls, webDir, limit }
+    return {
+        ...(hasGoodMap ? { laterMap: map } : { map }),
+        feed,
+        sample,
+        clock,
+        dataDir,
+        host,
+        port,
+        tls,
+        webDir,
+        limit,
+    }
 }

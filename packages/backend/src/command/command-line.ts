@@ -4,7 +4,8 @@ import { SetupFailure } from '../common/errors.ts'
 
 import { FLAGS, type Flags, flagsSchema } from './flags.ts'
 
-export type Command = { name: 'help' } | { name: 'version' } | { name: 'serve' | 'check' | 'feedback'; flags: Flags }
+export type Command =
+    { name: 'help' } | { name: 'version' } | { name: 'serve' | 'import' | 'check' | 'feedback'; flags: Flags }
 
 const OPTIONS: ParseArgsConfig['options'] = {
     ...Object.fromEntries(FLAGS.map(({ name, value }) => [name, { type: value === undefined ? 'boolean' : 'string' }])),
@@ -43,6 +44,7 @@ export const readCommand = (args: string[], environment: NodeJS.ProcessEnv): Com
 
     const name = positionals.join(' ')
     if (name === '') return { name: 'serve', flags: readFlags(values, environment) }
-    if (name === 'check' || name === 'feedback') return { name, flags: readFlags(values, environment) }
+    if (name === 'import' || name === 'check' || name === 'feedback')
+        return { name, flags: readFlags(values, environment) }
     throw new SetupFailure(`Unexpected ${JSON.stringify(name)}. With npm, flags follow "npm start --". See --help.`)
 }

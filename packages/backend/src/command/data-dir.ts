@@ -1,11 +1,14 @@
 import { mkdtempSync, mkdirSync, rmdirSync } from 'node:fs'
-import { join } from 'node:path'
+import { join, resolve } from 'node:path'
 
 import envPaths from 'env-paths'
 
 import { explained } from './explained.ts'
+import type { Flags } from './flags.ts'
 
 export const DEFAULT_DATA_DIR = envPaths('motorway-traffic', { suffix: '' }).data
+
+export const dataDirOf = (flags: Flags): string => resolve(flags['data-dir'] ?? DEFAULT_DATA_DIR)
 
 export const prepareDataDir = (dataDir: string): Promise<void> =>
     explained(`Cannot write to the data folder ${dataDir} (set by --data-dir)`, () => {

@@ -16,7 +16,7 @@ const DEFAULTS = { host: '127.0.0.1', port: 8787, 'rate-limit': 1200 }
 export const flagsSchema = z.object({
     map: text.optional().meta({
         title: 'FILE|URL',
-        description: 'An .osm.pbf to import, unless that same file already is. Later starts need no flag.',
+        description: 'An .osm.pbf to import, unless that same file already is. A map on disk is served meanwhile.',
     }),
     feed: text.optional().meta({
         title: 'URL|DIR',

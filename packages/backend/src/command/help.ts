@@ -13,6 +13,7 @@ export const HELP = `Serves the motorway traffic API and the web app on one port
 
 Usage:
   motorway-traffic [flags]            Start the server.
+  motorway-traffic import --map ...   Import a map. A server on the same data folder takes it by itself.
   motorway-traffic check [flags]      Check the flags, paths and port, and start nothing.
   motorway-traffic feedback [flags]   Print the feedback in the data folder, oldest first.
 

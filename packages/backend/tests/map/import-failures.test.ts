@@ -87,6 +87,7 @@ test('a URL is downloaded once for each version, and a failed download changes n
     const served = { content: await readFile(next), etag: '"1"', downloads: 0 }
     const server = createServer(({ url, method }, response) => {
         if (url === '/missing') return response.writeHead(404).end()
+        if (url === '/planet') return response.writeHead(200, { 'content-length': 2 ** 50 }).end('x')
         response.writeHead(200, { etag: served.etag, 'content-length': served.content.length })
         if (method === 'HEAD') return response.end()
         if (url === '/cut') return response.write(served.content.subarray(0, 50), () => response.destroy())
@@ -98,6 +99,7 @@ test('a URL is downloaded once for each version, and a failed download changes n
     const base = `http://127.0.0.1:${server.address().port}`
 
     await expectRefusal(run(`${base}/missing`), /404/)
+    await expectRefusal(run(`${base}/planet`), /needs about [\d.]+ GB of disk, and [\d.]+ GB are free/)
     await expectRefusal(run(`${base}/cut`), /broke off/)
 
     await run(`${base}/latest`)
@@ -105,9 +107,10 @@ test('a URL is downloaded once for each version, and a failed download changes n
     expect([await townInUse(), served.downloads]).toEqual(['Zweitau', 1])
 
     Object.assign(served, { content: await readFile(await fileWith('Drittlingen')), etag: '"2"' })
-    const latest = await run(`${base}/latest`)
+    await run(`${base}/latest`)
     expect(await townInUse()).toBe('Drittlingen')
 
     server.close().closeAllConnections()
-    expect(await run(`${base}/latest`)).toEqual(latest)
+    await expect(run(`${base}/latest`)).rejects.toThrow(SetupFailure)
+    expect(await townInUse()).toBe('Drittlingen')
 })

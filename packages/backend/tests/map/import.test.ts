@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs'
-import { copyFile, mkdir, readFile, rm, writeFile } from 'node:fs/promises'
+import { copyFile, mkdir, readFile, rm, stat, truncate, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
 
 import { expect, test } from 'vitest'
@@ -58,6 +58,8 @@ test('the map before stays for servers that still use it, older ones go, and wha
     expect(notOurs.map(existsSync)).toEqual([true, true])
 })
 
+const cutOff = async (file: string, bytes: number) => truncate(file, (await stat(file)).size - bytes)
+
 test.each([
     [
         'from another release',
@@ -65,6 +67,10 @@ test.each([
             writeFile(manifest, (await readFile(manifest, 'utf8')).replace(/"format":\d+/, '"format":-1')),
     ],
     ['with an unreadable manifest', (manifest) => writeFile(manifest, '{')],
+    ['whose tiles lack their last block', (_, { tilesFile }) => cutOff(tilesFile, 512)],
+    ['whose tiles are cut off', (_, { tilesFile }) => truncate(tilesFile, 2048)],
+    ['whose tiles are empty', (_, { tilesFile }) => truncate(tilesFile)],
+    ['whose index lacks a page', (_, { placesFile }) => cutOff(placesFile, 4096)],
     ['that lost its index', (_, { placesFile }) => rm(placesFile)],
 ])('a map %s is refused, and importing its file again mends it', async (_, spoil) => {
     const { mapDir, run, fileWith, townInUse } = await setUpImports()
@@ -74,4 +80,16 @@ test.each([
     await expect(findImportedMap(mapDir)).rejects.toThrow(SetupFailure)
     await run(file)
     expect(await townInUse()).toBe('Erstedt')
+})
+
+test('a damaged map gives way to the one before, which the next import then keeps', async () => {
+    const { mapDir, run, fileWith, townInUse } = await setUpImports()
+    const first = await run(await fileWith('Erstedt'))
+    await cutOff((await run(await fileWith('Zweitau'))).tilesFile, 1)
+
+    expect((await findImportedMap(mapDir)).notice).toMatch(/tiles\.tar is cut off.+The map before it is served/)
+    expect(await townInUse()).toBe('Erstedt')
+
+    await run(await fileWith('Drittlingen'))
+    expect(existsSync(first.tilesFile)).toBe(true)
 })

@@ -6,9 +6,8 @@ import { basename, join, resolve } from 'node:path'
 import { lock } from 'proper-lockfile'
 
 import { createLogger } from '../../src/common/logger.ts'
-import { mapDirIn } from '../../src/open-sources.ts'
 import { importMap } from '../../src/sources/map/import/import-map.ts'
-import type { ImportedMap } from '../../src/sources/map/import/map-folder.ts'
+import { type ImportedMap, mapDirIn } from '../../src/sources/map/import/map-folder.ts'
 import { openStandIn } from '../../src/sources/stand-in/stand-in.ts'
 
 const CACHE = resolve(import.meta.dirname, '../../../../node_modules/.cache/motorway-traffic')

@@ -1,5 +1,8 @@
+import { stat } from 'node:fs/promises'
+
 import { buildPlaces } from './build-places.ts'
 import { buildTiles } from './build-tiles.ts'
+import { checkDiskSpace } from './disk-space.ts'
 import type { ImportJob } from './import-job.ts'
 import { openPbfFile } from './pbf/pbf-file.ts'
 
@@ -15,6 +18,7 @@ export const buildMap = async (
     { file, tilesFile, scratchDir, placesFile }: MapFiles,
     job: ImportJob
 ): Promise<string | null> => {
+    await checkDiskSpace(scratchDir, { fileBytes: (await stat(file)).size, isToDownload: false })
     const pbfFile = await openPbfFile(file)
     const failure = new AbortController()
     const fail = (error: unknown): void => failure.abort(error)

@@ -1,20 +1,27 @@
 import { spawn } from 'node:child_process'
 import { once } from 'node:events'
 import { createWriteStream, existsSync } from 'node:fs'
-import { readdir, rm, statfs } from 'node:fs/promises'
+import { readdir, rm } from 'node:fs/promises'
 import { createRequire } from 'node:module'
+import { availableParallelism } from 'node:os'
 import { dirname, join } from 'node:path'
 import { createInterface } from 'node:readline'
 import { pipeline } from 'node:stream/promises'
 
 import { packTar } from 'modern-tar/fs'
 
+import { raiseUnlimitedSpeeds } from '../routing/unlimited-speed.ts'
+
+import { freeBytesIn } from './disk-space.ts'
 import { DISK_FULL, INTERRUPTED, NO_ROADS } from './import-failure.ts'
 import type { ImportJob } from './import-job.ts'
 
 const LEAST_FREE_BYTES = 2 ** 20
 
 const OPTIONS = {
+    // Each thread has a cache of its own, of 1 GB unless told, so these two bound most of the builder's memory.
+    concurrency: Math.min(availableParallelism(), 4),
+    max_cache_size: 64 * 2 ** 20,
     include_pedestrian: false,
     include_bicycle: false,
     include_driveways: false,
@@ -41,10 +48,10 @@ const findBuilder = (): string => {
     return builder
 }
 
-const runBuilder = async (file: string, tileDir: string, { onProgress, signal }: ImportJob): Promise<void> => {
+const runBuilder = async (args: string[], tileDir: string, { onProgress, signal }: ImportJob): Promise<void> => {
     signal.throwIfAborted()
     const config = { mjolnir: { tile_dir: tileDir, ...OPTIONS }, logging: { type: 'std_err', color: false } }
-    const builder = spawn(findBuilder(), ['--inline-config', JSON.stringify(config), '--end', 'validate', file], {
+    const builder = spawn(findBuilder(), ['--inline-config', JSON.stringify(config), ...args], {
         stdio: ['ignore', 'ignore', 'pipe'],
     })
     const stop = (): boolean => builder.kill('SIGKILL')
@@ -62,8 +69,7 @@ const runBuilder = async (file: string, tileDir: string, { onProgress, signal }:
     await once(builder, 'close').finally(() => signal.removeEventListener('abort', stop))
 
     // On a full disk the builder crashes or writes short files. It stops before its clean-up, so that this still shows.
-    const { bavail, bsize } = await statfs(dirname(tileDir))
-    if (bavail * bsize < LEAST_FREE_BYTES) throw new Error(DISK_FULL)
+    if ((await freeBytesIn(dirname(tileDir))) < LEAST_FREE_BYTES) throw new Error(DISK_FULL)
     if (builder.signalCode === 'SIGKILL') throw new Error('the road builder was killed, probably for lack of memory')
     if (builder.signalCode === 'SIGINT' || builder.signalCode === 'SIGTERM') throw new Error(INTERRUPTED)
     if (builder.exitCode !== 0) throw new Error(`the road builder failed (${lastLine})`)
@@ -74,9 +80,13 @@ export const buildTiles = async (
     job: ImportJob
 ): Promise<void> => {
     const tileDir = join(scratchDir, 'tiles')
-    await runBuilder(file, tileDir, job)
-    const written = await readdir(tileDir, { recursive: true })
-    if (!written.some((name) => name.endsWith('.gph'))) throw new Error(NO_ROADS)
-    for (const name of written.filter((each) => each.endsWith('.bin'))) await rm(join(tileDir, name))
+    const filesEndingIn = async (ending: string): Promise<string[]> =>
+        (await readdir(tileDir, { recursive: true })).filter((name) => name.endsWith(ending))
+
+    await runBuilder(['--end', 'enhance', file], tileDir, job)
+    if ((await filesEndingIn('.gph')).length === 0) throw new Error(NO_ROADS)
+    await raiseUnlimitedSpeeds(tileDir)
+    await runBuilder(['--start', 'filter', '--end', 'validate', file], tileDir, job)
+    for (const name of await filesEndingIn('.bin')) await rm(join(tileDir, name))
     await pipeline(packTar(tileDir), createWriteStream(tilesFile), { signal: job.signal })
 }

@@ -9,7 +9,8 @@ import {
     createImportFolder,
     flushFolder,
     type ImportedMap,
-    isUsable,
+    isUpToDate,
+    lastGoodImport,
     mapIn,
     readManifest,
     removeLeftovers,
@@ -25,12 +26,11 @@ interface ImportRequest {
     signal?: AbortSignal
 }
 
-const findUnchanged = async (mapDir: string, source: MapSource, job: ImportJob): Promise<ImportedMap | null> => {
+const findUnchanged = async (mapDir: string, source: MapSource): Promise<ImportedMap | null> => {
     const manifest = await readManifest(mapDir)
-    if (manifest?.origin.address !== source.address || !isUsable(mapDir, manifest)) return null
-    if (!source.isReachable) job.onProgress("The map's server does not answer, so its last import stays in use")
-    else if (source.stamp === null || source.stamp !== manifest.origin.stamp) return null
-    return mapIn(mapDir, manifest)
+    const isSame =
+        source.stamp !== null && manifest?.origin.address === source.address && manifest.origin.stamp === source.stamp
+    return isSame && (await isUpToDate(mapDir, manifest)) ? mapIn(mapDir, manifest) : null
 }
 
 const replaceMap = async (mapDir: string, source: MapSource, job: ImportJob): Promise<ImportedMap> => {
@@ -40,7 +40,7 @@ const replaceMap = async (mapDir: string, source: MapSource, job: ImportJob): Pr
     await mkdir(scratchDir)
     const file = await source.obtain(scratchDir, job)
     const origin = { address: source.address, stamp: source.stamp, sha256: await digestOfFile(file, job) }
-    if (current?.origin.sha256 === origin.sha256 && isUsable(mapDir, current)) {
+    if (current?.origin.sha256 === origin.sha256 && (await isUpToDate(mapDir, current))) {
         await writeManifest(mapDir, { ...current, origin })
         return mapIn(mapDir, current)
     }
@@ -49,7 +49,8 @@ const replaceMap = async (mapDir: string, source: MapSource, job: ImportJob): Pr
     await rm(scratchDir, { recursive: true })
     await flushFolder(join(mapDir, folder))
     job.signal.throwIfAborted()
-    await writeManifest(mapDir, { folder, previousFolder: current?.folder ?? null, mapDate, origin })
+    const previous = current === null ? undefined : await lastGoodImport(mapDir, current)
+    await writeManifest(mapDir, { folder, previous, mapDate, origin })
     job.onProgress('The map is imported')
     return { tilesFile, placesFile, mapDate }
 }
@@ -58,7 +59,7 @@ const importOnce = async (mapDir: string, source: MapSource, job: ImportJob): Pr
     await mkdir(mapDir, { recursive: true })
     return withImportLock(mapDir, job, async () => {
         await removeLeftovers(mapDir)
-        const importedMeanwhile = await findUnchanged(mapDir, source, job)
+        const importedMeanwhile = await findUnchanged(mapDir, source)
         return importedMeanwhile ?? replaceMap(mapDir, source, job).finally(() => removeLeftovers(mapDir))
     })
 }
@@ -68,7 +69,7 @@ export const importMap = async (request: ImportRequest): Promise<ImportedMap> =>
     const mapDir = resolve(request.mapDir)
     try {
         const source = await inspectSource(request.source)
-        return (await findUnchanged(mapDir, source, job)) ?? (await importOnce(mapDir, source, job))
+        return (await findUnchanged(mapDir, source)) ?? (await importOnce(mapDir, source, job))
     } catch (error) {
         throw importFailure(request.source, error, job.signal)
     }

@@ -7,6 +7,7 @@ import { pipeline } from 'node:stream/promises'
 import { digestOf } from '../../../common/digest.ts'
 import { isWebAddress } from '../../../common/web-address.ts'
 
+import { checkDiskSpace } from './disk-space.ts'
 import { beginStep, type ImportJob, type ReportProgress, reportFor } from './import-job.ts'
 
 const HEAD_TIMEOUT_MS = 5000
@@ -16,8 +17,6 @@ export interface MapSource {
     address: string
     /** Cheap to get, and changes with the content. Null where a server gives none. */
     stamp: string | null
-    /** False for a server that gave no answer about the file. */
-    isReachable: boolean
     obtain: (scratchDir: string, job: ImportJob) => Promise<string>
 }
 
@@ -42,8 +41,9 @@ const download = async (url: string, scratchDir: string, job: ImportJob): Promis
     const response = await fetch(url, { signal: job.signal })
     if (!response.ok || response.body === null) throw new Error(`its server answered ${response.status}`)
     const file = join(scratchDir, 'download.osm.pbf')
-    const progress = reporting(Number(response.headers.get('content-length')), report)
-    await pipeline(response.body, progress, createWriteStream(file))
+    const fileBytes = Number(response.headers.get('content-length'))
+    await checkDiskSpace(scratchDir, { fileBytes, isToDownload: true })
+    await pipeline(response.body, reporting(fileBytes, report), createWriteStream(file), { signal: job.signal })
     return file
 }
 
@@ -53,7 +53,6 @@ const remoteSource = async (url: string): Promise<MapSource> => {
     return {
         address: digestOf(url),
         stamp: version === null ? null : `${version} ${head?.headers.get('content-length')}`,
-        isReachable: head !== null && head.status < 500,
         obtain: (scratchDir, job) => download(url, scratchDir, job),
     }
 }
@@ -64,7 +63,6 @@ const localSource = async (file: string): Promise<MapSource> => {
     return {
         address: digestOf(file),
         stamp: `${facts.size} ${facts.mtimeMs} ${facts.ctimeMs}`,
-        isReachable: true,
         obtain: () => Promise.resolve(file),
     }
 }
