@@ -1,24 +1,34 @@
-import { MAX_ROUTE_OPTIONS, type RouteOptionsAnswer } from '@motorway-traffic/shared'
+import type { RouteOptionsAnswer } from '@motorway-traffic/shared'
 
 import type { NearbyPlaces } from '../../sources/map/places/nearby.ts'
 
 import type { JudgedWay, TripChecker } from './trip-checker.ts'
-import { findAlternatives } from './ways/alternatives.ts'
-import { chooseWays } from './ways/choose-ways.ts'
+import { alternativesAvoiding, judgeAlternatives, withAlternates } from './ways/alternatives.ts'
+import { chooseWays, withKept } from './ways/choose-ways.ts'
 import { describeWays } from './ways/describe-ways.ts'
-import { findWayPastJams, findWayRoundClosures } from './ways/way-round.ts'
+import { placesToAvoid } from './ways/obstacles.ts'
+import { closuresToAvoid, findWayPastJams, findWayRoundClosures } from './ways/way-round.ts'
+
+const findOtherWays = async (trip: TripChecker, usual: JudgedWay): Promise<JudgedWay[]> => {
+    const round = findWayRoundClosures(trip, usual)
+    const closed = placesToAvoid(usual, closuresToAvoid(usual))
+    const alternatives = Promise.all(
+        usual.legs.map((leg, index) => alternativesAvoiding(trip, leg, index, closed[index] ?? []))
+    ).then((byLeg) => judgeAlternatives(trip, byLeg.flat(), async () => (await round) ?? usual))
+    const ways = await Promise.all([round, findWayPastJams(trip, usual), alternatives])
+    return ways.flat().filter((way) => way !== null)
+}
 
 export const findOptions = async (trip: TripChecker, places: NearbyPlaces): Promise<RouteOptionsAnswer> => {
     const usualLegs = trip.legs.map((leg) => ({ ...leg, through: [] }))
-    const isUsualKept = trip.legs.every(({ through }) => through.length === 0)
     const judgingUsual = trip.judge(usualLegs).then((way): JudgedWay | Promise<never> => way ?? trip.refuse())
-    const [usual, kept, round, pastJams, alternatives] = await Promise.all([
+    const [usual, kept, others] = await Promise.all([
         judgingUsual,
-        isUsualKept ? judgingUsual : trip.judge(trip.legs),
-        judgingUsual.then((way) => findWayRoundClosures(trip, way)),
-        judgingUsual.then((way) => findWayPastJams(trip, way)),
-        findAlternatives(trip, usualLegs, MAX_ROUTE_OPTIONS - 1),
+        trip.legs.some(({ through }) => through.length > 0) ? trip.judge(trip.legs) : judgingUsual,
+        judgingUsual.then((way) => findOtherWays(trip, way)),
+        // The longest searches need not wait for the usual route.
+        ...usualLegs.map((leg) => trip.findLeg(withAlternates(leg))),
     ])
-    const others = pastJams === null ? alternatives : [pastJams, ...alternatives]
-    return { ...usual.stamp, options: describeWays(usual, chooseWays({ usual, kept, round, others }), places) }
+    const chosen = chooseWays(usual, others)
+    return { ...usual.stamp, options: describeWays(usual, kept === null ? chosen : withKept(chosen, kept), places) }
 }

@@ -5,7 +5,7 @@ import { LRUCache } from 'lru-cache'
 
 import type { Caller } from '../../common/caller.ts'
 import type { FoundLeg, LegQuery } from '../../sources/map/routing/find-leg.ts'
-import { joinPaths } from '../../sources/map/routing/route.ts'
+import { joinPaths, type Route } from '../../sources/map/routing/route.ts'
 import type { Router } from '../../sources/map/routing/router.ts'
 
 import { packPolyline } from './answer-body.ts'
@@ -29,9 +29,9 @@ export interface PlannedRoute {
 
 export interface RoutePlanner {
     /** The best way first. Empty when there is none. */
-    findLeg: (leg: LegQuery, caller: Caller) => Promise<FoundLeg[]>
+    findLeg: (leg: LegQuery) => Promise<FoundLeg[]>
     /** Null when there is no way. */
-    plan: (legs: readonly LegQuery[], topSpeedKmh: number | undefined, caller: Caller) => Promise<PlannedRoute | null>
+    plan: (legs: readonly LegQuery[], topSpeedKmh: number | undefined) => Promise<PlannedRoute | null>
 }
 
 // A route's memory grows with its length. This is room for about 300 long ones.
@@ -49,32 +49,37 @@ const recentOnes = <Value extends object>(legsOf: (value: Value) => FoundLeg[]):
         ttlAutopurge: true,
     })
 
-export const createRoutePlanner = (router: Router, index: EntryIndex, findTown: TownFinder): RoutePlanner => {
+/** Results are shared with later requests. Work under way is not, since its caller may leave. */
+const remembering = <Value extends object>(
+    recent: LRUCache<string, Value>
+): (<Found extends Value | null>(question: unknown, find: () => Promise<Found>) => Promise<Value | Found>) => {
+    const underWay = new Map<string, Promise<Value | null>>()
+    return async <Found extends Value | null>(question: unknown, find: () => Promise<Found>) => {
+        const key = JSON.stringify(question)
+        const known = recent.get(key) ?? (underWay.get(key) as Promise<Found> | undefined)
+        if (known !== undefined) return known
+        const finding = find()
+        underWay.set(key, finding)
+        const found = await finding
+        if (found !== null) recent.set(key, found)
+        return found
+    }
+}
+
+export const createRoutePlanner = (
+    router: Router,
+    index: EntryIndex,
+    findTown: TownFinder
+): ((caller: Caller) => RoutePlanner) => {
     const recentLegs = recentOnes<FoundLeg[]>((legs) => legs)
     const recentRoutes = recentOnes<PlannedRoute>(({ legs }) => legs)
 
-    const findLeg: RoutePlanner['findLeg'] = async (leg, caller) => {
-        const key = JSON.stringify(leg)
-        const known = recentLegs.get(key)
-        if (known !== undefined) return known
-        const found = await router.findLeg(leg, caller)
-        recentLegs.set(key, found)
-        return found
-    }
-
-    const plan: RoutePlanner['plan'] = async (queries, topSpeedKmh, caller) => {
-        const key = JSON.stringify([queries, topSpeedKmh])
-        const known = recentRoutes.get(key)
-        if (known !== undefined) return known
-
-        const legs = (await Promise.all(queries.map((leg) => findLeg(leg, caller)))).flatMap(([best]) => best ?? [])
-        if (legs.length < queries.length) return null
-        const tracing = router.trace(legs, topSpeedKmh, caller)
+    const planOver = async (legs: FoundLeg[], tracing: Promise<Route>): Promise<PlannedRoute> => {
         // Written while the engine looks up the roads, once that has been handed to it.
         const writing = nextTurn().then(() => packPolyline(displayLine(joinPaths(legs.map(({ shape }) => shape.path)))))
         const [route, polylineJson] = await Promise.all([tracing, writing])
         const line = measureRoute(route)
-        const planned = {
+        return {
             legs,
             distanceM: Math.round(line.track.lengthM),
             durationS: Math.round(line.durationS),
@@ -83,9 +88,16 @@ export const createRoutePlanner = (router: Router, index: EntryIndex, findTown: 
             signs: signedStretches(route.edges, line),
             entries: createRouteMatcher(line, index, findTown),
         }
-        recentRoutes.set(key, planned)
-        return planned
     }
 
-    return { findLeg, plan }
+    return (caller) => {
+        const [knownLeg, knownRoute] = [remembering(recentLegs), remembering(recentRoutes)]
+        const findLeg: RoutePlanner['findLeg'] = (leg) => knownLeg(leg, () => router.findLeg(leg, caller))
+        const plan: RoutePlanner['plan'] = (queries, topSpeedKmh) =>
+            knownRoute([queries, topSpeedKmh], async () => {
+                const legs = (await Promise.all(queries.map(findLeg))).flatMap(([best]) => best ?? [])
+                return legs.length < queries.length ? null : planOver(legs, router.trace(legs, topSpeedKmh, caller))
+            })
+        return { findLeg, plan }
+    }
 }

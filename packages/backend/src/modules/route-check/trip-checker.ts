@@ -14,12 +14,12 @@ import type { Caller } from '../../common/caller.ts'
 import { type Clock, toInstant } from '../../common/clock.ts'
 import { digestOf } from '../../common/digest.ts'
 import type { PlaceIndex } from '../../sources/map/places/place-index.ts'
-import type { FoundLeg, LegQuery } from '../../sources/map/routing/find-leg.ts'
+import type { LegQuery } from '../../sources/map/routing/find-leg.ts'
 import type { Router } from '../../sources/map/routing/router.ts'
 import { COLD_START_WAIT_MS, type Feed } from '../../sources/operator/feed.ts'
 
 import { createEntryIndex } from './matching/entry-index.ts'
-import { createRoutePlanner, type PlannedRoute } from './route-planner.ts'
+import { createRoutePlanner, type PlannedRoute, type RoutePlanner } from './route-planner.ts'
 import { createTownFinder } from './town-finder.ts'
 import { legsToDrive, noWayFailure, pointsToDrive, wantedDeparture } from './trip-request.ts'
 
@@ -39,11 +39,10 @@ export interface JudgedWay extends JudgedTrip, Pick<TripContext, 'sections'> {
 }
 
 /** Finds and judges ways for one request. */
-export interface TripChecker {
+export interface TripChecker extends Pick<RoutePlanner, 'findLeg'> {
     routeKey: string
     /** As asked for, with the through points. */
     legs: readonly LegQuery[]
-    findLeg: (leg: LegQuery) => Promise<FoundLeg[]>
     /** Null when there is no way. */
     judge: (legs: readonly LegQuery[]) => Promise<JudgedWay | null>
     /** Says why there is no way. */
@@ -58,7 +57,7 @@ export const createTripOpener = ({
 }: RouteCheckParts): ((request: RouteOptionsRequest, caller: Caller) => TripChecker) => {
     const index = createEntryIndex()
     feed.watch(index.apply)
-    const planner = createRoutePlanner(router, index, createTownFinder(places))
+    const plannerFor = createRoutePlanner(router, index, createTownFinder(places))
 
     return (request, caller) => {
         const points = pointsToDrive(request)
@@ -68,8 +67,10 @@ export const createTripOpener = ({
         // One deadline for all ways, so that a cold start still answers in time.
         const deadlineMs = performance.now() + COLD_START_WAIT_MS
 
+        const { findLeg, plan } = plannerFor(caller)
+
         const judge: TripChecker['judge'] = async (legs) => {
-            const route = await planner.plan(legs, topSpeedKmh, caller)
+            const route = await plan(legs, topSpeedKmh)
             if (route === null) return null
             const { roads } = route.line
             const sections = await feed.load(roads, SECTIONS, Math.max(0, deadlineMs - performance.now()))
@@ -85,7 +86,7 @@ export const createTripOpener = ({
         return {
             routeKey: digestOf(points.map(positionKey).join(';')),
             legs: legsToDrive(points, request),
-            findLeg: (leg) => planner.findLeg(leg, caller),
+            findLeg,
             judge,
             refuse: async () => {
                 throw noWayFailure(points, await router.findFault(points, caller))

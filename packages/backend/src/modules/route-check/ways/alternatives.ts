@@ -1,45 +1,69 @@
-import type { FoundLeg, LegQuery } from '../../../sources/map/routing/find-leg.ts'
+import { type LatLon, MAX_ROUTE_OPTIONS } from '@motorway-traffic/shared'
+
+import type { LegQuery } from '../../../sources/map/routing/find-leg.ts'
 import type { JudgedWay, TripChecker } from '../trip-checker.ts'
 
 import { differencesOf, totalM } from './differences.ts'
-import { legFollowing } from './through-points.ts'
+import { passesAny } from './obstacles.ts'
+import { legFollowing, type WantedLeg } from './through-points.ts'
 
-interface Candidate {
-    index: number
-    plain: LegQuery
-    best: FoundLeg
-    other: FoundLeg
-}
-
-const extraS = ({ best, other }: Candidate): number => other.durationS - best.durationS
+const COUNT = MAX_ROUTE_OPTIONS - 1
+const SMALLEST_LOSS_S = 60
 
 /** The engine finds alternatives only between two points, so each changes one leg of the trip. */
-export const findAlternatives = async (
+interface Alternative extends WantedLeg {
+    legIndex: number
+    /** The time lost for each metre that is new. By time alone, a short leg's side streets would always win. */
+    price: number
+}
+
+/** The search that finds them. */
+export const withAlternates = (leg: LegQuery): LegQuery => ({ ...leg, alternates: COUNT })
+
+const alternativesFor = async (
     trip: TripChecker,
-    usualLegs: readonly LegQuery[],
-    count: number
-): Promise<JudgedWay[]> => {
-    const byLeg = await Promise.all(
-        usualLegs.map(async (plain, index) => {
-            const [best, ...others] = await trip.findLeg({ ...plain, alternates: count })
-            if (best === undefined) return []
-            return others.map((other) => {
-                const stretches = differencesOf(other.shape.path, best.shape.path)
-                return { index, plain, best, other, stretches }
-            })
+    plain: LegQuery,
+    legIndex: number,
+    avoid?: readonly LatLon[]
+): Promise<Alternative[]> => {
+    const [[usual], [, ...others]] = await Promise.all([
+        trip.findLeg(plain),
+        trip.findLeg(withAlternates({ ...plain, avoid })),
+    ])
+    if (usual === undefined) return []
+    return others.map(({ shape: { path: line }, durationS }) => {
+        const stretches = differencesOf(line, usual.shape.path)
+        const price = Math.max(SMALLEST_LOSS_S, durationS - usual.durationS) / totalM(stretches)
+        return { legIndex, price, plain, line, stretches }
+    })
+}
+
+/** Those that keep off the places to avoid. The engine is asked again only if too few do. */
+export const alternativesAvoiding = async (
+    trip: TripChecker,
+    plain: LegQuery,
+    legIndex: number,
+    avoid: readonly LatLon[]
+): Promise<Alternative[]> => {
+    const open = (await alternativesFor(trip, plain, legIndex)).filter(({ line }) => !passesAny(line, avoid))
+    const more = avoid.length === 0 || open.length === COUNT ? [] : await alternativesFor(trip, plain, legIndex, avoid)
+    return [...open, ...more.filter(({ line }) => open.every((each) => each.line.lengthM !== line.lengthM))].map(
+        (alternative) => ({ ...alternative, accepts: (driven) => !passesAny(driven, avoid) })
+    )
+}
+
+/** The best few, each put into the legs of `base`, for which a trip without stops need not wait. */
+export const judgeAlternatives = async (
+    trip: TripChecker,
+    alternatives: readonly Alternative[],
+    base: () => Promise<JudgedWay>
+): Promise<(JudgedWay | null)[]> => {
+    const cheapest = alternatives.toSorted((first, second) => first.price - second.price).slice(0, COUNT)
+    return Promise.all(
+        cheapest.map(async (alternative) => {
+            const leg = await legFollowing(trip, alternative)
+            if (leg === null) return null
+            return trip.judge(trip.legs.length === 1 ? [leg] : (await base()).legs.with(alternative.legIndex, leg))
         })
     )
-    // By the time lost for each metre that is new, or a short leg's side streets would always win.
-    const price = (each: (typeof byLeg)[number][number]): number => (extraS(each) + 60) / totalM(each.stretches)
-    const cheapest = byLeg
-        .flat()
-        .sort((first, second) => price(first) - price(second))
-        .slice(0, count)
-    const ways = await Promise.all(
-        cheapest.map(async ({ index, plain, other, stretches }) => {
-            const leg = await legFollowing(trip, { plain, line: other.shape.path, stretches })
-            return leg === null ? null : trip.judge(usualLegs.with(index, leg))
-        })
-    )
-    return ways.filter((way) => way !== null)
 }

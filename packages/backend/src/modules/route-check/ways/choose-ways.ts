@@ -13,20 +13,12 @@ export interface ChosenWay {
     isWayRound: boolean
 }
 
-interface Candidates {
-    usual: JudgedWay
-    /** Null if it cannot be driven. */
-    kept: JudgedWay | null
-    round: JudgedWay | null
-    others: readonly JudgedWay[]
-}
-
 const SAME_WAY_M = 100
 const CLEARLY_DIFFERENT = { share: 0.15, alwaysM: 50_000 }
 const WORTH_SAVING_S = 300
 const SENSIBLE = { factor: 1.3, extraS: 300 }
 // Nothing is reported off the motorway, so a time there is the less certain.
-const OFF_MOTORWAY_S_PER_M = 0.015
+const OFF_MOTORWAY_S_PER_M = 0.03
 
 export const offMotorwayM = ({ roadways }: RouteLine, within: Stretch): number =>
     sum(roadways.map((each) => (each.kind !== 'ramp' && each.roadIds.length === 0 ? overlapM(each, within) : 0)))
@@ -46,26 +38,31 @@ const addsSomethingTo = (way: JudgedWay, other: JudgedWay): boolean =>
     hindrance(way) < hindrance(other) ||
     ownM(way, other) >= Math.min(CLEARLY_DIFFERENT.alwaysM, CLEARLY_DIFFERENT.share * way.route.distanceM)
 
-/** The usual route, the way round and the kept way, and then the best of the others that are clearly different. */
-export const chooseWays = ({ usual, kept, round, others }: Candidates): ChosenWay[] => {
-    const chosen: ChosenWay[] = [{ way: usual, isKept: false, isWayRound: false }]
-    if (round !== null) chosen.push({ way: round, isKept: false, isWayRound: true })
-
-    if (kept !== null) {
-        const same = chosen.find(({ way }) => ownM(kept, way) < SAME_WAY_M)
-        if (same === undefined) chosen.push({ way: kept, isKept: true, isWayRound: false })
-        else Object.assign(same, { isKept: true, way: same.way === usual ? usual : kept })
-    }
-
-    const slowestS = secondsOf(round ?? usual) * SENSIBLE.factor + SENSIBLE.extraS
-    const ranked = others
-        .filter((way) => secondsOf(way) <= slowestS)
-        .sort((first, second) => costOf(first) - costOf(second))
+const bestFirst = (ways: readonly JudgedWay[]): JudgedWay[] =>
+    ways
+        .toSorted((first, second) => costOf(first) - costOf(second))
         .sort((first, second) => hindrance(first) - hindrance(second))
-    for (const way of ranked) {
-        if (chosen.length < MAX_ROUTE_OPTIONS && chosen.every((each) => addsSomethingTo(way, each.way))) {
-            chosen.push({ way, isKept: false, isWayRound: false })
+
+/** The usual route, then the best of the others that are sensible and clearly different. */
+export const chooseWays = (usual: JudgedWay, others: readonly JudgedWay[]): ChosenWay[] => {
+    const chosen: ChosenWay[] = [{ way: usual, isKept: false, isWayRound: false }]
+    let slowestS = secondsOf(usual) * SENSIBLE.factor + SENSIBLE.extraS
+    for (const way of bestFirst(others)) {
+        const isWayRound = chosen.length === 1 && hindrance(way) < hindrance(usual)
+        if (isWayRound) slowestS = Math.max(slowestS, secondsOf(way) + SENSIBLE.extraS)
+        if (secondsOf(way) <= slowestS && chosen.every((each) => addsSomethingTo(way, each.way))) {
+            chosen.push({ way, isKept: false, isWayRound })
         }
     }
-    return chosen
+    return chosen.slice(0, MAX_ROUTE_OPTIONS)
+}
+
+/** Marks the kept way, which takes the last place if it is none of those chosen. */
+export const withKept = (chosen: readonly ChosenWay[], kept: JudgedWay): ChosenWay[] => {
+    const same = chosen.findIndex(({ way }) => ownM(kept, way) < SAME_WAY_M)
+    if (same < 0) return [...chosen.slice(0, MAX_ROUTE_OPTIONS - 1), { way: kept, isKept: true, isWayRound: false }]
+    // The usual route keeps its empty `through`; any other gets the kept way's own.
+    return chosen.map((each, index) =>
+        index === same ? { ...each, isKept: true, way: same === 0 ? each.way : kept } : each
+    )
 }

@@ -16,7 +16,7 @@ import { throughPointsOf } from '../trip-request.ts'
 
 import { type ChosenWay, offMotorwayM } from './choose-ways.ts'
 import { type Difference, differencesOf, lengthM } from './differences.ts'
-import { nameWay } from './name-ways.ts'
+import { nameWays } from './name-ways.ts'
 import { obstaclesOn } from './obstacles.ts'
 import { overviewLine } from './overview-line.ts'
 import { metresBySign } from './signs.ts'
@@ -63,10 +63,13 @@ const deviationsOf = (route: PlannedRoute, usual: PlannedRoute, places: NearbyPl
         }))
 }
 
-export const describeWays = (usual: JudgedWay, chosen: readonly ChosenWay[], places: NearbyPlaces): RouteOption[] =>
-    chosen.map(({ way, isKept, isWayRound }) => {
+export const describeWays = (usual: JudgedWay, chosen: readonly ChosenWay[], places: NearbyPlaces): RouteOption[] => {
+    const names = nameWays(
+        chosen.map(({ way }) => way.route),
+        places
+    )
+    return chosen.map(({ way, isKept, isWayRound }, index) => {
         const { route, verdict } = way
-        const others = chosen.flatMap((each) => (each.way === way ? [] : each.way.route))
         const deviations = deviationsOf(route, usual.route, places)
         const stillMet = new Set(obstaclesOn(way, threatensTrip).map(({ item }) => item.id))
         return {
@@ -76,7 +79,7 @@ export const describeWays = (usual: JudgedWay, chosen: readonly ChosenWay[], pla
             durationS: route.durationS,
             durationTrafficS: secondsOf(way),
             verdict,
-            via: nameWay(route, others, places),
+            via: names[index] ?? [],
             line: overviewLine(route.line.track),
             isKept,
             isWayRound,
@@ -85,3 +88,4 @@ export const describeWays = (usual: JudgedWay, chosen: readonly ChosenWay[], pla
             avoids: obstaclesOn(usual, threatensTrip).filter(({ item }) => !stillMet.has(item.id)),
         }
     })
+}

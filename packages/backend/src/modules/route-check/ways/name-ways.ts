@@ -37,8 +37,15 @@ const ownTown = (
     return town === null ? [] : [town.label]
 }
 
-/** What follows "via". */
-export const nameWay = (route: PlannedRoute, others: readonly PlannedRoute[], places: NearbyPlaces): string[] => {
-    const roads = ownRoads(route, others)
-    return roads.length > 0 ? roads : ownTown(route, others, places)
+/** What follows "via" for each. Against the usual route, which comes first, unless two ways would then share a name. */
+export const nameWays = (routes: readonly PlannedRoute[], places: NearbyPlaces): string[][] => {
+    const againstUsual = routes.map((route, index) => (index === 0 ? [] : ownRoads(route, routes.slice(0, 1))))
+    return routes.map((route, index) => {
+        const names = againstUsual[index] ?? []
+        const taken = againstUsual.toSpliced(index, 1).flat()
+        if (names.length > 0 && !names.some((name) => taken.includes(name))) return names
+        const others = routes.toSpliced(index, 1)
+        const roads = ownRoads(route, others)
+        return roads.length > 0 ? roads : ownTown(route, others, places)
+    })
 }

@@ -62,9 +62,13 @@ const keepableWayRound = async (
     return way === null || way === usual || throughPointsOf(way.legs).length > MAX_THROUGH_POINTS ? null : way
 }
 
+/** A closed route is not also led round what it only nearly meets. */
+export const closuresToAvoid = ({ verdict }: JudgedWay): IsObstacle =>
+    verdict.level === 'closed' ? closesOnArrival : threatensTrip
+
 /** Null if the usual route is neither closed nor a close call, or if there is no way. */
 export const findWayRoundClosures = (trip: TripChecker, usual: JudgedWay): Promise<JudgedWay | null> =>
-    keepableWayRound(trip, usual, usual.verdict.level === 'closed' ? closesOnArrival : threatensTrip)
+    keepableWayRound(trip, usual, closuresToAvoid(usual))
 
 /** The engine knows no traffic, so its alternatives may all run into the same long jam. */
 export const findWayPastJams = async (trip: TripChecker, usual: JudgedWay): Promise<JudgedWay | null> => {

@@ -81,7 +81,7 @@ export const engineConfig = (tilesFile: string): ValhallaConfig => ({
         status: { allow_verbose: false },
         max_exclude_locations: 1_000_000,
         max_reachability: 100,
-        max_radius: 5000,
+        max_radius: 25_000,
         max_timedep_distance: 0,
         max_alternates: MAX_ROUTE_OPTIONS,
         max_exclude_polygons_length: 0,
