@@ -6,6 +6,7 @@ import {
     isReportEntry,
     KNOWN_FACILITIES,
     parkingAreaSchema,
+    REPORT_SECTIONS,
     reportSchema,
 } from '@motorway-traffic/shared'
 import { describe, expect, it, vi } from 'vitest'
@@ -141,7 +142,7 @@ describe('the main recording', async () => {
     it.each(['A1', 'A2', 'A3'])(
         "orders the %s as the operator's own numbers do, give or take a junction",
         async (roadId) => {
-            const positions = (await lookUpRoad(feed, roadId, [])).entries
+            const positions = (await lookUpRoad(feed, roadId, REPORT_SECTIONS)).entries
                 .filter(isReportEntry)
                 .filter(({ item }) => !item.onRamp && item.description.some((line) => line.startsWith(`${roadId}: `)))
                 .map(({ item }) => Number(rawOf(item).startLcPosition))

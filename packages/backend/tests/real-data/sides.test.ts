@@ -1,3 +1,4 @@
+import { isOnOurWay } from '@motorway-traffic/shared'
 import { expect, test } from 'vitest'
 
 import { backendForFile } from '../support/index.ts'
@@ -29,8 +30,7 @@ test.each([
 ])('each item of %s belongs to exactly one direction (%#)', async (section, backend, towns, atLeast) => {
     const pairs = await bothWays(backend, towns, section)
     expect(pairs.length).toBeGreaterThanOrEqual(atLeast)
-    for (const pair of pairs)
-        expect(pair.map(({ relevance }) => relevance).sort(), pair[0].item.id).toEqual(['affects', 'other-direction'])
+    for (const pair of pairs) expect(pair.map(isOnOurWay).sort(), pair[0].item.id).toEqual([false, true])
 })
 
 test('driving south, the rest areas named West are ours and those named Ost are not', async () => {

@@ -45,7 +45,7 @@ export const reportAlong = (corners, fields = {}) => {
 
 export const restAreaAt = (position, fields = {}) => ({
     section: 'parking',
-    item: { id: 'rest', roadId: 'A7', direction: '', ...at(position), ...fields },
+    item: { id: 'rest', name: 'Fuchsloch', roadId: 'A7', direction: '', ...at(position), ...fields },
 })
 
 const TOWNS = { Nordstadt: at([0, 90_000]), Südheim: at([0, -90_000]) }

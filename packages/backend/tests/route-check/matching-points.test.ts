@@ -100,3 +100,14 @@ describe('a rest area', () => {
         expect(relevanceOf(northbound, restAreaAt([550, 3000]))).toEqual([])
     })
 })
+
+test.each([
+    ['its name and direction against its position', -85, 'Fuchsloch Ost (2)', 'Nordstadt', 'affects'],
+    ['its name against its position', 70, 'Fuchsloch West', '', 'other-direction'],
+    ['its direction against its position', 70, 'Fuchsloch', 'Südheim', 'other-direction'],
+    ['its position and direction against its name', 70, 'Fuchsloch-West', 'Nordstadt', 'affects'],
+    ['its position, where the name points along the road', 70, 'Fuchsloch Süd', '', 'affects'],
+])('a charger is placed by %s', (_, x, name, direction, relevance) => {
+    const charger = { ...restAreaAt([x, 3000], { name, direction }), section: 'charging' }
+    expect(match(northbound, charger)).toMatchObject([{ relevance, directionUnknown: false }])
+})

@@ -20,7 +20,7 @@ export const lengthOf = ({ x, y }: Vector): number => Math.sqrt(x * x + y * y)
 export const distanceBetween = (from: LatLon, to: LatLon): number => lengthOf(vectorBetween(from, to))
 
 /** The cosine of the angle: 1 for the same direction, -1 for the opposite, NaN when either has no length. */
-export const agreement = (first: Vector, second: Vector): number =>
+export const cosineBetween = (first: Vector, second: Vector): number =>
     (first.x * second.x + first.y * second.y) / (lengthOf(first) * lengthOf(second))
 
 export const pointBetween = (from: LatLon, to: LatLon, share: number): LatLon => ({

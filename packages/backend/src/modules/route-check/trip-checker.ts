@@ -13,6 +13,7 @@ import { answerStamp } from '../../common/answer-stamp.ts'
 import type { Caller } from '../../common/caller.ts'
 import { type Clock, toInstant } from '../../common/clock.ts'
 import { digestOf } from '../../common/digest.ts'
+import { nameByTown } from '../../sources/map/places/name-by-town.ts'
 import type { PlaceIndex } from '../../sources/map/places/place-index.ts'
 import type { LegQuery } from '../../sources/map/routing/find-leg.ts'
 import type { Router } from '../../sources/map/routing/router.ts'
@@ -55,7 +56,7 @@ export const createTripOpener = ({
     places,
     clock,
 }: RouteCheckParts): ((request: RouteOptionsRequest, caller: Caller) => TripChecker) => {
-    const index = createEntryIndex()
+    const index = createEntryIndex(nameByTown(places))
     feed.watch(index.apply)
     const plannerFor = createRoutePlanner(router, index, createTownFinder(places))
 

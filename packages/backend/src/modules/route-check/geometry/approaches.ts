@@ -1,5 +1,5 @@
 import {
-    agreement,
+    cosineBetween,
     type LatLon,
     lengthOf,
     METRES_PER_DEGREE,
@@ -7,13 +7,13 @@ import {
     type Vector,
 } from '@motorway-traffic/shared'
 
-import { type Patch, segmentsWithin, widened } from './bounds.ts'
+import { type PathBox, segmentsWithin, widened } from './bounds.ts'
 import { NEARBY_M, type Roadway, roadwayAt, type RouteLine } from './route-line.ts'
 
 /** A route, and the part of it that comes near one item. */
-export interface Vicinity {
+export interface RouteNearby {
     line: RouteLine
-    patches: readonly Patch[]
+    routeBoxes: readonly PathBox[]
 }
 
 /** Where one pass of the route comes closest to a point. */
@@ -29,11 +29,11 @@ export interface Approach {
 const ABREAST_M = 30
 
 const isSamePass = (earlier: Approach, alongM: number, heading: Vector, radiusM: number): boolean =>
-    alongM - earlier.alongM <= 2 * radiusM && agreement(earlier.heading, heading) > 0
+    alongM - earlier.alongM <= 2 * radiusM && cosineBetween(earlier.heading, heading) > 0
 
 /** One for each time that these segments come within the radius, in driving order: an out-and-back trip has two. */
 export const approachesOver = (
-    line: RouteLine,
+    line: Pick<RouteLine, 'track' | 'roadways'>,
     segments: readonly number[],
     { lat, lon }: LatLon,
     radiusM: number,
@@ -70,17 +70,17 @@ export const approachesOver = (
 }
 
 export const approachesTo = (
-    { line, patches }: Vicinity,
+    { line, routeBoxes }: RouteNearby,
     point: LatLon,
     radiusM: number,
     accepts?: (roadway: Roadway) => boolean
 ): Approach[] => {
     const bounds = widened({ minX: point.lon, minY: point.lat, maxX: point.lon, maxY: point.lat }, radiusM)
-    return approachesOver(line, segmentsWithin(line.track, patches, bounds), point, radiusM, accepts)
+    return approachesOver(line, segmentsWithin(line.track, routeBoxes, bounds), point, radiusM, accepts)
 }
 
 /** The passes on this motorway that have the point beside them, not ahead of where they leave it. */
-export const approachesAbreast = (vicinity: Vicinity, point: LatLon, roadId: string): Approach[] =>
-    approachesTo(vicinity, point, NEARBY_M, ({ roadIds }) => roadIds.includes(roadId)).filter(
+export const approachesAbreast = (nearby: RouteNearby, point: LatLon, roadId: string): Approach[] =>
+    approachesTo(nearby, point, NEARBY_M, ({ roadIds }) => roadIds.includes(roadId)).filter(
         ({ distanceM, rightM }) => distanceM ** 2 - rightM ** 2 <= Math.max(ABREAST_M, distanceM / 2) ** 2
     )

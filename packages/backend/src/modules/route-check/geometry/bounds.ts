@@ -1,4 +1,13 @@
-import { METRES_PER_DEGREE, metresPerDegreeEast, type Path } from '@motorway-traffic/shared'
+import {
+    METRES_PER_DEGREE,
+    metresPerDegreeEast,
+    type Path,
+    type Track,
+    type Vector,
+    lengthOf,
+    vectorBetween,
+    vertexOf,
+} from '@motorway-traffic/shared'
 
 interface Bounds {
     minX: number
@@ -8,12 +17,12 @@ interface Bounds {
 }
 
 /** The bounds of a path from one of its vertices to a later one. */
-export interface Patch extends Bounds {
+export interface PathBox extends Bounds {
     firstVertex: number
     lastVertex: number
 }
 
-export const patchOf = ({ lats, lons }: Path, firstVertex = 0, lastVertex = lats.length - 1): Patch => {
+export const boxOf = ({ lats, lons }: Path, firstVertex = 0, lastVertex = lats.length - 1): PathBox => {
     let minX = Infinity
     let minY = Infinity
     let maxX = -Infinity
@@ -27,13 +36,23 @@ export const patchOf = ({ lats, lons }: Path, firstVertex = 0, lastVertex = lats
     return { minX, minY, maxX, maxY, firstVertex, lastVertex }
 }
 
-export const patchesOf = (path: Path, segmentsEach: number): Patch[] => {
+export const boxesAlong = (path: Path, segmentsEach: number): PathBox[] => {
     const end = path.lats.length - 1
-    const patches: Patch[] = []
+    const boxes: PathBox[] = []
     for (let first = 0; first < end; first += segmentsEach) {
-        patches.push(patchOf(path, first, Math.min(end, first + segmentsEach)))
+        boxes.push(boxOf(path, first, Math.min(end, first + segmentsEach)))
     }
-    return patches
+    return boxes
+}
+
+const NEARLY_STRAIGHT = 0.97
+
+/** Where the track heads within the box, as a vector of length 1. Null where it bends too much to have one course. */
+export const courseIn = (track: Track, { firstVertex, lastVertex }: PathBox): Vector | null => {
+    const chord = vectorBetween(vertexOf(track, firstVertex), vertexOf(track, lastVertex))
+    const chordM = lengthOf(chord)
+    const lengthM = (track.verticesM[lastVertex] ?? NaN) - (track.verticesM[firstVertex] ?? NaN)
+    return chordM > NEARLY_STRAIGHT * lengthM ? { x: chord.x / chordM, y: chord.y / chordM } : null
 }
 
 export const widened = ({ minX, minY, maxX, maxY }: Bounds, marginM: number): Bounds => {
@@ -51,13 +70,13 @@ const spans = (values: Float64Array, segment: number, min: number, max: number):
     return (from >= min || to >= min) && (from <= max || to <= max)
 }
 
-/** Of these patches of the path, the segments that may reach into the bounds. */
-export const segmentsWithin = ({ lats, lons }: Path, patches: readonly Patch[], bounds: Bounds): number[] => {
+/** Of these boxes of the path, the segments that may reach into the bounds. */
+export const segmentsWithin = ({ lats, lons }: Path, boxes: readonly PathBox[], bounds: Bounds): number[] => {
     const { minX, minY, maxX, maxY } = bounds
     const segments: number[] = []
-    for (const patch of patches) {
-        if (!overlap(patch, bounds)) continue
-        for (let segment = patch.firstVertex; segment < patch.lastVertex; segment += 1) {
+    for (const box of boxes) {
+        if (!overlap(box, bounds)) continue
+        for (let segment = box.firstVertex; segment < box.lastVertex; segment += 1) {
             if (spans(lats, segment, minY, maxY) && spans(lons, segment, minX, maxX)) segments.push(segment)
         }
     }

@@ -58,7 +58,7 @@ export const measureRoute = ({ path, edges, durationS, legStarts }: Route): Rout
 }
 
 /** The last one that begins at or before `atM`, or else the first. */
-export const roadwayAt = ({ roadways }: RouteLine, atM: number): Roadway => {
+export const roadwayAt = ({ roadways }: Pick<RouteLine, 'roadways'>, atM: number): Roadway => {
     const begun = countWhile(roadways.length, (index) => (roadways[index]?.startM ?? Infinity) <= atM)
     const roadway = roadways[Math.max(0, begun - 1)]
     if (roadway === undefined) throw new RangeError('A route has at least one edge')

@@ -1,6 +1,6 @@
 import { distanceBetween, type LatLon, positionAt, type Report } from '@motorway-traffic/shared'
 
-import { type Approach, approachesAbreast, approachesTo, type Vicinity } from '../geometry/approaches.ts'
+import { type Approach, approachesAbreast, approachesTo, type RouteNearby } from '../geometry/approaches.ts'
 import { type RouteLine, type Stretch, stretchesOn } from '../geometry/route-line.ts'
 
 import type { Encounter } from './encounter.ts'
@@ -50,12 +50,9 @@ const partOn = (line: RouteLine, stretch: Stretch, ends: Ends, passings: readonl
         return Math.max(fromFirstM, toLastM) < ends.apartM && fromFirstM + toLastM <= MAX_WINDING * ends.apartM
     }
     const isOnStretch = (atM: number): boolean => atM >= stretch.startM && atM <= stretch.endM
-    // The feed of 2021 can put the far end well off the road, so it is also sought by its distance.
-    const reachM = MIN_WINDING * ends.apartM
-    const candidates = [stretch.startM, stretch.endM, ...passings.flatMap((atM) => [atM - reachM, atM + reachM])]
-    const marks = [...passings.filter(isOnStretch), ...candidates.filter(isOnStretch).filter(liesBetween)]
+    const marks = [...passings.filter(isOnStretch), ...[stretch.startM, stretch.endM].filter(liesBetween)]
     const [startM, endM] = [Math.min(...marks), Math.max(...marks)]
-    if (endM - startM < Math.min(MIN_SHARED_M, ends.apartM / 2)) return []
+    if (endM - startM < Math.min(MIN_SHARED_M, ends.apartM / 2, line.track.lengthM / 2)) return []
 
     const [[entryFromFirstM, entryToLastM], [exitFromFirstM, exitToLastM]] = [distancesAt(startM), distancesAt(endM)]
     const isOurs = exitFromFirstM - exitToLastM > entryFromFirstM - entryToLastM
@@ -64,23 +61,23 @@ const partOn = (line: RouteLine, stretch: Stretch, ends: Ends, passings: readonl
 }
 
 /** Passes on the report's own motorway that have both of its ends beside them, even at some distance. */
-export const encountersEndToEnd = (vicinity: Vicinity, report: Report): Encounter[] =>
-    endToEnd(endsOf(report), (end) => approachesAbreast(vicinity, end, report.roadId))
+export const encountersEndToEnd = (nearby: RouteNearby, report: Report): Encounter[] =>
+    endToEnd(endsOf(report), (end) => approachesAbreast(nearby, end, report.roadId))
 
 /** Whether the two ends are far enough apart for their order to give a direction. */
 export const hasDistinctEnds = (report: Report): boolean => endsOf(report).apartM >= MIN_APART_M
 
 /** Matches a report that has only its first and last point. */
-export const encountersByEnds = (vicinity: Vicinity, report: Report): Encounter[] => {
+export const encountersByEnds = (nearby: RouteNearby, report: Report): Encounter[] => {
     const ends = endsOf(report)
-    const whole = endToEnd(ends, (end) => approachesTo(vicinity, end, ON_MOTORWAY_M, ({ kind }) => kind === 'motorway'))
+    const whole = endToEnd(ends, (end) => approachesTo(nearby, end, ON_MOTORWAY_M, ({ kind }) => kind === 'motorway'))
     const isTaken = (stretch: Stretch): boolean =>
         whole.some(({ startM, endM }) => startM < stretch.endM && endM > stretch.startM)
     const passings = [ends.first, ends.last]
-        .flatMap((end) => approachesAbreast(vicinity, end, report.roadId))
+        .flatMap((end) => approachesAbreast(nearby, end, report.roadId))
         .map(({ alongM }) => alongM)
-    const parts = stretchesOn(vicinity.line, report.roadId)
+    const parts = stretchesOn(nearby.line, report.roadId)
         .filter((stretch) => !isTaken(stretch))
-        .flatMap((stretch) => partOn(vicinity.line, stretch, ends, passings))
+        .flatMap((stretch) => partOn(nearby.line, stretch, ends, passings))
     return [...whole, ...parts]
 }

@@ -1,6 +1,6 @@
-import type { ChargingStation, ParkingArea, Report } from '@motorway-traffic/shared'
+import type { Report } from '@motorway-traffic/shared'
 
-import { type Approach, approachesAbreast, approachesTo, type Vicinity } from '../geometry/approaches.ts'
+import { type Approach, approachesAbreast, approachesTo, type RouteNearby } from '../geometry/approaches.ts'
 
 import { sideByDirection, type TownFinder } from './by-direction.ts'
 import { type Encounter, encounterAt, type Side } from './encounter.ts'
@@ -22,30 +22,14 @@ const weigh = (first: Side, second: Side): Side => {
 }
 
 /** A report at one point is judged by its carriageway and its direction text. When they disagree, nothing is known. */
-export const encountersByPoint = (vicinity: Vicinity, report: Report, findTown: TownFinder): Encounter[] =>
-    approachesAbreast(vicinity, report, report.roadId).map((approach) => {
-        const named = sideByDirection(vicinity.line, approach.alongM, report.direction, findTown)
+export const encountersByPoint = (nearby: RouteNearby, report: Report, findTown: TownFinder): Encounter[] =>
+    approachesAbreast(nearby, report, report.roadId).map((approach) => {
+        const named = sideByDirection(nearby.line, approach.alongM, report.direction, findTown)
         return encounterAt(approach.alongM, weigh(carriagewayOf(approach), named))
     })
 
 /** Without a line there is no telling which of a junction's ramps is meant, so any that we take there may be. */
-export const encountersAtJunction = (vicinity: Vicinity, report: Report): Encounter[] =>
-    approachesTo(vicinity, report, SAME_JUNCTION_M, ({ kind }) => kind === 'ramp').map(({ alongM }) =>
+export const encountersAtJunction = (nearby: RouteNearby, report: Report): Encounter[] =>
+    approachesTo(nearby, report, SAME_JUNCTION_M, ({ kind }) => kind === 'ramp').map(({ alongM }) =>
         encounterAt(alongM, 'unknown')
     )
-
-const roadsideOf = ({ rightM }: Approach): Side => {
-    if (rightM > ON_CARRIAGEWAY_M) return 'ours'
-    return rightM < -ACROSS_MEDIAN_M ? 'opposite' : 'unknown'
-}
-
-/** A rest area or charger is reached from the carriageway that has it on its right. */
-export const encountersWithSite = (
-    vicinity: Vicinity,
-    site: ParkingArea | ChargingStation,
-    findTown: TownFinder
-): Encounter[] =>
-    approachesAbreast(vicinity, site, site.roadId).map((approach) => {
-        const named = sideByDirection(vicinity.line, approach.alongM, { from: '', to: site.direction }, findTown)
-        return encounterAt(approach.alongM, weigh(roadsideOf(approach), named))
-    })

@@ -1,36 +1,48 @@
-import {
-    type FeedEntry,
-    isReportEntry,
-    type PlacedEntry,
-    type Relevance,
-    type Report,
-    type Track,
-} from '@motorway-traffic/shared'
+import { type FeedEntry, isReportEntry, type PlacedEntry, type Relevance, type Report } from '@motorway-traffic/shared'
 
 import { leastBy } from '../../../common/collections.ts'
-import { approachesTo, type Vicinity } from '../geometry/approaches.ts'
+import { approachesTo, type RouteNearby } from '../geometry/approaches.ts'
 import { NEARBY_M, roadwayAt, type RouteLine, secondsAt } from '../geometry/route-line.ts'
 
 import type { TownFinder } from './by-direction.ts'
 import { encountersByEnds, encountersEndToEnd, hasDistinctEnds } from './by-ends.ts'
 import { encountersByLine } from './by-line.ts'
-import { encountersAtJunction, encountersByPoint, encountersWithSite } from './by-point.ts'
+import { encountersAtJunction, encountersByPoint } from './by-point.ts'
 import { type Encounter, encounterAt } from './encounter.ts'
 import type { Neighbour } from './entry-index.ts'
+import { shutRampsTaken } from './shut-ramps.ts'
+import { encountersWithSite } from './site-side.ts'
 
 const encountersWithReport = (
-    vicinity: Vicinity,
+    nearby: RouteNearby,
     report: Report,
-    extent: Track | null,
+    { extent, mayRunAlong }: Neighbour,
     findTown: TownFinder
 ): Encounter[] => {
     if (extent !== null) {
-        const found = encountersByLine(vicinity, report, extent)
+        const found = encountersByLine(nearby, report, extent, mayRunAlong)
         // A motorway that was moved after the map was made is still the same motorway.
-        return found.length > 0 || report.onRamp ? found : encountersEndToEnd(vicinity, report)
+        return found.length > 0 || report.onRamp ? found : encountersEndToEnd(nearby, report)
     }
-    if (report.onRamp) return encountersAtJunction(vicinity, report)
-    return hasDistinctEnds(report) ? encountersByEnds(vicinity, report) : encountersByPoint(vicinity, report, findTown)
+    if (report.onRamp) {
+        const along = report.kind !== 'closure' && hasDistinctEnds(report) ? encountersEndToEnd(nearby, report) : []
+        return along.some(({ side }) => side === 'ours') ? along : encountersAtJunction(nearby, report)
+    }
+    return hasDistinctEnds(report) ? encountersByEnds(nearby, report) : encountersByPoint(nearby, report, findTown)
+}
+
+/** The operator may file only one direction of a road that is shut in both. */
+const encountersOnBothSides = (
+    nearby: RouteNearby,
+    report: Report,
+    findTown: TownFinder,
+    ours: Encounter[]
+): Encounter[] => {
+    const found = hasDistinctEnds(report)
+        ? encountersByEnds(nearby, report)
+        : encountersByPoint(nearby, report, findTown)
+    const opposite = found.filter(({ side }) => side === 'opposite')
+    return [...ours, ...opposite.map((encounter): Encounter => ({ ...encounter, side: 'ours' }))]
 }
 
 const drivenRoadAt = (line: RouteLine, atM: number, filedRoadId: string): string | null => {
@@ -55,20 +67,26 @@ const placed = (line: RouteLine, entry: FeedEntry, encounter: Encounter, relevan
  * Once for each time that the route drives the item. An item that is not driven is listed if it starts within
  * 500 m and is filed under a motorway of the route. Times play no part yet, so all that is on our way `affects`.
  */
-export const placeEntry = (
-    line: RouteLine,
-    { entry, extent, patches }: Neighbour,
-    findTown: TownFinder
-): PlacedEntry[] => {
-    const vicinity = { line, patches }
+export const placeEntry = (line: RouteLine, neighbour: Neighbour, findTown: TownFinder): PlacedEntry[] => {
+    const { entry, routeBoxes } = neighbour
+    const nearby = { line, routeBoxes }
     const encounters = isReportEntry(entry)
-        ? encountersWithReport(vicinity, entry.item, extent, findTown)
-        : encountersWithSite(vicinity, entry.item, findTown)
-    const driven = encounters.filter(({ side }) => side !== 'opposite')
+        ? encountersWithReport(nearby, entry.item, neighbour, findTown)
+        : encountersWithSite(nearby, entry, findTown)
+    let driven = encounters.filter(({ side }) => side !== 'opposite')
+    if (isReportEntry(entry) && entry.item.shut.length > 0) {
+        const { item } = entry
+        if (item.inBothDirections && item.isBlocked && encounters.length > 0) {
+            driven = encountersOnBothSides(nearby, item, findTown, driven)
+        }
+        const ramps = item.isBlocked && driven.length > 0 ? [] : shutRampsTaken(line, item, encounters, findTown)
+        if (ramps.length > 0)
+            return ramps.map((ramp) => ({ ...placed(line, entry, ramp, 'affects'), takesShutRamp: true }))
+    }
     if (driven.length > 0) return driven.map((encounter) => placed(line, entry, encounter, 'affects'))
 
     const nearest = line.roads.includes(entry.item.roadId)
-        ? leastBy(approachesTo(vicinity, entry.item, NEARBY_M), ({ distanceM }) => distanceM)
+        ? leastBy(approachesTo(nearby, entry.item, NEARBY_M), ({ distanceM }) => distanceM)
         : undefined
     if (nearest === undefined) return []
     const alongside = { ...encounterAt(nearest.alongM, 'opposite'), share: 0 }
