@@ -52,6 +52,11 @@ export default defineConfig(
         extends: [tseslint.configs.recommendedTypeChecked],
         languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname } },
         rules: {
+            // tsc checks imports, and these would parse every library again.
+            'import/export': 'off',
+            'import/namespace': 'off',
+            'import/no-named-as-default': 'off',
+            'import/no-named-as-default-member': 'off',
             '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
             '@typescript-eslint/no-unnecessary-condition': 'error',
             '@typescript-eslint/prefer-nullish-coalescing': 'error',

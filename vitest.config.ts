@@ -16,7 +16,8 @@ export default defineConfig({
     test: {
         // Neither UTC nor Berlin, so that code that leans on the machine's zone fails.
         env: { TZ: 'America/New_York' },
-        maxWorkers: Math.min(4, availableParallelism()),
+        // `npm test` runs three checks side by side.
+        maxWorkers: Math.min(4, Math.ceil(availableParallelism() / 2)),
         hookTimeout: 300_000,
         expect: { poll: { timeout: 15_000 } },
         projects: [

@@ -1,12 +1,12 @@
-import { readdirSync, readFileSync, writeFileSync } from 'node:fs'
+import { readFileSync, writeFileSync } from 'node:fs'
 import { join } from 'node:path'
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib'
 
-import { exportApp } from './expo.ts'
+import { exportApp, filesUnder } from './expo.ts'
 import { DIST_DIR } from './paths.ts'
 import { whenChanged } from './when-changed.ts'
 
-const WEB_DIR = join(DIST_DIR, 'web')
+export const WEB_DIR = join(DIST_DIR, 'web')
 const COMPRESSIBLE = /\.(js|css|ttf|svg)$/
 // The top level takes ten times as long for a few per cent.
 const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }
@@ -15,12 +15,8 @@ export const buildWeb = (beforeBuilding?: () => Promise<void>): Promise<void> =>
     whenChanged(WEB_DIR, ['packages/app'], async () => {
         await beforeBuilding?.()
         console.error('Building the web app. The first time, this takes about a minute.')
-        if (!(await exportApp(['--platform', 'web', '--output-dir', WEB_DIR], undefined))) {
-            throw new Error('The web build failed.')
-        }
-        for (const name of readdirSync(WEB_DIR, { recursive: true, encoding: 'utf8' })) {
-            if (!COMPRESSIBLE.test(name)) continue
-            const file = join(WEB_DIR, name)
+        await exportApp(WEB_DIR, ['--platform', 'web'])
+        for (const file of filesUnder(WEB_DIR).filter((name) => COMPRESSIBLE.test(name))) {
             const content = readFileSync(file)
             writeFileSync(`${file}.gz`, gzipSync(content, { level: 9 }))
             writeFileSync(`${file}.br`, brotliCompressSync(content, BROTLI))

@@ -28,17 +28,20 @@ const suite = (name: string, needs: Need[] = []): Check => ({
     },
 })
 
-export const CHECKS: Check[] = [
-    { name: 'format', passes: () => succeeds(tool('prettier'), ['--check', '.']) },
-    { name: 'lint', passes: () => succeeds(tool('eslint'), ['--max-warnings', '0', '.']) },
-    { name: 'types', passes: typesHold },
-    suite('shared'),
-    suite('backend'),
-    suite('real-data', [data]),
-    { name: 'app', passes: () => succeeds(tool('jest'), [], { cwd: APP_DIR }) },
-    { name: 'phone-bundles', passes: checkPhoneBundles },
-    { name: 'licences', passes: checkLicenceList },
-    suite('browser', [browser]),
-    suite('browser-real-data', [browser, data]),
-    suite('installed'),
+/** The lanes run side by side, and the checks of each in turn. All that needs the web build is in one. */
+export const LANES: Check[][] = [
+    [
+        suite('browser', [browser]),
+        suite('browser-real-data', [browser, data]),
+        { name: 'licences', passes: checkLicenceList },
+        { name: 'phone-bundles', passes: checkPhoneBundles },
+        suite('installed'),
+    ],
+    [suite('real-data', [data]), suite('shared'), suite('backend')],
+    [
+        { name: 'format', passes: () => succeeds(tool('prettier'), ['--check', '.']) },
+        { name: 'types', passes: typesHold },
+        { name: 'lint', passes: () => succeeds(tool('eslint'), ['--max-warnings', '0', '.']) },
+        { name: 'app', passes: () => succeeds(tool('jest'), [], { cwd: APP_DIR }) },
+    ],
 ]

@@ -1,4 +1,4 @@
-import { mkdirSync } from 'node:fs'
+import { mkdirSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs'
 import { join } from 'node:path'
 
 import { APP_DIR, CACHE_DIR, tool } from './paths.ts'
@@ -6,16 +6,27 @@ import { succeeds } from './processes.ts'
 
 export const EXPO_ENV = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' }
 
-/**
- * Metro's cache keeps the EXPO_PUBLIC_ values of an earlier export, so these exports have a cache of their own and
- * always the same address for a platform. They print to stderr, since stdout is where `npm pack` names its file.
- */
-export const exportApp = (args: string[], backendAddress: string | undefined): Promise<boolean> => {
+export const filesUnder = (dir: string): string[] =>
+    readdirSync(dir, { recursive: true, encoding: 'utf8' }).map((name) => join(dir, name))
+
+/** Beside an export, the list of the source files that went into it. */
+const sourcesFileOf = (outputDir: string): string => `${outputDir}.sources`
+
+export const sourcesOf = (outputDir: string): string[] => readFileSync(sourcesFileOf(outputDir), 'utf8').split('\n')
+
+/** It prints to stderr, since stdout is where `npm pack` names its file. */
+export const exportApp = async (outputDir: string, flags: string[], backendAddress?: string): Promise<void> => {
     const cacheDir = join(CACHE_DIR, 'metro')
     mkdirSync(cacheDir, { recursive: true })
-    return succeeds(tool('expo'), ['export', ...args], {
+    const isExported = await succeeds(tool('expo'), ['export', ...flags, '--source-maps', '--output-dir', outputDir], {
         cwd: APP_DIR,
         env: { ...EXPO_ENV, TMPDIR: cacheDir, EXPO_NO_DOTENV: '1', EXPO_PUBLIC_API_URL: backendAddress },
         stdio: ['ignore', 2, 2],
     })
+    if (!isExported) throw new Error('The export of the app failed.')
+
+    const maps = filesUnder(outputDir).filter((file) => file.endsWith('.map'))
+    const sources = maps.flatMap((file) => (JSON.parse(readFileSync(file, 'utf8')) as { sources: string[] }).sources)
+    writeFileSync(sourcesFileOf(outputDir), sources.join('\n'))
+    for (const file of maps) rmSync(file)
 }

@@ -19,3 +19,8 @@ test('a bundled package opens to its licence text', async () => {
     await press(new RegExp(`^${name}`))
     expect(screen.getByText(licences.paragraphs[text.at(-1)!]!, { exact: false })).toBeOnTheScreen()
 })
+
+test('every licence has its text, with nothing left to fill in', () => {
+    expect(licences.packages.filter(({ text }) => text.length === 0)).toEqual([])
+    expect(licences.paragraphs.join()).not.toContain('<copyright holders>')
+})

@@ -1,7 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down'
 import ChevronUp from 'lucide-react-native/icons/chevron-up'
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 
 import licences from '../../../assets/licences.json'
 import { Glyph } from '../ui/glyph'
@@ -22,26 +21,21 @@ interface LicenceRowProps extends BundledPackage {
     onPress: () => void
 }
 
-export const LicenceRow = ({ name, licence, text, open, onPress }: LicenceRowProps): ReactElement => {
-    const { t } = useTranslation('more')
-    return (
-        <>
-            <ListRow
-                title={name}
-                detail={licence}
-                aria-expanded={open}
-                trailing={<Glyph icon={open ? ChevronUp : ChevronDown} color="textQuiet" />}
-                onPress={onPress}
-            />
-            {open && (
-                <Box padding="l" backgroundColor="recessed">
-                    <Text variant="detail" selectable>
-                        {text.length === 0
-                            ? t('noLicenceText', { licence })
-                            : text.map((position) => licences.paragraphs[position]).join('\n\n')}
-                    </Text>
-                </Box>
-            )}
-        </>
-    )
-}
+export const LicenceRow = ({ name, licence, text, open, onPress }: LicenceRowProps): ReactElement => (
+    <>
+        <ListRow
+            title={name}
+            detail={licence}
+            aria-expanded={open}
+            trailing={<Glyph icon={open ? ChevronUp : ChevronDown} color="textQuiet" />}
+            onPress={onPress}
+        />
+        {open && (
+            <Box padding="l" backgroundColor="recessed">
+                <Text variant="detail" selectable>
+                    {text.map((position) => licences.paragraphs[position]).join('\n\n')}
+                </Text>
+            </Box>
+        )}
+    </>
+)

@@ -5,7 +5,6 @@ export const moreStrings = bilingual(
         about: 'About and data sources',
         licences: 'Open-source licences',
         version: 'Version {{version}}',
-        noLicenceText: 'This package names its licence, {{licence}}, and comes without the text.',
         topic: {
             app: {
                 title: 'This app',
@@ -33,7 +32,6 @@ export const moreStrings = bilingual(
         about: 'Info und Datenquellen',
         licences: 'Open-Source-Lizenzen',
         version: 'Version {{version}}',
-        noLicenceText: 'Dieses Paket nennt seine Lizenz, {{licence}}, enthält aber den Text nicht.',
         topic: {
             app: {
                 title: 'Diese App',
