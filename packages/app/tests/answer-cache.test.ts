@@ -40,3 +40,12 @@ test('a write that fails leaves the answer before it', async () => {
     expect(await read('a')).toBe('second')
     expect(await storedSizes()).toHaveLength(1)
 })
+
+test('a long answer is checked item by item, wherever its pieces are cut', async () => {
+    const schema = z.object({ items: z.array(z.object({ name: z.string() })), note: z.string().nullable() })
+    const items = Array.from({ length: 3000 }, (_, index) => ({ name: `Gießen 🚗 ${index ** 3}` }))
+    await cacheAnswer('whole', { items, note: null }, NONE)
+    await cacheAnswer('other', { items: [...items, { name: 1 }], note: null }, NONE)
+    expect(await readCachedAnswer('whole', schema)).toEqual({ items, note: null })
+    expect(await readCachedAnswer('other', schema)).toBeUndefined()
+})

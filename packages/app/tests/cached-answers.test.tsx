@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native'
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { AppState } from 'react-native'
 
 import { afterOpening } from '../src/lib/after-opening'
@@ -15,6 +15,11 @@ const asked = () => backend.requestsTo('/reports').length
 
 const settle = () => act(() => new Promise((resolve) => setTimeout(resolve, 50)))
 const showClosures = () => press(/^Closures/, 'tab')
+
+const returnToApp = () => {
+    const [, listener] = jest.mocked(AppState.addEventListener).mock.calls.findLast(([type]) => type === 'change')!
+    act(() => listener('active'))
+}
 
 const openWithClosure = async (answer = () => listingOf([closureAt('Düren')])) => {
     backend.on('/reports', answer)
@@ -90,9 +95,17 @@ test('a return to the foreground drops what has ended meanwhile', async () => {
     await openWithClosure(() => listingOf([closureAt('Düren', { endAt: inMinutes(1) })]))
     const later = Date.now() + 120_000
     Date.now = () => later
-    const [, listener] = jest.mocked(AppState.addEventListener).mock.calls.findLast(([type]) => type === 'change')!
-    act(() => listener('active'))
+    returnToApp()
     expect(screen.queryByText('A 4 at Düren')).toBeNull()
+})
+
+test('a connection that came back in the background is noticed on return', async () => {
+    await openWithClosure()
+    act(() => network.setOnline(false))
+    await screen.findByText('No connection')
+    network.setOnlineUnannounced(true)
+    returnToApp()
+    await waitFor(() => expect(screen.queryByText('No connection')).toBeNull())
 })
 
 test('a failed section keeps its last good items, shows its error and is never fresh', async () => {
@@ -136,7 +149,7 @@ test('what came from a recording is gone once the backend is live', async () => 
     expect(screen.getByText(/partial and not current/)).toBeOnTheScreen()
     backend.on('/roads', () => ({ items: [{ id: 'A4', displayName: 'A 4' }] }))
     await restartApp('Tabs', { screen: 'Motorways' })
-    await screen.findByText('Motorway 4')
+    await screen.findByText('A 4')
 
     act(() => network.setOnline(false))
     await reopen()

@@ -26,7 +26,7 @@ const station: ChargingStation = {
 // Typed by the navigators' own lists, so that a new screen cannot be left out.
 const TABS: Record<keyof TabParams, [label: string, text: string]> = {
     SavedRoutes: ['Route check', 'No saved routes yet'],
-    Motorways: ['Motorways', 'Motorway 4'],
+    Motorways: ['Motorways', 'A 4'],
     Services: ['Services', 'Choose a motorway or route'],
     More: ['More', 'Open-source licences'],
 }
@@ -35,10 +35,10 @@ const STACK: { [Name in StackName]: [params: StackParams[Name], text: string | R
     RouteEditor: [tripThrough(points), 'Add stop'],
     RouteResult: [tripThrough(points), /A 4 closed at Düren/],
     MotorwayDetail: [{ roadId: 'A4' }, 'No traffic reports'],
-    ReportDetail: [{ report }, 'Open in navigation app'],
+    ReportDetail: [{ report, dataAt: report.fetchedAt }, 'Open in navigation app'],
     RestAreaDetail: [{ area: areaWith(12) }, 'Rur-Scholle'],
     ChargingDetail: [{ station }, '22 kW'],
-    ServiceScope: [undefined, 'Motorway 4'],
+    ServiceScope: [undefined, 'A 4'],
     Feedback: [undefined, 'Suggestion'],
     About: [undefined, 'Traffic data'],
     Licences: [undefined, '@babel/runtime'],

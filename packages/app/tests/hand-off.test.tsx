@@ -22,7 +22,7 @@ jest.mock('expo-linking', () => ({ canOpenURL: jest.fn(), openURL: jest.fn() }))
 const { inspectDevice } = launcher
 const points = pointsThrough('Köln', 'Hagen', 'Hannover', 'Berlin')
 
-const handOff = async (button = <HandOffButton points={points} />) => {
+const handOff = async (button = <HandOffButton way={{ points, through: [] }} />) => {
     await renderPart(button)
     await press('Open in navigation app')
 }
@@ -75,20 +75,45 @@ test('Waze gets the legs one by one, and the next one is marked after a restart'
     expect(await screen.findByHintText('Next leg')).toHaveTextContent('Leg 2: Hagen → Hannover')
 })
 
-test('an app that cannot be kept on the way round is said to lead back to the closure', async () => {
-    const opened = recordHandOffs(deviceWith('18.3'))
-    const detour = { status: 'found' as const, extraM: 7000, extraS: 300, via: [{ lat: 51, lon: 8, afterPoint: 0 }] }
-    await handOff(<HandOffButton points={points.slice(0, 2)} detour={detour} />)
-    await screen.findByText(/Apple Maps .* may lead back to the closure/)
-    await press('Whole route in Google Maps')
-    await waitFor(() => expect(opened[0]).toContain('waypoints=51.000000%2C8.000000'))
+test("on Android, an answer to Google's scheme does not prove that Google Maps is there", async () => {
+    jest.mocked(Linking.canOpenURL).mockResolvedValue(true)
+    expect((await inspectDevice()).presence.google).toBe(Platform.OS === 'android' ? 'unknown' : 'installed')
 })
 
-test('"My location" is sent as a fresh position', async () => {
+const direct = { points: points.slice(0, 2), through: [] }
+const round = { ...direct, through: [{ lat: 51, lon: 8, afterPoint: 0 }] }
+
+test('an app that takes no stops gets a way round by legs', async () => {
+    const opened = recordHandOffs(deviceWith('18.3'))
+    await handOff(<HandOffButton way={round} />)
+    await screen.findByText(/do not stop there/)
+    await press('Leg 1: Köln → Waypoint 1')
+    await press('Leg 2: Waypoint 1 → Hagen')
+    expect(opened).toEqual([
+        expect.stringContaining('daddr=51.000000%2C8.000000'),
+        'https://maps.apple.com/?daddr=50.125000%2C7.625000&dirflg=d',
+    ])
+})
+
+test('a closed route is asked about first, and its way round offered', async () => {
+    const opened = recordHandOffs(deviceWith('android'))
+    const closure = { sentence: 'A 1 closed at Wuppertal', wayRound: { name: 'via A 3', take: () => round } }
+    await handOff(<HandOffButton way={direct} closure={closure} />)
+    await screen.findByText('A 1 closed at Wuppertal')
+    expect(opened).toEqual([])
+
+    await press('Open the way via A 3')
+    await press('Open in navigation app')
+    await press('Open it anyway')
+    expect(opened.map((url) => new URL(url).searchParams.get('waypoints'))).toEqual(['51.000000,8.000000', null])
+})
+
+test('"My location" is left out as the start, and is a fresh position anywhere else', async () => {
     jest.mocked(currentPosition).mockResolvedValue({ status: 'found', position: { lat: 48, lon: 11 } })
     const opened = recordHandOffs(deviceWith('android'))
-    await handOff(<HandOffButton points={[{ ...points[0]!, placeId: MY_LOCATION_ID }, points[1]!]} />)
-    await waitFor(() => expect(opened[0]).toContain('origin=48.000000%2C11.000000'))
+    const here = { ...points[0]!, placeId: MY_LOCATION_ID }
+    await handOff(<HandOffButton way={{ points: [here, points[1]!, here], through: [] }} />)
+    await waitFor(() => expect(opened[0]).toContain('?api=1&destination=48.000000%2C11.000000&waypoints='))
 })
 
 test('when nothing opens, the coordinates can be copied', async () => {

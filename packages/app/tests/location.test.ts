@@ -1,7 +1,7 @@
 import Geolocation, { type GeolocationError, type GeolocationResponse } from '@react-native-community/geolocation'
 import { PermissionsAndroid, Platform, TurboModuleRegistry } from 'react-native'
 
-import { currentPosition } from '../src/lib/location'
+import { currentPosition, precisePosition } from '../src/lib/location'
 
 jest.mock('@react-native-community/geolocation', () => ({
     __esModule: true,
@@ -46,4 +46,17 @@ test('nobody is prompted who did not ask for their location', async () => {
     const phone = phoneAnswering('allow')
     expect((await currentPosition(false)).status).not.toBe('found')
     expect(phone.prompts).toBe(0)
+})
+
+test.each([
+    [{ heading: 271.6, speed: 30 }, 272],
+    [{ heading: 0, speed: 0 }, undefined],
+    [{ heading: -1, speed: 30 }, undefined],
+    [{ heading: NaN, speed: null }, undefined],
+])('%p gives the heading %p', async (motion, heading) => {
+    phoneAnswering('allow')
+    jest.mocked(Geolocation.getCurrentPosition).mockImplementation((found) =>
+        found({ coords: { latitude: 50, longitude: 8, ...motion } } as GeolocationResponse)
+    )
+    expect(await precisePosition()).toEqual({ status: 'found', position: { lat: 50, lon: 8 }, heading })
 })

@@ -8,7 +8,7 @@ import type { Closure } from '../hand-off/closed-question'
 import { HandOffButton } from '../hand-off/hand-off-button'
 import { SaveRouteButton } from '../saved-routes/save-route-button'
 import { Box } from '../ui/primitives'
-import { verdictSentence } from '../verdict/verdict-sentence'
+import { verdictHeadline } from '../verdict/verdict-sentence'
 import type { Suggestion } from '../ways/compare-ways'
 import { viaOf } from '../ways/way-words'
 
@@ -43,7 +43,7 @@ export const ResultFooter = ({
     const closure =
         answer?.verdict.level === 'closed'
             ? {
-                  sentence: verdictSentence(answer.verdict, Date.parse(answer.departAt)),
+                  sentence: verdictHeadline(answer.verdict, Date.parse(answer.departAt)),
                   wayRound: suggestion && offerOf(suggestion),
               }
             : undefined

@@ -14,7 +14,7 @@ import { Box, Text } from '../ui/primitives'
 import { RetryCard } from '../ui/retry-card'
 import { Tappable } from '../ui/tappable'
 import { verdictLook } from '../verdict/verdict-look'
-import { verdictSentence } from '../verdict/verdict-sentence'
+import { verdictHeadline } from '../verdict/verdict-sentence'
 
 import { avoidedBy, type ComparedWay, travelTimeOf } from './compare-ways'
 import type { Ways } from './use-ways'
@@ -58,7 +58,7 @@ const WayChoice = ({ way, ways, onPress }: WayChoiceProps): ReactElement => {
                 <Box flexDirection="row" alignItems="center" gap="s">
                     <Disc {...verdictLook(answer.verdict)} size="small" />
                     <Text variant="detail" color="text" style={{ flex: 1 }}>
-                        {verdictSentence(answer.verdict, Date.parse(answer.departAt))}
+                        {verdictHeadline(answer.verdict, Date.parse(answer.departAt))}
                     </Text>
                 </Box>
             )}
