@@ -28,6 +28,8 @@ describe('Germany', () => {
         ['town', 'Moers', ['Moers']],
         ['town', 'Neuenkirchen', ['Neuenkirchen']],
         ['town', 'Sankt Augustin', ['St. Augustin']],
+        ['town', 'Linz am Rhein', ['Linz am Rhein', 'Linz Rhein']],
+        ['town', 'Potsdam', ['Potsdam Brandenburg']],
         ['town', 'Neu-Ulm', ['Neu-Ulm', 'Neu Ulm', 'Neuulm']],
         ['town', 'Düsseldorf', ["D'dorf"]],
         ['town', 'Mönchengladbach', ["M'gladbach"]],
@@ -49,6 +51,8 @@ describe('Germany', () => {
         ['Domstr. 12 Köln', 'Domstraße', 'Köln'],
         ['Domstraße 12, 50668', 'Domstraße', 'Köln'],
         ['Köln, Aachener Straße', 'Aachener Straße', 'Köln'],
+        ['Hauptstraße 5, Baden-Baden', 'Hauptstraße', 'Baden-Baden'],
+        ['Hauptstraße Brandenburg', 'Hauptstraße', 'Brandenburg an der Havel'],
         ['Hauptstr. 5 Hamm', 'Hauptstraße', 'Hamm'],
         ['Straße des 17. Juni 135 Berlin', 'Straße des 17. Juni', 'Berlin'],
     ])('%s gives its street', async (query, label, town) => {
@@ -94,6 +98,8 @@ describe('an unchanged extract with no node for its city', () => {
     test.each([
         ['Heidelberg', { kind: 'town', label: 'Heidelberg' }],
         ['Heidelberg Hbf', { kind: 'station', label: 'Heidelberg Hauptbahnhof' }],
+        ['AK Heidelberg', { motorwayKind: 'interchange', label: 'Kreuz Heidelberg' }],
+        ['Abfahrt Schwetzingen', { motorwayKind: 'exit', label: 'Ausfahrt Heidelberg / Schwetzingen' }],
         ['69117', { kind: 'postcode', label: '69117 Heidelberg' }],
         ['Philosophenweg 12', { kind: 'address', detail: '69120 Heidelberg' }],
         ['Philosophenweg 999 Heidelberg', { kind: 'street', label: 'Philosophenweg' }],

@@ -66,6 +66,8 @@ test.each([
     ['Hamburg Hbf', 'station', 'Hamburg Hauptbahnhof'],
     ['Flughafen München', 'airport', 'Flughafen München'],
     ['Bahnhofstraße Köln', 'street', 'Bahnhofstraße'],
+    ['Kamener Kreuz', 'street', 'Kreuz Kamen'],
+    ['Ausfahrt Peine', 'street', 'Ausfahrt Peine'],
 ])('the search for %s finds the %s, which can be driven to', async (query, kind, label) => {
     const [place] = (await backend.get(`/places?q=${encodeURIComponent(query)}`)).body.items
     const { status } = await backend.post('/route-check', { points: [{ lat: 52.374, lon: 9.739 }, place] })
