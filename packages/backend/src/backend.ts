@@ -5,12 +5,14 @@ import type { Api } from './common/api.ts'
 import { feedbackRoutes } from './modules/feedback/feedback-routes.ts'
 import { openFeedbackStore } from './modules/feedback/feedback-store.ts'
 import { healthRoutes } from './modules/health/health-routes.ts'
+import { mapRoutes } from './modules/map/map-routes.ts'
 import { placesRoutes } from './modules/places/places-routes.ts'
 import { roadsRoutes } from './modules/roads/roads-routes.ts'
 import { routeCheckRoutes } from './modules/route-check/route-check-routes.ts'
 import { standInRoutes } from './modules/stand-in/stand-in-routes.ts'
 import { openSources, type SourceSettings } from './open-sources.ts'
 import { type Endpoint, type RunningServer, serve } from './server.ts'
+import { openDrawing } from './sources/map/drawing/drawing.ts'
 import { openPlaceIndex } from './sources/map/places/place-index.ts'
 import { openRouter } from './sources/map/routing/router.ts'
 import { withOwnWatchers } from './sources/operator/own-watchers.ts'
@@ -37,6 +39,7 @@ export const startBackend = async (settings: BackendSettings): Promise<RunningBa
         const { feed, unwatch } = withOwnWatchers(sources.feed)
         const app = buildApp(healthRoutes({ feed, mapDate: map.mapDate, clock }), [
             routeCheckRoutes({ router, feed, places, clock }),
+            mapRoutes({ drawing: openDrawing({ router, places, tilesFile: map.tilesFile }), source, clock }),
             placesRoutes({ places, source, clock }),
             roadsRoutes({ feed, router, clock }),
             feedbackRoutes({ store, source, clock }),

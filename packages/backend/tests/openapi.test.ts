@@ -1,3 +1,4 @@
+import { OVERVIEW_TILE } from '@motorway-traffic/shared'
 import { expect, test } from 'vitest'
 
 import published from '../../../docs/openapi.json'
@@ -7,7 +8,7 @@ import { backendForFile } from './support/index.ts'
 import { FEEDBACK, KOELN_TO_BERLIN } from './support/requests.ts'
 
 const QUERIES = 'roadId=A1&q=Hamburg'
-const BODIES = { '/feedback': FEEDBACK, '/stand-in': {} }
+const BODIES = { '/feedback': FEEDBACK, '/stand-in': {}, '/map-tiles': { tiles: [OVERVIEW_TILE] } }
 const backend = await backendForFile()
 const routes = backend.api().openAPIRegistry.definitions.flatMap(({ route }) => route ?? [])
 

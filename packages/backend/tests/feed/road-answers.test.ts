@@ -58,6 +58,13 @@ it('judges reports by the clock: planned, then current, then gone', async () => 
     }
 })
 
+it('gives a long list whole', async () => {
+    const ids = Array.from({ length: 1001 }, (_, index) => `${index}`)
+    const backend = await backendWith({ 'A7/roadworks': ids.map((identifier) => rawRoadworks({ identifier })) })
+    await backend.untilFeedLoaded()
+    expect(idsOf(await reportsOf(backend)).sort()).toEqual(ids.sort())
+})
+
 it('gives an id that is filed twice once, as the closure', async () => {
     const backend = await backendWith({
         'A7/warning': [rawWarning({ identifier: 'twice' })],

@@ -1,12 +1,8 @@
 import { createRoute } from '@hono/zod-openapi'
 import {
     chargingAnswerSchema,
-    type FeedEntry,
-    hasEnded,
-    isReportEntry,
     parkingAnswerSchema,
     REPORT_SECTIONS,
-    reportAsOf,
     reportsAnswerSchema,
     roadQuerySchema,
     type RoadsAnswer,
@@ -22,6 +18,7 @@ import { ApiFailure } from '../../common/errors.ts'
 import type { Router } from '../../sources/map/routing/router.ts'
 import type { Feed } from '../../sources/operator/feed.ts'
 
+import { listBody } from './list-body.ts'
 import { lookUpRoad } from './look-up-road.ts'
 import { createMisfiledFilter } from './misfiled-entries.ts'
 
@@ -35,11 +32,6 @@ const LISTS: { path: string; summary: string; covers: readonly Section[]; answer
     { path: '/parking', summary: "A motorway's rest areas", covers: ['parking'], answer: parkingAnswerSchema },
     { path: '/charging', summary: "A motorway's chargers", covers: ['charging'], answer: chargingAnswerSchema },
 ]
-
-const itemsAsOf = (entries: readonly FeedEntry[], nowMs: number): FeedEntry['item'][] =>
-    entries
-        .filter((entry) => !isReportEntry(entry) || !hasEnded(entry.item, nowMs))
-        .map((entry) => (isReportEntry(entry) ? reportAsOf(entry.item, nowMs) : entry.item))
 
 export const roadsRoutes = ({ feed, router, clock }: { feed: Feed; router: Router; clock: Clock }): Api => {
     const withoutMisfiled = createMisfiledFilter(router)
@@ -62,13 +54,11 @@ export const roadsRoutes = ({ feed, router, clock }: { feed: Feed; router: Route
             createRoute({ method: 'get', path, summary, request: { query: roadQuerySchema }, responses }),
             async (context) => {
                 const { entries, sections } = await lookUpRoad(feed, context.req.valid('query').roadId, covers)
-                const onTheRoad = await withoutMisfiled(entries, context.get('caller'))
+                const caller = context.get('caller')
+                const onTheRoad = await withoutMisfiled(entries, caller)
                 const nowMs = clock()
-                return context.json({
-                    ...answerStamp(feed.source, nowMs),
-                    items: itemsAsOf(onTheRoad, nowMs),
-                    sections,
-                })
+                const body = await listBody({ ...answerStamp(feed.source, nowMs), sections }, onTheRoad, nowMs, caller)
+                return context.body(body, 200, { 'Content-Type': 'application/json' })
             }
         )
     }
