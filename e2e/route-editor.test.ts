@@ -1,8 +1,9 @@
 import type { Page } from 'playwright-core'
 import { expect, test } from 'vitest'
 
-import { button, field } from './support/controls.ts'
+import { button, dialogButton, field } from './support/controls.ts'
 import { appForFile, drag } from './support/index.ts'
+import { verdict } from './support/route-result.ts'
 import { positionOf, storeRoutes } from './support/saved-routes.ts'
 
 const { openApp } = await appForFile()
@@ -86,7 +87,7 @@ test('typing in the middle of a stop keeps the caret', async () => {
     expect(await field(page, 'Stop 1').inputValue()).toBe('Hannover')
 })
 
-test('a dragged stop changes the route, and the saved route with it', async () => {
+test('a dragged stop changes the route, and the saved route when asked', async () => {
     const page = await openApp()
     await storeRoutes(page, { Tour: ['Köln', 'Hannover', 'Dortmund', 'Berlin'] })
     await button(page, /^Tour /).tap()
@@ -95,10 +96,26 @@ test('a dragged stop changes the route, and the saved route with it', async () =
     await expect.poll(() => field(page, 'Stop 1').inputValue()).toBe('Dortmund')
     const inOrder = [near('Köln'), near('Dortmund'), near('Hannover'), near('Berlin')]
     expect(await checkedPoints(page)).toMatchObject(inOrder)
+    await verdict(page).waitFor()
+    await button(page, 'Save route').tap()
+    await button(page, 'Update saved route').tap()
+    await page.getByText('Saved', { exact: true }).waitFor()
 
     await page.reload()
     await button(page, /^Tour /).tap()
     await button(page, /^Edit route.*Köln, Dortmund, Hannover, Berlin/).waitFor()
+})
+
+test('on a small phone, the form scrolls while the fifth stop is dragged to the top', async () => {
+    const page = await openApp({ viewport: { width: 360, height: 640 } })
+    await storeRoutes(page, { Tour: ['Aachen', 'Köln', 'Dortmund', 'Hannover', 'Braunschweig', 'Magdeburg', 'Berlin'] })
+    await button(page, 'Options for Tour').tap()
+    await dialogButton(page, 'Edit').tap()
+    await field(page, 'Destination').scrollIntoViewIfNeeded()
+    const handle = page.getByRole('img', { name: 'Drag to move Stop 5' })
+    const { y } = (await handle.boundingBox())!
+    await drag(handle, { dy: 50 - y }, 2000)
+    await expect.poll(() => field(page, 'Stop 1').inputValue()).toBe('Magdeburg')
 })
 
 test('My location is used when allowed', async () => {

@@ -10,7 +10,12 @@ interface Offset {
 }
 
 // A mouse would also press whatever it lets go on, so gestures are sent as touches.
-const moveFinger = async (target: Locator, { dx = 0, dy = 0 }: Offset, pauseMs: number): Promise<void> => {
+const moveFinger = async (
+    target: Locator,
+    { dx = 0, dy = 0 }: Offset,
+    holdMs: number,
+    restMs: number
+): Promise<void> => {
     await target.hover({ trial: true })
     const box = await target.boundingBox()
     if (box === null) throw new Error('The element to touch is not on screen.')
@@ -19,18 +24,19 @@ const moveFinger = async (target: Locator, { dx = 0, dy = 0 }: Offset, pauseMs: 
     const at = (share: number) => [{ x: box.x + box.width / 2 + dx * share, y: box.y + box.height / 2 + dy * share }]
 
     await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: at(0) })
-    await page.waitForTimeout(pauseMs)
+    await page.waitForTimeout(holdMs)
     for (let step = 1; step <= STEPS; step++) {
         await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: at(step / STEPS) })
         await page.waitForTimeout(FRAME_MS)
     }
-    await page.waitForTimeout(pauseMs)
+    await page.waitForTimeout(restMs)
     await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] })
     await session.detach()
 }
 
 /** A quick move from the element's centre. */
-export const swipe = (target: Locator, offset: Offset): Promise<void> => moveFinger(target, offset, 0)
+export const swipe = (target: Locator, offset: Offset): Promise<void> => moveFinger(target, offset, 0, 0)
 
 /** Hold, move, rest and let go. */
-export const drag = (target: Locator, offset: Offset): Promise<void> => moveFinger(target, offset, LONG_PRESS_MS)
+export const drag = (target: Locator, offset: Offset, restMs = LONG_PRESS_MS): Promise<void> =>
+    moveFinger(target, offset, LONG_PRESS_MS, restMs)

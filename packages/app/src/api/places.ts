@@ -1,7 +1,7 @@
 import {
     MAX_PLACE_QUERY_LENGTH,
     MIN_PLACE_QUERY_LENGTH,
-    type Place,
+    type PlacesAnswer,
     placesAnswerSchema,
 } from '@motorway-traffic/shared'
 
@@ -12,5 +12,7 @@ export const queryProblem = (query: string): 'tooShort' | 'tooLong' | undefined 
     return query.length > MAX_PLACE_QUERY_LENGTH ? 'tooLong' : undefined
 }
 
-export const searchPlaces = async (query: string): Promise<Place[]> =>
-    (await callBackend({ path: '/places', query: { q: query }, schema: placesAnswerSchema })).items
+export type FoundPlaces = Pick<PlacesAnswer, 'items' | 'abroad'>
+
+export const searchPlaces = (query: string): Promise<FoundPlaces> =>
+    callBackend({ path: '/places', query: { q: query }, schema: placesAnswerSchema })

@@ -4,8 +4,9 @@ import { press } from '../support/actions'
 import { backend } from '../support/fake-backend'
 import { network } from '../support/fake-network'
 import { renderApp } from '../support/render-app'
+import { tripThrough } from '../support/stored-trips'
 
-import { field, pointsNamed, screenNames, servePlaces, shownLabels, shownResult, type } from './editing'
+import { field, placesFor, pointsNamed, screenNames, servePlaces, shownLabels, shownResult, type } from './editing'
 
 beforeEach(servePlaces)
 
@@ -25,7 +26,7 @@ test('start and destination are required', async () => {
 
 test('typed names become their best matches', async () => {
     await check(' kö', 'Berl')
-    expect(await shownResult()).toEqual({ points: pointsNamed('Köln', 'Berlin') })
+    expect((await shownResult()).trip.points).toEqual(pointsNamed('Köln', 'Berlin'))
 })
 
 test('the return key accepts the best match, and checks the route from the last field', async () => {
@@ -51,22 +52,33 @@ test.each([
     expect(screenNames()).not.toContain('RouteResult')
 })
 
+test('a well-known place abroad is named as outside the map, and its German namesake stays on offer', async () => {
+    backend.on('/places', ({ query }) =>
+        query.q === 'wien' ? { ...placesFor('Kassel'), abroad: { label: 'Wien', country: 'AT' } } : placesFor(query.q)
+    )
+    await check('Köln', 'wien')
+    expect(await screen.findByRole('alert')).toHaveTextContent(/^Wien is outside the map/)
+    await press(/^Kassel/)
+    expect(field('Destination')).toHaveDisplayValue('Kassel')
+})
+
 test('edited text never keeps its old point, even when it cannot be looked up', async () => {
-    await renderApp('RouteEditor', { points: pointsNamed('Köln', 'Berlin') })
+    await renderApp('RouteEditor', tripThrough(pointsNamed('Köln', 'Berlin')))
     act(() => network.setOnline(false))
     type('Destination', 'Kassel')
     await press('Check route')
     expect(await screen.findByText('No connection — try again')).toBeOnTheScreen()
     act(() => network.setOnline(true))
+    expect(screen.queryByText(/No connection/)).toBeNull()
     await press('Check route')
-    expect((await shownResult()).points).toEqual(pointsNamed('Köln', 'Kassel'))
+    expect((await shownResult()).trip.points).toEqual(pointsNamed('Köln', 'Kassel'))
 })
 
 test('a round trip is allowed, and an empty stop is left out', async () => {
-    await renderApp('RouteEditor', { points: pointsNamed('Köln', 'Berlin', 'Köln') })
+    await renderApp('RouteEditor', tripThrough(pointsNamed('Köln', 'Berlin', 'Köln')))
     await press('Add stop')
     await press('Check route')
-    expect((await shownResult()).points).toEqual(pointsNamed('Köln', 'Berlin', 'Köln'))
+    expect((await shownResult()).trip.points).toEqual(pointsNamed('Köln', 'Berlin', 'Köln'))
 })
 
 test('there are five stops at most', async () => {
@@ -81,10 +93,10 @@ test.each([
     ['Remove Stop 1', ['Köln', 'Kassel', 'Berlin']],
     ['Swap start and destination', ['Berlin', 'Kassel', 'Dülmen', 'Köln']],
 ])('%s changes the order of the points', async (button, labels) => {
-    await renderApp('RouteEditor', { points: pointsNamed('Köln', 'Dülmen', 'Kassel', 'Berlin') })
+    await renderApp('RouteEditor', tripThrough(pointsNamed('Köln', 'Dülmen', 'Kassel', 'Berlin')))
     fireEvent(field('Stop 1'), 'focus')
     expect(screen.queryByRole('button', { name: 'Move up' })).toBeNull()
     await press(button)
     await press('Check route')
-    expect((await shownResult()).points).toEqual(pointsNamed(...labels))
+    expect((await shownResult()).trip.points).toEqual(pointsNamed(...labels))
 })

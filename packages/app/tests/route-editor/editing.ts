@@ -41,7 +41,7 @@ export const shownResult = async () => {
     return navigation.getCurrentRoute()?.params as StackParams['RouteResult']
 }
 
-export const shownLabels = async () => (await shownResult()).points.map(({ label }) => label)
+export const shownLabels = async () => (await shownResult()).trip.points.map(({ label }) => label)
 
 export const pointsNamed = (...labels: string[]) =>
     labels.map((label, order) => {

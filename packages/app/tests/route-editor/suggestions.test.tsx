@@ -3,7 +3,10 @@ import { act, screen, waitFor } from '@testing-library/react-native'
 import { currentPosition } from '../../src/lib/location'
 import { press } from '../support/actions'
 import { backend, refusal } from '../support/fake-backend'
-import { renderApp } from '../support/render-app'
+import { network } from '../support/fake-network'
+import { storedUnder } from '../support/faulty-storage'
+import { renderApp, restartApp } from '../support/render-app'
+import { pointsThrough, storeRoute } from '../support/stored-trips'
 
 import { field, placesFor, servePlaces, shownResult, type } from './editing'
 
@@ -65,6 +68,37 @@ test('a failed search offers a retry and is not taken for no match', async () =>
     expect(await screen.findByRole('button', { name: /^Kassel/ })).toBeOnTheScreen()
 })
 
+test('suggestions that failed offline come by themselves on reconnecting', async () => {
+    act(() => network.setOnline(false))
+    type('Start', 'Kassel')
+    await screen.findByText('No connection — try again')
+    act(() => network.setOnline(true))
+    await screen.findByRole('button', { name: /^Kassel/ })
+    expect(screen.queryByText(/No connection/)).toBeNull()
+})
+
+test('recent and saved places are offered before any typing, offline too, until they are cleared', async () => {
+    jest.mocked(currentPosition).mockResolvedValue({ status: 'found', position: { lat: 50, lon: 8 } })
+    await press('My location')
+    type('Destination', 'Berlin')
+    await press('Check route')
+    await shownResult()
+    await storeRoute('Commute', pointsThrough('Bonn', 'Siegen'))
+    act(() => network.setOnline(false))
+    await restartApp('RouteEditor')
+    expect(JSON.stringify(await storedUnder('recent-places'))).not.toContain('my-location')
+
+    await press('Berlin, used recently')
+    expect(field('Start')).toHaveDisplayValue('Berlin')
+    expect(suggestion(/^Berlin/)).toBeNull()
+    expect(suggestion(/^Siegen, from a saved route/)).toBeOnTheScreen()
+
+    await press('Clear these places')
+    await restartApp('RouteEditor')
+    expect(suggestion(/^(Berlin|Bonn|Siegen)/)).toBeNull()
+    expect(JSON.stringify(await storedUnder('recent-places'))).not.toContain('Berlin')
+})
+
 test('no match says so', async () => {
     type('Start', 'Atlantis')
     expect(await screen.findByText(/No place found/)).toBeOnTheScreen()
@@ -75,7 +109,7 @@ test('My location becomes a point of the route', async () => {
     await press('My location')
     type('Destination', 'Berlin')
     await press('Check route')
-    expect((await shownResult()).points[0]).toEqual({
+    expect((await shownResult()).trip.points[0]).toEqual({
         label: 'My location',
         lat: 50,
         lon: 8,

@@ -7,9 +7,10 @@ import { Glyph } from '../ui/glyph'
 import { ListRow } from '../ui/list-row'
 import { Box } from '../ui/primitives'
 
+import { KnownPlaces } from './known-places'
 import { PlaceMatches } from './place-matches'
 import type { RouteDraft } from './route-draft'
-import type { RouteField } from './route-fields'
+import { neighboursOf, placeFrom, type RouteField } from './route-fields'
 
 interface FieldSuggestionsProps {
     draft: RouteDraft
@@ -30,8 +31,18 @@ export const FieldSuggestions = ({ draft, field, label }: FieldSuggestionsProps)
                 disabled={field.locating}
                 onPress={() => void draft.locate(field.id)}
             />
+            {query === '' && (
+                <KnownPlaces
+                    neighbours={neighboursOf(draft.fields, field.id)}
+                    onChoose={(place) => draft.choose(field.id, place)}
+                />
+            )}
             {field.place === undefined && queryProblem(query) === undefined && (
-                <PlaceMatches query={query} onChoose={(place) => draft.choose(field.id, place)} />
+                <PlaceMatches
+                    query={query}
+                    isAbroadSaid={field.problem === 'abroad'}
+                    onChoose={(place) => draft.choose(field.id, placeFrom(place))}
+                />
             )}
         </Box>
     )

@@ -13,7 +13,7 @@ export const fieldLabel = (index: number, count: number): string => {
 
 /** Location is optional, so being without it is a hint and no error. */
 export const fieldNote = (
-    { problem, locating, place }: RouteField,
+    { problem, locating, place, abroadName = '' }: RouteField,
     index: number
 ): { error?: string; hint?: string } => {
     if (locating === true) return { hint: t('routeEditor:locating') }
@@ -22,6 +22,6 @@ export const fieldNote = (
     if (problem === 'required') {
         return { error: t(index === 0 ? 'routeEditor:startRequired' : 'routeEditor:destinationRequired') }
     }
-    const message = t(`routeEditor:problem.${problem}`, { limit: MAX_PLACE_QUERY_LENGTH })
+    const message = t(`routeEditor:problem.${problem}`, { limit: MAX_PLACE_QUERY_LENGTH, name: abroadName })
     return problem === 'refused' || problem === 'unavailable' ? { hint: message } : { error: message }
 }

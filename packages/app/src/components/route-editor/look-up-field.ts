@@ -5,8 +5,8 @@ import type { RequestFailure } from '../../api/request-failure'
 import { currentPosition } from '../../lib/location'
 import { MY_LOCATION_ID } from '../../lib/my-location'
 
-import { bestMatch } from './best-match'
-import { fieldAt, fieldFor, type RouteField } from './route-fields'
+import { matchTypedName } from './best-match'
+import { fieldAt, placeFrom, type RouteField } from './route-fields'
 
 const locate = async (field: RouteField): Promise<RouteField> => {
     const outcome = await currentPosition(true)
@@ -17,9 +17,13 @@ const locate = async (field: RouteField): Promise<RouteField> => {
 
 const search = async (field: RouteField): Promise<RouteField> => {
     const query = field.text.trim()
+    const problem = queryProblem(query)
+    if (problem !== undefined) return { ...field, problem }
     try {
-        const match = queryProblem(query) ?? bestMatch(query, await searchPlaces(query))
-        return typeof match === 'string' ? { ...field, problem: match } : fieldFor(field.id, match)
+        const found = await searchPlaces(query)
+        const match = matchTypedName(query, found)
+        if (typeof match !== 'string') return fieldAt(field.id, placeFrom(match))
+        return { ...field, problem: match, abroadName: found.abroad?.label }
     } catch (failure) {
         return { ...field, problem: failure as RequestFailure }
     }

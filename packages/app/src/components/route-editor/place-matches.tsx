@@ -18,7 +18,7 @@ import { ListRow } from '../ui/list-row'
 import { Box, Text } from '../ui/primitives'
 import { RetryCard } from '../ui/retry-card'
 
-import { bestMatch } from './best-match'
+import { matchTypedName } from './best-match'
 import { usePlaceSuggestions } from './use-place-suggestions'
 
 const ICONS: Record<Place['kind'], LucideIcon> = {
@@ -34,12 +34,15 @@ const ICONS: Record<Place['kind'], LucideIcon> = {
 
 interface PlaceMatchesProps {
     query: string
+    /** Whether the field says already that the place is abroad. */
+    isAbroadSaid: boolean
     onChoose: (place: Place) => void
 }
 
-export const PlaceMatches = ({ query, onChoose }: PlaceMatchesProps): ReactElement => {
+export const PlaceMatches = ({ query, isAbroadSaid, onChoose }: PlaceMatchesProps): ReactElement => {
     const { t } = useTranslation('routeEditor')
-    const { places, failure, searching, retry } = usePlaceSuggestions(query)
+    const { found, failure, searching, retry } = usePlaceSuggestions(query)
+    const { items: places, abroad } = found
     if (failure !== undefined) {
         return (
             <Box paddingTop="s">
@@ -47,16 +50,19 @@ export const PlaceMatches = ({ query, onChoose }: PlaceMatchesProps): ReactEleme
             </Box>
         )
     }
-    if (places.length === 0) {
-        return (
-            <Text variant="detail" role="status" paddingHorizontal="l" paddingVertical="m">
-                {t(searching ? 'searching' : 'problem.noMatch')}
-            </Text>
-        )
+    const remark = (): string | undefined => {
+        if (isAbroadSaid) return undefined
+        if (abroad !== undefined) return t('problem.abroad', { name: abroad.label })
+        return places.length === 0 ? t(searching ? 'searching' : 'problem.noMatch') : undefined
     }
-    const takenOnReturn = bestMatch(query, places)
+    const takenOnReturn = matchTypedName(query, found)
     return (
         <>
+            {remark() !== undefined && (
+                <Text variant="detail" role="status" paddingHorizontal="l" paddingVertical="m">
+                    {remark()}
+                </Text>
+            )}
             {places.map((place) => (
                 <ListRow
                     key={place.placeId}

@@ -1,11 +1,12 @@
-import type { Place, RoutePoint } from '@motorway-traffic/shared'
+import type { RoutePoint } from '@motorway-traffic/shared'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 
 import { lookUpField } from './look-up-field'
 import {
+    type ChosenPlace,
     contentOf,
     fieldAt,
-    fieldFor,
+    haveSamePlaces,
     isBlank,
     isSearchProblem,
     markRepeated,
@@ -15,6 +16,7 @@ import {
     type RouteField,
     withoutBlankStops,
     withoutPositionProblems,
+    withoutRequestFailures,
 } from './route-fields'
 
 export interface RouteDraft {
@@ -28,7 +30,7 @@ export interface RouteDraft {
     /** From this field to the next that is still blank, if any. */
     moveOn: (id: string) => void
     type: (id: string, text: string) => void
-    choose: (id: string, place: Place) => void
+    choose: (id: string, place: ChosenPlace) => void
     locate: (id: string) => Promise<void>
     lookUp: (id: string) => Promise<void>
     addStop: () => void
@@ -38,6 +40,9 @@ export interface RouteDraft {
     /** Finds the place of every typed name. Undefined when a field has a problem, which it then shows. */
     complete: () => Promise<RoutePoint[] | undefined>
     keep: () => void
+    forgetFailures: () => void
+    /** Shows these points, unless it does already. */
+    takeOver: (points: readonly RoutePoint[]) => void
 }
 
 export const hasUnkeptInput = ({ fields, keptContent }: RouteDraft): boolean => contentOf(fields) !== keptContent
@@ -85,7 +90,7 @@ export const createRouteDraft = (points: readonly RoutePoint[] | undefined): Sto
                 set({ activeId: id })
             },
             choose: (id, place) => {
-                put(fieldFor(id, place))
+                put(fieldAt(id, place))
                 get().moveOn(id)
             },
             locate: async (id) => {
@@ -115,10 +120,19 @@ export const createRouteDraft = (points: readonly RoutePoint[] | undefined): Sto
                 if (get().fields.some(isBlank)) return undefined
                 await Promise.all(get().fields.map(({ id }) => lookUp(id)))
                 const fields = markRepeated(get().fields)
-                set({ fields, activeId: fields.find(({ problem }) => problem === 'ambiguous')?.id })
+                set({
+                    fields,
+                    activeId: fields.find(({ problem }) => problem === 'ambiguous' || problem === 'abroad')?.id,
+                })
                 return fields.some(({ problem }) => problem !== undefined) ? undefined : pointsOf(fields)
             },
             keep: () => set({ keptContent: contentOf(get().fields) }),
+            takeOver: (next) => {
+                if (haveSamePlaces(next, pointsOf(get().fields) ?? [])) return
+                const fields = next.map((point) => fieldAt(newId(), point))
+                set({ fields, activeId: undefined, keptContent: contentOf(fields) })
+            },
+            forgetFailures: () => set({ fields: withoutRequestFailures(get().fields) }),
         }
     })
 }

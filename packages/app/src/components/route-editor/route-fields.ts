@@ -11,10 +11,18 @@ import type { LocationProblem } from '../../lib/location'
 
 import { fullName } from './best-match'
 
-type ChosenPlace = Omit<RoutePoint, 'order'> & { detail?: string }
+export type ChosenPlace = Omit<RoutePoint, 'order'> & { detail?: string }
 
 type FieldProblem =
-    'required' | 'tooShort' | 'tooLong' | 'noMatch' | 'ambiguous' | 'repeated' | LocationProblem | RequestFailure
+    | 'required'
+    | 'tooShort'
+    | 'tooLong'
+    | 'noMatch'
+    | 'ambiguous'
+    | 'abroad'
+    | 'repeated'
+    | LocationProblem
+    | RequestFailure
 
 export interface RouteField {
     id: string
@@ -23,13 +31,15 @@ export interface RouteField {
     place?: ChosenPlace
     locating?: boolean
     problem?: FieldProblem
+    /** The place outside the map that the text names. */
+    abroadName?: string
 }
 
 export const fieldAt = (id: string, place: ChosenPlace): RouteField => ({ id, text: place.label, place })
 
-export const fieldFor = (id: string, place: Place): RouteField => {
+export const placeFrom = (place: Place): ChosenPlace => {
     const label = fullName(place)
-    return fieldAt(id, { ...place, label, detail: label.endsWith(place.detail) ? undefined : place.detail })
+    return { ...place, label, detail: label.endsWith(place.detail) ? undefined : place.detail }
 }
 
 export const isBlank = ({ text, locating }: RouteField): boolean => text.trim() === '' && locating !== true
@@ -42,6 +52,14 @@ export const withoutBlankStops = (fields: readonly RouteField[]): RouteField[] =
 /** The start or the destination, if it is still to be filled in. */
 export const nextBlankField = (fields: readonly RouteField[], id: string): RouteField | undefined =>
     withoutBlankStops(fields).find((field) => field.id !== id && isBlank(field))
+
+export const neighboursOf = (fields: readonly RouteField[], id: string): ChosenPlace[] => {
+    const index = fields.findIndex((field) => field.id === id)
+    return [fields[index - 1], fields[index + 1]].flatMap((field) => field?.place ?? [])
+}
+
+export const withoutRequestFailures = (fields: readonly RouteField[]): RouteField[] =>
+    fields.map((field) => (field.problem instanceof RequestFailure ? { ...field, problem: undefined } : field))
 
 export const isSearchProblem = (problem: FieldProblem | undefined): boolean =>
     problem === 'noMatch' || problem instanceof RequestFailure

@@ -1,8 +1,10 @@
 import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react'
-import { Keyboard, ScrollView, View } from 'react-native'
+import { Keyboard, View } from 'react-native'
+import Animated, { useAnimatedRef } from 'react-native-reanimated'
 import Sortable from 'react-native-sortables'
 import { type StoreApi, useStore } from 'zustand'
 
+import { useConnection } from '../../stores/connection'
 import { sizes, theme } from '../../theme'
 import { Box } from '../ui/primitives'
 
@@ -19,7 +21,7 @@ interface RouteFormProps {
 }
 
 export const RouteForm = ({ store, onCheck, children }: RouteFormProps): ReactElement => {
-    const scroller = useRef<ScrollView>(null)
+    const scroller = useAnimatedRef<Animated.ScrollView>()
     const content = useRef<View>(null)
     const fieldViews = useRef(new Map<string | undefined, View | null>())
     const [visibleHeight, setVisibleHeight] = useState(0)
@@ -33,6 +35,11 @@ export const RouteForm = ({ store, onCheck, children }: RouteFormProps): ReactEl
         if (activeId === undefined) Keyboard.dismiss()
     }, [activeId])
 
+    const offline = useConnection((connection) => connection.offline)
+    useEffect(() => {
+        if (!offline) store.getState().forgetFailures()
+    }, [offline, store])
+
     // Keeps the field in use, or the first with a problem, above the keyboard with its first suggestions.
     useEffect(() => {
         const roomAbove = Math.max(theme.spacing.s, visibleHeight - sizes.fieldWithSuggestions)
@@ -43,7 +50,7 @@ export const RouteForm = ({ store, onCheck, children }: RouteFormProps): ReactEl
                     scroller.current?.scrollTo({ y: Math.max(0, fieldY - contentY - roomAbove) })
                 )
         )
-    }, [watchedId, visibleHeight, contentHeight])
+    }, [watchedId, visibleHeight, contentHeight, scroller])
 
     const placeField = (field: RouteField): ReactElement => (
         <PlaceField
@@ -56,7 +63,7 @@ export const RouteForm = ({ store, onCheck, children }: RouteFormProps): ReactEl
     )
 
     return (
-        <ScrollView
+        <Animated.ScrollView
             ref={scroller}
             keyboardShouldPersistTaps="handled"
             onLayout={({ nativeEvent }) => setVisibleHeight(nativeEvent.layout.height)}
@@ -73,6 +80,7 @@ export const RouteForm = ({ store, onCheck, children }: RouteFormProps): ReactEl
                             columns={1}
                             rowGap={theme.spacing.m}
                             customHandle
+                            scrollableRef={scroller}
                             dragActivationDelay={0}
                             enableActiveItemSnap={false}
                             activeItemScale={1}
@@ -87,6 +95,6 @@ export const RouteForm = ({ store, onCheck, children }: RouteFormProps): ReactEl
                 {fields.slice(-1).map(placeField)}
                 {children}
             </View>
-        </ScrollView>
+        </Animated.ScrollView>
     )
 }
