@@ -6,13 +6,11 @@ export const shareStrings = bilingual(
         copied: 'Copied',
         failed: 'Sharing failed. Here is the text to copy',
         times: 'Leaving {{departure}} · arriving about {{arrival}}',
-        kind: { warning: 'Warning', closure: 'Closure', roadworks: 'Roadworks' },
     },
     {
         share: 'Teilen',
         copied: 'Kopiert',
         failed: 'Teilen hat nicht geklappt. Hier ist der Text zum Kopieren',
         times: 'Abfahrt {{departure}} · Ankunft etwa {{arrival}}',
-        kind: { warning: 'Warnung', closure: 'Sperrung', roadworks: 'Baustelle' },
     }
 )
