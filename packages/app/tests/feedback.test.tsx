@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage'
 import { act, fireEvent, screen } from '@testing-library/react-native'
 import { Platform } from 'react-native'
 
@@ -38,6 +37,7 @@ test('it sends the form, the version and the system, and then forgets the messag
 
 test.each([
     ['Message', '  too short  ', /at least 10/],
+    ['Message', '👍👍👍👍👍', /at least 10/],
     ['Message', 'x'.repeat(2001), /Shorten this to 2000/],
     [REPLY_FIELD, 'driver at example', /not an email address/],
 ])('a bad %s is named, kept and not sent', async (label, text, reason) => {
@@ -74,10 +74,18 @@ test.each([
     expect(backend.requestsTo('/feedback').at(-1)?.body).toMatchObject({ message: MESSAGE })
 })
 
-test('a draft in the first release’s format opens', async () => {
-    const draft = { category: 'suggestion', message: MESSAGE, replyTo: null, appVersion: '0.1.0', status: 'failed' }
-    await AsyncStorage.setItem('feedback-draft:1', JSON.stringify(draft))
-    await restartApp('Feedback')
+test('a category chosen while a send is failing stays', async () => {
+    let refuse = () => {}
+    backend.on('/feedback', () => new Promise((resolve) => (refuse = () => resolve(refusal('internal')))))
+    await type('Message', MESSAGE)
+    await press('Send')
+    await press('Suggestion', 'radio')
+    await act(async () => refuse())
+    await screen.findByText(/Sending failed/)
     expect(screen.getByRole('radio', { name: 'Suggestion' })).toBeChecked()
-    expect(screen.getByLabelText('Message')).toHaveDisplayValue(MESSAGE)
+})
+
+test('the counter counts an emoji as one character', async () => {
+    await type('Message', '👍🇩🇪👨‍👩‍👧')
+    expect(screen.getByText('3 of 2000 characters')).toBeOnTheScreen()
 })

@@ -3,7 +3,6 @@ import { useEffect, useState } from 'react'
 import { backendAddress } from '../api/backend-address'
 import { restoreBackendClock } from '../lib/backend-clock'
 import { watchDevice } from '../stores/connection'
-import { restoreLastChecks } from '../stores/last-checks'
 import { restoreRoutes } from '../stores/saved-routes'
 import { restoreSettings } from '../stores/settings'
 
@@ -11,7 +10,7 @@ import { restoreSettings } from '../stores/settings'
 export const useDeviceState = (): boolean => {
     const [restored, setRestored] = useState(false)
     useEffect(() => {
-        const reads = [restoreBackendClock(backendAddress()), restoreSettings(), restoreRoutes(), restoreLastChecks()]
+        const reads = [restoreBackendClock(backendAddress()), restoreSettings(), restoreRoutes()]
         void Promise.all(reads).then(() => setRestored(true))
         return watchDevice()
     }, [])

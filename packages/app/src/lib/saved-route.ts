@@ -2,14 +2,11 @@ import {
     instantSchema,
     MAX_ROUTE_POINTS,
     MIN_ROUTE_POINTS,
-    positionKey,
     type RoutePoint,
     routePointSchema,
     throughPointSchema,
 } from '@motorway-traffic/shared'
 import { z } from 'zod'
-
-import { isMyLocation } from './my-location'
 
 export const MAX_ROUTE_NAME_LENGTH = 40
 
@@ -48,7 +45,3 @@ export const routeNameProblem = (name: string): 'empty' | 'tooLong' | undefined 
     if (name === '') return 'empty'
     return [...name].length > MAX_ROUTE_NAME_LENGTH ? 'tooLong' : undefined
 }
-
-/** Equal for the same trip, whatever its points are called and wherever the user is by now. */
-export const tripKey = (points: readonly RoutePoint[]): string =>
-    points.map((point) => `${isMyLocation(point) ? '~' : ''}${positionKey(point)}`).join(';')

@@ -1,21 +1,22 @@
 import { useNavigation } from '@react-navigation/native'
-import type { FlashListRef } from '@shopify/flash-list'
 import Plus from 'lucide-react-native/icons/plus'
 import Route from 'lucide-react-native/icons/route'
-import { type ReactElement, useRef, useState } from 'react'
+import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import type { RouteAction } from '../components/saved-routes/route-actions'
-import { RouteDialog, type RouteQuestion } from '../components/saved-routes/route-dialog'
+import { ROUTE_ACTIONS, type RouteAction } from '../components/saved-routes/route-actions'
+import { type DialogAction, RouteDialog } from '../components/saved-routes/route-dialog'
 import { RouteListStatus } from '../components/saved-routes/route-list-status'
 import { SavedRouteRow } from '../components/saved-routes/saved-route-row'
-import { useRouteRefresh } from '../components/saved-routes/use-route-refresh'
+import { useSelfChecks } from '../components/saved-routes/use-self-checks'
+import { nextTripOf } from '../components/saved-routes/usual-trips'
 import { RefreshButton } from '../components/status/refresh-button'
 import { Button } from '../components/ui/button'
 import { EmptyState } from '../components/ui/empty-state'
 import { Page } from '../components/ui/page'
 import { PullList } from '../components/ui/pull-list'
 import { ScrollBody } from '../components/ui/scroll-body'
+import { backendNow } from '../lib/backend-clock'
 import type { SavedRoute } from '../lib/saved-route'
 import { tripOn } from '../lib/trip'
 import { useSavedRoutes } from '../stores/saved-routes'
@@ -25,19 +26,15 @@ export const SavedRoutesScreen = (): ReactElement => {
     const { t } = useTranslation(['savedRoutes', 'navigation'])
     const navigation = useNavigation()
     const { routes, readFailed, unreadableCount } = useSavedRoutes()
-    const { progress, refreshing, check } = useRouteRefresh()
-    const [question, setQuestion] = useState<RouteQuestion>()
-    const list = useRef<FlashListRef<SavedRoute>>(null)
+    const { refreshing, refresh, onViewableItemsChanged } = useSelfChecks(routes)
+    const [question, setQuestion] = useState<{ route: SavedRoute; action: DialogAction }>()
 
-    const checkInView = (): void => {
-        const inView = list.current?.computeVisibleIndices()
-        if (inView !== undefined) check(routes.slice(inView.startIndex, inView.endIndex + 1))
-    }
     const act = (route: SavedRoute, action: RouteAction): void => {
-        const leaves = action === 'open' || action === 'edit'
-        setQuestion(leaves ? undefined : { route, action })
-        const params = { trip: tripOn(route, useSettings.getState().vehicle), savedRouteId: route.id }
-        if (leaves) navigation.navigate(action === 'open' ? 'RouteResult' : 'RouteEditor', params)
+        if (action !== 'open' && action !== 'edit') return setQuestion({ route, action })
+        setQuestion(undefined)
+        const { vehicle } = useSettings.getState()
+        const trip = action === 'open' ? nextTripOf(route, vehicle, backendNow()) : tripOn(route, vehicle)
+        navigation.navigate(action === 'open' ? 'RouteResult' : 'RouteEditor', { trip, savedRouteId: route.id })
     }
     const isEmpty = routes.length === 0 && !readFailed && unreadableCount === 0
     return (
@@ -46,7 +43,7 @@ export const SavedRoutesScreen = (): ReactElement => {
             title={t('navigation:routeCheck')}
             actions={
                 routes.length > 0 && (
-                    <RefreshButton label={t('checkInView')} refreshing={refreshing} refresh={checkInView} />
+                    <RefreshButton label={t('checkInView')} refreshing={refreshing} refresh={refresh} />
                 )
             }
             footer={<Button icon={Plus} label={t('newRoute')} onPress={() => navigation.navigate('RouteEditor')} />}
@@ -57,24 +54,20 @@ export const SavedRoutesScreen = (): ReactElement => {
                 </ScrollBody>
             ) : (
                 <PullList
-                    ref={list}
                     busy={refreshing}
-                    refresh={checkInView}
+                    refresh={refresh}
                     data={routes}
                     keyExtractor={({ id }) => id}
-                    renderItem={({ item }) => (
-                        <SavedRouteRow
-                            route={item}
-                            progress={progress[item.id]}
-                            onAction={(action) => act(item, action)}
-                        />
-                    )}
+                    // The key keeps a reused cell from inheriting another route's swipe.
+                    renderItem={({ item }) => <SavedRouteRow key={item.id} route={item} onAction={act} />}
+                    onViewableItemsChanged={onViewableItemsChanged}
                     ListHeaderComponent={<RouteListStatus />}
                 />
             )}
             {question !== undefined && (
                 <RouteDialog
                     {...question}
+                    offered={ROUTE_ACTIONS}
                     onAction={(action) => act(question.route, action)}
                     onClose={() => setQuestion(undefined)}
                 />

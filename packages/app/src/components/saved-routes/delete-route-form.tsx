@@ -2,11 +2,12 @@ import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import type { SavedRoute } from '../../lib/saved-route'
-import { forgetChecksOf } from '../../stores/last-checks'
 import { deleteRoute } from '../../stores/saved-routes'
 import { ConfirmButtons } from '../ui/confirm-buttons'
 import { ErrorText } from '../ui/error-text'
 import { Text } from '../ui/primitives'
+
+import { forgetChecksOf } from './last-checks'
 
 export const DeleteRouteForm = ({ route, onClose }: { route: SavedRoute; onClose: () => void }): ReactElement => {
     const { t } = useTranslation('savedRoutes')

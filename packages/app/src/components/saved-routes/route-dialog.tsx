@@ -7,32 +7,47 @@ import { Button } from '../ui/button'
 import { Dialog } from '../ui/dialog'
 
 import { DeleteRouteForm } from './delete-route-form'
-import { ROUTE_ACTIONS, type RouteAction } from './route-actions'
+import { ACTION_ICONS, type NamedAction, type RouteAction } from './route-actions'
 import { RouteNameForm } from './route-name-form'
+import { UsualTimesForm } from './usual-times-form'
 
-export interface RouteQuestion {
+export type DialogAction = Exclude<RouteAction, 'open' | 'edit'>
+
+interface RouteDialogProps<Offered extends NamedAction> {
     route: SavedRoute
-    action: Exclude<RouteAction, 'open' | 'edit'>
-}
-
-interface RouteDialogProps extends RouteQuestion {
-    onAction: (action: RouteAction) => void
+    action: DialogAction
+    offered: readonly Offered[]
+    onAction: (action: Offered) => void
     onClose: () => void
 }
 
 /** One dialog whose content changes: iOS may not present a modal while it dismisses another. */
-export const RouteDialog = ({ route, action, onAction, onClose }: RouteDialogProps): ReactElement => {
+export const RouteDialog = <Offered extends NamedAction>(props: RouteDialogProps<Offered>): ReactElement => {
+    const { route, action, offered, onAction, onClose } = props
     const { t } = useTranslation(['savedRoutes', 'common'])
-    const titles = { options: route.name, rename: t('renameTitle'), delete: t('deleteTitle', { name: route.name }) }
+    const titles = {
+        options: route.name,
+        usualTimes: t('usualTimes'),
+        rename: t('renameTitle'),
+        delete: t('deleteTitle', { name: route.name }),
+    }
+    const labelOf = (name: NamedAction): string => t(name)
     const rename = (name: string): Promise<void> => updateRoute(route.id, { name })
     return (
         <Dialog title={titles[action]} onClose={onClose}>
-            {action === 'delete' && <DeleteRouteForm route={route} onClose={onClose} />}
+            {action === 'usualTimes' && <UsualTimesForm route={route} onClose={onClose} />}
             {action === 'rename' && <RouteNameForm initialName={route.name} onSave={rename} onClose={onClose} />}
+            {action === 'delete' && <DeleteRouteForm route={route} onClose={onClose} />}
             {action === 'options' && (
                 <>
-                    {ROUTE_ACTIONS.map(({ name, icon }) => (
-                        <Button key={name} look="outlined" icon={icon} label={t(name)} onPress={() => onAction(name)} />
+                    {offered.map((name) => (
+                        <Button
+                            key={name}
+                            look="outlined"
+                            icon={ACTION_ICONS[name]}
+                            label={labelOf(name)}
+                            onPress={() => onAction(name)}
+                        />
                     ))}
                     <Button look="plain" label={t('common:cancel')} onPress={onClose} />
                 </>

@@ -1,5 +1,5 @@
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical'
-import { type ReactElement, useEffect, useRef, useState } from 'react'
+import { type ReactElement, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable'
 
@@ -12,47 +12,42 @@ import { Tappable } from '../ui/tappable'
 import { ROUTE_ACTIONS, type RouteAction } from './route-actions'
 import { RouteSummary } from './route-summary'
 import { SwipeActions } from './swipe-actions'
-import type { CheckProgress } from './use-route-refresh'
 
 interface SavedRouteRowProps {
     route: SavedRoute
-    progress: CheckProgress
-    onAction: (action: RouteAction) => void
+    onAction: (route: SavedRoute, action: RouteAction) => void
 }
 
-export const SavedRouteRow = ({ route, progress, onAction }: SavedRouteRowProps): ReactElement => {
+export const SavedRouteRow = ({ route, onAction }: SavedRouteRowProps): ReactElement => {
     const { t } = useTranslation('savedRoutes')
     const swipeable = useRef<SwipeableMethods>(null)
-    // The list reuses a row for other routes, which must not inherit its open actions.
-    const [swipedId, setSwipedId] = useState<string>()
-    useEffect(() => swipeable.current?.reset(), [route.id])
-    const revealed = swipedId === route.id
+    const [revealed, setRevealed] = useState(false)
 
     const act = (action: RouteAction): void => {
         swipeable.current?.close()
-        onAction(action)
+        onAction(route, action)
     }
     return (
         <Swipeable
             ref={swipeable}
             overshootRight={false}
             rightThreshold={sizes.touch}
-            onSwipeableOpenStartDrag={() => setSwipedId(route.id)}
-            onSwipeableClose={() => setSwipedId(undefined)}
+            onSwipeableOpenStartDrag={() => setRevealed(true)}
+            onSwipeableClose={() => setRevealed(false)}
             renderRightActions={() => <SwipeActions revealed={revealed} onAction={act} />}
         >
-            <Box backgroundColor="page" borderBottomWidth={sizes.hairline} borderColor="hairline">
+            <Box testID="saved-route" backgroundColor="page" borderBottomWidth={sizes.hairline} borderColor="hairline">
                 <Tappable
                     // With a mouse, the end of a swipe is a press too.
-                    onPress={() => !revealed && onAction('open')}
-                    accessibilityActions={ROUTE_ACTIONS.map(({ name }) => ({ name, label: t(name) }))}
-                    onAccessibilityAction={({ nativeEvent }) => onAction(nativeEvent.actionName as RouteAction)}
+                    onPress={() => !revealed && onAction(route, 'open')}
+                    accessibilityActions={ROUTE_ACTIONS.map((name) => ({ name, label: t(name) }))}
+                    onAccessibilityAction={({ nativeEvent }) => onAction(route, nativeEvent.actionName as RouteAction)}
                     flexDirection="row"
                     gap="m"
                     paddingHorizontal="l"
                     paddingVertical="m"
                 >
-                    <RouteSummary route={route} progress={progress} />
+                    <RouteSummary route={route} />
                 </Tappable>
                 <IconButton
                     icon={EllipsisVertical}

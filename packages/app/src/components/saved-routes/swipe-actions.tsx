@@ -6,7 +6,9 @@ import { Glyph } from '../ui/glyph'
 import { Box, Text } from '../ui/primitives'
 import { Tappable } from '../ui/tappable'
 
-import { ROUTE_ACTIONS, type RouteAction } from './route-actions'
+import { ACTION_ICONS, type RouteAction } from './route-actions'
+
+const SWIPE_ACTIONS = ['edit', 'rename', 'delete'] as const
 
 interface SwipeActionsProps {
     revealed: boolean
@@ -17,7 +19,7 @@ export const SwipeActions = ({ revealed, onAction }: SwipeActionsProps): ReactEl
     const { t } = useTranslation('savedRoutes')
     return (
         <Box flexDirection="row" aria-hidden={!revealed}>
-            {ROUTE_ACTIONS.map(({ name, icon }) => (
+            {SWIPE_ACTIONS.map((name) => (
                 <Tappable
                     key={name}
                     tabIndex={revealed ? 0 : -1}
@@ -29,7 +31,7 @@ export const SwipeActions = ({ revealed, onAction }: SwipeActionsProps): ReactEl
                     gap="xs"
                     backgroundColor={name === 'delete' ? 'action' : 'recessed'}
                 >
-                    <Glyph icon={icon} color="white" />
+                    <Glyph icon={ACTION_ICONS[name]} color="white" />
                     <Text variant="caption" color="white" maxFontSizeMultiplier={maxTextGrowth.underGlyph}>
                         {t(name)}
                     </Text>

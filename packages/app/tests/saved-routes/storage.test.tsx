@@ -1,20 +1,19 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { act, fireEvent, screen } from '@testing-library/react-native'
 
-import { deleteRoute, markRouteChecked, restoreRoutes, saveRoute } from '../src/stores/saved-routes'
-import { useSettings } from '../src/stores/settings'
-
-import { press, untilCached } from './support/actions'
-import { backend } from './support/fake-backend'
-import { storage, storedUnder } from './support/faulty-storage'
-import { renderApp, restartApp } from './support/render-app'
-import { pointsThrough, storeRoute, tripMeeting } from './support/stored-trips'
+import { deleteRoute, markRouteChecked, restoreRoutes, saveRoute, useSavedRoutes } from '../../src/stores/saved-routes'
+import { useSettings } from '../../src/stores/settings'
+import { press, untilCached } from '../support/actions'
+import { backend } from '../support/fake-backend'
+import { storage, storedUnder } from '../support/faulty-storage'
+import { navigation, renderApp, restartApp } from '../support/render-app'
+import { pointsThrough, storeRoute, tripMeeting, tripThrough } from '../support/stored-trips'
 
 const points = pointsThrough('Bonn', 'Siegen')
 
 const openResult = async () => {
     backend.on('/route-check', () => tripMeeting())
-    await renderApp('RouteResult', { points })
+    await renderApp('RouteResult', tripThrough(points))
     await untilCached()
 }
 
@@ -34,6 +33,12 @@ test('what release 0.1.0 stored opens whole', async () => {
         ['setting:1:preferredNavApp', '"waze"'],
         ['setting:1:lastRoadId', '"A7"'],
         ['setting:1:shownSections', '["closures","parking"]'],
+        ['setting:1:servicesRouteId', '"0b9f6c1e-5a0c-4a55-9d57-0c2f4f6f7a11"'],
+        ['setting:1:lastLeg', '{"route":"50.94000,6.96000","endsAtPoint":1,"openedAtMs":1799218800000}'],
+        [
+            'feedback-draft:1',
+            '{"category":"suggestion","message":"Bitte auch Bundesstraßen 🙏","replyTo":"fahrer@example.com","appVersion":"0.1.0","status":"failed"}',
+        ],
     ])
     await renderApp()
     expect(await screen.findByText('Zur Arbeit 🚗')).toBeOnTheScreen()
@@ -42,7 +47,19 @@ test('what release 0.1.0 stored opens whole', async () => {
         preferredNavApp: 'waze',
         lastRoadId: 'A7',
         shownSections: ['closures', 'parking'],
+        servicesRouteId: '0b9f6c1e-5a0c-4a55-9d57-0c2f4f6f7a11',
+        lastLeg: { route: '50.94000,6.96000', endsAtPoint: 1, openedAtMs: 1799218800000 },
     })
+    const [stored] = Object.values(await storedUnder('route:'))
+    expect(useSavedRoutes.getState().routes).toEqual([
+        { ...JSON.parse(stored!), through: [], throughBack: [], usualTimes: null },
+    ])
+
+    await act(async () => navigation.navigate('Feedback'))
+    expect(await screen.findByLabelText('Message')).toHaveDisplayValue('Bitte auch Bundesstraßen 🙏')
+    expect(screen.getByLabelText('Reply address (optional)')).toHaveDisplayValue('fahrer@example.com')
+    expect(screen.getByRole('radio', { name: 'Suggestion' })).toBeChecked()
+    expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen()
 })
 
 test('caches give way when a save finds the disk full', async () => {

@@ -1,0 +1,57 @@
+import { MINUTE_MS } from '@motorway-traffic/shared'
+import { useIsFocused } from '@react-navigation/native'
+import { useEffect, useEffectEvent, useState } from 'react'
+
+import { useBackendClock } from '../../lib/backend-clock'
+import type { SavedRoute } from '../../lib/saved-route'
+import { waysOf } from '../../lib/saved-ways'
+import { useConnection } from '../../stores/connection'
+import { useSettings } from '../../stores/settings'
+
+import { checkFirst, dropWaitingChecks, useCheckQueue } from './check-queue'
+
+/** Routes further down are checked once they are scrolled to. */
+const MAX_ROUTES_UNSEEN = 30
+const FIRST_VIEW = { first: 0, last: 6 }
+
+interface SelfChecks {
+    refreshing: boolean
+    refresh: () => void
+    onViewableItemsChanged: (change: { viewableItems: { index: number | null }[] }) => void
+}
+
+const versionOf = (routes: readonly SavedRoute[]): string => routes.map(({ id, updatedAt }) => id + updatedAt).join()
+
+/** Keeps the saved routes current while their list is on screen, those in view before the others. */
+export const useSelfChecks = (routes: readonly SavedRoute[]): SelfChecks => {
+    const [view, setView] = useState(FIRST_VIEW)
+    const inView = routes.slice(view.first, view.last + 1)
+    const vehicle = useSettings((settings) => settings.vehicle)
+    const { offline, inBackground } = useConnection()
+    const isShown = useIsFocused() && !inBackground
+    const minute = useBackendClock(({ nowMs }) => Math.floor(nowMs / MINUTE_MS))
+    const source = useBackendClock((clock) => clock.source)
+    const refreshing = useCheckQueue(({ waiting, running }) => [...waiting, ...running].some((job) => job.isForced))
+
+    const checkAll = useEffectEvent(() => {
+        const others = offline ? [] : routes.slice(0, MAX_ROUTES_UNSEEN).filter((route) => !inView.includes(route))
+        checkFirst([...inView, ...others].flatMap(waysOf), vehicle)
+    })
+    useEffect(() => {
+        if (isShown) checkAll()
+        return dropWaitingChecks
+    }, [isShown, offline, vehicle])
+
+    const checkInView = useEffectEvent(() => isShown && checkFirst(inView.flatMap(waysOf), vehicle))
+    const version = versionOf(inView)
+    useEffect(() => void checkInView(), [version, minute, source])
+
+    return {
+        refreshing,
+        refresh: () => checkFirst(inView.flatMap(waysOf), vehicle, true),
+        onViewableItemsChanged: ({ viewableItems }) => {
+            const indices = viewableItems.flatMap(({ index }) => index ?? [])
+            if (indices.length > 0) setView({ first: Math.min(...indices), last: Math.max(...indices) })
+        },
+    }
+}
