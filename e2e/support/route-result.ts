@@ -21,10 +21,12 @@ export const checkRoute = async (page: Page, start: string, destination: string)
 /** `day` as in "20 Jun", `time` as in "09:00". */
 export const leaveOn = async (page: Page, day: string, time: string) => {
     await button(page, /^Change departure/).tap()
-    await page.getByRole('radio', { name: new RegExp(` ${day}$`) }).tap()
-    await page.getByRole('radiogroup', { name: 'Hour' }).getByText(time.slice(0, 2)).tap()
-    await page.getByRole('radio', { name: time.slice(2) }).tap()
-    await button(page, new RegExp(`^Leave .*${time}$`)).tap()
+    const bar = page.getByRole('img', { name: new RegExp(` ${day}:`) })
+    // The surface that takes the tap lies over the bars.
+    await button(page, 'Done').tap({ trial: true })
+    await bar.tap({ force: true })
+    await field(page, 'Time in Germany').fill(time)
+    await button(page, 'Done').tap()
 }
 
 /** Rows exist only near the view, so the list is scrolled until this one does. */

@@ -15,5 +15,4 @@ export const breaksBefore = (drivenS: number, vehicle: Vehicle | null | undefine
     vehicle?.kind === 'truck' && drivenS > 0 ? (Math.ceil(drivenS / DRIVING_BEFORE_BREAK_S) - 1) * BREAK_S : 0
 
 /** From the departure to the arrival on free roads. */
-export const freeTripS = ({ durationS = 0, vehicle }: TripContext): number =>
-    durationS + breaksBefore(durationS, vehicle)
+export const freeTripS = ({ durationS, vehicle }: TripContext): number => durationS + breaksBefore(durationS, vehicle)

@@ -5,9 +5,9 @@ import type { Vehicle } from '../contract/vehicle.ts'
 /** All that the rules need to know of a trip besides what lies on its route. */
 export interface TripContext {
     roads: readonly string[]
-    uncoveredRoads?: readonly string[]
+    uncoveredRoads: readonly string[]
     /** Driving time on free roads, at the vehicle's pace. */
-    durationS?: number
+    durationS: number
     /** With none, limits are only named. */
     vehicle?: Vehicle | null
     sections: SectionStates

@@ -54,7 +54,7 @@ const marginOf = (mention: Mention): number =>
 
 type Coverage = Pick<Verdict, 'unchecked' | 'outdated' | 'uncoveredRoads' | 'noMotorway'>
 
-const coverageOf = ({ sections, nowMs, roads, uncoveredRoads = [] }: TripContext): Coverage => ({
+const coverageOf = ({ sections, nowMs, roads, uncoveredRoads }: TripContext): Coverage => ({
     unchecked: REPORT_SECTIONS.filter((section) => isUnchecked(sections[section], nowMs)),
     outdated: REPORT_SECTIONS.filter((section) => isOutdated(sections[section], nowMs)),
     uncoveredRoads: [...uncoveredRoads],
@@ -62,7 +62,7 @@ const coverageOf = ({ sections, nowMs, roads, uncoveredRoads = [] }: TripContext
 })
 
 export const verdictOn = (items: readonly RouteItem[], delayS: number, trip: TripContext): Verdict => {
-    const { departMs, nowMs, vehicle, durationS = 0 } = trip
+    const { departMs, nowMs, vehicle, durationS } = trip
     const mention = (report: RouteReport | undefined): Mention | null => (report ? toMention(report, trip) : null)
     const reports = items.filter(isReportEntry)
     const met = reports.filter(({ relevance }) => relevance === 'affects')

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { formatClock, isSameDay } from '../../lib/format'
-import { Text } from '../ui/primitives'
+import { Box, Text } from '../ui/primitives'
 import { Tappable } from '../ui/tappable'
 import { shortMoment, weekdayAndClock } from '../verdict/short-moment'
 
@@ -14,10 +14,10 @@ export const DepartureOffers = ({
     answer,
     nowMs,
     onChange,
-}: DepartureProps & { answer: RouteCheckAnswer }): ReactElement[] => {
+}: DepartureProps & { answer: RouteCheckAnswer }): ReactElement | null => {
     const { t } = useTranslation('departure')
     const { level, closeCall } = answer.verdict
-    if (level !== 'closed' && closeCall?.closes !== true) return []
+    if (level !== 'closed' && closeCall?.closes !== true) return null
 
     const departMs = Date.parse(answer.departAt)
     const { beforeMs, afterMs } = nearestDepartures(outlookOf(answer, nowMs), departMs)
@@ -29,7 +29,7 @@ export const DepartureOffers = ({
         ['leaveBefore', beforeMs],
         ['leaveAfter', afterMs],
     ] as const
-    return offers.flatMap(([words, atMs]) =>
+    const buttons = offers.flatMap(([words, atMs]) =>
         atMs === undefined ? (
             []
         ) : (
@@ -48,5 +48,10 @@ export const DepartureOffers = ({
                 </Text>
             </Tappable>
         )
+    )
+    return buttons.length === 0 ? null : (
+        <Box flexDirection="row" gap="s">
+            {buttons}
+        </Box>
     )
 }

@@ -19,17 +19,6 @@ export const routeResultStrings = bilingual(
             arrived: 'You are already at the destination.',
         },
         kilometre: 'km {{km}}',
-        arrive: 'Arrive {{time}}',
-        departure: {
-            title: 'Departure, German time',
-            change: 'Change departure',
-            now: 'Leave now',
-            day: 'Day',
-            today: 'Today',
-            hour: 'Hour',
-            minute: 'Minute',
-            confirm: 'Leave {{time}}',
-        },
     },
     {
         edit: 'Route bearbeiten',
@@ -50,16 +39,5 @@ export const routeResultStrings = bilingual(
             arrived: 'Das Ziel ist schon erreicht.',
         },
         kilometre: 'km {{km}}',
-        arrive: 'Ankunft {{time}}',
-        departure: {
-            title: 'Abfahrt, deutsche Zeit',
-            change: 'Abfahrt ändern',
-            now: 'Abfahrt jetzt',
-            day: 'Tag',
-            today: 'Heute',
-            hour: 'Stunde',
-            minute: 'Minute',
-            confirm: 'Abfahrt {{time}}',
-        },
     }
 )

@@ -4,6 +4,9 @@ import { useTranslation } from 'react-i18next'
 
 import type { RouteCheck } from '../../hooks/use-route-check'
 import type { Trip } from '../../lib/trip'
+import { changeSetting } from '../../stores/settings'
+import { DepartureButton } from '../departure/departure-button'
+import { DepartureOffers } from '../departure/departure-offers'
 import { useOpenDetail } from '../route-list/use-open-detail'
 import { DataStatus } from '../status/data-status'
 import { failureMessage } from '../status/failure-message'
@@ -11,12 +14,12 @@ import { Button } from '../ui/button'
 import { ErrorText } from '../ui/error-text'
 import { InsetCard } from '../ui/inset-card'
 import { Box } from '../ui/primitives'
+import { VehicleButton } from '../vehicle/vehicle-button'
 import { VerdictLine } from '../verdict/verdict-line'
 import type { Ways } from '../ways/use-ways'
 import { WayAdvice } from '../ways/way-advice'
 import { WaysButton } from '../ways/ways-button'
 
-import { DepartureButton } from './departure-button'
 import { TripFigures } from './trip-figures'
 import type { ChangeTrip } from './use-change-trip'
 
@@ -33,8 +36,7 @@ export const TripSummary = ({ trip, check, ways, onChange, nowMs, onEdit }: Trip
     const { t } = useTranslation('routeResult')
     const { data: answer, failure } = check
     const openDetail = useOpenDetail(answer)
-    const mention = answer?.verdict.worst ?? answer?.verdict.closeCall ?? answer?.verdict.vehicleLimits[0]
-    const named = answer?.items.find(({ item, alongM }) => item.id === mention?.id && alongM === mention.alongM)
+    const departure = { nowMs, onChange: (departAt: string | null) => onChange({ departAt }) }
 
     // Trying again cannot move a point, so its failure leads to the editor.
     const status =
@@ -49,16 +51,19 @@ export const TripSummary = ({ trip, check, ways, onChange, nowMs, onEdit }: Trip
 
     return (
         <Box paddingHorizontal="l" paddingBottom="s" gap="s">
-            {answer !== undefined && <VerdictLine answer={answer} onPress={named && (() => openDetail(named))} />}
+            {answer !== undefined && <VerdictLine answer={answer} avoids={ways.avoided} onOpen={openDetail} />}
             {status}
+            {answer !== undefined && <DepartureOffers answer={answer} {...departure} />}
             <WayAdvice ways={ways} onChoose={(through) => onChange({ through })} />
             <Box flexDirection="row" flexWrap="wrap" alignItems="center" gap="s">
                 {answer !== undefined && <TripFigures answer={answer} />}
-                <DepartureButton
-                    departAt={trip.departAt}
-                    answer={answer}
-                    nowMs={nowMs}
-                    onChange={(departAt) => onChange({ departAt })}
+                <DepartureButton departAt={trip.departAt} answer={answer} {...departure} />
+                <VehicleButton
+                    vehicle={trip.vehicle}
+                    onChange={(vehicle) => {
+                        void changeSetting('vehicle', vehicle)
+                        onChange({ vehicle })
+                    }}
                 />
             </Box>
             {answer !== undefined && <WaysButton ways={ways} onChoose={(through) => onChange({ through })} />}

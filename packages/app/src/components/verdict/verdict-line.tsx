@@ -17,17 +17,11 @@ interface VerdictLineProps {
     answer: RouteCheckAnswer
     /** The closures that this way goes round. */
     avoids?: readonly RouteReport[]
-    onOpen?: (entry: RouteItem) => void
-    onPress?: () => void
+    onOpen: (entry: RouteItem) => void
 }
 
 /** The worst thing in full and the others in a few words. A tap opens the report that it names. */
-export const VerdictLine = ({
-    answer,
-    avoids = [],
-    onPress,
-    onOpen = () => onPress?.(),
-}: VerdictLineProps): ReactElement => {
+export const VerdictLine = ({ answer, avoids = [], onOpen }: VerdictLineProps): ReactElement => {
     const { t } = useTranslation('verdict')
     const [detailed, setDetailed] = useState(false)
     const statements = tripStatements(answer, avoids)
