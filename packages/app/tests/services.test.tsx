@@ -1,5 +1,5 @@
 import type { ParkingArea } from '@motorway-traffic/shared'
-import { act, screen } from '@testing-library/react-native'
+import { act, fireEvent, screen } from '@testing-library/react-native'
 
 import { changeSetting } from '../src/stores/settings'
 import { theme } from '../src/theme'
@@ -14,7 +14,7 @@ const SERVICES = ['Tabs', { screen: 'Services' }] as const
 
 const listThenWait = async (area: ParkingArea, minutes: number) => {
     backend.on('/parking', () => listingOf([area]))
-    await changeSetting('lastRoadId', 'A4')
+    await changeSetting('servicesRoadId', 'A4')
     await renderApp(...SERVICES)
     await untilCached()
     backend.on('/parking', () => listingOf([areaWith(0)]))
@@ -55,4 +55,15 @@ test('0 truck spaces is a figure, an unknown count is not, and an unknown facili
     const area = areaWith(null, { carSpaces: null, truckSpaces: 0, facilities: ['Autobahnkirche', 'fuel'] })
     await renderApp('RestAreaDetail', { area })
     for (const text of ['0', 'not reported', 'no live data', 'Fuel', 'Autobahnkirche']) await screen.findByText(text)
+})
+
+test('a list without counts does not say so in each row, and a site with no direction names its town', async () => {
+    backend.on('/parking', () => listingOf([areaWith(null, { direction: '', nearTown: 'Düren' })]))
+    await changeSetting('servicesRoadId', 'A4')
+    await changeSetting('lastRoadId', 'A7')
+    await renderApp(...SERVICES)
+    const row = await screen.findByText('A 4 near Düren')
+    expect(screen.queryByText('no live data')).toBeNull()
+    fireEvent.press(row)
+    await screen.findByText('no live data')
 })

@@ -24,12 +24,13 @@ const berlinFormat = (
 
 /** 20:05 */
 export const formatClock = berlinFormat({ hour: '2-digit', minute: '2-digit', hourCycle: 'h23' }, MINUTE_MS)
-/** Sat 20 Jun */
-export const formatDay = berlinFormat({ weekday: 'short', day: 'numeric', month: 'short' })
 /** Sat */
 export const formatWeekday = berlinFormat({ weekday: 'short' })
 /** 20 Jun */
 export const formatDayOfMonth = berlinFormat({ day: 'numeric', month: 'short' })
+/** Sat 20 Jun, without the stop and the comma that German would put after the weekday. */
+export const formatDay = (instant: number | string): string =>
+    `${formatWeekday(instant).replace('.', '')} ${formatDayOfMonth(instant)}`
 /** 20 Jun 2026 */
 export const formatDate = berlinFormat({ day: 'numeric', month: 'short', year: 'numeric' })
 

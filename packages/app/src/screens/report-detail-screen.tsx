@@ -1,11 +1,10 @@
-import { SECTION_OF_KIND, shownSection } from '@motorway-traffic/shared'
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { HandOffButton } from '../components/hand-off/hand-off-button'
 import { PartSwitch } from '../components/reports/part-switch'
 import { ReportDetails } from '../components/reports/report-details'
-import { roadOf } from '../components/reports/report-params'
+import { roadOf, sectionOf } from '../components/reports/report-params'
 import { RoadSign } from '../components/roads/road-sign'
 import { SECTION_LOOKS } from '../components/roads/section-looks'
 import { Disc } from '../components/ui/disc'
@@ -20,12 +19,10 @@ export const ReportDetailScreen = ({ route: { params } }: StackScreen<'ReportDet
     const [index, setIndex] = useState(0)
     const parts = [params, ...(params.others ?? [])]
     const part = parts[index] ?? params
-    const { report, passing } = part
-    const section = shownSection({ section: SECTION_OF_KIND[report.kind], item: report, closes: passing?.closes })
-    const type = report.isBlocked ? 'full' : report.subtype
+    const section = sectionOf(part)
     return (
         <Page
-            title={report.isTrafficShifted ? t('type.permanent') : t(`type.${type}`)}
+            title={t(`detail.title.${section}`)}
             badge={<Disc {...SECTION_LOOKS[section]} />}
             actions={
                 <Box paddingRight="m">
@@ -39,7 +36,7 @@ export const ReportDetailScreen = ({ route: { params } }: StackScreen<'ReportDet
                             {t('detail.leadsToClosure')}
                         </Text>
                     )}
-                    <HandOffButton to={report} />
+                    <HandOffButton to={part.report} />
                 </>
             }
         >

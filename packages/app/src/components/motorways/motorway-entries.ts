@@ -1,18 +1,10 @@
-import {
-    hasEnded,
-    isPlanned,
-    periodInForce,
-    type Report,
-    type Section,
-    SECTION_OF_KIND,
-    shownSection,
-    startMsOf,
-} from '@motorway-traffic/shared'
+import { hasEnded, isPlanned, periodInForce, type Report, type Section, startMsOf } from '@motorway-traffic/shared'
 import { t } from 'i18next'
 
 import { capitalised, formatDay, joinFacts } from '../../lib/format'
 import { effectsOf } from '../reports/effect-text'
 import { directionText, mentions, stretchText, titleBeyondStretch } from '../reports/place-text'
+import { sectionOf } from '../reports/report-params'
 import { scheduleLines } from '../reports/schedule-text'
 
 const SHOWN_SCHEDULE_LINES = 2
@@ -69,7 +61,7 @@ export const motorwayEntries = (reports: readonly Report[], nowMs: number): Moto
         const plannedFor = isPlanned(report, nowMs) ? formatDay(startMsOf(report)) : undefined
         const words = wordsOf(report, !inForce && plannedFor === undefined, nowMs)
         const reading = JSON.stringify([report.kind, inForce, plannedFor, words])
-        const section = shownSection({ section: SECTION_OF_KIND[report.kind], item: report })
+        const section = sectionOf({ report })
         const alike = byReading.get(reading)
         if (alike === undefined) byReading.set(reading, { reports: [report], section, inForce, plannedFor, words })
         else alike.reports.push(report)

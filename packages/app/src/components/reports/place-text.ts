@@ -1,6 +1,7 @@
 import { movesAlong, type Report } from '@motorway-traffic/shared'
 import { t } from 'i18next'
 
+import { unbroken } from '../../lib/format'
 import { plainWords } from '../../lib/plain-words'
 
 const DASH = ' – '
@@ -16,7 +17,7 @@ export const stretchText = (reports: readonly Report[], lead: Report): string =>
 
 export const directionText = ({ direction, inBothDirections }: Report): string => {
     if (inBothDirections) return t('reports:bothDirections')
-    return direction === null ? '' : t('reports:towards', { town: direction.to })
+    return direction === null ? '' : unbroken(t('reports:towards', { town: direction.to }))
 }
 
 const spelling = (text: string): string => plainWords(text).join('')
@@ -24,6 +25,6 @@ const spelling = (text: string): string => plainWords(text).join('')
 /** Whether `text` holds all of `part`, however the two are spelt. */
 export const mentions = (text: string, part: string): boolean => spelling(text).includes(spelling(part))
 
-/** Most titles are the road and the stretch, which need no line of their own. */
-export const titleBeyondStretch = ({ title, roadId, stretch }: Report): string =>
-    mentions(roadId + (stretch ?? ''), title) ? '' : title
+/** On the main carriageway a title is mostly the road and the stretch again, which need no line of their own. */
+export const titleBeyondStretch = ({ title, stretch, onRamp }: Report): string =>
+    !onRamp && stretch?.split(DASH).some((junction) => mentions(title, junction)) === true ? '' : title

@@ -1,4 +1,4 @@
-import { hasEnded, SECTION_OF_KIND } from '@motorway-traffic/shared'
+import { hasEnded } from '@motorway-traffic/shared'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
@@ -14,7 +14,7 @@ import { TitledPart } from '../ui/titled-part'
 import { detailFacts } from './detail-facts'
 import { effectsOf } from './effect-text'
 import { LaneDrawing } from './lane-drawing'
-import type { ReportPart } from './report-params'
+import { type ReportPart, sectionOf } from './report-params'
 import { isOldData, stateOf } from './report-state'
 import { scheduleLines } from './schedule-text'
 import { SummaryLine } from './summary-lines'
@@ -28,7 +28,7 @@ export const ReportDetails = ({ part, dataAt }: { part: ReportPart; dataAt: stri
     return (
         <>
             <SourceLabel />
-            <SmallMap entry={{ section: SECTION_OF_KIND[report.kind], item: report }} />
+            <SmallMap entry={{ section: sectionOf(part), item: report }} />
             <Box gap="xs">
                 <Text variant="heading">{joinFacts(...effectsOf(report, passing))}</Text>
                 <Text>{report.title}</Text>

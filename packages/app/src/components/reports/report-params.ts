@@ -1,4 +1,11 @@
-import { isOnOurWay, type Report, type RouteReport } from '@motorway-traffic/shared'
+import {
+    isOnOurWay,
+    type Report,
+    type ReportSection,
+    type RouteReport,
+    SECTION_OF_KIND,
+    shownSection,
+} from '@motorway-traffic/shared'
 
 export interface ReportPart {
     report: Report
@@ -17,3 +24,7 @@ export interface ReportParams extends ReportPart {
 /** A report on our way is named after the motorway that we drive there, wherever the operator filed it. */
 export const roadOf = ({ report, passing }: ReportPart): string =>
     (passing !== undefined && isOnOurWay(passing) ? passing.drivenRoadId : null) ?? report.roadId
+
+/** What it looks like: whatever shuts the way is a closure. */
+export const sectionOf = ({ report, passing }: ReportPart): ReportSection =>
+    shownSection({ section: SECTION_OF_KIND[report.kind], item: report, closes: passing?.closes }) as ReportSection

@@ -49,3 +49,9 @@ test('unknown and unreadable times are said to be so', () => {
     expect(scheduleLines({ ...times, startAt: june(15, 8) }, now)).toEqual(['since 08:00'])
     expect(scheduleLines({ ...times, timeUnreadable: true }, now)).toEqual(['Times unclear, may apply at any time'])
 })
+
+test('recurring works that rest for the weekend give no first day, as planned ones do', () => {
+    const windows = on([8, 9, 10, 11, 15, 16, 17, 18], 9, 15)
+    expect(linesOf(windows, june(13, 12))).toEqual(['Mon–Thu, 09:00–15:00, until 18 Jun'])
+    expect(linesOf(windows.slice(4), june(13, 12))).toEqual(['Mon–Thu, 09:00–15:00, 15 Jun – 18 Jun'])
+})
