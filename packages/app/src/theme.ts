@@ -18,6 +18,7 @@ export const sizes = {
     glyph: { tiny: 12, small: 16, regular: 20, large: 24, hero: 48 },
     placeColumn: 68,
     outlook: { row: 28, bar: 20, label: 60, mark: 3, swatch: 16 },
+    narrowScreen: 360,
     selectionBar: 4,
     strip: { axis: 16, line: 4, low: 8, mid: 14, high: 22, leastWidth: 4, reach: 6 },
     figuresColumn: 150,

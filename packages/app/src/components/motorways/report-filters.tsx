@@ -7,6 +7,8 @@ import type { ReportFilter } from './report-lists'
 import type { RoadDirections } from './road-directions'
 import { SearchField } from './search-field'
 
+const DIRECTIONS = ['forward', 'backward'] as const
+
 interface ReportFiltersProps {
     filter: ReportFilter
     directions: RoadDirections | undefined
@@ -14,7 +16,7 @@ interface ReportFiltersProps {
 }
 
 export const ReportFilters = ({ filter, directions, onChange }: ReportFiltersProps): ReactElement => {
-    const { t } = useTranslation('motorways')
+    const { t } = useTranslation(['motorways', 'reports'])
     return (
         <>
             <SearchField
@@ -26,9 +28,11 @@ export const ReportFilters = ({ filter, directions, onChange }: ReportFiltersPro
                 <SegmentedControl
                     label={t('direction')}
                     options={[
-                        { value: 'both', label: t('bothDirections') },
-                        { value: 'forward', label: `→ ${directions.towards.forward}` },
-                        { value: 'backward', label: `→ ${directions.towards.backward}` },
+                        { value: 'both' as const, label: t('bothDirections') },
+                        ...DIRECTIONS.map((value) => {
+                            const town = directions.towards[value]
+                            return { value, label: `→ ${town}`, spoken: t('reports:towards', { town }) }
+                        }),
                     ]}
                     value={filter.direction}
                     onChange={(direction) => onChange({ ...filter, direction })}

@@ -18,6 +18,9 @@ import type { OpenDetail } from './use-open-detail'
 const BESIDE: TappableProps = { alignItems: 'flex-end', justifyContent: 'center', minWidth: sizes.placeColumn }
 const BELOW: TappableProps = { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: 's' }
 
+// Where no junction is named, the operator's title stands in, which can be a paragraph.
+const MAX_PLACE_LINES = 3
+
 interface FindingRowProps {
     finding: Finding
     selected: boolean
@@ -45,7 +48,7 @@ export const FindingRow = ({ finding, selected, isNew, nowMs, onOpen, onShowOnMa
             borderTopColor="hairline"
             borderLeftWidth={sizes.selectionBar}
             borderLeftColor={selected ? 'routeLine' : 'none'}
-            backgroundColor={selected ? 'recessed' : 'none'}
+            backgroundColor={selected || period !== undefined ? 'recessed' : 'none'}
             testID={selected ? 'selected-row' : 'result-row'}
         >
             <Tappable
@@ -62,7 +65,7 @@ export const FindingRow = ({ finding, selected, isNew, nowMs, onOpen, onShowOnMa
                 <Disc {...SECTION_LOOKS[section]} muted={weight !== 'marked'} />
                 <Box flex={1}>
                     <Headline phrases={headline} flag={flag} />
-                    <SummaryLine text={place} />
+                    <SummaryLine text={place} numberOfLines={isBelow ? undefined : MAX_PLACE_LINES} />
                     <SummaryLine
                         text={remark}
                         color={weight === 'aside' && period === undefined ? 'textQuiet' : 'works'}

@@ -55,11 +55,14 @@ const nearestPeriod = ({ item, passAt }: RouteReport): Period => {
     return periodsOf(item).reduce((best, period) => (gapOf(period) < gapOf(best) ? period : best))
 }
 
+const remainderText = (period: Period, nowMs: number): string =>
+    periodText(startMsOf(period) <= nowMs && period.endAt !== null ? { ...period, startAt: null } : period, nowMs)
+
 // Only where the time decides something: roadworks that are met need no dates.
 const timeOf = (entry: RouteReport, nowMs: number): string | false => {
     if (entry.item.timeUnreadable) return t('reports:timeUnreadable')
     if (isPassing(entry.item)) return (entry.mayBeGone || entry.relevance === 'other-time') && t('routeList:mayBeGone')
-    return (entry.closes || entry.relevance === 'other-time') && periodText(nearestPeriod(entry), nowMs)
+    return (entry.closes || entry.relevance === 'other-time') && remainderText(nearestPeriod(entry), nowMs)
 }
 
 const reasonOf = (entry: RouteItem): string | false => {
@@ -71,7 +74,7 @@ const reasonOf = (entry: RouteItem): string | false => {
 
 /** Why a row is set aside, what is in doubt about it, and when a closure holds. Mostly empty. */
 export const remarkOf = ({ lead, period }: Finding, nowMs: number): string => {
-    if (period !== undefined) return periodText(period, nowMs)
+    if (period !== undefined) return remainderText(period, nowMs)
     if (!isReportEntry(lead)) return joinFacts(reasonOf(lead))
     const { diversion, isTrafficShifted } = lead.item
     return joinFacts(

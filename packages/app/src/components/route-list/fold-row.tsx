@@ -5,7 +5,6 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up'
 import Ellipsis from 'lucide-react-native/icons/ellipsis'
 import type { ReactElement } from 'react'
 
-import { joinFacts } from '../../lib/format'
 import { sizes } from '../../theme'
 import { Headline, SummaryLine } from '../reports/summary-lines'
 import { SECTION_LOOKS } from '../roads/section-looks'
@@ -37,12 +36,13 @@ export const FoldRow = ({
     nowMs,
     onToggle,
 }: FoldRowProps): ReactElement => {
+    const title = t(`routeList:fold.${fold}`, { count })
     const [soonest] = findings
     const hasNew = fold !== 'nearby' && findings.some((finding) => isNew(finding, newIds))
     const hint = (): string => {
         if (fold !== 'coming') return t(`routeList:hint.${fold}`)
         if (open || soonest === undefined) return t('routeList:hint.coming')
-        return joinFacts(comingText(soonest, nowMs), count > 1 && t('routeList:andMore', { count: count - 1 }))
+        return comingText(soonest, nowMs)
     }
     return (
         <Tappable
@@ -60,7 +60,7 @@ export const FoldRow = ({
             {DISCS[fold]}
             <Box flex={1}>
                 <Headline
-                    phrases={[t(`routeList:fold.${fold}`, { count })]}
+                    phrases={fold === 'coming' && count > 1 ? [title, String(count)] : [title]}
                     flag={hasNew ? t('routeList:new') : undefined}
                 />
                 <SummaryLine text={hint()} color={fold === 'coming' && !open ? 'works' : 'textQuiet'} />

@@ -38,13 +38,13 @@ export const routeListStrings = bilingual(
         filteredOut_one: '1 weitere Meldung ist ausgeblendet.',
         filteredOut_other: '{{count}} weitere Meldungen sind ausgeblendet.',
         fold: {
-            coming: 'Demnächst auf dieser Strecke',
+            coming: 'Demnächst gesperrt',
             quiet: '{{count}} kleinere Baustellen',
             nearby: '{{count}} weitere in der Nähe',
         },
         hint: {
-            coming: 'Nicht auf dieser Fahrt, aber binnen 14 Tagen',
-            quiet: 'Alle Spuren frei, kein niedriges Tempolimit',
+            coming: 'Auf dieser Strecke, in den nächsten 14 Tagen',
+            quiet: 'Alle Spuren frei, kaum Einschränkungen',
             nearby: 'Gegenrichtung, andere Zeit oder abseits',
         },
         andMore_one: '1 weitere',

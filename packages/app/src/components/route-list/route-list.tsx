@@ -104,10 +104,10 @@ export const RouteList = ({
                 <>
                     {header}
                     {answer !== undefined && (
-                        <Box paddingHorizontal="l" paddingBottom="s">
+                        <>
                             <RouteStrip findings={findings} distanceM={answer.route.distanceM} onChoose={showInList} />
                             <SectionChips answer={answer} met={met} />
-                        </Box>
+                        </>
                     )}
                 </>
             }

@@ -74,7 +74,14 @@ export const RouteStrip = ({ findings, distanceM, onChoose }: RouteStripProps): 
     }
 
     return (
-        <Box role="group" aria-label={t('strip')} height={sizes.touch} justifyContent="flex-end" testID="route-strip">
+        <Box
+            role="group"
+            aria-label={t('strip')}
+            height={sizes.touch}
+            marginHorizontal="l"
+            justifyContent="flex-end"
+            testID="route-strip"
+        >
             <View style={[bar(line, 'routeLine'), { width }]} />
             {marks.map(({ look, left, right }, index) => (
                 <View key={index} style={[BARS[look], { left, width: right - left }]} />

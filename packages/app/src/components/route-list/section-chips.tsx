@@ -1,6 +1,7 @@
 import { type RouteCheckAnswer, type Section, SECTIONS } from '@motorway-traffic/shared'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import { useWindowDimensions } from 'react-native'
 
 import { changeSetting, useSettings } from '../../stores/settings'
 import { sizes } from '../../theme'
@@ -56,8 +57,18 @@ const SectionChip = ({ section, count }: { section: Section; count: number | nul
 /** Counts, filters and the map's legend in one. */
 export const SectionChips = ({ answer, met }: { answer: RouteCheckAnswer; met: readonly Finding[] }): ReactElement => {
     const { t } = useTranslation('routeList')
+    // The German words fit into one row only without the page's margins.
+    const isNarrow = useWindowDimensions().width < sizes.narrowScreen
     return (
-        <Box role="group" aria-label={t('filters')} flexDirection="row" flexWrap="wrap" gap="xs">
+        <Box
+            role="group"
+            aria-label={t('filters')}
+            flexDirection="row"
+            flexWrap="wrap"
+            gap="xs"
+            paddingHorizontal={isNarrow ? 'xs' : 'l'}
+            paddingBottom="s"
+        >
             {SECTIONS.map((section) => (
                 <SectionChip key={section} section={section} count={countOf(answer, met, section)} />
             ))}
