@@ -85,6 +85,12 @@ it.each([
     expect(read(phrases).hazard).toBe(hazard)
 })
 
+it('reads a text of any length', () => {
+    const noise = ['wird zwischen ', 'A7: a -> ', 'von ca. ', 'Umleitung ', 'a'].map((words) => words.repeat(20_000))
+    const description = [...warningText('Unfall', 'gesperrt'), ...noise]
+    expect(readReport(rawWarning({ description })).isBlocked).toBe(true)
+})
+
 describe('times in the text of a warning that began on 10 March at 11:40', () => {
     const BEGUN = '2027-03-10T10:40:12.000Z'
 
