@@ -79,7 +79,7 @@ export const placeEntry = (line: RouteLine, neighbour: Neighbour, findTown: Town
         if (item.inBothDirections && item.isBlocked && encounters.length > 0) {
             driven = encountersOnBothSides(nearby, item, findTown, driven)
         }
-        const ramps = item.isBlocked && driven.length > 0 ? [] : shutRampsTaken(line, item, encounters, findTown)
+        const ramps = item.isBlocked && driven.length > 0 ? [] : shutRampsTaken(line, item, findTown)
         if (ramps.length > 0)
             return ramps.map((ramp) => ({ ...placed(line, entry, ramp, 'affects'), takesShutRamp: true }))
     }

@@ -1,9 +1,16 @@
-import { distanceBetween, positionAt, type Report, type ShutPart } from '@motorway-traffic/shared'
+import {
+    cosineBetween,
+    distanceBetween,
+    positionAt,
+    type Report,
+    type ShutPart,
+    vectorBetween,
+} from '@motorway-traffic/shared'
 
 import type { RouteLine, Stretch } from '../geometry/route-line.ts'
 
-import { sideByDirection, type TownFinder } from './by-direction.ts'
-import type { Encounter } from './encounter.ts'
+import { courseAt, sideByDirection, type TownFinder } from './by-direction.ts'
+import type { Encounter, Side } from './encounter.ts'
 
 // A warning's line is the queue before the place, and stops short of the junction.
 const JUNCTION_REACH_M = 1000
@@ -30,23 +37,24 @@ const rampsOf = ({ roadways }: RouteLine, roadId: string): TakenRamp[] =>
         return joins ? [{ ...stretch, part: isLink ? 'side-road' : 'entry', onMotorwayM: stretch.endM + 1 }] : []
     })
 
+const sideOf = (line: RouteLine, atM: number, report: Report, findTown: TownFinder): Side => {
+    if (report.inBothDirections) return 'ours'
+    const [before, last] = report.extentCoords.slice(-2)
+    if (before === undefined || last === undefined) return sideByDirection(line, atM, report.direction, findTown)
+    return cosineBetween(vectorBetween(before, last), courseAt(line, atM, JUNCTION_REACH_M)) < 0 ? 'opposite' : 'ours'
+}
+
 /** The exits, entries and links that the route takes although a warning on the main carriageway says they are shut. */
-export const shutRampsTaken = (
-    line: RouteLine,
-    report: Report,
-    passes: readonly Encounter[],
-    findTown: TownFinder
-): Encounter[] => {
+export const shutRampsTaken = (line: RouteLine, report: Report, findTown: TownFinder): Encounter[] => {
     const place = report.extentCoords.at(-1) ?? report
-    return rampsOf(line, report.roadId).flatMap(({ startM, endM, part, onMotorwayM }) => {
-        const isNamed = report.shut.includes(part)
-        if (!isNamed || distanceBetween(positionAt(line.track, onMotorwayM), place) > JUNCTION_REACH_M) return []
-        const pass = passes.find(
-            (met) => met.startM <= endM + JUNCTION_REACH_M && met.endM >= startM - JUNCTION_REACH_M
-        )
-        const side = pass?.side ?? sideByDirection(line, onMotorwayM, report.direction, findTown)
-        return side === 'opposite' && !report.inBothDirections
-            ? []
-            : [{ startM, endM, side: side === 'unknown' ? side : 'ours', share: 1 }]
-    })
+    return rampsOf(line, report.roadId)
+        .filter(({ part }) => report.shut.includes(part))
+        .filter(({ onMotorwayM }) => distanceBetween(positionAt(line.track, onMotorwayM), place) <= JUNCTION_REACH_M)
+        .map(({ startM, endM, onMotorwayM }) => ({
+            startM,
+            endM,
+            side: sideOf(line, onMotorwayM, report, findTown),
+            share: 1,
+        }))
+        .filter(({ side }) => side !== 'opposite')
 }
