@@ -1,16 +1,10 @@
-import { type LatLon, memoByIdentity } from '@motorway-traffic/shared'
+import { type LatLon, memoByIdentity, toWorld, type Xy } from '@motorway-traffic/shared'
 
 import { sizes } from '../../theme'
 
 const WORLD_POINTS_AT_ZOOM_0 = 256
 export const MIN_ZOOM = 3
 export const MAX_ZOOM = 16
-const DEGREE = Math.PI / 180
-
-export interface Xy {
-    x: number
-    y: number
-}
 
 /** Looks at a place on the Mercator unit square. Zoom levels are Google's. */
 export interface Camera extends Xy {
@@ -25,48 +19,58 @@ export interface Frame {
     bottom: number
 }
 
-export const toWorld = ({ lat, lon }: LatLon): Xy => ({
-    x: lon / 360 + 0.5,
-    y: 0.5 - Math.atanh(Math.sin(lat * DEGREE)) / (2 * Math.PI),
-})
-
 export const toWorldLine = memoByIdentity((positions: readonly LatLon[]) => positions.map(toWorld))
 
-export const fromWorld = ({ x, y }: Xy): LatLon => ({
-    lat: Math.atan(Math.sinh((0.5 - y) * 2 * Math.PI)) / DEGREE,
-    lon: (x - 0.5) * 360,
-})
+// The worklets also run on the UI thread, during a gesture.
 
-export const scaleAt = (zoom: number): number => WORLD_POINTS_AT_ZOOM_0 * 2 ** zoom
+export const scaleAt = (zoom: number): number => {
+    'worklet'
+    return WORLD_POINTS_AT_ZOOM_0 * 2 ** zoom
+}
 
-const clamp = (value: number, least: number, most: number): number => Math.min(Math.max(value, least), most)
+const clamp = (value: number, least: number, most: number): number => {
+    'worklet'
+    return Math.min(Math.max(value, least), most)
+}
 
-const centreOf = ({ width, height, top, bottom }: Frame): Xy => ({
-    x: width / 2,
-    y: (top + height - bottom) / 2,
-})
+export const centreOf = ({ width, height, top, bottom }: Frame): Xy => {
+    'worklet'
+    return { x: width / 2, y: (top + height - bottom) / 2 }
+}
 
-export const toScreen = (world: Xy, camera: Camera, frame: Frame): Xy => ({
-    x: centreOf(frame).x + (world.x - camera.x) * scaleAt(camera.zoom),
-    y: centreOf(frame).y + (world.y - camera.y) * scaleAt(camera.zoom),
-})
+export const toScreen = (world: Xy, camera: Camera, frame: Frame): Xy => {
+    'worklet'
+    const centre = centreOf(frame)
+    const scale = scaleAt(camera.zoom)
+    return { x: centre.x + (world.x - camera.x) * scale, y: centre.y + (world.y - camera.y) * scale }
+}
 
-export const isInView = ({ x, y }: Xy, { width, height, top, bottom }: Frame, margin = 0): boolean =>
-    x >= -margin && x <= width + margin && y >= top - margin && y <= height - bottom + margin
-
-export const panBy = (camera: Camera, drag: Xy): Camera => ({
-    x: clamp(camera.x - drag.x / scaleAt(camera.zoom), 0, 1),
-    y: clamp(camera.y - drag.y / scaleAt(camera.zoom), 0, 1),
-    zoom: camera.zoom,
-})
+export const panBy = (camera: Camera, drag: Xy): Camera => {
+    'worklet'
+    const scale = scaleAt(camera.zoom)
+    return { x: clamp(camera.x - drag.x / scale, 0, 1), y: clamp(camera.y - drag.y / scale, 0, 1), zoom: camera.zoom }
+}
 
 /** What lies under `anchor` on the screen stays there. */
-export const zoomBy = (camera: Camera, levels: number, frame: Frame, anchor: Xy = centreOf(frame)): Camera => {
+export const zoomBy = (camera: Camera, levels: number, frame: Frame, anchor?: Xy): Camera => {
+    'worklet'
     const zoom = clamp(camera.zoom + levels, MIN_ZOOM, MAX_ZOOM)
     const shrink = 1 - 2 ** (zoom - camera.zoom)
     const centre = centreOf(frame)
-    return panBy({ ...camera, zoom }, { x: (anchor.x - centre.x) * shrink, y: (anchor.y - centre.y) * shrink })
+    const { x, y } = anchor ?? centre
+    return panBy({ x: camera.x, y: camera.y, zoom }, { x: (x - centre.x) * shrink, y: (y - centre.y) * shrink })
 }
+
+export const fromScreen = ({ x, y }: Xy, camera: Camera, frame: Frame): Xy => ({
+    x: camera.x + (x - centreOf(frame).x) / scaleAt(camera.zoom),
+    y: camera.y + (y - centreOf(frame).y) / scaleAt(camera.zoom),
+})
+
+export const isSameCamera = (first: Camera | null, second: Camera): boolean =>
+    first?.x === second.x && first.y === second.y && first.zoom === second.zoom
+
+export const isInView = ({ x, y }: Xy, { width, height, top, bottom }: Frame, margin = 0): boolean =>
+    x >= -margin && x <= width + margin && y >= top - margin && y <= height - bottom + margin
 
 const rangeOf = (values: readonly number[]): { middle: number; span: number } => {
     const least = values.reduce((first, second) => Math.min(first, second), 1)

@@ -1,23 +1,26 @@
-import { type LatLon, memoByIdentity } from '@motorway-traffic/shared'
+import { type LatLon, memoByIdentity, tileKey, toWorld, type Xy } from '@motorway-traffic/shared'
 import type { ReactElement } from 'react'
-import { StyleSheet } from 'react-native'
-import Svg, { G, Path } from 'react-native-svg'
+import Svg, { G, Path, Rect } from 'react-native-svg'
 import simplify from 'simplify-js'
 import germany from 'world-countries/data/deu.geo.json'
 
 import { sizes, theme } from '../../theme'
 
-import { type Camera, type Frame, scaleAt, toScreen, toWorld, toWorldLine, type Xy } from './camera'
+import { type Camera, type Frame, scaleAt, toScreen, toWorldLine } from './camera'
+import { DrawnRoads } from './drawn-roads'
 import type { MapLine } from './map-scene'
 import { STROKES } from './surface'
+import type { TileUse } from './tiles-in-view'
 
 const TOLERANCE_POINTS = 0.4
+// Any nearer, the outline would be seen to miss the coast and the border.
+const OUTLINE_UNTIL_ZOOM = 10
 // Paths start near the middle of the country, as phones draw with single precision.
 const ORIGIN = toWorld({ lat: 51, lon: 10 })
 
 const OUTLINE = germany.features
     .flatMap(({ geometry }) => geometry.coordinates.flat())
-    .map((ring) => ring.map(([lon = 0, lat = 0]) => toWorld({ lat, lon })))
+    .map((ring) => ring.map(([lon = 0, lat = 0]) => ({ lat, lon })))
 
 const toPath = (line: readonly Xy[], level: number): string => {
     const scale = scaleAt(level)
@@ -38,9 +41,9 @@ const pathAt = (positions: readonly LatLon[], level: number): string => {
 
 const Land = ({ level }: { level: number }): ReactElement => (
     <Path
-        d={OUTLINE.map((ring) => `${toPath(ring, level)}Z`).join('')}
+        d={OUTLINE.map((ring) => `${pathAt(ring, level)}Z`).join('')}
         fill={theme.colors.map}
-        stroke={theme.colors.mapRoad}
+        stroke={theme.colors.mapMinorRoad}
         strokeWidth={sizes.hairline}
         strokeLinejoin="round"
     />
@@ -68,18 +71,30 @@ const Lines = ({ lines, level }: { lines: readonly MapLine[]; level: number }): 
 
 interface DrawnLinesProps {
     lines: readonly MapLine[]
+    tiles: readonly TileUse[]
     camera: Camera
     frame: Frame
 }
 
-/** Paths are built once for each half level of zoom; a gesture only moves and scales them. */
-export const DrawnLines = ({ lines, camera, frame }: DrawnLinesProps): ReactElement => {
+/** The land, its roads and the scene's lines. Paths are built once for each half level of zoom. */
+export const DrawnLines = ({ lines, tiles, camera, frame }: DrawnLinesProps): ReactElement => {
     const level = Math.round(camera.zoom * 2) / 2
     const { x, y } = toScreen(ORIGIN, camera, frame)
+    const transform = `translate(${x} ${y}) scale(${2 ** (camera.zoom - level)})`
     return (
-        <Svg width={frame.width} height={frame.height} style={StyleSheet.absoluteFill} aria-hidden>
-            <G transform={`translate(${x} ${y}) scale(${2 ** (camera.zoom - level)})`}>
-                <Land level={level} />
+        <Svg width={frame.width} height={frame.height} aria-hidden>
+            {camera.zoom < OUTLINE_UNTIL_ZOOM && (
+                <>
+                    <Rect width={frame.width} height={frame.height} fill={theme.colors.mapAbroad} />
+                    <G transform={transform}>
+                        <Land level={level} />
+                    </G>
+                </>
+            )}
+            {tiles.map((use) => (
+                <DrawnRoads key={tileKey(use.tile)} {...use} camera={camera} frame={frame} />
+            ))}
+            <G transform={transform}>
                 <Lines lines={lines} level={level} />
             </G>
         </Svg>

@@ -1,15 +1,18 @@
-import { type LatLon, memoByIdentity, SECOND_MS } from '@motorway-traffic/shared'
+import { fromWorld, type LatLon, memoByIdentity, SECOND_MS, toWorld } from '@motorway-traffic/shared'
+import { useIsFocused } from '@react-navigation/native'
 import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react'
+import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import MapView, { type Camera as GoogleCamera, type LatLng, Polyline, PROVIDER_GOOGLE } from 'react-native-maps'
 
+import { useConnection } from '../../stores/connection'
 import { theme } from '../../theme'
 
-import { type Camera, fromWorld, isInView, MAX_ZOOM, MIN_ZOOM, toScreen, toWorld } from './camera'
+import { type Camera, isInView, isSameCamera, MAX_ZOOM, MIN_ZOOM, toScreen } from './camera'
 import { GoogleMarker } from './google-marker'
 import { GOOGLE_STYLE } from './google-style'
 import type { MapLine } from './map-scene'
-import { MarkerFace, PointFace } from './marker-face'
+import { MarkerFace, PointFace, PositionFace } from './marker-face'
 import { clusterLabel, STROKES, type SurfaceProps } from './surface'
 
 const TIME_LIMIT_MS = 10 * SECOND_MS
@@ -46,19 +49,23 @@ export const GoogleMap = (props: SurfaceProps & { onFail: () => void }): ReactEl
     const cameraOfUser = useRef<Camera>(null)
     const [ready, setReady] = useState(false)
     const [loaded, setLoaded] = useState(false)
+    const [moving, setMoving] = useState(false)
+    const isOnTop = useIsFocused()
+    const inBackground = useConnection((connection) => connection.inBackground)
+    const { t } = useTranslation('map')
 
-    // The library reports no errors: a refused key or missing tiles only show as a map that never loads.
+    // The library reports no errors: a refused key only shows as a map that never loads. A healthy one does not
+    // finish loading either while it is covered or kept moving.
+    const isDue = !loaded && !moving && isOnTop && !inBackground
     const fail = useEffectEvent(props.onFail)
     useEffect(() => {
-        const timer = loaded ? undefined : setTimeout(fail, TIME_LIMIT_MS)
+        const timer = isDue ? setTimeout(fail, TIME_LIMIT_MS) : undefined
         return () => clearTimeout(timer)
-    }, [loaded])
+    }, [isDue])
 
     const { x, y, zoom } = camera
     useEffect(() => {
-        const own = cameraOfUser.current
-        const isThere = own?.x === x && own.y === y && own.zoom === zoom
-        if (!ready || isThere) return
+        if (!ready || isSameCamera(cameraOfUser.current, { x, y, zoom })) return
         cameraOfUser.current = null
         map.current?.animateCamera(toGoogleCamera({ x, y, zoom }))
     }, [ready, x, y, zoom, frame.top, frame.bottom])
@@ -66,7 +73,7 @@ export const GoogleMap = (props: SurfaceProps & { onFail: () => void }): ReactEl
     const followUser = ({ center, zoom: reached = zoom }: GoogleCamera): void => {
         const moved = { ...toWorld({ lat: center.latitude, lon: center.longitude }), zoom: reached }
         cameraOfUser.current = moved
-        controls?.onMove(() => moved)
+        controls?.onMove(moved)
     }
 
     return (
@@ -89,7 +96,9 @@ export const GoogleMap = (props: SurfaceProps & { onFail: () => void }): ReactEl
             moveOnMarkerPress={false}
             onMapReady={() => setReady(true)}
             onMapLoaded={() => setLoaded(true)}
+            onRegionChangeStart={(_, { isGesture }) => setMoving(isGesture === true)}
             onRegionChangeComplete={(_, { isGesture }) => {
+                setMoving(false)
                 // It is rejected only when the map has gone meanwhile.
                 if (isGesture === true) map.current?.getCamera().then(followUser, () => undefined)
             }}
@@ -100,11 +109,16 @@ export const GoogleMap = (props: SurfaceProps & { onFail: () => void }): ReactEl
                     key={`${scene.id}-${index}`}
                     coordinate={toLatLng(point)}
                     title={point.label}
-                    onPress={() => controls?.onMove((from) => ({ ...from, ...toWorld(point) }))}
+                    onPress={() => controls?.onMove({ ...toWorld(point), zoom })}
                 >
                     <PointFace isLast={index === scene.points.length - 1} />
                 </GoogleMarker>
             ))}
+            {scene.position !== undefined && (
+                <GoogleMarker coordinate={toLatLng(scene.position)} accessibilityLabel={t('position')}>
+                    <PositionFace />
+                </GoogleMarker>
+            )}
             {clusters
                 .filter((cluster) => isInView(toScreen(cluster, camera, frame), frame, frame.width))
                 .map((cluster, index) => (
@@ -116,7 +130,7 @@ export const GoogleMap = (props: SurfaceProps & { onFail: () => void }): ReactEl
                             cluster.count,
                             cluster.selected,
                         ].join()}
-                        coordinate={toLatLng(cluster.lead.position)}
+                        coordinate={toLatLng(fromWorld(cluster))}
                         zIndex={index + 1}
                         accessibilityLabel={clusterLabel(cluster)}
                         onPress={() => controls?.onChoose(cluster)}

@@ -1,30 +1,54 @@
+import type { LucideIcon } from 'lucide-react-native'
 import Minus from 'lucide-react-native/icons/minus'
 import Plus from 'lucide-react-native/icons/plus'
 import Scan from 'lucide-react-native/icons/scan'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { floatingShadow } from '../../theme'
-import { IconButton } from '../ui/icon-button'
+import { floatingShadow, sizes } from '../../theme'
+import { Glyph } from '../ui/glyph'
 import { Box } from '../ui/primitives'
+import { Tappable } from '../ui/tappable'
+
+interface MapButtonProps {
+    icon: LucideIcon
+    label: string
+    onPress: () => void
+}
+
+/** It takes a whole thumb, but hides less of the map than that. */
+const MapButton = ({ icon, label, onPress }: MapButtonProps): ReactElement => (
+    <Tappable aria-label={label} alignItems="center" justifyContent="center" onPress={onPress}>
+        <Box
+            width={sizes.map.button}
+            height={sizes.map.button}
+            alignItems="center"
+            justifyContent="center"
+            borderRadius="card"
+            backgroundColor="page"
+            style={floatingShadow}
+        >
+            <Glyph icon={icon} color="text" />
+        </Box>
+    </Tappable>
+)
 
 interface MapButtonsProps {
-    /** Left out where the map is too low for three buttons. */
-    onZoom?: (levels: number) => void
-    onShowAll: () => void
+    onZoom: ((levels: number) => void) | undefined
+    onShowAll: (() => void) | undefined
 }
 
 export const MapButtons = ({ onZoom, onShowAll }: MapButtonsProps): ReactElement => {
     const { t } = useTranslation('map')
     return (
-        <Box backgroundColor="page" borderRadius="card" style={floatingShadow}>
+        <>
+            {onShowAll !== undefined && <MapButton icon={Scan} label={t('fit')} onPress={onShowAll} />}
             {onZoom !== undefined && (
                 <>
-                    <IconButton icon={Plus} label={t('zoomIn')} onPress={() => onZoom(1)} />
-                    <IconButton icon={Minus} label={t('zoomOut')} onPress={() => onZoom(-1)} />
+                    <MapButton icon={Plus} label={t('zoomIn')} onPress={() => onZoom(1)} />
+                    <MapButton icon={Minus} label={t('zoomOut')} onPress={() => onZoom(-1)} />
                 </>
             )}
-            <IconButton icon={Scan} label={t('fit')} onPress={onShowAll} />
-        </Box>
+        </>
     )
 }

@@ -1,30 +1,42 @@
+import type { Xy } from '@motorway-traffic/shared'
 import { type ReactElement, type ReactNode, useRef } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Gesture, GestureDetector } from 'react-native-gesture-handler'
+import type { SharedValue } from 'react-native-reanimated'
+import { scheduleOnRN } from 'react-native-worklets'
 
-import { type Camera, type Frame, panBy, type Xy, zoomBy } from './camera'
+import { type Camera, type Frame, panBy, zoomBy } from './camera'
 import { useWheel } from './use-wheel'
 
 interface MapGesturesProps {
+    /** Follows the fingers, without React. */
+    live: SharedValue<Camera>
     frame: Frame
-    onMove: (move: (camera: Camera) => Camera) => void
+    onEnd: (camera: Camera) => void
+    onTap: (at: Xy) => void
     children: ReactNode
 }
 
-export const MapGestures = ({ frame, onMove, children }: MapGesturesProps): ReactElement => {
+export const MapGestures = ({ live, frame, onEnd, onTap, children }: MapGesturesProps): ReactElement => {
     const view = useRef<View>(null)
-    const zoom = (levels: number, anchor: Xy): void => onMove((camera) => zoomBy(camera, levels, frame, anchor))
-    useWheel(view, zoom)
+    useWheel(
+        view,
+        (levels, anchor) => live.set(zoomBy(live.get(), levels, frame, anchor)),
+        () => onEnd(live.get())
+    )
 
     const pan = Gesture.Pan()
-        .runOnJS(true)
         .averageTouches(true)
-        .onChange(({ changeX, changeY }) => onMove((camera) => panBy(camera, { x: changeX, y: changeY })))
+        .onChange(({ changeX, changeY }) => live.set(panBy(live.get(), { x: changeX, y: changeY })))
+        .onEnd(() => scheduleOnRN(onEnd, live.get()))
     const pinch = Gesture.Pinch()
-        .runOnJS(true)
-        .onChange(({ scaleChange, focalX, focalY }) => zoom(Math.log2(scaleChange), { x: focalX, y: focalY }))
+        .onChange(({ scaleChange, focalX, focalY }) =>
+            live.set(zoomBy(live.get(), Math.log2(scaleChange), frame, { x: focalX, y: focalY }))
+        )
+        .onEnd(() => scheduleOnRN(onEnd, live.get()))
+    const tap = Gesture.Tap().onStart(({ x, y }) => scheduleOnRN(onTap, { x, y }))
     return (
-        <GestureDetector gesture={Gesture.Simultaneous(pan, pinch)}>
+        <GestureDetector gesture={Gesture.Race(Gesture.Simultaneous(pan, pinch), tap)}>
             <View ref={view} collapsable={false} style={StyleSheet.absoluteFill}>
                 {children}
             </View>

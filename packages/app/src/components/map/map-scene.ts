@@ -1,4 +1,4 @@
-import type { LatLon, ReportSection, Section } from '@motorway-traffic/shared'
+import type { LatLon, Section } from '@motorway-traffic/shared'
 
 export interface MapMarker {
     key: string
@@ -6,13 +6,13 @@ export interface MapMarker {
     position: LatLon
     /** Its name for screen readers, worded only for the few markers that are drawn. */
     describe: () => string
-    /** Nearby, but not on the way. */
+    /** It costs this trip nothing. */
     muted: boolean
 }
 
 export interface MapLine {
-    /** `other` is a way that is not the one shown. */
-    kind: 'route' | 'other' | ReportSection
+    /** `other` is a way that is not the one shown, and `moving` a stretch with works somewhere along it. */
+    kind: 'route' | 'other' | 'moving' | Section
     positions: readonly LatLon[]
     onPress?: () => void
 }

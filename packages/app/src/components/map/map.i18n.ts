@@ -8,6 +8,7 @@ export const mapStrings = bilingual(
         fit: 'Show the whole route',
         cluster: '{{label}}, and {{more}} more',
         avoided: 'Avoided closure: {{place}}',
+        position: 'My location',
         near: 'Near {{town}}',
         bearing: '{{km}} km {{direction}} of {{town}}',
         compass: {
@@ -30,6 +31,7 @@ export const mapStrings = bilingual(
         fit: 'Ganze Route zeigen',
         cluster: '{{label}} und {{more}} weitere',
         avoided: 'Umfahrene Sperrung: {{place}}',
+        position: 'Mein Standort',
         near: 'Bei {{town}}',
         bearing: '{{km}} km {{direction}} von {{town}}',
         compass: {

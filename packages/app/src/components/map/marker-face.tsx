@@ -54,3 +54,16 @@ export const PointFace = ({ isLast }: { isLast: boolean }): ReactElement => (
         backgroundColor={isLast ? 'white' : 'ink'}
     />
 )
+
+export const PositionFace = (): ReactElement => (
+    <Box padding="s" borderRadius="round" backgroundColor="halo" collapsable={false}>
+        <Box
+            width={sizes.map.point}
+            height={sizes.map.point}
+            borderRadius="round"
+            borderWidth={sizes.ring}
+            borderColor="white"
+            backgroundColor="sign"
+        />
+    </Box>
+)

@@ -1,111 +1,127 @@
+import { type LatLon, tileToWorld, toWorld, type Xy } from '@motorway-traffic/shared'
+
 import { sizes, theme } from '../../theme'
 
-import { type Camera, type Frame, isInView, scaleAt, toScreen, toWorld, type Xy } from './camera'
-import type { MapPoint } from './map-scene'
-import { TOWNS } from './towns'
+import { type Area, overlap, squareAt } from './areas'
+import { isInView, scaleAt, toScreen, toWorldLine } from './camera'
+import type { MapView } from './clusters'
+import type { MapLine, MapScene } from './map-scene'
+import type { TileUse } from './tiles-in-view'
 
-const LETTER_WIDTH_EM = 0.6
+const LETTER_WIDTH_EM = 0.58
 const { caption, detailStrong } = theme.textVariants
-const { xs, s, m } = theme.spacing
-
-/** Centred on x and y. */
-interface Area extends Xy {
-    width: number
-    height: number
-}
+const { xs, s, m, l, xl } = theme.spacing
+/** So many levels after it first shows, a town stands out. */
+const CITY_AFTER_LEVELS = 2
 
 export interface PlacedName extends Area {
-    label: string
+    kind: 'point' | 'city' | 'town' | 'sign'
+    text: string
     /** Towards its place, since the width is only an estimate. */
     align: 'left' | 'center' | 'right'
-    /** Where a town lies. The route's points have marks of their own. */
-    dot?: Xy
 }
 
-interface Surroundings {
-    points: readonly MapPoint[]
-    /** On the screen. */
-    markers: readonly Xy[]
+interface Surroundings extends Pick<MapScene, 'points' | 'lines'> {
     /** In the world. */
-    route: readonly Xy[]
-    hasButtons: boolean
+    markers: readonly Xy[]
+    tiles: readonly TileUse[]
 }
 
-const overlap = (first: Area, second: Area, gap = 0): boolean =>
-    Math.abs(first.x - second.x) < (first.width + second.width) / 2 + gap &&
-    Math.abs(first.y - second.y) < (first.height + second.height) / 2 + gap
-
-/** The name to the right of, to the left of, below and above a place. */
-const namesAround = (
-    label: string,
-    { x, y }: Xy,
-    font: typeof caption | typeof detailStrong,
-    gap: number
-): PlacedName[] => {
-    const width = Math.min(label.length * font.fontSize * LETTER_WIDTH_EM + s, sizes.map.nameWidth)
-    const name = { label, x, y, width, height: font.lineHeight }
-    return [
-        { ...name, align: 'left', x: x + width / 2 + gap },
-        { ...name, align: 'right', x: x - width / 2 - gap },
-        { ...name, align: 'center', y: y + name.height / 2 + gap },
-        { ...name, align: 'center', y: y - name.height / 2 - gap },
-    ]
+const nameAt = (kind: PlacedName['kind'], text: string, { x, y }: Xy): PlacedName => {
+    const font = kind === 'point' ? detailStrong : caption
+    const width = Math.min(text.length * font.fontSize * LETTER_WIDTH_EM + s, sizes.map.nameWidth)
+    return { kind, text, x, y, width, height: font.lineHeight, align: 'center' }
 }
 
-const routeAreas = (route: readonly Xy[], camera: Camera, frame: Frame): Area[] => {
+/** To the right, to the left, below and above. */
+const movedAside = (name: PlacedName, gap: number): PlacedName[] => [
+    { ...name, align: 'left', x: name.x + name.width / 2 + gap },
+    { ...name, align: 'right', x: name.x - name.width / 2 - gap },
+    { ...name, y: name.y + name.height / 2 + gap },
+    { ...name, y: name.y - name.height / 2 - gap },
+]
+
+const areasAlong = (positions: readonly LatLon[], { camera, frame }: MapView): Area[] => {
     const step = s / scaleAt(camera.zoom)
-    const samples: Xy[] = []
-    for (const vertex of route) {
-        const last = samples.at(-1)
-        if (last === undefined || Math.abs(vertex.x - last.x) + Math.abs(vertex.y - last.y) > step) samples.push(vertex)
+    const areas: Area[] = []
+    let last: Xy | undefined
+    for (const vertex of toWorldLine(positions)) {
+        const steps =
+            last === undefined ? 1 : Math.floor((Math.abs(vertex.x - last.x) + Math.abs(vertex.y - last.y)) / step)
+        if (steps === 0) continue
+        const [from, to] = [toScreen(last ?? vertex, camera, frame), toScreen(vertex, camera, frame)]
+        last = vertex
+        if (!isInView(to, frame, steps * s)) continue
+        for (let share = 1; share > 0; share -= 1 / steps) {
+            areas.push(squareAt({ x: from.x + (to.x - from.x) * share, y: from.y + (to.y - from.y) * share }, xs))
+        }
     }
-    return samples
-        .map((vertex) => ({ ...toScreen(vertex, camera, frame), width: xs, height: xs }))
-        .filter((area) => isInView(area, frame))
+    return areas
 }
 
-/** Start and destination are always named; the stops, and then towns, fill the room that is left. */
-export const placeNames = (around: Surroundings, camera: Camera, frame: Frame): PlacedName[] => {
-    const { buttons } = sizes.map
-    const buttonArea = {
-        x: frame.width - m - sizes.touch / 2,
-        y: frame.height - frame.bottom - buttons / 2,
-        width: sizes.touch,
-        height: buttons,
-    }
+/** The most important first. A wider tile that stands in names only its own squares. */
+const labelsInView = (tiles: readonly TileUse[], { camera, frame }: MapView): PlacedName[] =>
+    tiles
+        .flatMap(({ tile, squares }) =>
+            (['towns', 'signs'] as const).flatMap((list) =>
+                tile[list].flatMap(({ text, fromZoom, ...inTile }) => {
+                    if (fromZoom > camera.zoom) return []
+                    const world = tileToWorld(tile, inTile)
+                    const at = toScreen(world, camera, frame)
+                    const isOwn = squares.some(
+                        ({ z, x, y }) => x === (world.x * 2 ** z) >> 0 && y === (world.y * 2 ** z) >> 0
+                    )
+                    const town = camera.zoom - fromZoom >= CITY_AFTER_LEVELS ? 'city' : 'town'
+                    const kind = list === 'signs' ? 'sign' : town
+                    return isOwn && isInView(at, frame) ? [{ ...nameAt(kind, text, at), fromZoom }] : []
+                })
+            )
+        )
+        .sort((first, second) => first.fromZoom - second.fromZoom)
+
+/** Start and destination are always named; the stops, and then towns and signs, fill the room that is left. */
+export const placeNames = ({ points, lines, markers, tiles }: Surroundings, view: MapView): PlacedName[] => {
+    const { camera, frame, buttons } = view
+    const dots = points.map((point) => nameAt('point', point.label, toScreen(toWorld(point), camera, frame)))
     const covers = [
-        ...around.markers.map((at) => ({ ...at, width: sizes.disc.large, height: sizes.disc.large })),
-        ...(around.hasButtons ? [buttonArea] : []),
+        ...markers.map((marker) => squareAt(toScreen(marker, camera, frame), sizes.disc.large)),
+        ...dots.map((dot) => squareAt(dot, sizes.map.point)),
+        ...(buttons ?? []),
     ]
-    const route = routeAreas(around.route, camera, frame)
+    const areasOf = (some: readonly MapLine[]): Area[] => some.flatMap(({ positions }) => areasAlong(positions, view))
+    const isWay = ({ kind }: MapLine): boolean => kind === 'route' || kind === 'other'
+    const stretches = areasOf(lines.filter((line) => !isWay(line)))
+    const allLines = [...areasOf(lines.filter(isWay)), ...stretches]
     const aboveCredit = { ...frame, top: frame.top + s, bottom: frame.bottom + caption.lineHeight + s }
+
     const names: PlacedName[] = []
     const isReadable = (name: Area): boolean =>
         name.x > name.width / 2 &&
         name.x < frame.width - name.width / 2 &&
         isInView(name, aboveCredit) &&
         ![...covers, ...names].some((cover) => overlap(name, cover))
-    const isFree = (name: Area): boolean =>
+    // A sign belongs on its road, so it may stand on the route, though not on a report.
+    const isFree = (name: PlacedName): boolean =>
         isReadable(name) &&
-        !names.some((other) => overlap(name, other, m)) &&
-        !route.some((part) => overlap(name, part))
+        !names.some((other) => overlap(name, other, name.kind === 'sign' && other.kind === 'sign' ? xl : m)) &&
+        !(name.kind === 'sign' ? stretches : allLines).some((part) => overlap(name, part))
 
-    const stops = around.points.slice(1, -1)
-    for (const point of [...around.points.filter((end) => !stops.includes(end)), ...stops]) {
-        const at = toScreen(toWorld(point), camera, frame)
-        if (!isInView(at, frame)) continue
-        const isStop = stops.includes(point)
+    const stops = dots.slice(1, -1)
+    for (const dot of [...dots.filter((end) => !stops.includes(end)), ...stops]) {
+        if (dot.text === '' || !isInView(dot, frame)) continue
+        const isStop = stops.includes(dot)
         // Far from its dot, a stop's name would be taken for its neighbour's.
-        const gaps = isStop ? [m, sizes.disc.small] : [m, sizes.disc.regular, sizes.touch]
-        const choices = gaps.flatMap((gap) => namesAround(point.label, at, detailStrong, gap))
+        const choices = (isStop ? [m, sizes.disc.small] : [m, sizes.disc.regular, sizes.touch]).flatMap((gap) =>
+            movedAside(dot, gap)
+        )
         const name = choices.find(isFree) ?? choices.find(isReadable) ?? (isStop ? undefined : choices[0])
         if (name !== undefined) names.push(name)
     }
-    for (const town of TOWNS) {
-        const dot = toScreen(toWorld(town), camera, frame)
-        if (!isInView(dot, aboveCredit) || around.points.some(({ label }) => label.startsWith(town.label))) continue
-        const name = namesAround(town.label, dot, caption, s).slice(0, 2).find(isFree)
-        if (name !== undefined) names.push({ ...name, dot })
+    for (const label of labelsInView(tiles, view)) {
+        const isRepeat = names.some((name) => name.text === label.text && overlap(name, label, sizes.map.nameWidth))
+        const choices = label.kind === 'sign' ? [label] : [label, ...movedAside(label, xs), ...movedAside(label, l)]
+        const name = isRepeat ? undefined : choices.find(isFree)
+        if (name !== undefined) names.push(name)
     }
     return names
 }

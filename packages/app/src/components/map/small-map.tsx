@@ -1,23 +1,25 @@
-import { type FeedEntry, isReportEntry } from '@motorway-traffic/shared'
+import { type FeedEntry, isReportEntry, shownSection } from '@motorway-traffic/shared'
 import { type ReactElement, useState } from 'react'
 
-import { sizes } from '../../theme'
+import { sizes, theme } from '../../theme'
 import { Box, Text } from '../ui/primitives'
 
 import { bearingText } from './bearing-text'
 import type { MapScene } from './map-scene'
 import { SceneMap } from './scene-map'
+import { useOverview } from './use-tiles'
 
 const sceneOf = (entry: FeedEntry): MapScene => {
     const { id, lat, lon } = entry.item
     const name = isReportEntry(entry) ? entry.item.title : entry.item.name
     const extent = isReportEntry(entry) ? entry.item.extentCoords : []
+    const section = shownSection(entry)
     const isDrawn = isReportEntry(entry) && entry.item.extentKind === 'line'
     return {
         id,
         extent: [{ lat, lon }, ...extent],
-        lines: isDrawn ? [{ kind: entry.section, positions: extent }] : [],
-        markers: [{ key: id, section: entry.section, position: { lat, lon }, describe: () => name, muted: false }],
+        lines: isDrawn ? [{ kind: section, positions: extent }] : [],
+        markers: [{ key: id, section, position: { lat, lon }, describe: () => name, muted: false }],
         points: extent.length > 1 ? extent.slice(-1).map((end) => ({ ...end, label: '' })) : [],
     }
 }
@@ -25,6 +27,7 @@ const sceneOf = (entry: FeedEntry): MapScene => {
 /** Where one report, rest area or charger lies. It stays still, so that the page around it scrolls. */
 export const SmallMap = ({ entry }: { entry: FeedEntry }): ReactElement => {
     const [width, setWidth] = useState(0)
+    const overview = useOverview()
     const height = sizes.map.smallHeight
     return (
         <Box gap="xs">
@@ -37,8 +40,8 @@ export const SmallMap = ({ entry }: { entry: FeedEntry }): ReactElement => {
             >
                 {width > 0 && <SceneMap scene={sceneOf(entry)} frame={{ width, height, top: 0, bottom: 0 }} />}
             </Box>
-            <Text variant="detail" color="textQuiet">
-                {bearingText(entry.item)}
+            <Text variant="detail" color="textQuiet" style={{ minHeight: theme.textVariants.detail.lineHeight }}>
+                {overview && bearingText(entry.item, overview)}
             </Text>
         </Box>
     )

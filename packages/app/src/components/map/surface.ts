@@ -2,20 +2,18 @@ import { t } from 'i18next'
 
 import { type Colour, sizes } from '../../theme'
 
-import type { Camera, Frame } from './camera'
-import type { Cluster } from './clusters'
+import type { Camera } from './camera'
+import type { Cluster, MapView } from './clusters'
 import type { MapLine, MapScene } from './map-scene'
 
 /** What Google's map and our own drawing both take. */
-export interface SurfaceProps {
+export interface SurfaceProps extends MapView {
     scene: MapScene
     /** The most important last. */
     clusters: readonly Cluster[]
-    camera: Camera
-    frame: Frame
     /** Without it the map is a still picture. */
     controls?: {
-        onMove: (move: (camera: Camera) => Camera) => void
+        onMove: (camera: Camera) => void
         onChoose: (cluster: Cluster) => void
     }
 }
@@ -32,8 +30,11 @@ const edged = (color: Colour, width: number, edge: Colour): Stroke[] => [
 ]
 
 export const STROKES: Record<MapLine['kind'], Stroke[]> = {
-    other: [{ color: 'outline', width: line }],
+    parking: [],
+    charging: [],
+    other: edged('mapOtherWay', line - sizes.hairline, 'mapAbroad'),
     route: edged('routeLine', line, 'ink'),
+    moving: [{ color: 'works', width: line / 2 }],
     roadworks: [{ color: 'works', width: stretch }],
     warnings: [{ color: 'warning', width: stretch }],
     closures: edged('closed', stretch, 'white'),

@@ -1,6 +1,6 @@
 import { useState } from 'react'
 
-import { type Camera, fitCamera, type Frame } from './camera'
+import { type Camera, fitCamera, type Frame, isSameCamera } from './camera'
 import type { MapFocus, MapScene } from './map-scene'
 
 interface Steering {
@@ -12,8 +12,9 @@ interface Steering {
 
 interface SteerableCamera {
     camera: Camera
-    move: (move: (camera: Camera) => Camera) => void
-    showAll: () => void
+    move: (camera: Camera) => void
+    /** Undefined while the whole scene is shown. */
+    showAll: (() => void) | undefined
 }
 
 /** Frames the focus, or else the scene, until the user steers; a new focus or scene takes over again. */
@@ -27,13 +28,13 @@ export const useCamera = (
     const [sceneId, focusId] = [scene.id, focus?.id]
     const whole = fitCamera(scene.extent, frame, closestZoom)
     const framed = focus === undefined ? whole : fitCamera(focus.positions, frame, closestZoom)
-    const cameraAfter = (steered: Steering | undefined): Camera =>
-        steered?.sceneId === sceneId && steered.focusId === focusId ? (steered.camera ?? whole) : framed
+    const isSteered = steering?.sceneId === sceneId && steering.focusId === focusId
     // Taken apart, so that the camera keeps its identity while it stands still.
-    const { x, y, zoom } = cameraAfter(steering)
+    const { x, y, zoom } = isSteered ? (steering.camera ?? whole) : framed
+    const steer = (camera: Camera | null): void => setSteering({ sceneId, focusId, camera })
     return {
         camera: { x, y, zoom },
-        move: (move) => setSteering((steered) => ({ sceneId, focusId, camera: move(cameraAfter(steered)) })),
-        showAll: () => setSteering({ sceneId, focusId, camera: null }),
+        move: steer,
+        showAll: isSameCamera(whole, { x, y, zoom }) ? undefined : () => steer(null),
     }
 }

@@ -67,7 +67,8 @@ export const ResultStage = (props: ResultStageProps): ReactElement => {
                 otherWays={otherWays}
                 avoided={ways.avoided.map(({ item }) => item)}
                 position={check.usedSavedPosition ? undefined : points.find(isAtPhone)}
-                items={list.findings.flatMap(({ parts }) => parts)}
+                findings={list.findings}
+                hasAction={Boolean(action)}
                 frame={{ width, height, top, bottom }}
                 focus={list.focus}
                 selectedKey={list.selectedKey}

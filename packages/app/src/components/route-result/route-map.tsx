@@ -4,6 +4,7 @@ import type { ReactElement } from 'react'
 import type { Frame } from '../map/camera'
 import type { MapLine, MapPoint } from '../map/map-scene'
 import { SceneMap } from '../map/scene-map'
+import type { Finding } from '../route-list/findings'
 
 import type { DrawnRoute } from './route-geometry'
 import { avoidedMarkers, avoidedStretches, colouredStretches, markersOf, positionsOf } from './route-scene'
@@ -23,27 +24,27 @@ interface RouteMapProps {
     route: DrawnRoute | undefined
     /** Drawn quietly under the route. */
     otherWays?: readonly OtherWay[]
-    bypassed?: readonly LatLon[]
     /** The closures that the shown way goes round. */
     avoided?: readonly Report[]
     /** Where the phone is. */
     position?: LatLon
     /** Each gets a marker. */
-    items: readonly RouteItem[]
+    findings: readonly Finding[]
     frame: Frame
+    /** Whether the screen floats a button over the map's lower left corner. */
+    hasAction?: boolean
     focus: readonly RouteItem[] | undefined
     selectedKey: string | undefined
     onSelect: (key: string) => void
 }
 
 export const RouteMap = (props: RouteMapProps): ReactElement => {
-    const { tripId, points, route, otherWays = NONE, bypassed, avoided = NONE, position, items, focus, ...map } = props
+    const { tripId, points, route, otherWays = NONE, avoided = NONE, position, findings, focus, ...map } = props
     const { polyline, distanceM } = route ?? NO_ROUTE
     // Taken apart, since the route is a new object whenever its times are judged again.
     const line = { polyline, distanceM }
     const ways: MapLine[] = [
         ...otherWays.map((way): MapLine => ({ kind: 'other', positions: way.polyline, onPress: way.onPress })),
-        { kind: 'other', positions: bypassed ?? [] },
         { kind: 'route', positions: polyline },
     ]
     const scene = {
@@ -51,10 +52,10 @@ export const RouteMap = (props: RouteMapProps): ReactElement => {
         extent: polyline.length > 0 ? polyline : points,
         lines: [
             ...ways.filter(({ positions }) => positions.length > 0),
-            ...colouredStretches(items, line),
+            ...colouredStretches(findings, line),
             ...avoidedStretches(avoided),
         ],
-        markers: [...markersOf(items, line), ...avoidedMarkers(avoided)],
+        markers: [...markersOf(findings, line), ...avoidedMarkers(avoided)],
         points,
         position,
     }

@@ -18,7 +18,6 @@ export const routeResultStrings = bilingual(
                 'You are more than 5 km from this route. To start where you are, edit it and choose “My location”.',
             arrived: 'You are already at the destination.',
         },
-        kilometre: 'km {{km}}',
     },
     {
         edit: 'Route bearbeiten',
@@ -38,6 +37,5 @@ export const routeResultStrings = bilingual(
                 'Die Route ist mehr als 5 km entfernt. Für einen Start von hier die Route bearbeiten und „Mein Standort“ wählen.',
             arrived: 'Das Ziel ist schon erreicht.',
         },
-        kilometre: 'km {{km}}',
     }
 )

@@ -1,40 +1,48 @@
-import { isOnOurWay, isReportEntry, type LatLon, type Report, type RouteItem } from '@motorway-traffic/shared'
+import {
+    isOnOurWay,
+    isReportEntry,
+    type LatLon,
+    movesAlong,
+    type Report,
+    type RouteItem,
+} from '@motorway-traffic/shared'
 import { t } from 'i18next'
 
-import { formatKilometres } from '../../lib/format'
 import type { MapLine, MapMarker } from '../map/map-scene'
+import { describeFinding } from '../route-list/finding-text'
+import type { Finding } from '../route-list/findings'
 
-import { bearsOnTrip, keyOf } from './list-rows'
 import { type DrawnRoute, stretchOf } from './route-geometry'
 
-const WORST_LAST = ['roadworks', 'warnings', 'closures'] as const
+const WORST_LAST = ['moving', 'roadworks', 'warnings', 'closures'] as const
 
 /** The part of the route that a report covers; anything else is where the operator puts it. */
 export const positionsOf = (entry: RouteItem, route: DrawnRoute): LatLon[] =>
     isReportEntry(entry) && isOnOurWay(entry) ? stretchOf(route, entry.alongM, entry.untilM) : [entry.item]
 
-/** A carriageway that a warning says is shut looks like any other closure. */
-const lookOf = <Entry extends RouteItem>(entry: Entry): Entry['section'] | 'closures' =>
-    isReportEntry(entry) && entry.item.isBlocked ? 'closures' : entry.section
-
-export const markersOf = (items: readonly RouteItem[], route: DrawnRoute): MapMarker[] =>
-    items.map((entry) => ({
-        key: keyOf(entry),
-        section: lookOf(entry),
-        position: positionsOf(entry, route)[0] ?? entry.item,
-        muted: !bearsOnTrip(entry),
-        describe: () => {
-            const name = isReportEntry(entry) ? t(`reports:type.${entry.item.subtype}`) : entry.item.name
-            return `${name}, ${t('routeResult:kilometre', { km: formatKilometres(entry.alongM) })}`
-        },
+export const markersOf = (findings: readonly Finding[], route: DrawnRoute): MapMarker[] =>
+    findings.map((finding) => ({
+        key: finding.key,
+        section: finding.section,
+        position: positionsOf(finding.parts[0], route)[0] ?? finding.lead.item,
+        muted: finding.weight !== 'marked',
+        describe: () => describeFinding(finding),
     }))
 
-export const colouredStretches = (items: readonly RouteItem[], route: DrawnRoute): MapLine[] =>
-    WORST_LAST.flatMap((kind) =>
-        items
-            .filter((entry) => lookOf(entry) === kind && entry.relevance === 'affects')
-            .map((entry) => ({ kind, positions: positionsOf(entry, route) }))
-    )
+export const colouredStretches = (findings: readonly Finding[], route: DrawnRoute): MapLine[] => {
+    const stretches = findings
+        .filter(({ weight }) => weight === 'marked')
+        .flatMap(({ section, parts }) =>
+            parts
+                .filter(isReportEntry)
+                .filter(({ relevance }) => relevance === 'affects')
+                .map((part): MapLine => {
+                    const moves = section === 'roadworks' && movesAlong(part.item)
+                    return { kind: moves ? 'moving' : section, positions: positionsOf(part, route) }
+                })
+        )
+    return WORST_LAST.flatMap((worst) => stretches.filter(({ kind }) => kind === worst))
+}
 
 /** They lie off the shown way, so they are drawn where the operator puts them. */
 export const avoidedMarkers = (closures: readonly Report[]): MapMarker[] =>
