@@ -9,7 +9,7 @@ import { findImportedMap } from '../../src/sources/map/import/map-folder.ts'
 import { engineConfig } from '../../src/sources/map/routing/engine-config.ts'
 import { searchBetween } from '../../src/sources/map/routing/find-leg.ts'
 import { joinLegs } from '../../src/sources/map/routing/route.ts'
-import { decodeShape, halvesOf } from '../../src/sources/map/routing/shape.ts'
+import { decodeShape, piecesOf } from '../../src/sources/map/routing/shape.ts'
 import { traceLeg } from '../../src/sources/map/routing/trace-leg.ts'
 import { pointOf } from '../stand-in/trips.ts'
 import { preparedDataDir } from '../support/data-dirs.ts'
@@ -48,7 +48,7 @@ test('a route that cannot be traced to its end is a failure, not a shorter route
 })
 
 test('a trace that goes further than the route is not taken for it', async () => {
-    const [, secondHalf] = halvesOf(shape.path)
+    const [, secondHalf] = piecesOf(shape, 2)
     const overshooting = {
         traceAttributes: (query) =>
             engine.traceAttributes(

@@ -18,6 +18,10 @@ import { findOptions } from './route-options-service.ts'
 import { createTripOpener, type RouteCheckParts } from './trip-checker.ts'
 
 const ACCEPTS_GZIP = /\bgzip\b(?!\s*;\s*q=0(?:\.0*)?\s*(?:,|$))/i
+const QUICKEST = 1
+const SMALLER = 4
+const LONG_ANSWER_BYTES = 200_000
+const CHUNK_BYTES = 64 * 1024
 const FAILURES: ErrorCode[] = ['departure-too-far', 'point-off-map', 'point-unreachable']
 
 const routeCheck = createRoute({
@@ -37,10 +41,13 @@ const routeOptions = createRoute({
 })
 
 /** Compressed here and not on the thread pool, where a known route would wait behind other users' new ones. */
-const send = (context: Context, json: string): Response => {
+const send = (context: Context, json: Buffer<ArrayBuffer>, level = QUICKEST): Response => {
     const headers = { 'Content-Type': 'application/json', Vary: 'Accept-Encoding' }
     return ACCEPTS_GZIP.test(context.req.header('Accept-Encoding') ?? '')
-        ? context.body(gzipSync(json, { level: 1 }), 200, { ...headers, 'Content-Encoding': 'gzip' })
+        ? context.body(gzipSync(json, { level, chunkSize: CHUNK_BYTES }), 200, {
+              ...headers,
+              'Content-Encoding': 'gzip',
+          })
         : context.body(json, 200, headers)
 }
 
@@ -49,10 +56,13 @@ export const routeCheckRoutes = (parts: RouteCheckParts): Api => {
     return createApi()
         .openapi(routeCheck, async (context) => {
             const request = context.req.valid('json')
-            return send(context, answerJson(await checkRoute(openTrip(request, context.get('caller')), request)))
+            const json = answerJson(await checkRoute(openTrip(request, context.get('caller')), request))
+            // For a client that asks for less, a sixth off a long answer is worth another millisecond.
+            const savesBytes = request.nearby === false && json.length > LONG_ANSWER_BYTES
+            return send(context, json, savesBytes ? SMALLER : QUICKEST)
         })
         .openapi(routeOptions, async (context) => {
             const trip = openTrip(context.req.valid('json'), context.get('caller'))
-            return send(context, JSON.stringify(await findOptions(trip, parts.places)))
+            return send(context, Buffer.from(JSON.stringify(await findOptions(trip, parts.places))))
         })
 }

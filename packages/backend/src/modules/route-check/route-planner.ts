@@ -21,7 +21,7 @@ export interface PlannedRoute {
     legs: FoundLeg[]
     distanceM: number
     durationS: number
-    polylineJson: string
+    polylineJson: Buffer
     line: RouteLine
     signs: SignedStretch[]
     entries: () => PlacedEntry[]

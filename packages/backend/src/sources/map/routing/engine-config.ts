@@ -37,7 +37,7 @@ export const engineConfig = (tilesFile: string): ValhallaConfig => ({
             street_side_tolerance: 5,
             street_side_max_distance: 1000,
             heading_tolerance: 60,
-            mvt_min_zoom_road_class: [7, 7, 8, 10, 11, 12, 13, 30],
+            mvt_min_zoom_road_class: [7, 7, 7, 9, 10, 11, 12, 30],
             mvt_cache_min_zoom: 11,
             mvt_max_age: '0',
         },

@@ -36,6 +36,8 @@ export const joinPaths = (paths: readonly Path[]): Path =>
     })
 
 export const joinLegs = (legs: readonly RouteLeg[]): Route => {
+    const [only] = legs
+    if (only !== undefined && legs.length === 1) return { ...only, legStarts: [0] }
     const route: Route = { path: joinPaths(legs.map(({ path }) => path)), edges: [], durationS: 0, legStarts: [] }
     let offset = 0
     for (const { path, edges, durationS } of legs) {

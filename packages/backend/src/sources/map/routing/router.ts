@@ -6,7 +6,11 @@ import { type Engine, openEngine } from './engine.ts'
 import { findFault, type PointFault } from './find-fault.ts'
 import { findLeg, type FoundLeg, type LegQuery } from './find-leg.ts'
 import { joinLegs, type Route } from './route.ts'
+import { piecesOf } from './shape.ts'
 import { traceLeg } from './trace-leg.ts'
+
+// From this length, two threads are enough quicker than one to pay for the second call.
+const SHARED_TRACE_M = 100_000
 
 export interface Router {
     /** The best way first. Empty when the points are not connected, or only through the places to avoid. */
@@ -24,7 +28,9 @@ export const openRouter = (tilesFile: string): Router => {
         findLeg: (leg, caller) => findLeg(engineFor(caller), leg),
         trace: async (legs, topSpeedKmh, caller) => {
             const traced = legs.map(async ({ shape, durationS }) => {
-                const leg = await traceLeg(engineFor(caller), shape, topSpeedKmh)
+                const count = legs.length === 1 && shape.path.lengthM > SHARED_TRACE_M ? 2 : 1
+                const pieces = piecesOf(shape, count).map((piece) => traceLeg(engineFor(caller), piece, topSpeedKmh))
+                const leg = joinLegs(await Promise.all(pieces))
                 return topSpeedKmh === undefined ? { ...leg, durationS } : leg
             })
             return joinLegs(await Promise.all(traced))

@@ -2,7 +2,7 @@ import { costing } from './costing.ts'
 import { isEngineError } from './engine-errors.ts'
 import type { Engine } from './engine.ts'
 import { joinLegs, type RouteLeg } from './route.ts'
-import { decodeShape, halvesOf, type Shape } from './shape.ts'
+import { decodeShape, piecesOf, type Shape } from './shape.ts'
 import { readTracedLeg, TRACED_ATTRIBUTES } from './trace-reader.ts'
 
 const MIN_TRACED_M = 10
@@ -56,5 +56,5 @@ export const traceLeg = async (engine: Tracer, shape: Shape, topSpeedKmh?: numbe
         (path.lengthM <= MAX_SNAPPED_M || isOneSegment ? await traceBy('map_snap', engine, shape, topSpeedKmh) : null)
     if (traced !== null) return traced
     if (isOneSegment) throw new Error('The route could not be traced to its end')
-    return joinLegs(await Promise.all(halvesOf(path).map((half) => traceLeg(engine, half, topSpeedKmh))))
+    return joinLegs(await Promise.all(piecesOf(shape, 2).map((half) => traceLeg(engine, half, topSpeedKmh))))
 }
