@@ -51,14 +51,10 @@ export const takesSameWay = ({ route: first }: RouteCheckAnswer, { route: second
 export const routeCheckKeyPrefix = (points: readonly RoutePoint[]): string => cacheKey(PATH, pointsKey(points), '')
 
 /** One answer serves every departure. With `nearby` it also lists what is on the other side or not passed. */
-export const routeCheckCall = (
-    { through = [], ...rest }: Omit<Way, 'through'> & Partial<Way>,
-    vehicle: Vehicle | null = null,
-    nearby = false
-): CachedCall<LocatedAnswer> => ({
-    key: cacheKey(PATH, wayKey({ ...rest, through }), vehicleKey(vehicle), nearby ? 'nearby' : ''),
+export const routeCheckCall = (way: Way, vehicle: Vehicle | null, nearby = false): CachedCall<LocatedAnswer> => ({
+    key: cacheKey(PATH, wayKey(way), vehicleKey(vehicle), nearby ? 'nearby' : ''),
     schema: locatedAnswerSchema,
-    ask: () => check({ ...rest, through }, vehicle, nearby),
+    ask: () => check(way, vehicle, nearby),
     freshMs: REPORTS_FRESH_MS,
     merge: (next, previous) => {
         if (!takesSameWay(next, previous)) return next

@@ -8,12 +8,15 @@ import { ResultStage } from '../components/route-result/result-stage'
 import { RouteBar } from '../components/route-result/route-bar'
 import { TripSummary } from '../components/route-result/trip-summary'
 import { useChangeTrip } from '../components/route-result/use-change-trip'
+import { useRouteChanges } from '../components/saved-routes/use-route-changes'
 import { Box } from '../components/ui/primitives'
 import { useWays } from '../components/ways/use-ways'
 import { useNow } from '../hooks/use-now'
 import { useRouteCheck } from '../hooks/use-route-check'
-import { wayBack } from '../lib/trip'
+import { waysOf } from '../lib/saved-ways'
+import { pointsKey, wayBack } from '../lib/trip'
 import type { StackScreen } from '../navigation/screen-params'
+import { useSavedRoute } from '../stores/saved-routes'
 import { sizes, theme } from '../theme'
 
 export const RouteResultScreen = ({ navigation, route: { params } }: StackScreen<'RouteResult'>): ReactElement => {
@@ -28,15 +31,22 @@ export const RouteResultScreen = ({ navigation, route: { params } }: StackScreen
 
     const check = useRouteCheck(trip)
     const ways = useWays(trip, check)
+    const { newIds, gone } = useRouteChanges(trip, savedRouteId, check.received)
     const change = useChangeTrip(navigation, trip)
     const edit = (): void => navigation.navigate('RouteEditor', params)
+    const savedRoute = useSavedRoute(savedRouteId)
+    const reverse = (): void => {
+        const back = wayBack(trip)
+        const kept = savedRoute && waysOf(savedRoute).find(({ points }) => pointsKey(points) === pointsKey(back.points))
+        change({ ...back, through: kept?.through ?? back.through })
+    }
     const barTop = insets.top + theme.spacing.m
-    const shown = { trip, check, onChange: change }
+    const shown = { trip, savedRouteId, check, onChange: change }
 
     return (
         <Box flex={1} backgroundColor="page">
             <Box position="absolute" zIndex={1} top={barTop} left={theme.spacing.m} right={theme.spacing.m}>
-                <RouteBar check={check} onEdit={edit} onReverse={() => change(wayBack(trip))} />
+                <RouteBar check={check} onEdit={edit} onReverse={reverse} />
             </Box>
             <Box
                 id="result-stage"
@@ -45,13 +55,15 @@ export const RouteResultScreen = ({ navigation, route: { params } }: StackScreen
                 onLayout={({ nativeEvent: { layout } }) => setStage({ width: layout.width, height: layout.height })}
             >
                 <ResultStage
-                    {...shown}
                     {...stage}
+                    trip={trip}
+                    check={check}
+                    onChange={change}
                     ways={ways}
-                    newIds={undefined}
+                    newIds={newIds}
                     nowMs={nowMs}
                     top={barTop + sizes.touch}
-                    summary={<TripSummary {...shown} ways={ways} nowMs={nowMs} onEdit={edit} />}
+                    summary={<TripSummary {...shown} ways={ways} gone={gone} nowMs={nowMs} onEdit={edit} />}
                     action={
                         check.received !== undefined && (
                             <FromHereButton
@@ -65,7 +77,6 @@ export const RouteResultScreen = ({ navigation, route: { params } }: StackScreen
             </Box>
             <ResultFooter
                 {...shown}
-                savedRouteId={savedRouteId}
                 suggestion={ways.suggestion}
                 onSaved={(id) => navigation.setParams({ savedRouteId: id })}
             />

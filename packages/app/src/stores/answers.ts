@@ -8,7 +8,7 @@ import { afterOpening } from '../lib/after-opening'
 import { cacheAnswer, readCachedAnswer } from '../lib/answer-cache'
 import { backendNow, isFromSource, useBackendClock } from '../lib/backend-clock'
 import { isOlderThan, sectionsWith } from '../lib/data-age'
-import { wayBack } from '../lib/trip'
+import { waysOf } from '../lib/saved-ways'
 
 import { useSavedRoutes } from './saved-routes'
 import { useSettings } from './settings'
@@ -60,7 +60,7 @@ const restore = <Result extends Answer>(call: CachedCall<Result>): Promise<void>
 
 const savedRouteKeys = (): Set<string> => {
     const { vehicle } = useSettings.getState()
-    const ways = useSavedRoutes.getState().routes.flatMap((route) => [route, wayBack(route)])
+    const ways = useSavedRoutes.getState().routes.flatMap(waysOf)
     return new Set(ways.map((way) => routeCheckCall(way, vehicle).key))
 }
 

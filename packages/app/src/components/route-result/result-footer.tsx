@@ -57,7 +57,12 @@ export const ResultFooter = ({
             borderColor="hairline"
             style={{ paddingBottom: insets.bottom + theme.spacing.s }}
         >
-            <SaveRouteButton points={trip.points} savedRouteId={savedRouteId} onSaved={onSaved} />
+            <SaveRouteButton
+                way={trip}
+                savedRouteId={savedRouteId}
+                isChecked={answer !== undefined && check.failure === undefined}
+                onSaved={onSaved}
+            />
             <Box flex={1}>
                 <HandOffButton way={trip} closure={closure} />
             </Box>

@@ -22,7 +22,7 @@ interface ResultStageProps {
     trip: Trip
     check: RouteCheck
     ways: Ways
-    newIds: readonly string[] | undefined
+    newIds: ReadonlySet<string>
     nowMs: number
     width: number
     height: number
@@ -40,7 +40,7 @@ export const ResultStage = (props: ResultStageProps): ReactElement => {
     const { data: answer, failure, points } = check
     const [stop, setStop] = useState<SheetStop>('half')
     const wayId = wayKey(trip)
-    const list = useRouteList({ wayId, answer, nowMs, newIds, nearby: useNearby(trip) })
+    const list = useRouteList({ wayId, answer, nowMs, newIds: [...newIds], nearby: useNearby(trip) })
     const showMap = (): void => setStop('half')
 
     const half = Math.round(height * HALF_SHARE)

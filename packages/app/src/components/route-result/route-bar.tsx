@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next'
 import type { RouteCheck } from '../../hooks/use-route-check'
 import { joinFacts } from '../../lib/format'
 import { floatingShadow, maxTextGrowth } from '../../theme'
+import { ShareButton } from '../share/share-button'
 import { RefreshButton } from '../status/refresh-button'
 import { Glyph } from '../ui/glyph'
 import { IconButton } from '../ui/icon-button'
@@ -36,7 +37,7 @@ export const RouteBar = ({ check, onEdit, onReverse }: RouteBarProps): ReactElem
                 flexDirection="row"
                 alignItems="center"
                 gap="xs"
-                paddingRight="m"
+                paddingRight="xs"
             >
                 <Box flex={1}>
                     <Text variant="detail" numberOfLines={1} maxFontSizeMultiplier={maxTextGrowth.bar}>
@@ -46,9 +47,10 @@ export const RouteBar = ({ check, onEdit, onReverse }: RouteBarProps): ReactElem
                         → {names.at(-1)}
                     </Text>
                 </Box>
-                <Glyph icon={Pencil} color="text" />
+                <Glyph icon={Pencil} size="small" />
             </Tappable>
             <IconButton icon={ArrowUpDown} label={t('routeResult:reverse')} onPress={onReverse} />
+            {check.data !== undefined && <ShareButton points={points} answer={check.data} />}
             <RefreshButton refreshing={refreshing} refresh={refresh} />
         </Box>
     )
