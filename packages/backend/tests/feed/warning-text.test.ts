@@ -47,6 +47,14 @@ describe('what is shut', () => {
         expect(readLine(line).shut).toEqual(shut)
     })
 
+    it('names a shut exit by its own junction, and a shut carriageway by its start', () => {
+        expect(read('Unfall, Ausfahrt gesperrt').place).toBe('Erlenbach')
+        expect(readLine('A7 Nordstadt Richtung Südheim in Höhe Bad Ulmen Unfall, Einfahrt gesperrt').place).toBe(
+            'Bad Ulmen'
+        )
+        expect(read('Unfall, gesperrt').place).toBe('Birkenau')
+    })
+
     it('reads the bullets of 2026 alike', () => {
         const bullets = (...facts) => readReport(rawWarning({ description: warningText('Unfall', ...facts) }))
         expect(bullets('Fahrbahn gesperrt', 'Im Stillstand')).toMatchObject({ isBlocked: true, hazard: 'accident' })

@@ -10,6 +10,7 @@ import { readFigures } from './report-figures.ts'
 import { readReportTimes } from './report-times.ts'
 import { readKind, readSubtype } from './report-type.ts'
 import { readWarning } from './warning-text/read-warning.ts'
+import { shutJunctionOf } from './warning-text/shut-junction.ts'
 
 // Warnings have "INRIX" or "undefined" in this place, which names no project.
 const PROJECT_NUMBER = /^(\d[\d-]{0,30}?)--/
@@ -57,5 +58,5 @@ export const toReport = (raw: RawItem, located: Located, list: ReportSection, ar
         fetchedAt: toInstant(arrivedMs),
         ...(kind === 'warning' && readWarning(lines, times, raw.abnormalTrafficType !== '' || figures.delayS !== null)),
     }
-    return { ...report, isFuture: isPlanned(report, arrivedMs) }
+    return { ...report, place: shutJunctionOf(report, lines), isFuture: isPlanned(report, arrivedMs) }
 }
