@@ -9,7 +9,7 @@ const { backend, openApp } = await appForFile({ now: '2026-06-15T12:00:00+02:00'
 
 const openClosedRoute = async (phone = {}) => checkRoute(await openApp(phone), 'Frankfurt am Main', 'Karlsruhe')
 const wayRound = (page: Page) => button(page, /^Way round via .*A 67/)
-const shownRoads = (page: Page) => button(page, /^Compare ways/).getAttribute('aria-label')
+const shownRoads = (page: Page) => page.getByTestId('result-list').innerText()
 
 test('ways are compared, and one tap switches, offline too', async () => {
     const page = await openClosedRoute()
@@ -18,7 +18,9 @@ test('ways are compared, and one tap switches, offline too', async () => {
 
     await button(page, /^Compare ways/).tap()
     expect(await control(page, 'radio', /^Usual route/).innerText()).toContain('A 5 closed at Bensheim')
-    await control(page, 'radio', /A 67.*Leave the A 5 .* join the .*diverted traffic/).first().tap()
+    await control(page, 'radio', /A 67.*Leave the A 5 .* join the .*diverted traffic/)
+        .first()
+        .tap()
 
     await expect.poll(() => shownRoads(page)).toContain('A 67')
     expect(await verdict(page, 'closed').count()).toBe(0)
@@ -54,27 +56,33 @@ test('handing over a closed route asks first, and the way round arrives in the l
     await expect.poll(() => shownRoads(page)).toContain('A 67')
 })
 
-test.each(['online', 'offline'])('from here, %s, a closure that is behind is gone and the saved route stays', async (state) => {
-    const [start, destination] = await Promise.all(
-        ['Frankfurt am Main', 'Karlsruhe'].map(async (name) => (await backend.get(`/places?q=${name}`)).body.items[0])
-    )
-    const { polyline } = (await backend.post('/route-check', { points: [start, destination] })).body.route
-    const { lat: latitude, lon: longitude } = polyline[Math.round(polyline.length * 0.7)]
-    const page = await openClosedRoute({ geolocation: { latitude, longitude }, permissions: ['geolocation'] })
-    await verdict(page, 'closed').waitFor()
-    await button(page, 'Save route').tap()
-    await dialogButton(page, 'Save').tap()
-    const stored = (prefix: string) => page.evaluate((start) => Object.keys(localStorage).filter((key) => key.startsWith(start)), prefix)
-    if (state === 'offline') {
-        await expect.poll(async () => (await stored('cache:answer')).join()).toMatch(/route-check\|[^|]+\|\|/)
-        await restartOffline(page)
-        await button(page, /^Frankfurt am Main/).tap()
+test.each(['online', 'offline'])(
+    'from here, %s, a closure that is behind is gone and the saved route stays',
+    async (state) => {
+        const [start, destination] = await Promise.all(
+            ['Frankfurt am Main', 'Karlsruhe'].map(
+                async (name) => (await backend.get(`/places?q=${name}`)).body.items[0]
+            )
+        )
+        const { polyline } = (await backend.post('/route-check', { points: [start, destination] })).body.route
+        const { lat: latitude, lon: longitude } = polyline[Math.round(polyline.length * 0.7)]
+        const page = await openClosedRoute({ geolocation: { latitude, longitude }, permissions: ['geolocation'] })
+        await verdict(page, 'closed').waitFor()
+        await button(page, 'Save route').tap()
+        await dialogButton(page, 'Save').tap()
+        const stored = (prefix: string) =>
+            page.evaluate((start) => Object.keys(localStorage).filter((key) => key.startsWith(start)), prefix)
+        if (state === 'offline') {
+            await expect.poll(async () => (await stored('cache:answer')).join()).toMatch(/route-check\|[^|]+\|\|/)
+            await restartOffline(page)
+            await button(page, /^Frankfurt am Main/).tap()
+        }
+
+        await button(page, 'Check from here').tap()
+
+        await button(page, 'Edit route: From here, Karlsruhe').waitFor()
+        await expect.poll(() => verdict(page).getAttribute('data-testid')).not.toMatch(/closed/)
+        expect(await stored('route:')).toHaveLength(1)
+        await button(page, 'Save route').waitFor()
     }
-
-    await button(page, 'Check from here').tap()
-
-    await button(page, 'Edit route: From here, Karlsruhe').waitFor()
-    await expect.poll(() => verdict(page).getAttribute('data-testid')).not.toMatch(/closed/)
-    expect(await stored('route:')).toHaveLength(1)
-    await button(page, 'Save route').waitFor()
-})
+)

@@ -20,11 +20,12 @@ import { InsetCard } from '../ui/inset-card'
 import { Box, Text } from '../ui/primitives'
 import { VehicleButton } from '../vehicle/vehicle-button'
 import { VerdictLine } from '../verdict/verdict-line'
+import { riskOf } from '../ways/compare-ways'
 import type { Ways } from '../ways/use-ways'
 import { WayAdvice } from '../ways/way-advice'
+import { explanationOf } from '../ways/way-words'
 import { WaysButton } from '../ways/ways-button'
 
-import { TripFigures } from './trip-figures'
 import type { ChangeTrip } from './use-change-trip'
 
 interface TripSummaryProps {
@@ -46,6 +47,8 @@ export const TripSummary = (props: TripSummaryProps): ReactElement => {
     const { data: answer, failure } = check
     const openDetail = useOpenDetail(answer)
     const departure = { nowMs, onChange: (departAt: string | null) => onChange({ departAt }) }
+    const chooseWay = (through: Trip['through']): void => onChange({ through })
+    const wayRound = ways.avoided.length > 0 ? explanationOf(ways.shown, ways.avoided) : []
 
     // Trying again cannot move a point, so its failure leads to the editor.
     const status =
@@ -59,16 +62,25 @@ export const TripSummary = (props: TripSummaryProps): ReactElement => {
         )
 
     return (
-        <Box paddingHorizontal="l" paddingBottom="s" gap="s">
+        <Box paddingHorizontal="l" gap="s">
             {startsEarlier && <Notice icon={LocateOff} title={t('savedRoutes:earlierStart')} />}
             {answer !== undefined && <VerdictLine answer={answer} avoids={ways.avoided} onOpen={openDetail} />}
             {gone.length > 0 && <Text variant="detail">{gone.join('\n')}</Text>}
+            {wayRound.length > 0 && (
+                <Text variant="caption" color="textSoft">
+                    {wayRound.join(' ')}
+                </Text>
+            )}
             {status}
-            {answer !== undefined && <DepartureOffers answer={answer} {...departure} />}
-            <WayAdvice ways={ways} onChoose={(through) => onChange({ through })} />
+            {answer !== undefined && (riskOf(answer.verdict) > 0 || ways.suggestion !== undefined) && (
+                <Box flexDirection="row" gap="s">
+                    <WayAdvice ways={ways} onChoose={chooseWay} />
+                    <DepartureOffers answer={answer} {...departure} />
+                </Box>
+            )}
             <UsualTripChoice trip={trip} savedRouteId={savedRouteId} onChoose={onChange} />
             <Box flexDirection="row" flexWrap="wrap" alignItems="center" gap="s">
-                {answer !== undefined && <TripFigures answer={answer} />}
+                {answer !== undefined && <WaysButton answer={answer} ways={ways} onChoose={chooseWay} />}
                 <DepartureButton departAt={trip.departAt} answer={answer} {...departure} />
                 <VehicleButton
                     vehicle={trip.vehicle}
@@ -78,7 +90,6 @@ export const TripSummary = (props: TripSummaryProps): ReactElement => {
                     }}
                 />
             </Box>
-            {answer !== undefined && <WaysButton ways={ways} onChoose={(through) => onChange({ through })} />}
         </Box>
     )
 }

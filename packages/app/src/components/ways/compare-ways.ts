@@ -32,7 +32,8 @@ export const closuresOn = (answer: RouteCheckAnswer | undefined): RouteReport[] 
 export const avoidedBy = (way: RouteCheckAnswer | undefined, usual: RouteCheckAnswer | undefined): RouteReport[] =>
     way === undefined ? [] : closuresOn(usual).filter(({ item }) => !way.items.some((own) => own.item.id === item.id))
 
-const riskOf = ({ level, closeCall }: Verdict): number => {
+/** 2 for a way that is shut, 1 for a close call. */
+export const riskOf = ({ level, closeCall }: Verdict): number => {
     if (level === 'closed') return 2
     return closeCall?.closes === true ? 1 : 0
 }

@@ -1,7 +1,7 @@
 import { type Deviation, roadDisplayName, type RouteReport, type Turning } from '@motorway-traffic/shared'
 import { t } from 'i18next'
 
-import { formatDistance, formatDuration } from '../../lib/format'
+import { formatDistance, formatDuration, joinFacts } from '../../lib/format'
 
 import type { ComparedWay, Suggestion } from './compare-ways'
 
@@ -22,11 +22,11 @@ export const nameOf = (way: ComparedWay): string => {
     return t(way.option.isWayRound ? 'ways:roundVia' : 'ways:otherVia', { via })
 }
 
-export const suggestionOf = ({ way, reason, extraS }: Suggestion): string => {
-    const values = { via: viaOf(way), time: formatDuration(Math.abs(extraS)) }
-    if (reason === 'time') return t('ways:quicker', values)
-    return t(extraS > 0 ? 'ways:roundLonger' : 'ways:round', values)
-}
+export const suggestionOf = ({ reason, extraS }: Suggestion): string =>
+    reason === 'time' ? t('ways:quicker', { time: formatDuration(-extraS) }) : t('ways:round')
+
+export const detailOf = ({ way, extraS }: Suggestion): string =>
+    joinFacts(viaOf(way), extraS > 0 && `+${formatDuration(extraS)}`)
 
 const turningOf = (turn: 'leave' | 'rejoin', { name, isJunction, roadId }: Turning): string => {
     const place = name === null ? '' : t(isJunction ? 'ways:at' : 'ways:near', { name })

@@ -1,45 +1,45 @@
-import { roadDisplayName, type ThroughPoint } from '@motorway-traffic/shared'
-import ChevronRight from 'lucide-react-native/icons/chevron-right'
+import type { RouteCheckAnswer, ThroughPoint } from '@motorway-traffic/shared'
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { RoadSign } from '../roads/road-sign'
-import { Glyph } from '../ui/glyph'
+import { formatDistance, formatDuration } from '../../lib/format'
+import { sizes } from '../../theme'
 import { Box, Text } from '../ui/primitives'
 import { Tappable } from '../ui/tappable'
 
+import { travelTimeOf } from './compare-ways'
 import type { Ways } from './use-ways'
 import { WaysDialog } from './ways-dialog'
 
 interface WaysButtonProps {
+    answer: RouteCheckAnswer
     ways: Ways
     onChoose: (through: ThroughPoint[]) => void
 }
 
-/** The motorways of the way on show, in driving order. It opens the comparison. */
-export const WaysButton = ({ ways, onChoose }: WaysButtonProps): ReactElement => {
+/** The time and length of the way on show. It opens the comparison. */
+export const WaysButton = ({ answer, ways, onChoose }: WaysButtonProps): ReactElement => {
     const { t } = useTranslation('ways')
     const [open, setOpen] = useState(false)
-    const roads = ways.shown.answer?.route.roads ?? []
+    const [duration, distance] = [formatDuration(travelTimeOf(answer)), formatDistance(answer.route.distanceM)]
     const others = ways.all.length > 1 ? t('others', { count: ways.all.length - 1 }) : t('title')
     return (
         <>
             <Tappable
-                aria-label={`${t('compare')}. ${[...roads.map(roadDisplayName), others].join(', ')}`}
+                aria-label={`${t('compare')}. ${duration}, ${distance}. ${others}`}
                 onPress={() => setOpen(true)}
-                flexDirection="row"
-                alignItems="center"
-                gap="xs"
+                flexGrow={1}
+                flexBasis={0}
+                minWidth={2 * sizes.touch}
+                justifyContent="center"
             >
-                <Box flex={1} flexDirection="row" flexWrap="wrap" gap="xs">
-                    {roads.map((roadId, index) => (
-                        <RoadSign key={index} roadId={roadId} small />
-                    ))}
+                <Box flexDirection="row" flexWrap="wrap" alignItems="baseline" columnGap="s">
+                    <Text variant="heading">{duration}</Text>
+                    <Text variant="detail">{distance}</Text>
                 </Box>
                 <Text variant="detailStrong" color="routeLine">
-                    {others}
+                    {others} ›
                 </Text>
-                <Glyph icon={ChevronRight} color="routeLine" size="small" />
             </Tappable>
             {open && (
                 <WaysDialog

@@ -77,8 +77,8 @@ export const WaysDialog = ({ ways, onChoose, onClose }: WaysDialogProps): ReactE
     const { t } = useTranslation(['ways', 'common'])
     const { all, status, retry } = ways
     return (
-        <Dialog title={t('title')} onClose={onClose}>
-            <Box role="radiogroup" aria-label={t('title')} gap="s">
+        <Dialog title={t('compare')} onClose={onClose}>
+            <Box role="radiogroup" aria-label={t('compare')} gap="s">
                 {all.map((way) => (
                     <WayChoice
                         key={throughKey(way.through)}

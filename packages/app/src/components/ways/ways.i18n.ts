@@ -2,7 +2,7 @@ import { bilingual } from '../../lib/strings'
 
 export const waysStrings = bilingual(
     {
-        title: 'Ways',
+        title: 'Other ways',
         compare: 'Compare ways',
         others_one: '1 other way',
         others_other: '{{count}} other ways',
@@ -12,9 +12,8 @@ export const waysStrings = bilingual(
         usualVia: 'Usual route {{via}}',
         roundVia: 'Way round {{via}}',
         otherVia: 'Other way {{via}}',
-        quicker: '{{time}} quicker: {{via}}',
-        round: 'Way round {{via}}',
-        roundLonger: 'Way round {{via}}: +{{time}}',
+        quicker: '{{time}} quicker',
+        round: 'Way round',
         at: ' at {{name}}',
         near: ' near {{name}}',
         leave: 'Leave the {{road}}{{place}}',
@@ -30,10 +29,11 @@ export const waysStrings = bilingual(
         searchingRound: 'Looking for a way round',
         failed: 'Other ways could not be loaded.',
         none: 'No other sensible way was found.',
-        noneRound: 'No way round was found.',
+        noneRound: 'No way round found',
+        searchAgain: 'Look for a way round again',
     },
     {
-        title: 'Strecken',
+        title: 'Alternativen',
         compare: 'Strecken vergleichen',
         others_one: '1 Alternative',
         others_other: '{{count}} Alternativen',
@@ -43,9 +43,8 @@ export const waysStrings = bilingual(
         usualVia: 'Übliche Strecke {{via}}',
         roundVia: 'Umfahrung {{via}}',
         otherVia: 'Alternative {{via}}',
-        quicker: '{{time}} schneller: {{via}}',
-        round: 'Umfahrung {{via}}',
-        roundLonger: 'Umfahrung {{via}}: +{{time}}',
+        quicker: '{{time}} schneller',
+        round: 'Umfahrung',
         at: ' bei {{name}}',
         near: ' nahe {{name}}',
         leave: 'Die {{road}}{{place}} verlassen',
@@ -61,6 +60,7 @@ export const waysStrings = bilingual(
         searchingRound: 'Umfahrung wird gesucht',
         failed: 'Alternativen konnten nicht geladen werden.',
         none: 'Keine sinnvolle Alternative gefunden.',
-        noneRound: 'Keine Umfahrung gefunden.',
+        noneRound: 'Keine Umfahrung gefunden',
+        searchAgain: 'Umfahrung erneut suchen',
     }
 )
