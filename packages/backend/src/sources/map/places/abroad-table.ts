@@ -4,10 +4,10 @@
  */
 export const ABROAD_TABLE = `
 AT: Österreich/Austria, Wien/Vienna, Linz, Salzburg, Innsbruck, Graz, Klagenfurt, Villach, Wels, Bregenz, Dornbirn,
-    Feldkirch, Kufstein, Kitzbühel, Sankt Pölten, Steyr, Lienz, Landeck, Reutte, Braunau am Inn, Schärding, Wörgl,
+    Feldkirch, Kufstein, Kitzbühel, Sankt Pölten, Steyr, Lienz, Landeck, Reutte, Braunau, Schärding, Wörgl,
     Zell am See, Bad Ischl, Hallstatt, Ischgl, Mayrhofen, Saalbach, Schladming, Tirol/Tyrol, Kärnten,
     Zillertal, Wörthersee;
-CH: Schweiz/Switzerland/Suisse, Zürich, Basel/Basle/Bâle, Bern/Berne, Genf/Geneva/Genève, Lausanne, Luzern/Lucerne,
+CH: Schweiz/Switzerland/Suisse, Zürich, Basel/Basle/Bâle, Bern, Genf/Geneva/Genève, Lausanne, Luzern/Lucerne,
     Sankt Gallen, Winterthur, Schaffhausen, Kreuzlingen, Chur, Lugano, Locarno, Interlaken, Davos, Sankt Moritz,
     Zermatt, Aarau, Thun;
 LI: Liechtenstein, Vaduz;
@@ -19,7 +19,7 @@ NL: Niederlande/Netherlands/Nederland/Holland, Amsterdam, Rotterdam, Den Haag/Th
 BE: Belgien/Belgium/Belgique/België, Brüssel/Brussels/Bruxelles/Brussel, Antwerpen/Antwerp/Anvers, Lüttich/Liège/Luik,
     Gent/Ghent, Brügge/Bruges/Brugge, Eupen, Namur, Charleroi, Leuven, Ostende/Ostend/Oostende, Zeebrugge;
 LU: Luxemburg/Luxembourg/Lëtzebuerg, Echternach, Wasserbillig, Schengen;
-FR: Frankreich/France, Paris, Straßburg/Strasbourg, Colmar, Mulhouse, Metz, Nancy, Reims, Lille, Calais, Lyon, Dijon,
+FR: Frankreich/France, Paris, Straßburg/Strasbourg, Colmar, Mülhausen/Mulhouse, Metz, Nancy, Reims, Lille, Calais, Lyon, Dijon,
     Marseille, Nizza/Nice, Bordeaux, Toulouse, Dünkirchen/Dunkirk/Dunkerque, Saargemünd/Sarreguemines,
     Thionville, Elsass/Alsace;
 IT: Italien/Italy/Italia, Rom/Rome/Roma, Mailand/Milan/Milano, Venedig/Venice/Venezia, Verona, Bozen/Bolzano,
@@ -31,7 +31,7 @@ DK: Dänemark/Denmark/Danmark, Kopenhagen/Copenhagen/København, Aarhus/Århus, 
 PL: Polen/Poland/Polska, Warschau/Warsaw/Warszawa, Stettin/Szczecin, Posen/Poznań, Breslau/Wrocław, Danzig/Gdańsk,
     Krakau/Cracow/Kraków, Kattowitz/Katowice, Lodz/Łódź, Swinemünde/Świnoujście, Kolberg/Kołobrzeg, Słubice, Zgorzelec,
     Liegnitz/Legnica, Oppeln/Opole, Zielona Góra;
-CZ: Tschechien/Czechia/Czech Republic, Prag/Prague/Praha, Pilsen/Plzeň, Brünn/Brno, Karlovy Vary, Eger/Cheb,
+CZ: Tschechien/Czechia/Czech Republic, Prag/Prague/Praha, Pilsen/Plzeň, Brünn/Brno, Karlsbad/Karlovy Vary, Eger/Cheb,
     Marienbad/Mariánské Lázně, Budweis/České Budějovice, Liberec, Ostrava, Aussig/Ústí nad Labem, Teplitz/Teplice;
 SK: Slowakei/Slovakia, Bratislava/Pressburg;
 HU: Ungarn/Hungary, Budapest, Győr, Plattensee/Balaton;

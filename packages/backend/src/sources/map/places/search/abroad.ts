@@ -1,14 +1,17 @@
 import type { PlaceAbroad } from '@motorway-traffic/shared'
 
-import { placeAbroadNamed } from '../abroad-names.ts'
+import { keyAbroadOneSlipFrom, placeAbroadNamed } from '../abroad-names.ts'
 import { WELL_KNOWN_IMPORTANCE } from '../entry.ts'
 import type { IndexReader } from '../index-reader.ts'
 import { isPostcode, isSlight, longFormOf, wordSet } from '../spelling.ts'
+import type { Vocabulary } from '../vocabulary.ts'
 
 import { areasOfPostcode, type Hit } from './find-hits.ts'
 import type { QueryWord } from './query-words.ts'
 
 const MAX_WORDS_IN_NAME = 3
+/** A shorter word is one slip from too much. */
+const MIN_LETTERS_FOR_SLIP = 7
 const IN_ANY_CITY = wordSet('bahnhof hauptbahnhof flughafen flugplatz')
 
 interface NameInQuery {
@@ -21,8 +24,13 @@ interface NameInQuery {
 
 const holdsAll = (words: string[], wanted: string[]): boolean => wanted.every((word) => words.includes(word))
 
-const namesAbroadIn = (words: QueryWord[]): NameInQuery[] => {
-    const texts = words.map(({ text }) => longFormOf(text))
+const corrected = (text: string, vocabulary: Vocabulary): string => {
+    const maySlip = text.length >= MIN_LETTERS_FOR_SLIP && placeAbroadNamed(text) === undefined && !vocabulary.hasPrefix(text)
+    return (maySlip ? keyAbroadOneSlipFrom(text) : undefined) ?? text
+}
+
+const namesAbroadIn = (words: QueryWord[], vocabulary: Vocabulary): NameInQuery[] => {
+    const texts = words.map(({ text }) => corrected(longFormOf(text), vocabulary))
     return texts.flatMap((_, start) =>
         texts.slice(start, start + MAX_WORDS_IN_NAME).flatMap((_last, index) => {
             const name = texts.slice(start, start + index + 1)
@@ -58,6 +66,6 @@ export const findAbroad = (index: IndexReader, words: QueryWord[], hits: Hit[]):
     const hasOurPostcode = ({ name }: NameInQuery): boolean =>
         postcode !== undefined &&
         areasOfPostcode(index, postcode).some(({ towns }) => towns.some((town) => holdsAll(town, name)))
-    return namesAbroadIn(words).find((found) => !hasOurPostcode(found) && !hits.some((hit) => isMeant(hit, found)))
+    return namesAbroadIn(words, index.vocabulary).find((found) => !hasOurPostcode(found) && !hits.some((hit) => isMeant(hit, found)))
         ?.place
 }

@@ -6,7 +6,7 @@ const MAX_FULL_STOPS = 2
 /** A house number with its letter, another number, or a word with its full stop. */
 const QUERY_WORD = /\d{1,4}(?:[a-z]| [a-h])(?![\p{L}.])|\d+|\p{L}+\.?/gu
 /** Pasted addresses end in these, and no map repeats them on each street. */
-const COUNTRY = /(?<=[\p{L}\d.])[\s,]+(deutschland|germany)\W*$|\bde?-(?=\d{5})/gu
+const COUNTRY = /(?<=[\p{L}\d.])[\s,]+(deutschland|germany)\W*$|,\s*de\s*$|\bde?-(?=\d{5})/gu
 
 /** People add these to a town's name whether or not the map does. */
 const QUALIFIERS = wordSet(

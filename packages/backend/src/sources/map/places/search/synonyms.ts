@@ -14,6 +14,7 @@ const EVERYDAY_WORDS = {
     hamelin: 'hameln',
     hanover: 'hannover',
     hh: 'hamburg',
+    klautern: 'kaiserslautern',
     kudamm: 'kurfurstendamm',
     mainstation: 'hauptbahnhof',
     mgladbach: 'monchengladbach',
@@ -27,6 +28,7 @@ const EVERYDAY_WORDS = {
     street: 'strasse',
     trainstation: 'bahnhof',
     treves: 'trier',
+    wstr: 'weinstrasse',
 }
 const SYNONYMS = new Map([...LONG_FORMS, ...Object.entries(EVERYDAY_WORDS)])
 const WORDS = [...SYNONYMS.keys()]
