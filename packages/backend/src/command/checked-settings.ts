@@ -65,7 +65,10 @@ export const checkedSettings = async (flags: Flags): Promise<CheckedSettings> =>
     const dataDir = dataDirOf(flags)
     // Nothing about a new map may keep a good one from being served.
     const hasGoodMap = (await findImportedMap(mapDirIn(dataDir)).catch(() => null)) !== null
-    if (!hasGoodMap) await checkSource('--map', map, (file) => accessSync(file, constants.R_OK))
+    await checkSource('--map', map, (file) => accessSync(file, constants.R_OK)).catch((error: Error) => {
+        if (!hasGoodMap) throw error
+        console.error(`${error.message} The map on disk stays in use.`)
+    })
     await checkSource('--feed', feed, readdirSync)
 
     const trustedProxies = flags['trust-proxy']?.split(/\s*,\s*/) ?? []

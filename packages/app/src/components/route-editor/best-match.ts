@@ -82,9 +82,6 @@ export const matchTypedName = (
     return isClear && !others.some((other) => isRival(query, best, other)) ? best : 'ambiguous'
 }
 
-export const bestMatch = (query: string, items: Place[]): Place | 'noMatch' | 'ambiguous' =>
-    matchTypedName(query, { items }) as Place | 'noMatch' | 'ambiguous'
-
 /** The name to show where the detail line is not, as on the result and in the saved routes. */
 export const fullName = (place: Place): string => {
     if (place.qualifier !== undefined) return `${place.label} (${place.qualifier})`

@@ -8,18 +8,24 @@ import { createVocabulary } from './vocabulary.ts'
 const withoutStrokes = (name: string): string => name.replace(/ø/gi, 'o').replace(/ł/gi, 'l')
 
 const BY_KEY = new Map(
-    ABROAD_TABLE.split(';').flatMap((row) => {
-        const [country = '', names = ''] = row.trim().split(':')
-        return names.split(/[,/]/).flatMap((name) => {
-            const place: PlaceAbroad = { label: name.trim(), country }
-            return [name, withoutStrokes(name)].map((spelling) => [keyOf(spelling), place] as const)
+    ABROAD_TABLE.split(';')
+        .flatMap((row) => {
+            const [country = '', names = ''] = row.trim().split(':')
+            return names.split(/[,/]/).flatMap((name) => {
+                const place: PlaceAbroad = { label: name.trim(), country }
+                return [name, withoutStrokes(name)].map((spelling) => [keyOf(spelling), place] as const)
+            })
         })
-    })
         // Where two spellings are one key, the first stands.
         .reverse()
 )
 
-const KEYS = createVocabulary([...BY_KEY.keys()].sort().map((key) => `${key} `).join(''))
+const KEYS = createVocabulary(
+    [...BY_KEY.keys()]
+        .sort()
+        .map((key) => `${key} `)
+        .join('')
+)
 
 /** Takes a name's `keyOf`. */
 export const placeAbroadNamed = (key: string): PlaceAbroad | undefined => BY_KEY.get(key)

@@ -25,7 +25,8 @@ interface NameInQuery {
 const holdsAll = (words: string[], wanted: string[]): boolean => wanted.every((word) => words.includes(word))
 
 const corrected = (text: string, vocabulary: Vocabulary): string => {
-    const maySlip = text.length >= MIN_LETTERS_FOR_SLIP && placeAbroadNamed(text) === undefined && !vocabulary.hasPrefix(text)
+    const maySlip =
+        text.length >= MIN_LETTERS_FOR_SLIP && placeAbroadNamed(text) === undefined && !vocabulary.hasPrefix(text)
     return (maySlip ? keyAbroadOneSlipFrom(text) : undefined) ?? text
 }
 
@@ -66,6 +67,7 @@ export const findAbroad = (index: IndexReader, words: QueryWord[], hits: Hit[]):
     const hasOurPostcode = ({ name }: NameInQuery): boolean =>
         postcode !== undefined &&
         areasOfPostcode(index, postcode).some(({ towns }) => towns.some((town) => holdsAll(town, name)))
-    return namesAbroadIn(words, index.vocabulary).find((found) => !hasOurPostcode(found) && !hits.some((hit) => isMeant(hit, found)))
-        ?.place
+    return namesAbroadIn(words, index.vocabulary).find(
+        (found) => !hasOurPostcode(found) && !hits.some((hit) => isMeant(hit, found))
+    )?.place
 }
