@@ -27,6 +27,8 @@ export const pack = async (value: unknown): Promise<string> => {
     const deflate = new Deflate({ level: 1 }, (piece) => (packed += strFromU8(piece, true)))
     await inPieces(bytes.length, TEXT_PIECE, createPause(), (from, to) => {
         deflate.push(bytes.subarray(from, to), to >= bytes.length)
+        // Left to itself, it gathers 64 KB and packs them at one go.
+        if (to < bytes.length) deflate.flush()
     })
     return btoa(packed)
 }
