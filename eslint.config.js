@@ -12,6 +12,23 @@ const oneWay = (root, layers) =>
         from: layers.slice(0, index + 1).map((above) => `${root}/${above}`),
     }))
 
+const FEATURES = [
+    ...['route-result', 'route-editor', 'motorways', 'feedback', 'more', 'from-here', 'ways', 'share', 'route-list'],
+    ...[
+        'services',
+        'saved-routes',
+        'departure',
+        'vehicle',
+        'verdict',
+        'reports',
+        'hand-off',
+        'map',
+        'status',
+        'roads',
+        'ui',
+    ],
+]
+
 export default defineConfig(
     globalIgnores(['**/dist', '**/.expo', 'packages/app/android', 'packages/app/ios']),
     { files: ['packages/app/**'], extends: [expo] },
@@ -39,6 +56,7 @@ export default defineConfig(
                         ...oneWay('packages/shared/src', ['rules', 'geometry', 'contract', 'common']),
                         ...oneWay('packages/backend/src', ['command', 'http', 'modules', 'sources', 'common']),
                         ...oneWay('packages/app/src', ['screens', 'components', 'hooks', 'stores', 'api', 'lib']),
+                        ...oneWay('packages/app/src/components', FEATURES),
                         { target: 'packages/shared', from: ['packages/app', 'packages/backend'] },
                         { target: 'packages/app/src', from: 'packages/backend' },
                         { target: 'packages/backend/src', from: 'packages/app' },
