@@ -25,7 +25,7 @@ const config: ExpoConfig = {
         de: {
             ios: {
                 NSLocationWhenInUseUsageDescription:
-                    'Der Standort wird nur verwendet, wenn „Mein Standort“ Teil einer Route ist.',
+                    'Der Standort wird nur verwendet, um eine Route ab der aktuellen Position zu prüfen.',
             },
         },
     },
@@ -33,7 +33,8 @@ const config: ExpoConfig = {
         bundleIdentifier: appId,
         config: { usesNonExemptEncryption: false },
         infoPlist: {
-            NSLocationWhenInUseUsageDescription: 'Your location is used only when “My location” is part of a route.',
+            NSLocationWhenInUseUsageDescription:
+                'Your location is used only when you check a route from where you are.',
             LSApplicationQueriesSchemes: ['comgooglemaps', 'waze'],
             RCTAsyncStorageExcludeFromBackup: true,
         },
