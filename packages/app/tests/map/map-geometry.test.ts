@@ -101,7 +101,11 @@ test('a tap finds another way between its vertices, but not where the route runs
 test('markers step aside from the start and the buttons, but not on a still map', () => {
     const camera = { ...toWorld(HAMBURG), zoom: 9 }
     const byTheButtons = fromWorld(fromScreen({ x: BUTTONS.x - 30, y: BUTTONS.y }, camera, FRAME))
-    const scene = { points: [{ ...HAMBURG, label: '' }], markers: [markerAt(HAMBURG), markerAt(byTheButtons, 'two')] }
+    const scene = {
+        extent: [],
+        points: [{ ...HAMBURG, label: '' }],
+        markers: [markerAt(HAMBURG), markerAt(byTheButtons, 'two')],
+    }
     const start = toScreen(camera, camera, FRAME)
     const covering = (buttons?: (typeof BUTTONS)[]) =>
         clusterMarkers(scene, { camera, frame: FRAME, buttons }).map((cluster) => {
@@ -112,6 +116,13 @@ test('markers step aside from the start and the buttons, but not on a still map'
         [false, false],
         [true, true],
     ])
+})
+
+test('a marker at the start moves along the route, if that leads clear', () => {
+    const extent = Array.from({ length: 100 }, (_, step) => ({ ...HAMBURG, lon: HAMBURG.lon - step / 500 }))
+    const scene = { extent, points: [{ ...HAMBURG, label: '' }], markers: [markerAt(HAMBURG)] }
+    const [cluster] = clusterMarkers(scene, { camera: { ...toWorld(HAMBURG), zoom: 9 }, frame: FRAME, buttons: [] })
+    expect(fromWorld(cluster)).toEqual(near({ ...HAMBURG, lon: HAMBURG.lon - 0.084 }))
 })
 
 test('no view needs more than six tiles, on a phone or a large screen', () => {
@@ -149,7 +160,11 @@ describe('400 markers', () => {
         section: index === 250 ? 'closures' : 'roadworks',
     }))
     const clustersAt = (zoom: number, selectedKey?: string) =>
-        clusterMarkers({ markers, points: [] }, { camera: { ...toWorld(COLOGNE), zoom }, frame: FRAME }, selectedKey)
+        clusterMarkers(
+            { extent: [], markers, points: [] },
+            { camera: { ...toWorld(COLOGNE), zoom }, frame: FRAME },
+            selectedKey
+        )
 
     test('become a few that stand for all, with the closure on top', () => {
         const clusters = clustersAt(5)

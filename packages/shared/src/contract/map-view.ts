@@ -44,7 +44,7 @@ export const mapTilesRequestSchema = z.object({
         .describe(`Web Mercator z/x/y: ${SERVED}.`),
 })
 
-export const roadRankSchema = z.enum(['motorway', 'trunk', 'main', 'minor'])
+export const roadRankSchema = z.enum(['motorway', 'trunk', 'primary', 'secondary', 'tertiary', 'street'])
 export type RoadRank = z.infer<typeof roadRankSchema>
 
 const labelSchema = z.object({

@@ -1,12 +1,13 @@
 import type { Xy } from '@motorway-traffic/shared'
-import type { ReactElement } from 'react'
-import { Text, type TextStyle } from 'react-native'
+import { Fragment, type ReactElement } from 'react'
+import { Text, type TextStyle, View, type ViewStyle } from 'react-native'
 
 import { mapNameShadow, theme } from '../../theme'
 
+import { type Area, squareAt } from './areas'
 import type { PlacedName } from './place-names'
 
-const { colors, textVariants, borderRadii } = theme
+const { colors, textVariants, borderRadii, spacing } = theme
 const { defaults, caption, captionStrong, detailStrong } = textVariants
 const SMALL = { fontFamily: defaults.fontFamily, fontSize: caption.fontSize, lineHeight: caption.lineHeight }
 
@@ -17,25 +18,32 @@ const LOOKS: Record<PlacedName['kind'], TextStyle> = {
     sign: { ...SMALL, color: colors.textSoft, backgroundColor: colors.mapSign, borderRadius: borderRadii.badge },
 }
 
-export const DrawnNames = ({ names, offset }: { names: readonly PlacedName[]; offset: Xy }): ReactElement[] =>
-    names.map(({ kind, text, x, y, width, height, align }, index) => (
-        <Text
-            key={index}
-            aria-hidden
-            numberOfLines={1}
-            allowFontScaling={false}
-            selectable={false}
-            style={[
-                LOOKS[kind],
-                {
-                    position: 'absolute',
-                    left: offset.x + x - width / 2,
-                    top: offset.y + y - height / 2,
-                    width,
-                    textAlign: align,
-                },
-            ]}
-        >
-            {text}
-        </Text>
+const DOT = {
+    width: spacing.xs,
+    height: spacing.xs,
+    borderRadius: borderRadii.round,
+    backgroundColor: colors.textQuiet,
+}
+
+export const DrawnNames = ({ names, offset }: { names: readonly PlacedName[]; offset: Xy }): ReactElement[] => {
+    const placed = ({ x, y, width, height }: Area): ViewStyle => ({
+        position: 'absolute',
+        left: offset.x + x - width / 2,
+        top: offset.y + y - height / 2,
+        width,
+    })
+    return names.map((name, index) => (
+        <Fragment key={index}>
+            {name.dot !== undefined && <View style={[DOT, placed(squareAt(name.dot, DOT.width))]} />}
+            <Text
+                aria-hidden
+                numberOfLines={1}
+                allowFontScaling={false}
+                selectable={false}
+                style={[LOOKS[name.kind], placed(name), { textAlign: name.align }]}
+            >
+                {name.text}
+            </Text>
+        </Fragment>
     ))
+}

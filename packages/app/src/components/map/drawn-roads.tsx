@@ -10,13 +10,15 @@ import type { TileUse } from './tiles-in-view'
 const COLOURS: Record<RoadRank, Colour> = {
     motorway: 'mapMotorway',
     trunk: 'mapRoad',
-    main: 'mapRoad',
-    minor: 'mapMinorRoad',
+    primary: 'mapRoad',
+    secondary: 'mapMinorRoad',
+    tertiary: 'mapMinorRoad',
+    street: 'mapMinorRoad',
 }
 const LEAST_FIRST = [...roadRankSchema.options].reverse()
 
-/** Roads have their plain width at zoom 9, half of it at zoom 5 and one and a half at zoom 13. */
-const widthFactorAt = (zoom: number): number => Math.max((zoom - 1) / 8, 0.4)
+/** Roads have their plain width at zoom 9, half of it at zoom 5 and twice it from zoom 13. */
+const widthFactorAt = (zoom: number): number => 2 ** ((Math.min(zoom, 13) - 9) / 4)
 
 interface DrawnRoadsProps extends TileUse {
     camera: Camera

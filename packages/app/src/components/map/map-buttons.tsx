@@ -17,7 +17,7 @@ interface MapButtonProps {
 }
 
 /** It takes a whole thumb, but hides less of the map than that. */
-const MapButton = ({ icon, label, onPress }: MapButtonProps): ReactElement => (
+export const MapButton = ({ icon, label, onPress }: MapButtonProps): ReactElement => (
     <Tappable aria-label={label} alignItems="center" justifyContent="center" onPress={onPress}>
         <Box
             width={sizes.map.button}

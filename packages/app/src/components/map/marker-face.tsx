@@ -9,6 +9,8 @@ import type { Cluster } from './clusters'
 
 const { xs } = theme.spacing
 
+const sizeOf = ({ muted }: Cluster['lead']): 'small' | 'regular' => (muted ? 'small' : 'regular')
+
 /** A cluster of several kinds shows a second disc behind the first, so that its count is not read as all of one. */
 export const MarkerFace = ({ cluster: { lead, other, count, selected } }: { cluster: Cluster }): ReactElement => (
     <Box
@@ -22,10 +24,10 @@ export const MarkerFace = ({ cluster: { lead, other, count, selected } }: { clus
     >
         {other !== undefined && (
             <Box position="absolute" right={0}>
-                <Disc {...SECTION_LOOKS[other.section]} muted={other.muted} />
+                <Disc {...SECTION_LOOKS[other.section]} />
             </Box>
         )}
-        <Disc {...SECTION_LOOKS[lead.section]} muted={lead.muted} size={selected ? 'large' : 'regular'} />
+        <Disc {...SECTION_LOOKS[lead.section]} muted={lead.muted} size={selected ? 'large' : sizeOf(lead)} />
         {count > 1 && (
             <Box
                 position="absolute"

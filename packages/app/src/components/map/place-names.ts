@@ -8,9 +8,12 @@ import type { MapView } from './clusters'
 import type { MapLine, MapScene } from './map-scene'
 import type { TileUse } from './tiles-in-view'
 
-const LETTER_WIDTH_EM = 0.58
+const LETTER_WIDTH_EM = 0.56
+const WIDE_LETTERS = /[mwMW]/g
+// From here on a town is an area, and its name stands on it.
+const DOTS_UNTIL_ZOOM = 10
 const { caption, detailStrong } = theme.textVariants
-const { xs, s, m, l, xl } = theme.spacing
+const { xs, s, m, xl } = theme.spacing
 /** So many levels after it first shows, a town stands out. */
 const CITY_AFTER_LEVELS = 2
 
@@ -19,6 +22,8 @@ export interface PlacedName extends Area {
     text: string
     /** Towards its place, since the width is only an estimate. */
     align: 'left' | 'center' | 'right'
+    /** Where a town lies, if its name stands beside it. */
+    dot?: Xy
 }
 
 interface Surroundings extends Pick<MapScene, 'points' | 'lines'> {
@@ -29,7 +34,8 @@ interface Surroundings extends Pick<MapScene, 'points' | 'lines'> {
 
 const nameAt = (kind: PlacedName['kind'], text: string, { x, y }: Xy): PlacedName => {
     const font = kind === 'point' ? detailStrong : caption
-    const width = Math.min(text.length * font.fontSize * LETTER_WIDTH_EM + s, sizes.map.nameWidth)
+    const letters = text.length + (text.match(WIDE_LETTERS)?.length ?? 0) * 0.7
+    const width = Math.min(letters * font.fontSize * LETTER_WIDTH_EM + s, sizes.map.nameWidth)
     return { kind, text, x, y, width, height: font.lineHeight, align: 'center' }
 }
 
@@ -91,7 +97,7 @@ export const placeNames = ({ points, lines, markers, tiles }: Surroundings, view
     const areasOf = (some: readonly MapLine[]): Area[] => some.flatMap(({ positions }) => areasAlong(positions, view))
     const isWay = ({ kind }: MapLine): boolean => kind === 'route' || kind === 'other'
     const stretches = areasOf(lines.filter((line) => !isWay(line)))
-    const allLines = [...areasOf(lines.filter(isWay)), ...stretches]
+    const ways = areasOf(lines.filter(isWay))
     const aboveCredit = { ...frame, top: frame.top + s, bottom: frame.bottom + caption.lineHeight + s }
 
     const names: PlacedName[] = []
@@ -100,27 +106,34 @@ export const placeNames = ({ points, lines, markers, tiles }: Surroundings, view
         name.x < frame.width - name.width / 2 &&
         isInView(name, aboveCredit) &&
         ![...covers, ...names].some((cover) => overlap(name, cover))
-    // A sign belongs on its road, so it may stand on the route, though not on a report.
+    const isOffLines = (name: PlacedName): boolean => {
+        // A sign may stand on the way that it names, though not on a report.
+        const namesAWay = name.kind === 'sign' && ways.some((part) => overlap(squareAt(name, xs), part))
+        return ![stretches, namesAWay ? [] : ways].some((parts) => parts.some((part) => overlap(name, part)))
+    }
     const isFree = (name: PlacedName): boolean =>
         isReadable(name) &&
         !names.some((other) => overlap(name, other, name.kind === 'sign' && other.kind === 'sign' ? xl : m)) &&
-        !(name.kind === 'sign' ? stretches : allLines).some((part) => overlap(name, part))
+        isOffLines(name)
 
     const stops = dots.slice(1, -1)
     for (const dot of [...dots.filter((end) => !stops.includes(end)), ...stops]) {
         if (dot.text === '' || !isInView(dot, frame)) continue
         const isStop = stops.includes(dot)
+        const [near = [], ...far] = [m, sizes.disc.regular, sizes.touch].map((gap) => movedAside(dot, gap))
         // Far from its dot, a stop's name would be taken for its neighbour's.
-        const choices = (isStop ? [m, sizes.disc.small] : [m, sizes.disc.regular, sizes.touch]).flatMap((gap) =>
-            movedAside(dot, gap)
-        )
-        const name = choices.find(isFree) ?? choices.find(isReadable) ?? (isStop ? undefined : choices[0])
+        const lastResort = isStop ? undefined : (far.flat().find(isReadable) ?? near[0])
+        const name = near.find(isFree) ?? near.find(isReadable) ?? lastResort
         if (name !== undefined) names.push(name)
     }
     for (const label of labelsInView(tiles, view)) {
         const isRepeat = names.some((name) => name.text === label.text && overlap(name, label, sizes.map.nameWidth))
-        const choices = label.kind === 'sign' ? [label] : [label, ...movedAside(label, xs), ...movedAside(label, l)]
-        const name = isRepeat ? undefined : choices.find(isFree)
+        const hasDot = label.kind !== 'sign' && camera.zoom < DOTS_UNTIL_ZOOM
+        const isDotHidden = hasDot && covers.some((cover) => overlap(squareAt(label, xs), cover))
+        const choices = hasDot
+            ? movedAside({ ...label, dot: { x: label.x, y: label.y } }, xs + sizes.ring)
+            : [label, ...(label.kind === 'sign' ? [] : [xs, xl].flatMap((gap) => movedAside(label, gap)))]
+        const name = isRepeat || isDotHidden ? undefined : choices.find(isFree)
         if (name !== undefined) names.push(name)
     }
     return names

@@ -11,11 +11,11 @@ import {
 } from '@motorway-traffic/shared'
 import { PbfReader } from 'pbf'
 
-import { addToGroup } from '../../../common/collections.ts'
+import { groupBy } from '../../../common/collections.ts'
 import type { Engine } from '../routing/engine.ts'
 
 // Valhalla's road classes, from motorway to residential, and its uses for a road, a ramp and a turning lane.
-const RANKS: RoadRank[] = ['motorway', 'trunk', 'main', 'minor', 'minor', 'minor', 'minor']
+const RANKS: RoadRank[] = ['motorway', 'trunk', 'primary', 'secondary', 'tertiary', 'street', 'street']
 const USE = { road: 0, ramp: 1, turnChannel: 2 }
 const RAMPS_FROM_LEVEL = 10
 const POINTS_A_CALL = 20
@@ -26,36 +26,32 @@ export type DrawingEngine = Pick<Engine, 'tile' | 'locate'>
 const rankOf = (roadClass: number, use: number, level: number): RoadRank | undefined => {
     if (use === USE.road) return RANKS[roadClass]
     const isRamp = use === USE.ramp || use === USE.turnChannel
-    return isRamp && level >= RAMPS_FROM_LEVEL ? RANKS[Math.max(roadClass, RANKS.indexOf('main'))] : undefined
+    return isRamp && level >= RAMPS_FROM_LEVEL ? RANKS[Math.max(roadClass, RANKS.indexOf('primary'))] : undefined
 }
 
-/** The pieces of road between junctions in one tile, in the coordinates of `grid`. */
+/** Gives one tile's pieces of road between junctions, in the coordinates of `grid`. */
 export const readRoads = async (
     engine: DrawingEngine,
     tile: TileAddress,
     grid: TileGrid
-): Promise<Map<RoadRank, Xy[][]>> => {
+): Promise<(rank: RoadRank) => Xy[][]> => {
     const bytes = await engine.tile({
         tile,
         tile_options: { exclude_layers: ['nodes', 'shortcuts', 'access_restrictions', 'turn_restrictions'] },
         filters: { action: 'include', attributes: ['edge.use'] },
     })
     const { edges } = new VectorTile(new PbfReader(bytes)).layers
-    const roads = new Map<RoadRank, Xy[][]>()
-    for (let index = 0; edges !== undefined && index < edges.length; index += 1) {
-        const edge = edges.feature(index)
-        const rank = rankOf(Number(edge.properties.road_class), Number(edge.properties.use), tile.z)
-        if (rank === undefined) continue
-        const source = { ...tile, size: edges.extent }
-        for (const piece of edge.loadGeometry()) {
-            addToGroup(
-                roads,
-                rank,
-                piece.map((vertex) => worldToTile(grid, tileToWorld(source, vertex)))
-            )
-        }
-    }
-    return roads
+    const features = edges === undefined ? [] : Array.from({ length: edges.length }, (_, index) => edges.feature(index))
+    const byRank = groupBy(features, ({ properties }) =>
+        rankOf(Number(properties.road_class), Number(properties.use), tile.z)
+    )
+    return (rank) =>
+        (byRank.get(rank) ?? []).flatMap((edge) => {
+            const source = { ...tile, size: edge.extent }
+            return edge
+                .loadGeometry()
+                .map((piece) => piece.map((vertex) => worldToTile(grid, tileToWorld(source, vertex))))
+        })
 }
 
 interface Located {
