@@ -20,7 +20,7 @@ export const sizes = {
     outlook: { row: 28, bar: 20, label: 60, mark: 3, swatch: 16 },
     narrowScreen: 360,
     selectionBar: 4,
-    strip: { axis: 16, line: 4, low: 8, mid: 14, high: 22, leastWidth: 4, reach: 6 },
+    strip: { axis: 13, line: 4, low: 8, mid: 14, high: 22, leastWidth: 4, reach: 6 },
     figuresColumn: 150,
     lane: { width: 44, height: 72, barrier: 6 },
     sheet: { lip: 20, grip: 36, low: 96, footer: 65 },

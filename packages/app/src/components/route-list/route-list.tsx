@@ -19,6 +19,10 @@ import type { RouteListModel } from './use-route-list'
 // About one row, a quarter of the default: each one drawn ahead delays the first view.
 const ROOM_AHEAD = 64
 
+// A cell, because FlashList fills the whole view with rows below a header of its own, most of them out of sight.
+const HEADER = { type: 'header', key: 'header' } as const
+type Cell = ListRow | typeof HEADER
+
 interface RouteListProps {
     list: RouteListModel
     /** Stands above the strip and the chips. */
@@ -43,9 +47,10 @@ export const RouteList = ({
     const { toggleFold, showOnMap, showInList } = list
     const openDetail = useOpenDetail(answer)
 
-    const scroller = useRef<FlashListRef<ListRow>>(null)
+    const cells = [HEADER, ...rows]
+    const scroller = useRef<FlashListRef<Cell>>(null)
     const scrollTo = useEffectEvent((key: string) => {
-        const index = rows.findIndex((row) => row.key === key)
+        const index = cells.findIndex((row) => row.key === key)
         if (index >= 0) void scroller.current?.scrollToIndex({ index })
     })
     // Again once what is nearby has come, since only then is the list long enough.
@@ -59,8 +64,21 @@ export const RouteList = ({
         onShowOnMap()
         showOnMap(finding)
     }
-    const renderRow = ({ item: row }: { item: ListRow }): ReactElement => {
+    const renderRow = ({ item: row }: { item: Cell }): ReactElement => {
         switch (row.type) {
+            case 'header':
+                return (
+                    <>
+                        {header}
+                        {answer !== undefined && (
+                            <>
+                                <RouteStrip findings={findings} route={answer.route} onChoose={showInList} />
+                                <SectionChips answer={answer} met={met} />
+                            </>
+                        )}
+                        {isLoading && <PlaceholderRows />}
+                    </>
+                )
             case 'finding':
                 return (
                     <FindingRow
@@ -96,22 +114,10 @@ export const RouteList = ({
             ref={scroller}
             testID="result-list"
             drawDistance={ROOM_AHEAD}
-            data={rows}
+            data={cells}
             keyExtractor={({ key }) => key}
             getItemType={({ type }) => type}
             renderItem={renderRow}
-            ListHeaderComponent={
-                <>
-                    {header}
-                    {answer !== undefined && (
-                        <>
-                            <RouteStrip findings={findings} distanceM={answer.route.distanceM} onChoose={showInList} />
-                            <SectionChips answer={answer} met={met} />
-                        </>
-                    )}
-                </>
-            }
-            ListEmptyComponent={isLoading ? <PlaceholderRows /> : null}
             busy={refreshing}
             refresh={refresh}
         />

@@ -1,14 +1,16 @@
+import type { RouteResult } from '@motorway-traffic/shared'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { type GestureResponderEvent, useWindowDimensions, View, type ViewStyle } from 'react-native'
 
-import { type Colour, FAINT_OPACITY, maxTextGrowth, sizes, theme } from '../../theme'
+import { type Colour, FAINT_OPACITY, sizes, theme } from '../../theme'
+import { RoadSign } from '../roads/road-sign'
 import { SECTION_LOOKS } from '../roads/section-looks'
 import { Disc } from '../ui/disc'
-import { Box, Text } from '../ui/primitives'
+import { Box } from '../ui/primitives'
 import { Tappable } from '../ui/tappable'
 
-import { describeFinding, kilometreText } from './finding-text'
+import { describeFinding } from './finding-text'
 import type { Finding } from './findings'
 import { markAt, type MarkLook, marksBetween, stripMarks } from './strip-marks'
 
@@ -35,12 +37,12 @@ const BARS: Record<MarkLook, ViewStyle> = {
 
 interface RouteStripProps {
     findings: readonly Finding[]
-    distanceM: number
+    route: Pick<RouteResult, 'distanceM' | 'roads'>
     onChoose: (key: string) => void
 }
 
-/** The route from start to destination. It is cut into targets of a thumb's size, each named after its worst. */
-export const RouteStrip = ({ findings, distanceM, onChoose }: RouteStripProps): ReactElement => {
+/** The route from start to destination, over its motorways. It is cut into targets of a thumb's size, each named after its worst. */
+export const RouteStrip = ({ findings, route: { distanceM, roads }, onChoose }: RouteStripProps): ReactElement => {
     const { t } = useTranslation('routeList')
     const width = useWindowDimensions().width - 2 * GUTTER
     const marks = stripMarks(findings, distanceM, width, leastWidth)
@@ -65,6 +67,7 @@ export const RouteStrip = ({ findings, distanceM, onChoose }: RouteStripProps): 
                 aria-label={label}
                 onPress={choose}
                 position="absolute"
+                top={0}
                 left={left}
                 width={targetWidth}
                 borderRadius="input"
@@ -77,9 +80,9 @@ export const RouteStrip = ({ findings, distanceM, onChoose }: RouteStripProps): 
         <Box
             role="group"
             aria-label={t('strip')}
-            height={sizes.touch}
+            minHeight={sizes.touch}
             marginHorizontal="l"
-            justifyContent="flex-end"
+
             testID="route-strip"
         >
             <View style={[bar(line, 'routeLine'), { width }]} />
@@ -98,11 +101,9 @@ export const RouteStrip = ({ findings, distanceM, onChoose }: RouteStripProps): 
                         <Disc {...SECTION_LOOKS.closures} size="small" />
                     </Box>
                 ))}
-            <Box flexDirection="row" justifyContent="space-between" paddingBottom="xs" aria-hidden>
-                {[0, distanceM].map((alongM, index) => (
-                    <Text key={index} variant="caption" maxFontSizeMultiplier={maxTextGrowth.underGlyph}>
-                        {kilometreText(alongM)}
-                    </Text>
+            <Box flexDirection="row" flexWrap="wrap" gap="xs" paddingBottom="s" style={{ paddingTop: 2 * axis }}>
+                {roads.map((roadId, index) => (
+                    <RoadSign key={index} roadId={roadId} small />
                 ))}
             </Box>
             {Array.from({ length: targetCount }, (_, index) => target(index))}
