@@ -41,7 +41,7 @@ export const startBackend = async (settings: BackendSettings): Promise<RunningBa
             routeCheckRoutes({ router, feed, places, clock }),
             mapRoutes({ drawing: openDrawing({ router, places, tilesFile: map.tilesFile }), source, clock }),
             placesRoutes({ places, source, clock }),
-            roadsRoutes({ feed, router, clock }),
+            roadsRoutes({ feed, router, places, clock }),
             feedbackRoutes({ store, source, clock }),
             ...(standIn === null ? [] : [standInRoutes({ standIn, clock })]),
         ])

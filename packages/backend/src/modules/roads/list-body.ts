@@ -1,6 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises'
 
-import { type FeedEntry, hasEnded, isReportEntry, reportAsOf } from '@motorway-traffic/shared'
+import type { FeedEntry } from '@motorway-traffic/shared'
 
 import type { Caller } from '../../common/caller.ts'
 
@@ -10,18 +10,15 @@ const ITEMS_PER_TURN = 1000
 export const listBody = async (
     fields: object,
     entries: readonly FeedEntry[],
-    nowMs: number,
+    toItem: (entry: FeedEntry) => object,
     caller: Caller
 ): Promise<Buffer<ArrayBuffer>> => {
-    const unended = entries.filter((entry) => !isReportEntry(entry) || !hasEnded(entry.item, nowMs))
     const pieces = [Buffer.from(`${JSON.stringify(fields).slice(0, -1)},"items":[`)]
-    for (let first = 0; first < unended.length; first += ITEMS_PER_TURN) {
+    for (let first = 0; first < entries.length; first += ITEMS_PER_TURN) {
         if (first > 0) await nextTurn()
         caller.signal.throwIfAborted()
         const startedAt = performance.now()
-        const items = unended
-            .slice(first, first + ITEMS_PER_TURN)
-            .map((entry) => (isReportEntry(entry) ? reportAsOf(entry.item, nowMs) : entry.item))
+        const items = entries.slice(first, first + ITEMS_PER_TURN).map(toItem)
         pieces.push(Buffer.from((first > 0 ? ',' : '') + JSON.stringify(items).slice(1, -1)))
         caller.charge(performance.now() - startedAt)
     }

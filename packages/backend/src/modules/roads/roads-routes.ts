@@ -1,8 +1,12 @@
 import { createRoute } from '@hono/zod-openapi'
 import {
     chargingAnswerSchema,
+    type FeedEntry,
+    hasEnded,
+    isReportEntry,
     parkingAnswerSchema,
     REPORT_SECTIONS,
+    reportAsOf,
     reportsAnswerSchema,
     roadQuerySchema,
     type RoadsAnswer,
@@ -15,12 +19,21 @@ import { answerStamp } from '../../common/answer-stamp.ts'
 import { answers, type Api, createApi } from '../../common/api.ts'
 import type { Clock } from '../../common/clock.ts'
 import { ApiFailure } from '../../common/errors.ts'
+import { nameByTown } from '../../sources/map/places/name-by-town.ts'
+import type { PlaceIndex } from '../../sources/map/places/place-index.ts'
 import type { Router } from '../../sources/map/routing/router.ts'
 import type { Feed } from '../../sources/operator/feed.ts'
 
 import { listBody } from './list-body.ts'
 import { lookUpRoad } from './look-up-road.ts'
 import { createMisfiledFilter } from './misfiled-entries.ts'
+
+interface RoadsParts {
+    feed: Feed
+    router: Router
+    places: PlaceIndex
+    clock: Clock
+}
 
 const LISTS: { path: string; summary: string; covers: readonly Section[]; answer: z.ZodType }[] = [
     {
@@ -33,8 +46,12 @@ const LISTS: { path: string; summary: string; covers: readonly Section[]; answer
     { path: '/charging', summary: "A motorway's chargers", covers: ['charging'], answer: chargingAnswerSchema },
 ]
 
-export const roadsRoutes = ({ feed, router, clock }: { feed: Feed; router: Router; clock: Clock }): Api => {
+const itemAsOf = (entry: FeedEntry, nowMs: number): FeedEntry['item'] =>
+    isReportEntry(entry) ? reportAsOf(entry.item, nowMs) : entry.item
+
+export const roadsRoutes = ({ feed, router, places, clock }: RoadsParts): Api => {
     const withoutMisfiled = createMisfiledFilter(router)
+    const named = nameByTown(places)
     const api = createApi().openapi(
         createRoute({
             method: 'get',
@@ -57,7 +74,9 @@ export const roadsRoutes = ({ feed, router, clock }: { feed: Feed; router: Route
                 const caller = context.get('caller')
                 const onTheRoad = await withoutMisfiled(entries, caller)
                 const nowMs = clock()
-                const body = await listBody({ ...answerStamp(feed.source, nowMs), sections }, onTheRoad, nowMs, caller)
+                const unended = onTheRoad.filter((entry) => !isReportEntry(entry) || !hasEnded(entry.item, nowMs))
+                const toItem = (entry: FeedEntry): object => itemAsOf(named(entry), nowMs)
+                const body = await listBody({ ...answerStamp(feed.source, nowMs), sections }, unended, toItem, caller)
                 return context.body(body, 200, { 'Content-Type': 'application/json' })
             }
         )
