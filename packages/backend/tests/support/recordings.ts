@@ -1,4 +1,4 @@
-import { readFileSync } from 'node:fs'
+import { existsSync, readdirSync, readFileSync } from 'node:fs'
 
 import { realData } from './real-data.ts'
 
@@ -19,6 +19,16 @@ export const onRecording = (name: keyof typeof RECORDED_AT) => ({
     feed: realData('operator', name),
     now: RECORDED_AT[name],
 })
+
+/** The same for each recording that states its own time, as one made after docs/feed.md does. */
+export const ownRecordings = () =>
+    readdirSync(realData('operator'))
+        .filter((name) => existsSync(realData('operator', name, 'now.txt')))
+        .map((name) => ({
+            map: realData('map/germany.osm.pbf'),
+            feed: realData('operator', name),
+            now: readFileSync(realData('operator', name, 'now.txt'), 'utf8').trim(),
+        }))
 
 export const readCases = (name: string) => JSON.parse(readFileSync(realData('cases', `${name}.json`), 'utf8'))
 
