@@ -88,6 +88,17 @@ describe('what it names', () => {
         expect(worst).toMatchObject({ id: '50-55', roadId: 'A96', passAt: inMinutes(50), endAt: inMinutes(90) })
     })
 
+    test('when the place opens, with the phases that follow without a break', () => {
+        const phases = [during([0, 90]), during([90, 200], [300, 400])].map((times) =>
+            onRoute(5, 6, { ...CLOSURE, ...times })
+        )
+        const elsewhere = onRoute(50, 51, { ...CLOSURE, ...during([200, 900]) })
+        expect(judge([...phases, elsewhere]).verdict).toMatchObject({
+            worst: { endAt: inMinutes(90) },
+            closedUntil: inMinutes(200),
+        })
+    })
+
     test('the conflict in shifted traffic, and no closure', () => {
         expect(judge([shifted]).verdict).toMatchObject({ worst: null, conflict: { id: '8-9', closes: false } })
     })

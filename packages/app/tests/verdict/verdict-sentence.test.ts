@@ -59,6 +59,7 @@ test.each([
         [onRoute(1, 2, lanePlan('#x^^|s')), onRoute(5, 6, oneLane)],
     ],
     ['Roadworks at 60 km/h at Birkenau', [onRoute(1, 2, { ...lanePlan('#^^|x'), speedLimitKmh: 60 })]],
+    ['Roadworks with narrow lanes at Birkenau', [onRoute(1, 2, { ...lanePlan('#^^|x'), maxWidthM: 5.5 })]],
     ['Roadworks, but all lanes open', [onRoute(1, 2, lanePlan('#^^|x'))]],
     ['Closures and roadworks could not be checked', [], { sections: { closures: FAILED, roadworks: FAILED } }],
     [

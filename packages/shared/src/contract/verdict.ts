@@ -42,6 +42,9 @@ export const verdictSchema = z.object({
     arriveAt: instantSchema.describe('The departure plus durationS, delayS and breakS.'),
     counts: z.record(reportSectionSchema, z.int()).describe('The reports that affect the trip.'),
     worst: mentionSchema.nullable().describe('What shuts the way, or else the worst warning.'),
+    closedUntil: instantSchema
+        .nullable()
+        .describe('When the place that `worst` shuts opens, following phases counted.'),
     worstWorks: mentionSchema.nullable().describe('The roadworks that do most. Null if none costs anything.'),
     closeCall: mentionSchema.nullable().describe('The closure that is missed most narrowly.'),
     conflict: mentionSchema.nullable().describe('A long closure whose own lane plan shows running lanes.'),

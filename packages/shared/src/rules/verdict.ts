@@ -10,7 +10,7 @@ import { DAY_MS, HOUR_MS, SECOND_MS } from './durations.ts'
 import { isOutdated, isUnchecked } from './freshness.ts'
 import { costsNothing, groupItems, severityOf } from './item-groups.ts'
 import { endMsOf, periodInForce, startMsOf } from './report-times.ts'
-import { holdsUpTraffic } from './report-types.ts'
+import { holdsUpTraffic, isPassing } from './report-types.ts'
 import { nearPassing } from './timed-reports.ts'
 import type { TripContext } from './trip-context.ts'
 import { lanesOf } from './works-effect.ts'
@@ -51,6 +51,22 @@ const highest = <Value>(values: readonly Value[], score: (value: Value) => numbe
 // A way that may still be shut after an incident has no margin at all.
 const marginOf = (mention: Mention): number =>
     Math.max(0, startMsOf(mention) - Date.parse(mention.passAt), Date.parse(mention.passAt) - endMsOf(mention))
+
+/** The next phase of a closure is a report of its own. */
+const openAgainAt = (closure: RouteReport, reports: readonly RouteReport[]): string | null => {
+    const here = reports.filter(
+        (other) =>
+            other.closes && other.alongM <= closure.untilM && other.untilM >= closure.alongM && !isPassing(other.item)
+    )
+    let period = periodInForce(closure.item, Date.parse(closure.passAt), Infinity)
+    while (period !== undefined && period.endAt !== null) {
+        const endMs = endMsOf(period)
+        const next = here.map(({ item }) => periodInForce(item, endMs)).find((found) => found !== undefined)
+        if (next === undefined) return period.endAt
+        period = next
+    }
+    return null
+}
 
 type Coverage = Pick<Verdict, 'unchecked' | 'outdated' | 'uncoveredRoads' | 'noMotorway'>
 
@@ -96,6 +112,7 @@ export const verdictOn = (items: readonly RouteItem[], delayS: number, trip: Tri
             roadworks: metIn('roadworks').length,
         },
         worst: mention(closure ?? warning),
+        closedUntil: closure === undefined ? null : openAgainAt(closure, reports),
         worstWorks: works === undefined || costsNothing(works) ? null : mention(works),
         closeCall: highest(closeCalls, (call) => -marginOf(call)) ?? null,
         conflict: mention(met.find(({ item }) => item.isTrafficShifted)),

@@ -34,8 +34,10 @@ export const hasLowLimit = ({ speedLimitKmh }: Pick<Report, 'speedLimitKmh'>): b
     speedLimitKmh !== null && speedLimitKmh <= LOW_LIMIT_KMH
 
 /** The stated width is that of all open lanes together. */
-export const hasNarrowLanes = (report: Report): boolean =>
-    report.maxWidthM !== null && report.maxWidthM < NARROW_LANE_M * (lanesOf(report)?.open ?? 1)
+export const isNarrow = (maxWidthM: number | null, lanes: LaneCount | null): boolean =>
+    maxWidthM !== null && maxWidthM < NARROW_LANE_M * (lanes?.open ?? 1)
+
+export const hasNarrowLanes = (report: Report): boolean => isNarrow(report.maxWidthM, lanesOf(report))
 
 /** Short-term works that are filed over a long stretch are somewhere on it, not all along it. */
 export const movesAlong = ({ subtype, lengthM }: Report): boolean =>

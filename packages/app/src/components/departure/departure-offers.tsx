@@ -3,7 +3,7 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { formatClock, isSameDay } from '../../lib/format'
-import { Box, Text } from '../ui/primitives'
+import { Text } from '../ui/primitives'
 import { Tappable } from '../ui/tappable'
 import { shortMoment, weekdayAndClock } from '../verdict/short-moment'
 
@@ -14,10 +14,10 @@ export const DepartureOffers = ({
     answer,
     nowMs,
     onChange,
-}: DepartureProps & { answer: RouteCheckAnswer }): ReactElement | null => {
+}: DepartureProps & { answer: RouteCheckAnswer }): ReactElement[] => {
     const { t } = useTranslation('departure')
     const { level, closeCall } = answer.verdict
-    if (level !== 'closed' && closeCall?.closes !== true) return null
+    if (level !== 'closed' && closeCall?.closes !== true) return []
 
     const departMs = Date.parse(answer.departAt)
     const { beforeMs, afterMs } = nearestDepartures(outlookOf(answer, nowMs), departMs)
@@ -29,7 +29,7 @@ export const DepartureOffers = ({
         ['leaveBefore', beforeMs],
         ['leaveAfter', afterMs],
     ] as const
-    const buttons = offers.flatMap(([words, atMs]) =>
+    return offers.flatMap(([words, atMs]) =>
         atMs === undefined ? (
             []
         ) : (
@@ -38,7 +38,7 @@ export const DepartureOffers = ({
                 flexGrow={1}
                 flexBasis={0}
                 justifyContent="center"
-                paddingHorizontal="s"
+                paddingHorizontal="xs"
                 borderRadius="input"
                 backgroundColor="recessed"
                 onPress={() => onChange(toDepartAt(atMs, nowMs))}
@@ -48,10 +48,5 @@ export const DepartureOffers = ({
                 </Text>
             </Tappable>
         )
-    )
-    return buttons.length === 0 ? null : (
-        <Box flexDirection="row" gap="s">
-            {buttons}
-        </Box>
     )
 }

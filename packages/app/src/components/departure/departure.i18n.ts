@@ -44,10 +44,10 @@ export const departureStrings = bilingual(
         change: 'Abfahrt ändern',
         now: 'Jetzt losfahren',
         leave: 'Abfahrt {{time}}',
-        arrive: 'Ankunft gegen {{time}}',
+        arrive: 'Ankunft ca. {{time}}',
         tooLate: 'Auch bei Abfahrt jetzt: Ankunft erst gegen {{time}}',
-        leaveBefore: 'Vor {{time}} losfahren',
-        leaveAfter: 'Ab {{time}} losfahren',
+        leaveBefore: 'Abfahrt vor {{time}}',
+        leaveAfter: 'Abfahrt ab {{time}}',
         modes: 'Abfahrt oder Ankunft',
         mode: {
             leave: 'Abfahrt um',
@@ -64,7 +64,7 @@ export const departureStrings = bilingual(
         today: 'Heute',
         done: 'Fertig',
         thisWeek: 'Abfahrten in den nächsten sieben Tagen',
-        lessCertain: 'Unsicherer: Es kann noch mehr dazukommen',
+        lessCertain: 'Weniger sicher: Es kann mehr dazukommen',
         unchecked: 'Meldungen fehlen oder sind veraltet, es kann also mehr sein.',
         state: {
             open: 'Frei',

@@ -7,6 +7,8 @@ export interface Statement {
     title: string
     detail: string
     sentence: string
+    /** It does not change this answer, so it shows only among the details. */
+    isAside?: boolean
     /** The report that it is about. */
     about?: Pick<Mention, 'id' | 'alongM'>
 }

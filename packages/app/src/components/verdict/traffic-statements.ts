@@ -1,4 +1,4 @@
-import { hasLowLimit, type Mention, type Verdict } from '@motorway-traffic/shared'
+import { hasLowLimit, isNarrow, type Mention, type Verdict } from '@motorway-traffic/shared'
 import { t } from 'i18next'
 
 import { formatDuration, formatNumber } from '../../lib/format'
@@ -30,9 +30,10 @@ const effectOf = (works: Mention): string => {
     const { lanes, speedLimitKmh, rampKind } = works
     if (rampKind !== null) return t('verdict:worksOnRamp')
     if (lanes !== null && lanes.open < lanes.usual) return t('verdict:lanesLeft', lanes)
-    return speedLimitKmh !== null && hasLowLimit(works)
-        ? t('verdict:worksAtSpeed', { speed: formatNumber(speedLimitKmh) })
-        : t('verdict:works')
+    if (speedLimitKmh !== null && hasLowLimit(works))
+        return t('verdict:worksAtSpeed', { speed: formatNumber(speedLimitKmh) })
+    if (isNarrow(works.maxWidthM, lanes)) return t('verdict:narrowWorks')
+    return t(lanes === null ? 'verdict:works' : 'verdict:quietWorks')
 }
 
 export const worksStatement = ({ worstWorks: works, counts }: Verdict): Statement | null => {

@@ -49,10 +49,5 @@ export const tripStatements = (
         ...(exceedsDailyDriving(answer) ? [statement(t('verdict:longDay'), t('verdict:longDayDetail'))] : []),
     ]
     if (verdict.level === 'closed' || verdict.closeCall !== null) return [first, ...more]
-    return [
-        first,
-        ...more,
-        ...(more.length === 0 ? closingSoonOf(answer, departMs) : []),
-        ...firstBreakOf(answer, departMs),
-    ]
+    return [first, ...more, ...closingSoonOf(answer, departMs), ...firstBreakOf(answer, departMs)]
 }

@@ -13,6 +13,9 @@ import { tripStatements } from './trip-statements'
 import { VerdictDetails } from './verdict-details'
 import { verdictLook } from './verdict-look'
 
+// More would take a second line on most phones.
+const LONGEST_HEADING = 28
+
 interface VerdictLineProps {
     answer: RouteCheckAnswer
     /** The closures that this way goes round. */
@@ -25,7 +28,8 @@ export const VerdictLine = ({ answer, avoids = [], onOpen }: VerdictLineProps): 
     const { t } = useTranslation('verdict')
     const [detailed, setDetailed] = useState(false)
     const statements = tripStatements(answer, avoids)
-    const [{ title, detail, about }, ...others] = statements
+    const [{ title, detail, about }, ...rest] = statements
+    const others = rest.filter(({ isAside }) => isAside !== true)
     const named = answer.items.find(({ item, alongM }) => item.id === about?.id && alongM === about.alongM)
     return (
         <Box flexDirection="row" alignItems="flex-start">
@@ -38,7 +42,7 @@ export const VerdictLine = ({ answer, avoids = [], onOpen }: VerdictLineProps): 
                 >
                     <Disc {...verdictLook(answer.verdict)} />
                     <Box flex={1}>
-                        <Text variant="heading">{title}</Text>
+                        <Text variant={title.length > LONGEST_HEADING ? 'strong' : 'heading'}>{title}</Text>
                         {detail !== '' && <Text variant="detail">{detail}</Text>}
                         {others.length > 0 && (
                             <Text variant="detail" color="text">

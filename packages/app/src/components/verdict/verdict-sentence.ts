@@ -1,6 +1,8 @@
 import { roadDisplayName, type Verdict } from '@motorway-traffic/shared'
 import { t } from 'i18next'
 
+import { unbroken } from '../../lib/format'
+
 import { closeCallStatement, closedStatement, limitStatement } from './closure-statements'
 import { shortMoment } from './short-moment'
 import { type Statement, statement } from './statement'
@@ -18,13 +20,12 @@ const gapOf = ({ noMotorway, uncoveredRoads, unchecked, outdated }: Verdict): St
     return statement(t(outdated.length === unchecked.length ? 'verdict:outdated' : 'verdict:unchecked', { sections }))
 }
 
-const uncoveredOf = ({ uncoveredRoads }: Verdict): Statement | null =>
-    uncoveredRoads.length === 0
-        ? null
-        : statement(
-              t('verdict:uncovered', { roads: uncoveredRoads.map(roadDisplayName).join(', ') }),
-              t('verdict:uncoveredDetail')
-          )
+const uncoveredOf = ({ uncoveredRoads, level, closeCall }: Verdict): Statement | null => {
+    if (uncoveredRoads.length === 0) return null
+    const roads = uncoveredRoads.map(roadDisplayName).map(unbroken).join(', ')
+    const isAside = level === 'closed' || closeCall !== null
+    return { ...statement(t('verdict:uncovered', { roads }), t('verdict:uncoveredDetail')), isAside }
+}
 
 const banOf = ({ drivingBan: ban }: Verdict, referenceMs: number): Statement | null => {
     if (ban === null) return null
@@ -41,7 +42,8 @@ const clearOf = ({ jamsUnknown, counts }: Verdict): Statement => {
 /** The worst thing first. A time names its day unless that is the day of `referenceMs`. */
 export const verdictStatements = (verdict: Verdict, referenceMs: number): [Statement, ...Statement[]] => {
     const { worst, closeCall, vehicleLimits, noMotorway, level } = verdict
-    const closure = worst?.closes === true ? closedStatement(worst, referenceMs) : null
+    const closure =
+        worst?.closes === true ? closedStatement({ ...worst, endAt: verdict.closedUntil }, referenceMs) : null
     const trouble = [
         closeCall && closeCallStatement(closeCall, referenceMs),
         banOf(verdict, referenceMs),
