@@ -1,6 +1,7 @@
 import type { Answer } from '@motorway-traffic/shared'
 import { useIsFocused } from '@react-navigation/native'
 import { useEffect, useEffectEvent } from 'react'
+import { useShallow } from 'zustand/react/shallow'
 
 import type { CachedCall } from '../api/cached-call'
 import type { RequestFailure } from '../api/request-failure'
@@ -27,19 +28,24 @@ export interface Resource<Result> {
  */
 export const useResource = <Result extends Answer>(call: CachedCall<Result>, enabled = true): Resource<Result> => {
     const { key } = call
-    const state = useAnswers(({ byKey }) => byKey[key]) as AnswerState<Result> | undefined
+    const state = useAnswers(
+        useShallow(({ byKey }) => {
+            const { data, failure, asking } = ((enabled ? byKey[key] : undefined) ?? {}) as AnswerState<Result>
+            return { data, failure, refreshing: asking !== undefined }
+        })
+    )
     const source = useBackendClock((clock) => clock.source)
     const { offline, inBackground } = useConnection()
     const nowMs = useNow()
     const inView = useIsFocused() && enabled && !inBackground
 
-    const data = enabled && state?.data !== undefined && isFromSource(state.data, source) ? state.data : undefined
-    const failure = enabled ? state?.failure : undefined
+    const data = state.data !== undefined && isFromSource(state.data, source) ? state.data : undefined
+    const { failure, refreshing } = state
     const due = data !== undefined && isDue(call, data, nowMs)
-    const fromOtherSource = state?.data !== undefined && data === undefined
+    const fromOtherSource = state.data !== undefined && data === undefined
 
     const open = useEffectEvent(() => void openAnswer(call))
-    useEffect(() => watchAnswer(key), [key])
+    useEffect(() => (enabled ? watchAnswer(key) : undefined), [key, enabled])
     useEffect(() => {
         if (inView) open()
     }, [key, inView, offline])
@@ -53,7 +59,7 @@ export const useResource = <Result extends Answer>(call: CachedCall<Result>, ena
     return {
         data,
         failure,
-        refreshing: state?.asking !== undefined,
+        refreshing,
         isOld: data !== undefined && (offline || failure !== undefined || isOlderThan(call.freshMs, data, nowMs)),
         refresh: () => void refreshAnswer(call),
     }

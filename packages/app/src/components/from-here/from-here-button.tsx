@@ -1,3 +1,4 @@
+import Hourglass from 'lucide-react-native/icons/hourglass'
 import LocateFixed from 'lucide-react-native/icons/locate-fixed'
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -6,10 +7,9 @@ import { type LocatedAnswer, routeCheckCall } from '../../api/route-check'
 import { type LocationProblem, precisePosition } from '../../lib/location'
 import { type Trip, tripOn } from '../../lib/trip'
 import { startFrom } from '../../stores/answers'
-import { floatingShadow } from '../../theme'
+import { MapButton } from '../map/map-buttons'
 import { Button } from '../ui/button'
 import { Dialog } from '../ui/dialog'
-import { IconButton } from '../ui/icon-button'
 import { Text } from '../ui/primitives'
 
 import { restOfWay } from './rest-of-way'
@@ -36,15 +36,7 @@ export const FromHereButton = ({ trip, answer, onRest }: FromHereButtonProps): R
     const close = (): void => setProblem(undefined)
     return (
         <>
-            <IconButton
-                icon={LocateFixed}
-                label={t('fromHere.check')}
-                busy={busy}
-                onPress={() => void check()}
-                backgroundColor="page"
-                borderRadius="card"
-                style={floatingShadow}
-            />
+            <MapButton icon={busy ? Hourglass : LocateFixed} label={t('fromHere.check')} onPress={() => void check()} />
             {problem !== undefined && (
                 <Dialog title={t('fromHere.check')} onClose={close}>
                     <Text>{t(`fromHere.${problem}`)}</Text>

@@ -79,7 +79,7 @@ export const TripSummary = (props: TripSummaryProps): ReactElement => {
                 </Box>
             )}
             <UsualTripChoice trip={trip} savedRouteId={savedRouteId} onChoose={onChange} />
-            <Box flexDirection="row" flexWrap="wrap" alignItems="center" gap="s">
+            <Box flexDirection="row" alignItems="center" gap="s">
                 {answer !== undefined && <WaysButton answer={answer} ways={ways} onChoose={chooseWay} />}
                 <DepartureButton departAt={trip.departAt} answer={answer} {...departure} />
                 <VehicleButton

@@ -1,5 +1,5 @@
 import type { RouteOption, RouteReport, ThroughPoint } from '@motorway-traffic/shared'
-import { useDeferredValue, useEffect, useState } from 'react'
+import { useEffect, useState } from 'react'
 
 import { type HeldOptions, optionFor, routeOptionsCall, routeOptionsKeyPrefix } from '../../api/route-options'
 import { type Resource, useResource } from '../../hooks/use-resource'
@@ -43,14 +43,12 @@ const useLastOptions = (trip: Trip, { data }: Resource<HeldOptions>): HeldOption
 export const useWays = (trip: Trip, check: RouteCheck): Ways => {
     const opened = useHasOpened(check.data !== undefined)
     const isUsual = trip.through.length === 0
-    const departAt = useDeferredValue(trip.departAt)
-    const usualCheck = useRouteCheck({ ...trip, departAt, through: USUAL }, { enabled: opened && !isUsual })
+    const usualCheck = useRouteCheck({ ...trip, through: USUAL }, { enabled: opened && !isUsual })
     const usual = isUsual ? check.data : usualCheck.data
 
     const located = { ...trip, points: check.points }
     const closureIds = closuresOn(usual).map(({ item }) => item.id)
-    const isSettled = opened && usual !== undefined && departAt === trip.departAt
-    const options = useResource(routeOptionsCall(located, closureIds), isSettled)
+    const options = useResource(routeOptionsCall(located, closureIds), opened && usual !== undefined)
     const held = useLastOptions(located, options)
 
     const own = held && optionFor(held, trip)
@@ -59,7 +57,6 @@ export const useWays = (trip: Trip, check: RouteCheck): Ways => {
     const [first, second] = held?.options.filter(isOther) ?? []
     const otherTrip = (option: RouteOption | undefined): Trip => ({
         ...trip,
-        departAt,
         through: option?.through ?? USUAL,
     })
     const firstCheck = useRouteCheck(otherTrip(first), { enabled: first !== undefined })
@@ -82,7 +79,7 @@ export const useWays = (trip: Trip, check: RouteCheck): Ways => {
         all: [shown, ...others].sort((one, another) => placeOf(one) - placeOf(another)),
         shown,
         avoided: isUsual ? [] : avoidedBy(check.data, usual),
-        suggestion: check.data && departAt === trip.departAt ? suggestWay(check.data, others) : undefined,
+        suggestion: check.data && suggestWay(check.data, others),
         status: failed.length > 0 ? 'failed' : progress,
         retry: () => failed.forEach(({ refresh }) => refresh()),
     }
