@@ -30,6 +30,7 @@ test.each([
     ['Erlberg Bayern', TWINS, 'ambiguous'],
     ['Erlberg Augsburg', TWINS, 'Erlberg (bei Augsburg)'],
     ['Erlberg Hess.', TWINS.toReversed(), 'Erlberg (Hessen)'],
+    ['Munster', [place('town', 'Münster', '48143'), place('town', 'Munster', '29633', 4.8)], 'ambiguous'],
     ['Quellheim', SPAS, 'ambiguous'],
     ['Bad Quellheim', SPAS.toReversed(), 'Bad Quellheim v. d. Höhe'],
     ['Kirchweg 5, Baden-Baden', CHURCH_STREETS, 'Kirchweg, Baden-Baden'],

@@ -160,6 +160,8 @@ describe('namesakes', () => {
         ['Uferweg 3, 66001 Graz', undefined],
         ['Hotel Amsterdam Mühlbrück', undefined],
         ['Bern', undefined],
+        ['Thun', 'Thun'],
+        ['Thün', undefined],
     ])('%s is the place abroad: %s', async (query, label) => {
         const { abroad, items } = (await ask(query)).body
         expect(abroad?.label).toBe(label)

@@ -42,6 +42,7 @@ export const saveTaggedRegion = (file: string) => {
     node([49, 7], { place: 'town', name: 'Graz', population: '5000' })
     node([49, 7], { 'addr:postcode': '66001', 'addr:city': 'Graz an der Blies' })
     road([49.001, 7], { name: 'Uferweg' })
+    node([49, 8.5], { place: 'town', name: 'Thün', population: '3000' })
     node([49, 9], { place: 'town', name: 'Bern', population: '40000' })
     node([48.5, 8], { place: 'town', name: 'Baden-Baden', population: '50000' })
     node([48.5, 9], { place: 'town', name: 'Brandenburg am See', population: '50000' })

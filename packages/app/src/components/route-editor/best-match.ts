@@ -49,6 +49,12 @@ const isRival = (query: string, best: Place, other: Place): boolean => {
     )
 }
 
+/** People leave umlauts out, so the search puts Münster before Munster, though that is just what was typed. */
+const isOutranked = (query: string, best: Place, other: Place): boolean => {
+    const isAsTyped = (place: Place): boolean => nameOf(place).toLowerCase() === query.trim().toLowerCase()
+    return other.kind === 'town' && other.importance >= IMPORTANCE.town && isAsTyped(other) && !isAsTyped(best)
+}
+
 /** Not from part of its name ("Paris" is not Pariser Platz), nor among namesakes without a town. */
 const isClearStreet = (query: string, street: Place, others: readonly Place[]): boolean => {
     // One letter more is a house number's, as in 12a.
@@ -79,7 +85,9 @@ export const matchTypedName = (
     if (best === undefined) return 'noMatch'
     if (best.kind === 'coordinates') return best
     const isClear = needsItsTown(best) ? isClearStreet(query, best, others) : isClearName(query, best)
-    return isClear && !others.some((other) => isRival(query, best, other)) ? best : 'ambiguous'
+    return isClear && !others.some((other) => isRival(query, best, other) || isOutranked(query, best, other))
+        ? best
+        : 'ambiguous'
 }
 
 /** The name to show where the detail line is not, as on the result and in the saved routes. */

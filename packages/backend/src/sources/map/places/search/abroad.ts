@@ -3,7 +3,7 @@ import type { PlaceAbroad } from '@motorway-traffic/shared'
 import { keyAbroadOneSlipFrom, placeAbroadNamed } from '../abroad-names.ts'
 import { WELL_KNOWN_IMPORTANCE } from '../entry.ts'
 import type { IndexReader } from '../index-reader.ts'
-import { isPostcode, isSlight, longFormOf, wordSet } from '../spelling.ts'
+import { isPostcode, isSlight, longFormOf, spelledOut, wordSet } from '../spelling.ts'
 import type { Vocabulary } from '../vocabulary.ts'
 
 import { areasOfPostcode, type Hit } from './find-hits.ts'
@@ -20,6 +20,8 @@ interface NameInQuery {
     /** The query's other words, as far as they could tell one place from another. */
     others: string[]
     isLast: boolean
+    /** Gröningen is not Groningen, though Zurich is Zürich. */
+    hasOtherUmlaut: boolean
 }
 
 const holdsAll = (words: string[], wanted: string[]): boolean => wanted.every((word) => words.includes(word))
@@ -38,19 +40,22 @@ const namesAbroadIn = (words: QueryWord[], vocabulary: Vocabulary): NameInQuery[
             const place = placeAbroadNamed(name.join(''))
             if (place === undefined) return []
             const others = texts.filter((text) => !name.includes(text) && !isSlight(text) && !IN_ANY_CITY.has(text))
-            return [{ place, name, others, isLast: start + name.length === texts.length }]
+            const hasOtherUmlaut = words
+                .slice(start, start + name.length)
+                .some(({ text, spelled }) => spelled !== text && !spelledOut(place.label).includes(spelled))
+            return [{ place, name, others, isLast: start + name.length === texts.length, hasOtherUmlaut }]
         })
     )
 }
 
 /** Whether the query points to this place of the map, though it holds the name of one abroad. */
-const isMeant = ({ entry, isFromPart }: Hit, { name, others, isLast }: NameInQuery): boolean => {
+const isMeant = ({ entry, isFromPart }: Hit, { name, others, isLast, hasOtherUmlaut }: NameInQuery): boolean => {
     const holdsName = (words: string[]): boolean => holdsAll(words, name)
     const holdsOther = (words: string[]): boolean => words.some((word) => others.some((each) => word.startsWith(each)))
     const areas = [...entry.towns, ...entry.surroundings]
     const all = [...entry.names, ...areas]
 
-    if (entry.kind === 'town' && entry.importance >= WELL_KNOWN_IMPORTANCE) {
+    if (entry.kind === 'town' && (entry.importance >= WELL_KNOWN_IMPORTANCE || hasOtherUmlaut)) {
         // "Hotel Amsterdam Köln" is in Köln, and "Café Berlin, Amsterdam" is not in Berlin.
         if (isFromPart && !isLast && entry.names.some(holdsOther)) return true
         // A sizeable namesake, or the very place on a map that reaches so far.
