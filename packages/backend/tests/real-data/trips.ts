@@ -2,7 +2,7 @@ import { isOnOurWay } from '@motorway-traffic/shared'
 
 import type { TestBackend } from '../support/index.ts'
 
-const pointsOf = (backend: TestBackend, names: string[]) =>
+export const pointsOf = (backend: TestBackend, names: string[]) =>
     Promise.all(
         names.map(async (name) => {
             const [{ lat, lon }] = (await backend.get(`/places?q=${encodeURIComponent(name)}`)).body.items

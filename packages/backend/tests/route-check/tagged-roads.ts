@@ -14,8 +14,31 @@ const LONS = Array.from({ length: 17 }, (_, step) => 8 + step * 0.02)
 
 export const endsOf = ({ lat }: { lat: number }) => [8.001, 8.319].map((lon) => ({ lat, lon }))
 
+/** The A 904 has carriageways 17 m apart, with a junction every 1.4 km to the B 904 beside it. */
+export const DUAL = {
+    eastLat: 51,
+    westLat: 51.00015,
+    junctions: Array.from({ length: 150 }, (_, step) => 8 + step * 0.02),
+}
+
+const drawDualCarriageway = ({ node, way }: ReturnType<typeof drawMap>) => {
+    const nodesAlong = (lat: number) => DUAL.junctions.map((lon) => node([lat, lon]))
+    const [east, west, beside] = [DUAL.eastLat, DUAL.westLat, 50.99].map(nodesAlong)
+    const motorway = { highway: 'motorway', ref: 'A 904', oneway: 'yes' }
+    way(east, motorway)
+    way(west.toReversed(), motorway)
+    way(beside, { highway: 'primary', ref: 'B 904' })
+    DUAL.junctions.forEach((lon, at) => {
+        const slipRoad = { highway: 'motorway_link', oneway: 'no' }
+        way([east[at], beside[at]], slipRoad)
+        way([west[at], node([51.005, lon + 0.002]), beside[at]], slipRoad)
+    })
+}
+
 export const saveTaggedRoads = (file: string) => {
-    const { node, way, save } = drawMap()
+    const map = drawMap()
+    const { node, way, save } = map
+    drawDualCarriageway(map)
     node([50, 7.9], { place: 'town', name: 'Westheim' })
     for (const { lat, tags } of Object.values(TAGGED_ROADS)) {
         const nodes = LONS.map((lon) => node([lat, lon]))

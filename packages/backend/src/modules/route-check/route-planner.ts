@@ -4,7 +4,8 @@ import { HOUR_MS, type PlacedEntry, sum } from '@motorway-traffic/shared'
 import { LRUCache } from 'lru-cache'
 
 import type { Caller } from '../../common/caller.ts'
-import type { FoundLeg, LegQuery } from '../../sources/map/routing/find-leg.ts'
+import type { LegQuery } from '../../sources/map/routing/find-leg.ts'
+import type { FoundLeg } from '../../sources/map/routing/route-reader.ts'
 import { joinPaths, type Route } from '../../sources/map/routing/route.ts'
 import type { Router } from '../../sources/map/routing/router.ts'
 

@@ -6,7 +6,7 @@ import { throughPointsOf } from '../trip-request.ts'
 
 import { differencesOf } from './differences.ts'
 import { closesOnArrival, passesAny } from './obstacles.ts'
-import { legFollowing } from './through-points.ts'
+import { legFollowing, legThrough, type WantedLeg } from './through-points.ts'
 import { getRound } from './way-round.ts'
 
 const withThroughPoints = async (trip: TripChecker, leg: LegQuery): Promise<LegQuery> => {
@@ -17,7 +17,8 @@ const withThroughPoints = async (trip: TripChecker, leg: LegQuery): Promise<LegQ
     if (usual === undefined || round === undefined) return leg
     const line = round.shape.path
     const stretches = differencesOf(line, usual.shape.path)
-    return (await legFollowing(trip, { plain, line, stretches, accepts: (driven) => !passesAny(driven, avoid) })) ?? leg
+    const wanted: WantedLeg = { plain, line, stretches, accepts: (driven) => !passesAny(driven, avoid) }
+    return (await legFollowing(trip, wanted)) ?? legThrough(wanted)
 }
 
 /** What `avoidClosures` asks for: the quickest way that is not closed. */

@@ -1,4 +1,4 @@
-import { type Path, sum, type Track } from '@motorway-traffic/shared'
+import { distanceBetween, type Path, sum, type Track, vertexOf } from '@motorway-traffic/shared'
 
 import type { Stretch } from '../geometry/route-line.ts'
 
@@ -8,9 +8,7 @@ export interface Difference extends Stretch {
     instead: Stretch
 }
 
-// A through point adds vertices to a segment, and changes nothing else.
-const ADDED_VERTICES = 2
-const SAME_LENGTH_M = 1
+const STRAIGHT_M = 0.1
 // Two ways that share less than this between two differences only cross.
 const CROSSING_M = 200
 
@@ -29,9 +27,12 @@ export const differencesOf = (line: Track, other: Track): Difference[] => {
     const meetAt = (vertex: number, otherVertex: number): void => {
         const [startM, endM] = [line.verticesM[last] ?? 0, line.verticesM[vertex] ?? 0]
         const instead = { startM: other.verticesM[otherLast] ?? 0, endM: other.verticesM[otherVertex] ?? 0 }
+        // A through point adds vertices to a segment, but leaves it straight.
         const isSame =
-            vertex - last + otherVertex - otherLast <= 2 + ADDED_VERTICES &&
-            Math.abs(endM - startM - lengthM(instead)) <= SAME_LENGTH_M
+            (vertex === last + 1 && otherVertex === otherLast + 1) ||
+            (otherVertex > otherLast &&
+                Math.max(endM - startM, lengthM(instead)) <
+                    distanceBetween(vertexOf(line, last), vertexOf(line, vertex)) + STRAIGHT_M)
         last = vertex
         otherLast = otherVertex
         if (isSame) return

@@ -9,7 +9,7 @@ import type { TripChecker } from '../trip-checker.ts'
 import { differencesOf, lengthM, totalM } from './differences.ts'
 import { overlapM } from './signs.ts'
 
-const MAX_ROUNDS = 5
+const MAX_ROUNDS = 7
 // Over such a distance, a navigation app or a newer map may well choose otherwise before or after a single point.
 const TWO_POINTS_FROM_M = 150_000
 const LEEWAY_SHARE = 0.12
@@ -47,6 +47,12 @@ const waypointAt = (line: Track, atM: number): Waypoint => {
     const heading = Math.round(360 + (Math.atan2(x, y) * 180) / Math.PI) % 360
     return { lat: Number(lat.toFixed(6)), lon: Number(lon.toFixed(6)), heading }
 }
+
+/** With a point in each stretch, untried. */
+export const legThrough = ({ plain, line, stretches }: WantedLeg): LegQuery => ({
+    ...plain,
+    through: stretches.flatMap((stretch) => placesIn(line, stretch)).map((atM) => waypointAt(line, atM)),
+})
 
 /**
  * Turns a line into a leg with as few through points as make the engine drive it unaided. Each round puts a point

@@ -5,7 +5,7 @@ import { costing } from './costing.ts'
 import { isEngineError } from './engine-errors.ts'
 import type { Engine } from './engine.ts'
 import { eitherCarriageway, toAvoidedLocation, toLocation, toThroughLocation, type Waypoint } from './locations.ts'
-import { decodeShape, type Shape } from './shape.ts'
+import { type FoundLeg, readFoundLegs } from './route-reader.ts'
 
 /** From one point of a trip to the next. */
 export interface LegQuery {
@@ -18,19 +18,6 @@ export interface LegQuery {
     prefersMotorways?: boolean
     /** How many other ways to find as well. */
     alternates?: number
-}
-
-export interface FoundLeg {
-    shape: Shape
-    /** A car's. */
-    durationS: number
-    hasFerry: boolean
-    hasTimedBans: boolean
-}
-
-interface Answer {
-    trip: { legs: { shape: string; summary: { time: number; has_ferry: boolean; has_time_restrictions: boolean } }[] }
-    alternates?: Answer[]
 }
 
 // Valhalla gathers these for turn instructions even when none are asked for.
@@ -53,22 +40,16 @@ export const searchBetween = async (
     { avoid = [], prefersMotorways, alternates = 0 }: Partial<LegQuery> = {}
 ): Promise<FoundLeg[]> => {
     try {
-        const best = (await engine.route({
+        const answer = await engine.route({
             locations,
             exclude_locations: avoid.map(toAvoidedLocation),
             alternates,
             ...costing(undefined, prefersMotorways),
             directions_type: 'none',
             filters: { action: 'exclude', attributes: UNUSED_ATTRIBUTES },
-        })) as Answer
-        return [best, ...(best.alternates ?? [])]
-            .flatMap(({ trip }) => trip.legs)
-            .map(({ shape, summary }) => ({
-                shape: decodeShape(shape),
-                durationS: summary.time,
-                hasFerry: summary.has_ferry,
-                hasTimedBans: summary.has_time_restrictions,
-            }))
+            format: 'pbf',
+        })
+        return readFoundLegs(answer as Uint8Array)
     } catch (error) {
         if (isEngineError(error, 'noRoadNearby') || isEngineError(error, 'noPath')) return []
         throw error

@@ -2,6 +2,7 @@ import { toRoadId } from '@motorway-traffic/shared'
 import { LRUCache } from 'lru-cache'
 import { PbfReader } from 'pbf'
 
+import { descend } from './descend.ts'
 import type { RouteEdge } from './route.ts'
 
 // Field numbers and enumerations are those of api.proto and trip.proto in Valhalla's package.
@@ -40,12 +41,6 @@ interface TracedLeg {
     shape: string
     edges: RouteEdge[]
     durationS: number
-}
-
-/** Calls `read` with the reader at the field that `path` leads to. */
-const descend = (reader: PbfReader, path: readonly number[], read: () => void, depth = 0): void => {
-    if (depth === path.length) return read()
-    reader.readMessage((tag) => tag === path[depth] && descend(reader, path, read, depth + 1), null)
 }
 
 const readEdgeField = (tag: number, edge: TracedEdge, reader: PbfReader): void => {
