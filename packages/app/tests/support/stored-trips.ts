@@ -125,7 +125,7 @@ export const tripMeeting = (reports: Report[] = [], failed: Section[] = []) => {
         departAt: now,
         detour: null,
         vehicle: null,
-        leftOut: {},
+        leftOut: { warnings: 0, closures: 0, roadworks: 0, parking: 0, charging: 0 },
         uncoveredRoads: [],
         ...judged,
     }

@@ -73,7 +73,7 @@ export const TripSummary = (props: TripSummaryProps): ReactElement => {
             )}
             {status}
             {answer !== undefined && (riskOf(answer.verdict) > 0 || ways.suggestion !== undefined) && (
-                <Box flexDirection="row" gap="s">
+                <Box flexDirection="row" flexWrap="wrap" gap="s">
                     <WayAdvice ways={ways} onChoose={chooseWay} />
                     <DepartureOffers answer={answer} {...departure} />
                 </Box>

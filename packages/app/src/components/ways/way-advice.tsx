@@ -1,7 +1,9 @@
 import type { ThroughPoint } from '@motorway-traffic/shared'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import { useWindowDimensions } from 'react-native'
 
+import { sizes } from '../../theme'
 import { Text } from '../ui/primitives'
 import { Tappable } from '../ui/tappable'
 
@@ -19,6 +21,7 @@ export const WayAdvice = ({
     onChoose,
 }: WayAdviceProps): ReactElement | null => {
     const { t } = useTranslation('ways')
+    const { fontScale } = useWindowDimensions()
     if (suggestion === undefined && shown.answer?.verdict.level !== 'closed') return null
 
     const progress = { searching: t('searchingRound'), failed: t('searchAgain'), done: t('noneRound') }[status]
@@ -29,6 +32,7 @@ export const WayAdvice = ({
             onPress={suggestion === undefined ? retry : () => onChoose(suggestion.way.through)}
             flexGrow={1.3}
             flexBasis={0}
+            minWidth={2 * sizes.touch * fontScale}
             justifyContent="center"
             paddingHorizontal="xs"
             borderRadius="input"
