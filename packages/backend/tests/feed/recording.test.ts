@@ -41,7 +41,15 @@ it('is always fresh, takes a missing list for empty, and knows a road by its fol
     expect((await backend.get('/parking?roadId=A2')).body.items).toMatchObject([
         { liveTruckFree: 3, liveUpdatedAt: now },
     ])
-    expect((await checkTrip(backend)).verdict.level).toBe('clear')
+})
+
+it.each([
+    ['lists', { 'roads.json': { roads: ['A7'] } }, [], 'clear'],
+    ['does not list', { 'roads.json': { roads: ['A2'] } }, ['A7'], 'unknown'],
+    ['cannot list, having no roads.json', { 'A2/closure.json': { closure: [] } }, [], 'clear'],
+])('judges a trip on a motorway that it %s', async (_, files, uncoveredRoads, level) => {
+    const backend = await backendOn(await recordingOf(files))
+    expect(await checkTrip(backend)).toMatchObject({ uncoveredRoads, verdict: { level } })
 })
 
 it.each(['', '{"closure":[', '{"warning":[]}'])('fails the section of a file that holds "%s"', async (content) => {

@@ -14,7 +14,7 @@ import { type ListName, readList } from './adapter/read-list.ts'
 import { readTruckCounts, type TruckCounts } from './adapter/truck-counts.ts'
 import { createEntryStore } from './entry-store.ts'
 import { reasonOf } from './failure-reason.ts'
-import { feedHealth } from './feed-health.ts'
+import { type FeedHealth, feedHealth } from './feed-health.ts'
 import type { Feed } from './feed.ts'
 import { toRoads } from './road-list.ts'
 import { type Service, SERVICE_OF_SECTION } from './services.ts'
@@ -54,6 +54,7 @@ export const openLocalFeed = ({ source, replies, clock, log }: LocalFeedOptions)
     let conditions: Conditions = {}
     let counts: TruckCounts = new Map()
     let countedMs = 0
+    let health: FeedHealth | undefined
 
     const stampCounts = (): void => {
         countedMs = clock()
@@ -84,6 +85,7 @@ export const openLocalFeed = ({ source, replies, clock, log }: LocalFeedOptions)
     const reload = (next: Conditions = {}): void => {
         conditions = next
         broken = []
+        health = undefined
         roads = toRoads(replies.roadIds())
         for (const { id } of roads) for (const section of SECTIONS) read({ roadId: id, section })
         counts = readCounts()
@@ -96,6 +98,15 @@ export const openLocalFeed = ({ source, replies, clock, log }: LocalFeedOptions)
         const ageMs = conditions.staleMs?.[section]
         return { status: ageMs === undefined ? 'ok' : 'stale', fetchedAt: toInstant(clock() - (ageMs ?? 0)) }
     }
+
+    const judgeHealth = (): FeedHealth => ({
+        feedLoaded: true,
+        ...feedHealth({
+            roadIds: roads.map(({ id }) => id),
+            stateOf: (roadId, section) => stateOf([roadId], section),
+            nowMs: clock(),
+        }),
+    })
 
     reload()
     return {
@@ -110,14 +121,7 @@ export const openLocalFeed = ({ source, replies, clock, log }: LocalFeedOptions)
             if (counts.size > 0 && Math.abs(clock() - countedMs) >= MINUTE_MS) stampCounts()
             return Promise.resolve(Object.fromEntries(sections.map((section) => [section, stateOf(roadIds, section)])))
         },
-        health: () => ({
-            feedLoaded: true,
-            ...feedHealth({
-                roadIds: roads.map(({ id }) => id),
-                stateOf: (roadId, section) => stateOf([roadId], section),
-                nowMs: clock(),
-            }),
-        }),
+        health: () => (health ??= judgeHealth()),
         stop: () => Promise.resolve(),
     }
 }

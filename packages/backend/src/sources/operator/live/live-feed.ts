@@ -1,13 +1,14 @@
 import { setTimeout as sleep } from 'node:timers/promises'
 
-import { type Section, SECTIONS, type SectionState } from '@motorway-traffic/shared'
+import { SECOND_MS, type Section, SECTIONS, type SectionState } from '@motorway-traffic/shared'
 
 import { type Clock, toInstant } from '../../../common/clock.ts'
+import { memoByValue } from '../../../common/memo-by-value.ts'
 import { steadyClock } from '../../../common/steady-clock.ts'
 import { readRoadIds } from '../adapter/read-road-ids.ts'
 import { readTruckCounts, type TruckCounts } from '../adapter/truck-counts.ts'
 import { createEntryStore } from '../entry-store.ts'
-import { feedHealth } from '../feed-health.ts'
+import { type FeedHealth, feedHealth } from '../feed-health.ts'
 import type { Feed } from '../feed.ts'
 import { toRoads } from '../road-list.ts'
 
@@ -64,6 +65,21 @@ export const openLiveFeed = (options: Omit<PollerOptions, 'clock'> & { clock: Cl
         return { status: worst ?? 'ok', fetchedAt: oldestMs === Infinity ? null : toInstant(clock.toClock(oldestMs)) }
     }
 
+    const judgeHealth = (): FeedHealth => {
+        const all = lists.roadIds().flatMap((roadId) => SECTIONS.map((section) => lists.of(roadId)[section]))
+        return {
+            feedLoaded: [roadList, truckCounts, ...all].every(({ isTried }) => isTried),
+            ...feedHealth({
+                roadIds: listedIds.size === 0 ? [] : lists.roadIds().filter(isCovered),
+                stateOf: (roadId, section) => stateOf([roadId], section),
+                isTried: (roadId, section) => lists.of(roadId)[section].isTried,
+                nowMs: clock.toClock(clock.now()),
+            }),
+        }
+    }
+    // Anyone may ask as often as they like, so the whole network is judged only when something can have changed.
+    const healthAt = memoByValue<string, FeedHealth>(judgeHealth, 1)
+
     return {
         source: 'live',
         entriesOf: store.entriesOf,
@@ -87,18 +103,7 @@ export const openLiveFeed = (options: Omit<PollerOptions, 'clock'> & { clock: Cl
             const covered = roadIds.filter(isCovered)
             return Object.fromEntries(sections.map((section) => [section, stateOf(covered, section)]))
         },
-        health: () => {
-            const all = lists.roadIds().flatMap((roadId) => SECTIONS.map((section) => lists.of(roadId)[section]))
-            return {
-                feedLoaded: [roadList, truckCounts, ...all].every(({ isTried }) => isTried),
-                ...feedHealth({
-                    roadIds: listedIds.size === 0 ? [] : lists.roadIds().filter(isCovered),
-                    stateOf: (roadId, section) => stateOf([roadId], section),
-                    isTried: (roadId, section) => lists.of(roadId)[section].isTried,
-                    nowMs: clock.toClock(clock.now()),
-                }),
-            }
-        },
+        health: () => healthAt(`${poller.tries()} ${Math.floor(clock.now() / SECOND_MS)}`),
         stop: poller.stop,
     }
 }

@@ -39,6 +39,8 @@ export interface Polled {
 
 export interface Poller {
     subscribe: (subscription: Subscription) => Polled
+    /** How many tries have ended. */
+    tries: () => number
     stop: () => Promise<void>
 }
 
@@ -60,6 +62,7 @@ export const startPoller = ({ base, dataDir, pace, clock, log }: PollerOptions):
     // A step back is noticed only by a reading that is earlier than the last.
     const clockWatch = setInterval(clock.now, SECOND_MS).unref()
     let isStopped = false
+    let tries = 0
 
     const subscribe = (subscription: Subscription): Polled => {
         const { name, refreshMs, rank, patienceMs, keepsCopy, onTried } = subscription
@@ -83,6 +86,7 @@ export const startPoller = ({ base, dataDir, pace, clock, log }: PollerOptions):
                 if (error instanceof AskedToWait) retryAfterMs = error.retryAfterMs ?? 0
             }
             phase = 'tried'
+            tries += 1
             onTried?.(failures === 0 ? (reply.facts?.answeredMs ?? null) : null)
             endWaiting?.()
             await reply.saving
@@ -135,6 +139,7 @@ export const startPoller = ({ base, dataDir, pace, clock, log }: PollerOptions):
 
     return {
         subscribe,
+        tries: () => tries,
         stop: async () => {
             isStopped = true
             clearInterval(clockWatch)
