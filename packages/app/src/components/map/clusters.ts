@@ -2,8 +2,8 @@ import { type Section, toWorld, type Xy } from '@motorway-traffic/shared'
 
 import { sizes, theme } from '../../theme'
 
-import { type Area, overlap, squareAt } from './areas'
-import { type Camera, type Frame, fromScreen, isInView, scaleAt, toScreen, toWorldLine } from './camera'
+import { areasAlong, type MapView, overlap, squareAt } from './areas'
+import { fromScreen, isInView, toScreen } from './camera'
 import type { MapMarker, MapScene } from './map-scene'
 
 const WORST_FIRST: readonly Section[] = ['closures', 'warnings', 'roadworks', 'parking', 'charging']
@@ -29,30 +29,23 @@ export interface Cluster extends Xy {
     selected: boolean
 }
 
-export interface MapView {
-    camera: Camera
-    frame: Frame
-    /** A still map has none. */
-    buttons?: readonly Area[]
-}
-
 /**
  * Where on the screen a marker stands so that it covers neither a point of the route nor a button: a little along the
  * route, or else to the side. Nowhere, if it lies under a button.
  */
-const standingPlace = (world: Xy, route: readonly Xy[], dots: readonly Xy[], view: MapView): Xy | undefined => {
-    const { camera, frame, buttons } = view
-    const at = toScreen(world, camera, frame)
+const standingPlace = (
+    at: Xy,
+    route: readonly Xy[],
+    dots: readonly Xy[],
+    { frame, buttons }: MapView
+): Xy | undefined => {
     const isOffButtons = (place: Xy): boolean =>
         buttons?.some((area) => overlap(squareAt(place, sizes.touch), area)) !== true
     const isClear = (place: Xy): boolean => isOffButtons(place) && dots.every((dot) => apart(dot, place) >= CLEARANCE)
     if (buttons === undefined || isClear(at)) return at
 
-    const reach = xxl / scaleAt(camera.zoom)
     const along = route
-        .filter(({ x, y }) => Math.abs(x - world.x) < reach && Math.abs(y - world.y) < reach)
-        .map((vertex) => toScreen(vertex, camera, frame))
-        .filter(isClear)
+        .filter((place) => apart(place, at) <= sizes.disc.large && isClear(place))
         .sort((first, second) => apart(first, at) - apart(second, at))
     const aside = SIDESTEPS.map(({ x, y }) => ({ x: at.x + x, y: at.y + y })).filter(isClear)
     const choices = [...along, ...aside]
@@ -70,9 +63,10 @@ export const clusterMarkers = (
     const rankOf = ({ key, section, muted }: MapMarker): number =>
         key === selectedKey ? -1 : WORST_FIRST.indexOf(section) + (muted ? WORST_FIRST.length : 0)
     const dots = [...points, ...(position ? [position] : [])].map((dot) => toScreen(toWorld(dot), camera, frame))
+    const route = areasAlong(extent, view).map(({ x, y }) => ({ x, y }))
     const clusters: Cluster[] = []
     for (const marker of [...markers].sort((first, second) => rankOf(first) - rankOf(second))) {
-        const at = standingPlace(toWorld(marker.position), toWorldLine(extent), dots, view)
+        const at = standingPlace(toScreen(toWorld(marker.position), camera, frame), route, dots, view)
         if (at === undefined) continue
         const host = clusters.find((cluster) => apart(cluster, at) < sizes.touch)
         if (host === undefined) {

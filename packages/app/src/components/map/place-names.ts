@@ -1,10 +1,9 @@
-import { type LatLon, tileToWorld, toWorld, type Xy } from '@motorway-traffic/shared'
+import { tileToWorld, toWorld, type Xy } from '@motorway-traffic/shared'
 
 import { sizes, theme } from '../../theme'
 
-import { type Area, overlap, squareAt } from './areas'
-import { isInView, scaleAt, toScreen, toWorldLine } from './camera'
-import type { MapView } from './clusters'
+import { type Area, areasAlong, type MapView, overlap, squareAt } from './areas'
+import { isInView, toScreen } from './camera'
 import type { MapLine, MapScene } from './map-scene'
 import type { TileUse } from './tiles-in-view'
 
@@ -46,24 +45,6 @@ const movedAside = (name: PlacedName, gap: number): PlacedName[] => [
     { ...name, y: name.y + name.height / 2 + gap },
     { ...name, y: name.y - name.height / 2 - gap },
 ]
-
-const areasAlong = (positions: readonly LatLon[], { camera, frame }: MapView): Area[] => {
-    const step = s / scaleAt(camera.zoom)
-    const areas: Area[] = []
-    let last: Xy | undefined
-    for (const vertex of toWorldLine(positions)) {
-        const steps =
-            last === undefined ? 1 : Math.floor((Math.abs(vertex.x - last.x) + Math.abs(vertex.y - last.y)) / step)
-        if (steps === 0) continue
-        const [from, to] = [toScreen(last ?? vertex, camera, frame), toScreen(vertex, camera, frame)]
-        last = vertex
-        if (!isInView(to, frame, steps * s)) continue
-        for (let share = 1; share > 0; share -= 1 / steps) {
-            areas.push(squareAt({ x: from.x + (to.x - from.x) * share, y: from.y + (to.y - from.y) * share }, xs))
-        }
-    }
-    return areas
-}
 
 /** The most important first. A wider tile that stands in names only its own squares. */
 const labelsInView = (tiles: readonly TileUse[], { camera, frame }: MapView): PlacedName[] =>

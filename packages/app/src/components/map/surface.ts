@@ -2,8 +2,9 @@ import { t } from 'i18next'
 
 import { type Colour, sizes } from '../../theme'
 
+import type { MapView } from './areas'
 import type { Camera } from './camera'
-import type { Cluster, MapView } from './clusters'
+import type { Cluster } from './clusters'
 import type { MapLine, MapScene } from './map-scene'
 
 /** What Google's map and our own drawing both take. */
