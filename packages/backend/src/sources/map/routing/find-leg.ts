@@ -4,7 +4,14 @@ import type { Query } from '@valhallajs/valhallajs'
 import { costing } from './costing.ts'
 import { isEngineError } from './engine-errors.ts'
 import type { Engine } from './engine.ts'
-import { eitherCarriageway, toAvoidedLocation, toLocation, toThroughLocation, type Waypoint } from './locations.ts'
+import {
+    eitherCarriageway,
+    findCarriageways,
+    toAvoidedLocation,
+    toLocation,
+    toThroughLocation,
+    type Waypoint,
+} from './locations.ts'
 import { type FoundLeg, readFoundLegs } from './route-reader.ts'
 
 /** From one point of a trip to the next. */
@@ -63,13 +70,14 @@ export const findLeg = async (engine: Engine, leg: LegQuery): Promise<FoundLeg[]
             [from ?? toLocation(leg.from), ...leg.through.map(toThroughLocation), to ?? toLocation(leg.to)],
             leg
         )
-    const found = await search(null, null)
+    const [found, [atFrom, atTo]] = await Promise.all([
+        search(null, null),
+        findCarriageways(engine, [leg.from, leg.to]),
+    ])
     const path = found[0]?.shape.path
     if (path === undefined) return found
     // Not at a stop, which would be reached on one carriageway and left on the other.
-    const [from, to] = await Promise.all([
-        leg.isFirst ? eitherCarriageway(engine, leg.from, vertexOf(path, 0)) : null,
-        leg.isLast ? eitherCarriageway(engine, leg.to, vertexOf(path, path.lats.length - 1)) : null,
-    ])
+    const from = leg.isFirst ? eitherCarriageway(leg.from, vertexOf(path, 0), atFrom) : null
+    const to = leg.isLast ? eitherCarriageway(leg.to, vertexOf(path, path.lats.length - 1), atTo) : null
     return from === null && to === null ? found : search(from, to)
 }

@@ -11,7 +11,7 @@ export interface Waypoint extends LatLon {
 // Valhalla looks at the nearest road only, unless it is given a radius. Within that, the nearer is still preferred.
 const BOTH_CARRIAGEWAYS_M = 60
 
-const MEDIAN = { nearestM: 1.5, widestM: 25, farToNear: 4 }
+const MEDIAN = { widestM: 25, farToNear: 4 }
 const CARRIAGEWAYS_ONLY = { search_filter: { min_road_class: 'trunk', exclude_ramp: true } }
 
 /** Valhalla reads any other field of a point as an option. */
@@ -37,16 +37,34 @@ interface Located {
     edges: { correlated_lat: number; correlated_lon: number }[] | null
 }
 
-/** A location that allows both carriageways, if `point` was snapped to one and is hardly nearer to it than to the other. */
-export const eitherCarriageway = async (engine: Engine, point: Waypoint, snapped: LatLon): Promise<Query | null> => {
-    const nearM = distanceBetween(point, snapped)
-    if (point.heading !== undefined || nearM < MEDIAN.nearestM || nearM > MEDIAN.widestM) return null
+const carriagewaysWithin = (point: LatLon, radius: number): Query => ({
+    ...toLocation(point),
+    ...CARRIAGEWAYS_ONLY,
+    radius,
+    search_cutoff: radius,
+})
 
-    const radius = Math.round(Math.min(MEDIAN.widestM, nearM * MEDIAN.farToNear))
-    const either = { ...toLocation(point), ...CARRIAGEWAYS_ONLY, radius, search_cutoff: radius, rank_candidates: false }
-    const [located] = (await engine.locate({ locations: [either], costing: 'auto' })) as Located[]
-    const apartM = (located?.edges ?? []).map((edge) =>
-        distanceBetween(snapped, { lat: edge.correlated_lat, lon: edge.correlated_lon })
+/** For each point, the places beside it on the main carriageways that are near enough to be meant. */
+export const findCarriageways = async (engine: Engine, points: readonly LatLon[]): Promise<LatLon[][]> => {
+    const locations = points.map((point) => ({ ...carriagewaysWithin(point, MEDIAN.widestM), minimum_reachability: 0 }))
+    const located = (await engine.locate({ locations, costing: 'auto' })) as Located[]
+    return located.map(({ edges }) =>
+        (edges ?? []).map((edge) => ({ lat: edge.correlated_lat, lon: edge.correlated_lon }))
     )
-    return apartM.some((metres) => metres < 1) && apartM.some((metres) => metres > 1) ? either : null
+}
+
+/** A location that allows both carriageways, if `point` was snapped to one and is hardly nearer to it than to the other. */
+export const eitherCarriageway = (
+    point: Waypoint,
+    snapped: LatLon,
+    carriageways: readonly LatLon[] = []
+): Query | null => {
+    if (point.heading !== undefined) return null
+    const radius = Math.ceil(Math.min(MEDIAN.widestM, distanceBetween(point, snapped) * MEDIAN.farToNear))
+    const isSnapped = carriageways
+        .filter((place) => distanceBetween(point, place) <= radius)
+        .map((place) => distanceBetween(snapped, place) < 1)
+    return isSnapped.includes(true) && isSnapped.includes(false)
+        ? { ...carriagewaysWithin(point, radius), rank_candidates: false }
+        : null
 }

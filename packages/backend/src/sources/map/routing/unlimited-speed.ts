@@ -1,7 +1,8 @@
 import { readdir, readFile, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
 
-import { ADVISORY_KMH } from './costing.ts'
+/** What the law advises where there is no limit. */
+const ADVISORY_KMH = 130
 
 // Byte offsets in graphtileheader.h, directededge.h and edgeinfo.h. Valhalla keeps them within a major version.
 const HEADER = { size: 272, counts: 40, transitionCount: 48, edgeInfoStart: 104 }
