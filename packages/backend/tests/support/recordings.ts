@@ -1,5 +1,6 @@
 import { existsSync, readdirSync, readFileSync } from 'node:fs'
 
+import type { apiClient } from './api-client.ts'
 import { realData } from './real-data.ts'
 
 /** The moment at which each recording was made. */
@@ -10,6 +11,7 @@ const RECORDED_AT = {
     'recorded-jams-2026-more': '2026-10-25T16:45:00+01:00',
     'recorded-rush-hour-2025': '2025-06-04T07:11:00+02:00',
     'recorded-evening-2025': '2025-06-05T16:29:00+02:00',
+    'recorded-incidents-2025': '2025-03-01T12:00:00+01:00',
     'recorded-a81': '2026-10-02T13:32:00+02:00',
 }
 
@@ -20,15 +22,22 @@ export const onRecording = (name: keyof typeof RECORDED_AT) => ({
     now: RECORDED_AT[name],
 })
 
-/** The same for each recording that states its own time, as one made after docs/feed.md does. */
-export const ownRecordings = () =>
-    readdirSync(realData('operator'))
-        .filter((name) => existsSync(realData('operator', name, 'now.txt')))
-        .map((name) => ({
-            map: realData('map/germany.osm.pbf'),
-            feed: realData('operator', name),
-            now: readFileSync(realData('operator', name, 'now.txt'), 'utf8').trim(),
-        }))
+/** Those of the named that are there, and each that states its own time, as one made after docs/feed.md does. */
+export const recordingsAtHand = (names: readonly (keyof typeof RECORDED_AT)[]) =>
+    readdirSync(realData('operator')).flatMap((name) => {
+        const timeFile = realData('operator', name, 'now.txt')
+        const isOwn = existsSync(timeFile)
+        if (!isOwn && !names.some((wanted) => wanted === name)) return []
+        const settings = onRecording(name as keyof typeof RECORDED_AT)
+        return { name, isOwn, settings: isOwn ? { ...settings, now: readFileSync(timeFile, 'utf8').trim() } : settings }
+    })
+
+export const allReports = async ({ get }: ReturnType<typeof apiClient>) => {
+    const reports = []
+    for (const { id } of (await get('/roads')).body.items)
+        reports.push(...(await get(`/reports?roadId=${id}`)).body.items)
+    return reports
+}
 
 export const readCases = (name: string) => JSON.parse(readFileSync(realData('cases', `${name}.json`), 'utf8'))
 
