@@ -36,7 +36,7 @@ test('the route result and a report', async () => {
     await tap(page, /^Change departure/)
     await audit('the departure', field(page, 'Time in Germany'))
     await page.keyboard.press('Escape')
-    for (const opener of [/^Compare ways/, /^Vehicle/, /^About this check/, /^Check from here/]) {
+    for (const opener of [/^Compare ways/, /^My vehicle/, /^About this check/, /^Check from here/]) {
         await tap(page, opener)
         await audit(opener.source, page.getByRole('dialog'))
         await page.keyboard.press('Escape')
