@@ -71,6 +71,13 @@ describe('what is met as one thing', () => {
         ])
     })
 
+    test('a jam with no figure at either end of one that has a figure', () => {
+        expect(grouped([onRoute(1, 1, JAM), jam(1.3, 9, 5), onRoute(9.2, 9.2, JAM), onRoute(11, 11, JAM)])).toEqual([
+            ['1.3-9', 1, 3],
+            ['11-11', 1, 1],
+        ])
+    })
+
     test("a project's parts, identical ones once, led by the worst", () => {
         const entries = [part(1, 2, '#^^|x'), part(2, 3, '#^^|x'), part(4, 5, '#x^|x'), part(90, 91, '#^^|x')]
         expect(grouped(entries)).toEqual([

@@ -6,6 +6,7 @@ import { holdsUpTraffic } from './report-types.ts'
 import { worksWeight } from './works-effect.ts'
 
 const PROJECT_GAP_M = 10_000
+const SAME_JAM_M = 500
 const CLOSES = 1e9
 
 /** What a driver meets as one thing: one row, one marker, one in a count. */
@@ -46,10 +47,15 @@ const effectOf = ({ item }: RouteReport): string =>
 
 const repeats = (earlier: RouteReport, later: RouteReport): boolean => {
     const overlaps = !follows(earlier, later)
-    if (later.item.subtype === 'jam') return overlaps && earlier.item.subtype === 'jam'
-    const isSamePlace = overlaps || (later.section === 'roadworks' && earlier.item.stretch === later.item.stretch)
-    return isSamePlace && effectOf(earlier) === effectOf(later)
+    if (earlier.item.subtype !== 'jam' || later.item.subtype !== 'jam')
+        return overlaps && effectOf(earlier) === effectOf(later)
+    // Two delays that follow each other both count, but a jam with no figure beside another adds nothing.
+    const hasBothFigures = earlier.item.delayS !== null && later.item.delayS !== null
+    return overlaps || (!hasBothFigures && later.alongM - earlier.untilM <= SAME_JAM_M)
 }
+
+const isTwinPart = (earlier: RouteReport, later: RouteReport): boolean =>
+    repeats(earlier, later) || (earlier.item.stretch === later.item.stretch && effectOf(earlier) === effectOf(later))
 
 const belongsTo = ({ lead, members, untilM }: ItemGroup<RouteReport>, entry: RouteReport): boolean => {
     if (lead.section !== entry.section || lead.relevance !== entry.relevance || lead.closeCall !== entry.closeCall)
@@ -57,12 +63,12 @@ const belongsTo = ({ lead, members, untilM }: ItemGroup<RouteReport>, entry: Rou
     if (lead.closes !== entry.closes || shownSection(lead) !== shownSection(entry)) return false
     const { projectId } = entry.item
     if (entry.section === 'roadworks' && projectId !== null && projectId === lead.item.projectId) return true
-    return entry.alongM <= untilM && members.some((member) => !follows(member, entry) && repeats(member, entry))
+    return entry.alongM <= untilM + SAME_JAM_M && members.some((member) => repeats(member, entry))
 }
 
 const join = (group: ItemGroup<RouteReport>, entry: RouteReport): void => {
     const isWorse = (other: RouteReport): boolean => severityOf(entry) > severityOf(other)
-    const twin = entry.section === 'roadworks' ? group.parts.findIndex((part) => repeats(part, entry)) : 0
+    const twin = entry.section === 'roadworks' ? group.parts.findIndex((part) => isTwinPart(part, entry)) : 0
     const held = group.parts[twin]
     if (held === undefined) group.parts.push(entry)
     else if (isWorse(held)) group.parts[twin] = entry

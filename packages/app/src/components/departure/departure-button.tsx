@@ -2,6 +2,7 @@ import type { RouteCheckAnswer } from '@motorway-traffic/shared'
 import CalendarClock from 'lucide-react-native/icons/calendar-clock'
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { useWindowDimensions } from 'react-native'
 
 import { sizes } from '../../theme'
 import { Glyph } from '../ui/glyph'
@@ -10,6 +11,8 @@ import { Tappable } from '../ui/tappable'
 
 import { DepartureDialog } from './departure-dialog'
 import { arrivalOf, type DepartureProps, leavingText } from './trip-times'
+
+const ROOM_FOR_GLYPH = 360
 
 interface DepartureButtonProps extends DepartureProps {
     departAt: string | null
@@ -20,6 +23,7 @@ export const DepartureButton = (props: DepartureButtonProps): ReactElement => {
     const { departAt, answer, nowMs } = props
     const { t } = useTranslation('departure')
     const [open, setOpen] = useState(false)
+    const hasRoom = useWindowDimensions().width >= ROOM_FOR_GLYPH
     const leaving = leavingText(departAt, nowMs)
     const arriving = answer === undefined ? '' : t('arrive', { time: arrivalOf(answer) })
     return (
@@ -36,7 +40,7 @@ export const DepartureButton = (props: DepartureButtonProps): ReactElement => {
                 borderWidth={sizes.hairline}
                 borderColor="outline"
             >
-                <Glyph icon={CalendarClock} size="small" />
+                {hasRoom && <Glyph icon={CalendarClock} size="small" />}
                 <Box flexShrink={1}>
                     <Text variant="detailStrong">{leaving}</Text>
                     {arriving !== '' && (

@@ -1,6 +1,7 @@
 import {
     DAY_MS,
     departureToArriveBy,
+    judgeAgain,
     MAX_DEPARTURE_DAYS,
     MINUTE_MS,
     type RouteCheckAnswer,
@@ -38,9 +39,11 @@ interface DepartureDialogProps extends DepartureProps {
     onClose: () => void
 }
 
-/** Each choice takes effect at once, and its verdict shows below the outlook. */
-export const DepartureDialog = ({ departAt, answer, nowMs, onChange, onClose }: DepartureDialogProps): ReactElement => {
+/** A choice is judged here at once. The screen beneath, which is slower to draw, takes it on closing. */
+export const DepartureDialog = (props: DepartureDialogProps): ReactElement => {
+    const { answer, nowMs, onChange, onClose } = props
     const { t } = useTranslation('departure')
+    const [departAt, setDepartAt] = useState(props.departAt)
     const departMs = departAt === null ? nowMs : Math.max(nowMs, Date.parse(departAt))
     const lastMs = nowMs + MAX_DEPARTURE_DAYS * DAY_MS
     const [wish, setWish] = useState<Wish>({ mode: 'leave', atMs: departMs })
@@ -50,24 +53,29 @@ export const DepartureDialog = ({ departAt, answer, nowMs, onChange, onClose }: 
         if (wantedMs === undefined) setWish({ mode, atMs, problem: 'tooLate' })
         else if (wantedMs <= nowMs - MINUTE_MS) setWish({ mode, atMs, problem: 'past' })
         else setWish({ mode, atMs, problem: atMs > lastMs && quarterAfter(wantedMs) > lastMs ? 'tooFar' : undefined })
-        onChange(toDepartAt(Math.min(wantedMs ?? nowMs, lastMs), nowMs))
+        setDepartAt(toDepartAt(Math.min(wantedMs ?? nowMs, lastMs), nowMs))
     }
-    const arrival = answer === undefined ? '' : arrivalOf(answer)
+    const closeWith = (chosen: string | null): void => {
+        onClose()
+        if (chosen !== props.departAt) onChange(chosen)
+    }
+    const judged = answer && judgeAgain(answer, nowMs, departMs)
+    const arrival = judged === undefined ? '' : arrivalOf(judged)
 
     return (
-        <Dialog title={t('title')} onClose={onClose}>
-            {answer !== undefined && (
+        <Dialog title={t('title')} onClose={() => closeWith(departAt)}>
+            {answer !== undefined && judged !== undefined && (
                 <>
                     <OutlookChart
-                        key={`${answer.now} ${nowMs}`}
+                        departMs={departMs}
                         answer={answer}
                         nowMs={nowMs}
                         onPick={(atMs) => choose('leave', Math.min(Math.max(atMs, nowMs), lastMs))}
                     />
                     <Box flexDirection="row" alignItems="center" gap="s" role="status" aria-live="polite">
-                        <Disc {...verdictLook(answer.verdict)} />
+                        <Disc {...verdictLook(judged.verdict)} />
                         <Box flex={1}>
-                            <Text variant="detailStrong">{verdictHeadline(answer.verdict, departMs)}</Text>
+                            <Text variant="detailStrong">{verdictHeadline(judged.verdict, departMs)}</Text>
                             <Text variant="detail">
                                 {joinFacts(leavingText(departAt, nowMs), t('arrive', { time: arrival }))}
                             </Text>
@@ -78,7 +86,7 @@ export const DepartureDialog = ({ departAt, answer, nowMs, onChange, onClose }: 
                         options={MODES.map((value) => ({ value, label: t(`mode.${value}`) }))}
                         value={wish.mode}
                         onChange={(mode) =>
-                            setWish({ mode, atMs: mode === 'leave' ? departMs : Date.parse(answer.verdict.arriveAt) })
+                            setWish({ mode, atMs: mode === 'leave' ? departMs : Date.parse(judged.verdict.arriveAt) })
                         }
                     />
                 </>
@@ -86,16 +94,8 @@ export const DepartureDialog = ({ departAt, answer, nowMs, onChange, onClose }: 
             <TimeSteppers atMs={wish.atMs} onChange={(atMs) => choose(wish.mode, atMs)} />
             {wish.problem !== undefined && <ErrorText>{t(wish.problem, { time: arrival })}</ErrorText>}
             <Box flexDirection="row" flexWrap="wrap" gap="s">
-                <Button
-                    look="outlined"
-                    flexGrow={1}
-                    label={t('now')}
-                    onPress={() => {
-                        onChange(null)
-                        onClose()
-                    }}
-                />
-                <Button flexGrow={1} label={t('done')} onPress={onClose} />
+                <Button look="outlined" flexGrow={1} label={t('now')} onPress={() => closeWith(null)} />
+                <Button flexGrow={1} label={t('done')} onPress={() => closeWith(departAt)} />
             </Box>
         </Dialog>
     )

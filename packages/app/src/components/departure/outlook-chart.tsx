@@ -1,5 +1,5 @@
 import { DEPARTURE_STATES, outlookOf, type RouteCheckAnswer, WORKS_HORIZON_MS } from '@motorway-traffic/shared'
-import { type ReactElement, useState } from 'react'
+import { type ReactElement, useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { maxTextGrowth, sizes } from '../../theme'
@@ -14,16 +14,16 @@ const AXIS_HOURS = ['00', '06', '12', '18']
 interface OutlookChartProps {
     answer: RouteCheckAnswer
     nowMs: number
+    departMs: number
     onPick: (departMs: number) => void
 }
 
-/** The route's next 14 days at a glance, by time of departure. Give it a new `key` when the data or the time change. */
-export const OutlookChart = ({ answer, nowMs, onPick }: OutlookChartProps): ReactElement => {
+/** The route's next 14 days at a glance, by time of departure. */
+export const OutlookChart = ({ answer, nowMs, departMs, onPick }: OutlookChartProps): ReactElement => {
     const { t } = useTranslation('departure')
-    // Another departure gives another answer with the same outlook, and then no bar needs drawing again.
-    const [days] = useState(() => outlookDays(outlookOf(answer, nowMs)))
+    const days = useMemo(() => outlookDays(outlookOf(answer, nowMs)), [answer, nowMs])
     const sureDays = days.filter(({ startMs }) => startMs <= nowMs + WORKS_HORIZON_MS).length
-    const week = { nowMs, departMs: Date.parse(answer.departAt), onPick }
+    const week = { nowMs, departMs, onPick }
     const shown = DEPARTURE_STATES.filter((state) =>
         days.some(({ parts }) => parts.some((part) => part.state === state))
     )

@@ -68,8 +68,3 @@ export const avoidedStatement = (closure: Mention, referenceMs: number): Stateme
         undefined,
         ' '
     )
-
-export const comingStatement = (closure: Mention, referenceMs: number): Statement => {
-    const time = shortMoment(startMsOf(closure), referenceMs)
-    return statement(t('verdict:from', { time, closure: closureHeadline(closure) }), '', closure)
-}

@@ -9,6 +9,8 @@ export interface Statement {
     sentence: string
     /** It does not change this answer, so it shows only among the details. */
     isAside?: boolean
+    /** Roadworks or a clear road, which matter less than the reason for a way round. */
+    isMild?: boolean
     /** The report that it is about. */
     about?: Pick<Mention, 'id' | 'alongM'>
 }

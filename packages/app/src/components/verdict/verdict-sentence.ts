@@ -52,13 +52,13 @@ export const verdictStatements = (verdict: Verdict, referenceMs: number): [State
         ...vehicleLimits.filter(({ closes }) => !closes).map(limitStatement),
     ].filter((said) => said !== null)
     const works = closure === null && trouble.length === 0 ? worksStatement(verdict) : null
-    const isClear = level === 'clear' && trouble.length === 0
+    const mild = level === 'clear' && trouble.length === 0 ? clearOf(verdict) : works
     const [first = clearOf(verdict), ...others] = [
         closure,
         noMotorway ? uncoveredOf(verdict) : null,
         gapOf(verdict),
         ...trouble,
-        isClear ? clearOf(verdict) : works,
+        mild && { ...mild, isMild: true },
         noMotorway ? null : uncoveredOf(verdict),
     ]
         .filter((said) => said !== null)
