@@ -72,7 +72,14 @@ export const DepartureDialog = (props: DepartureDialogProps): ReactElement => {
                         nowMs={nowMs}
                         onPick={(atMs) => choose('leave', Math.min(Math.max(atMs, nowMs), lastMs))}
                     />
-                    <Box flexDirection="row" alignItems="center" gap="s" role="status" aria-live="polite">
+                    <Box
+                        flexDirection="row"
+                        alignItems="center"
+                        gap="s"
+                        role="status"
+                        aria-live="polite"
+                        testID={`choice-${judged.verdict.level}`}
+                    >
                         <Disc {...verdictLook(judged.verdict)} />
                         <Box flex={1}>
                             <Text variant="detailStrong">{verdictHeadline(judged.verdict, departMs)}</Text>
