@@ -60,7 +60,9 @@ export const motorwayEntries = (reports: readonly Report[], nowMs: number): Moto
         const inForce = periodInForce(report, nowMs) !== undefined
         const plannedFor = isPlanned(report, nowMs) ? formatDay(startMsOf(report)) : undefined
         const words = wordsOf(report, !inForce && plannedFor === undefined, nowMs)
-        const reading = JSON.stringify([report.kind, inForce, plannedFor, words])
+        // Titles are cut to a line and often differ only past it, so they count only where they name the place.
+        const telling = { ...words, title: words.where === '' && words.title }
+        const reading = JSON.stringify([report.kind, inForce, plannedFor, telling])
         const section = sectionOf({ report })
         const alike = byReading.get(reading)
         if (alike === undefined) byReading.set(reading, { reports: [report], section, inForce, plannedFor, words })

@@ -40,7 +40,7 @@ export const motorwaysStrings = bilingual(
         search: 'Autobahnnummer suchen',
         searchExample: 'Nummer, z. B. A 7',
         clear: 'Suche leeren',
-        title: 'Verkehrslage',
+        title: 'Verkehr',
         lastViewed: 'Zuletzt angesehen',
         noMatch: 'Autobahn nicht gefunden',
         noMatchHint: 'Die Nummer eingeben, etwa A 7 oder 7.',
