@@ -71,7 +71,7 @@ test('a marker selects its row, and what is nearby is fetched on opening, tried 
 
 test("tonight's closure is announced above the rows of a clear trip", async () => {
     const page = await open('Hamburg', 'Bremen')
-    await button(page, /^Coming up on this route.*Mon 15 Jun: Full closure near/).tap()
+    await button(page, /^Coming up on this route.*Mon 15 Jun: closed near/).tap()
     expect(await rows(page).first().innerText()).toMatch(/^Full closure.*22:00/s)
     expect(await chip(page, 'Closures').getAttribute('aria-label')).toBe('Closures 0')
 })

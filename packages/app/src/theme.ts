@@ -19,6 +19,8 @@ export const sizes = {
     placeColumn: 68,
     outlook: { row: 28, bar: 20, label: 60, mark: 3, swatch: 16 },
     narrowScreen: 360,
+    // About one row, a quarter of FlashList's default: each one drawn ahead delays the first view.
+    rowsAhead: 64,
     selectionBar: 4,
     strip: { axis: 13, line: 4, low: 8, mid: 14, high: 22, leastWidth: 4, reach: 6 },
     figuresColumn: 150,

@@ -17,6 +17,7 @@ test.each<[Partial<Report>, string]>([
     [{ ...HAZARD, hazard: 'objects', shut: ['left-lane'] }, 'Objects on the road · left lane closed'],
     [{ ...HAZARD, hazard: 'breakdown', lanesLeft: 1 }, 'Broken-down vehicle · 1 lane open'],
     [{ ...HAZARD, hazard: 'fire', shut: ['carriageway'], isBlocked: true }, 'Full closure · Fire'],
+    [{ ...HAZARD, shut: ['right-lane', 'middle-lane'] }, 'Hazard · middle and right lanes closed'],
     [{ ...JAM, delayS: null }, 'Jam · delay not reported'],
     [{ ...RAMP, rampKind: 'exit' }, 'Exit closed'],
     [{ ...RAMP, rampKind: 'entry' }, 'Entry closed'],

@@ -18,12 +18,12 @@ test('roadworks take two lines, effect and place, and a screen reader hears what
     expect(describeFinding(found([works]).met[0]!)).toBe('Roadworks, 1 of 3 lanes open, A 4 near Ort 12, km 12')
 })
 
-test('a long project gives its ends, and short-term works do not claim all of their stretch', () => {
+test('a long project gives its length, and short-term works do not claim all of their stretch', () => {
     const project = [
         atKm(1, { ...WORKS, projectId: 'p', stretch: 'Ost – Mitte' }),
         atKm(8, { ...WORKS, projectId: 'p', stretch: 'Mitte – West' }),
     ]
-    expect(linesOf(project)[1]).toBe('A 4 Ost – West')
+    expect(linesOf(project)[1]).toBe('A 4 near Ort 1 · 7.8 km')
     const mowing = atKm(1, { ...WORKS, subtype: 'daily', lengthM: 40_000, stretch: 'Ost – West' }, { untilM: 41_000 })
     expect(linesOf([mowing])[1]).toBe('A 4 somewhere between Ost and West')
 })

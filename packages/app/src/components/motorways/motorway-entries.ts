@@ -30,7 +30,7 @@ export interface MotorwayEntry {
 
 // A slip road has no pair of towns. Its subtitle says from where it comes, and mostly names the junction too.
 const whereText = (report: Report): string => {
-    const stretch = capitalised(stretchText([report], report))
+    const stretch = capitalised(stretchText(report))
     if (report.direction !== null) return joinFacts(stretch, directionText(report))
     return joinFacts(!mentions(report.subtitle, stretch) && stretch, report.subtitle)
 }

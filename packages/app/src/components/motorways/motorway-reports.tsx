@@ -1,12 +1,13 @@
 import { REPORT_SECTIONS, type ReportsAnswer, type ReportSection, roadDisplayName } from '@motorway-traffic/shared'
 import Search from 'lucide-react-native/icons/search'
-import { type ReactElement, useState } from 'react'
+import { type ReactElement, useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { useNow } from '../../hooks/use-now'
 import type { Resource } from '../../hooks/use-resource'
 import { dataTimeOf } from '../../lib/data-age'
 import { formatMoment } from '../../lib/format'
+import { sizes } from '../../theme'
 import type { ReportParams } from '../reports/report-params'
 import { SECTION_LOOKS } from '../roads/section-looks'
 import { DataStatus } from '../status/data-status'
@@ -43,8 +44,9 @@ export const MotorwayReports = ({ roadId, resource, onOpen }: MotorwayReportsPro
     const [chosenFilter, setFilter] = useState(NO_FILTER)
     const { data } = resource
     const reports = data?.items ?? NO_REPORTS
-    const entries = motorwayEntries(reports, nowMs)
-    const directions = roadDirections(reports)
+    // By hand: the compiler would word every report again with each letter that is typed.
+    const entries = useMemo(() => motorwayEntries(reports, nowMs), [reports, nowMs])
+    const directions = useMemo(() => roadDirections(reports), [reports])
     const filter = directions === undefined ? { ...chosenFilter, direction: NO_FILTER.direction } : chosenFilter
     const lists = reportLists(filterEntries(entries, filter, directions))
     const shown = section === 'roadworks' ? period : section
@@ -105,6 +107,7 @@ export const MotorwayReports = ({ roadId, resource, onOpen }: MotorwayReportsPro
             <UnderlinedTabs label={t('tabs')} options={tabs} value={section} onChange={setSection} />
             <ResourceList
                 key={section}
+                drawDistance={sizes.rowsAhead}
                 resource={resource}
                 sections={[section]}
                 data={rowsOf(shown, lists[shown])}

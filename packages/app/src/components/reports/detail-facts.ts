@@ -1,7 +1,15 @@
 import { endMsOf, holdsUpTraffic, movesAlong, type Report, startMsOf } from '@motorway-traffic/shared'
 import { t } from 'i18next'
 
-import { formatClock, formatDate, formatDuration, formatNumber, formatWeekday, joinFacts } from '../../lib/format'
+import {
+    formatClock,
+    formatDate,
+    formatDistance,
+    formatDuration,
+    formatNumber,
+    formatWeekday,
+    joinFacts,
+} from '../../lib/format'
 
 import { formatEndClock } from './period-text'
 
@@ -11,6 +19,9 @@ interface Fact {
 }
 
 const inUnit = (value: number | null, unit: string): string => (value === null ? '' : `${formatNumber(value)} ${unit}`)
+
+const lengthText = (metres: number | null): string =>
+    metres !== null && metres >= 1000 ? formatDistance(metres) : inUnit(metres, 'm')
 
 const fullMoment = (dayMs: number, clock: string): string => `${formatWeekday(dayMs)}, ${formatDate(dayMs)}, ${clock}`
 
@@ -32,10 +43,7 @@ export const detailFacts = (report: Report): Fact[] => {
         ['stretch', report.stretch ?? ''],
         ['start', report.startAt === null ? missing : fullMoment(startMs, formatClock(startMs))],
         ['end', report.endAt === null ? missing : fullMoment(endMs - 1, formatEndClock(endMs))],
-        [
-            movesAlong(report) ? 'movesWithin' : 'length',
-            inUnit(report.lengthM === null ? null : report.lengthM / 1000, 'km'),
-        ],
+        [movesAlong(report) ? 'movesWithin' : 'length', lengthText(report.lengthM)],
         ['speedLimit', inUnit(report.speedLimitKmh, 'km/h')],
         ['width', inUnit(report.maxWidthM, 'm')],
         ['weight', inUnit(report.maxWeightT, 't')],

@@ -27,11 +27,21 @@ const widthLimit = ({ maxWidthM }: Report): Phrase =>
 const speedLimit = ({ speedLimitKmh }: Report): Phrase =>
     speedLimitKmh !== null && unbroken(t('reports:speedLimit', { speed: formatNumber(speedLimitKmh) }))
 
-const delay = (report: Report, { mayBeGone }: Meeting): Phrase => {
-    if (report.delayS === null || report.delayS === 0)
-        return holdsUpTraffic(report) && !report.isBlocked && t('reports:delayUnreported')
-    const text = `+${formatDuration(report.delayS)}`
+const delay = ({ delayS }: Report, { mayBeGone }: Meeting): Phrase => {
+    if (delayS === null || delayS === 0) return null
+    const text = `+${formatDuration(delayS)}`
     return unbroken(mayBeGone === true ? t('reports:delayNow', { delay: text }) : text)
+}
+
+const SIDES = ['left-lane', 'middle-lane', 'right-lane'] as const
+const OTHER_PARTS = ['exit', 'entry', 'side-road', 'lane', 'shoulder', 'rest-area'] as const
+
+/** "middle and right lane closed" */
+const shutLanes = ({ shut }: Report): Phrase => {
+    const sides = SIDES.filter((side) => shut.includes(side)).map((side) => t(`reports:side.${side}`))
+    const [last, others] = [sides.at(-1), sides.slice(0, -1).join(', ')]
+    if (last === undefined) return null
+    return others === '' ? t('reports:laneShut', { side: last }) : t('reports:lanesShut', { others, last })
 }
 
 const lanesLeft = (report: Report): Phrase => {
@@ -43,15 +53,19 @@ const warningPhrases = (report: Report, meeting: Meeting): Phrase[] => {
     const { hazard, subtype, shut } = report
     const cause = hazard === null ? t(`reports:type.${subtype}`) : t(`reports:hazard.${hazard}`)
     if (report.isBlocked) return [t('reports:type.full'), subtype !== 'other' && cause, delay(report, meeting)]
-    const parts = shut.flatMap((part) => (part === 'carriageway' ? [] : t(`reports:shut.${part}`)))
-    const rest = [
+    const parts = OTHER_PARTS.filter((part) => shut.includes(part)).map((part) => t(`reports:shut.${part}`))
+    const gravest = meeting.takesShutRamp === true ? parts.shift() : undefined
+    return [
+        gravest ?? null,
+        cause,
+        delay(report, meeting),
+        shutLanes(report),
+        ...parts,
         report.lanesLeft !== null && t('reports:lanesOpen', { count: report.lanesLeft }),
         vehicleLimit(report),
         widthLimit(report),
+        holdsUpTraffic(report) && (report.delayS ?? 0) === 0 && t('reports:delayUnreported'),
     ]
-    return meeting.takesShutRamp === true
-        ? [...parts, cause, delay(report, meeting), ...rest]
-        : [cause, delay(report, meeting), ...parts, ...rest]
 }
 
 const closurePhrases = (report: Report): Phrase[] => {

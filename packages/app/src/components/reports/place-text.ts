@@ -6,13 +6,10 @@ import { plainWords } from '../../lib/plain-words'
 
 const DASH = ' – '
 
-/** From the first junction that the reports name to the last. Works that move along it do not claim all of it. */
-export const stretchText = (reports: readonly Report[], lead: Report): string => {
-    const junctions = reports.flatMap(({ stretch }) => stretch?.split(DASH) ?? [])
-    const [from, to] = [junctions[0], junctions.at(-1)]
-    if (from === undefined || to === undefined) return ''
-    if (from === to) return from
-    return movesAlong(lead) ? t('reports:somewhere', { from, to }) : `${from}${DASH}${to}`
+/** Works that move along their stretch do not claim all of it. */
+export const stretchText = (report: Report): string => {
+    const [from = '', to] = report.stretch?.split(DASH) ?? []
+    return to !== undefined && movesAlong(report) ? t('reports:somewhere', { from, to }) : (report.stretch ?? '')
 }
 
 export const directionText = ({ direction, inBothDirections }: Report): string => {

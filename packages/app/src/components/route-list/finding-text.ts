@@ -2,6 +2,7 @@ import {
     endMsOf,
     isPassing,
     isReportEntry,
+    movesAlong,
     type Period,
     periodsOf,
     roadDisplayName,
@@ -11,7 +12,7 @@ import {
 } from '@motorway-traffic/shared'
 import { t } from 'i18next'
 
-import { formatDay, formatKilometres, joinFacts } from '../../lib/format'
+import { formatDay, formatDistance, formatKilometres, joinFacts, unbroken } from '../../lib/format'
 import { effectsOf } from '../reports/effect-text'
 import { periodText } from '../reports/period-text'
 import { stretchText } from '../reports/place-text'
@@ -20,8 +21,8 @@ import { keyFacts, whereabouts } from '../services/service-words'
 
 import type { Finding } from './findings'
 
-// Up to this length, one junction says where it is.
-const LONGEST_SPOT_M = 5000
+// Anything shorter is passed in a minute or two.
+const LEAST_STATED_M = 3000
 const EFFECTS_OF_WORKS = 2
 
 export const kilometreText = (alongM: number): string => t('routeList:kilometre', { km: formatKilometres(alongM) })
@@ -33,13 +34,13 @@ export const headlineOf = ({ lead }: Finding): [string, ...string[]] => {
 }
 
 const reportPlace = (lead: RouteReport, parts: Finding['parts']): string => {
-    const { place, title, onRamp } = lead.item
-    const road = roadDisplayName(roadOf({ report: lead.item, passing: lead }))
+    const { item } = lead
+    const road = roadDisplayName(roadOf({ report: item, passing: lead }))
+    if (item.place === null || movesAlong(item))
+        return item.stretch === null ? item.title : `${road} ${stretchText(item)}`
     const lengthM = Math.max(...parts.map(({ untilM }) => untilM)) - parts[0].alongM
-    if (place !== null && (onRamp || lengthM <= LONGEST_SPOT_M)) return `${road} ${t('reports:near', { place })}`
-    const reports = parts.filter(isReportEntry).map(({ item }) => item)
-    const stretch = stretchText(reports, lead.item)
-    return stretch === '' ? title : `${road} ${stretch}`
+    const isLong = lengthM >= LEAST_STATED_M && !parts.some((part) => isReportEntry(part) && movesAlong(part.item))
+    return joinFacts(`${road} ${t('reports:near', { place: item.place })}`, isLong && unbroken(formatDistance(lengthM)))
 }
 
 export const placeOf = ({ lead, parts }: Finding): string => {
@@ -98,10 +99,11 @@ export const describeFinding = (finding: Finding): string =>
         ', '
     )
 
-/** "Fri 19 Jun: Full closure near Kamen-Zentrum" */
+/** "Fri 19 Jun: closed near Kamen-Zentrum", short enough for one line. */
 export const comingText = (finding: Finding, nowMs: number): string => {
     const { lead, period } = finding
     const place = isReportEntry(lead) ? lead.item.place : null
     const day = formatDay(Math.max(period === undefined ? nowMs : startMsOf(period), nowMs))
+    if (place !== null && isReportEntry(lead) && lead.item.isBlocked) return t('routeList:closedOn', { day, place })
     return `${day}: ${headlineOf(finding)[0]} ${place === null ? '' : t('reports:near', { place })}`.trim()
 }

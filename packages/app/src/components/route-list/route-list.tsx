@@ -2,6 +2,7 @@ import type { FlashListRef } from '@shopify/flash-list'
 import { type ReactElement, useEffect, useEffectEvent, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { sizes } from '../../theme'
 import { PlaceholderRows } from '../ui/placeholder-rows'
 import { Box, Text } from '../ui/primitives'
 import { PullList } from '../ui/pull-list'
@@ -15,9 +16,6 @@ import { RouteStrip } from './route-strip'
 import { SectionChips } from './section-chips'
 import { useOpenDetail } from './use-open-detail'
 import type { RouteListModel } from './use-route-list'
-
-// About one row, a quarter of the default: each one drawn ahead delays the first view.
-const ROOM_AHEAD = 64
 
 // A cell, because FlashList fills the whole view with rows below a header of its own, most of them out of sight.
 const HEADER = { type: 'header', key: 'header' } as const
@@ -113,7 +111,7 @@ export const RouteList = ({
         <PullList
             ref={scroller}
             testID="result-list"
-            drawDistance={ROOM_AHEAD}
+            drawDistance={sizes.rowsAhead}
             data={cells}
             keyExtractor={({ key }) => key}
             getItemType={({ type }) => type}
