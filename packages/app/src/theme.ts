@@ -23,7 +23,6 @@ export const sizes = {
     rowsAhead: 64,
     selectionBar: 4,
     strip: { axis: 13, line: 4, low: 8, mid: 14, high: 22, leastWidth: 4, reach: 6 },
-    figuresColumn: 150,
     lane: { width: 44, height: 72, barrier: 6 },
     sheet: { lip: 20, grip: 36, low: 96, footer: 65 },
     disc: { small: 22, regular: 28, large: 36 },

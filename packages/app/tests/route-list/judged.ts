@@ -19,9 +19,11 @@ export const atKm = (km: number, report: Partial<Report> = {}, placement: Partia
     return { section: SECTION_OF_KIND[item.kind], item, ...where, ...side, ...placement } as PlacedEntry
 }
 
-export const judged = (entries: PlacedEntry[], vehicle?: Vehicle) => {
+export const judged = (entries: PlacedEntry[], vehicle: Vehicle | null = null) => {
     const [nowMs, { sections }] = [Date.now(), listingOf([])]
-    return judgeTrip(entries, { roads: ['A4'], durationS: 20_000, sections, departMs: nowMs, nowMs, vehicle }).items
+    const way = { roads: ['A4'], uncoveredRoads: [], durationS: 20_000 }
+    return judgeTrip(entries, { ...way, sections, departMs: nowMs, nowMs, vehicle }).items
 }
 
-export const found = (entries: PlacedEntry[], vehicle?: Vehicle) => findingsOf(judged(entries, vehicle), Date.now())
+export const found = (entries: PlacedEntry[], vehicle: Vehicle | null = null) =>
+    findingsOf(judged(entries, vehicle), Date.now())
