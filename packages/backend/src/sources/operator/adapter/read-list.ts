@@ -6,6 +6,7 @@ import { z } from 'zod'
 import { digestOf } from '../../../common/digest.ts'
 import { SERVICE_OF_SECTION } from '../services.ts'
 
+import { dropOverrunEnds } from './overruns.ts'
 import { positionOf } from './position.ts'
 import { rawItemSchema } from './raw-item.ts'
 import { markShiftedTraffic } from './shifted-traffic.ts'
@@ -65,17 +66,18 @@ const readItems = (items: readonly unknown[], list: ListName, arrivedMs: number,
         }
     })
 
-const toReadList = (placed: Digested[], sent: number): ReadList => {
+const toReadList = (placed: Digested[], sent: number, arrivedMs: number): ReadList => {
     if (sent > 0 && placed.length === 0) throw new Error(`None of the ${sent} items has a position`)
     const entries = new Map(placed)
     markShiftedTraffic(entries)
+    dropOverrunEnds(entries, arrivedMs)
     return { entries, unplaced: sent - placed.length }
 }
 
 /** Throws for a reply of which nothing can be used. */
 export const readList = (body: unknown, list: ListName, arrivedMs: number, earlier?: ListEntries): ReadList => {
     const items = itemsOf(body, list.section)
-    return toReadList(readItems(items, list, arrivedMs, earlier), items.length)
+    return toReadList(readItems(items, list, arrivedMs, earlier), items.length, arrivedMs)
 }
 
 /** The same in slices, between which requests are answered. */
@@ -91,5 +93,9 @@ export const readListInTurns = async (
         await nextTurn()
         placed.push(...readItems(items.slice(first, first + ITEMS_PER_TURN), list, arrivedMs, earlier))
     }
-    return toReadList(placed, items.length)
+    return toReadList(placed, items.length, arrivedMs)
 }
+
+/** A list that the operator has sent again unchanged. */
+export const confirmList = (earlier: ListEntries, answeredMs: number): ReadList =>
+    toReadList([...earlier], earlier.size, answeredMs)
