@@ -16,5 +16,6 @@ export const answerWith = (reports: Report[], failed: Section[] = []) => {
         alongM: entry.alongM + index * 2000,
         untilM: entry.untilM + index * 2000,
     }))
-    return { ...trip, items, source: 'live' } as RouteCheckAnswer
+    const leftOut = { warnings: 0, closures: 0, roadworks: 0, parking: 0, charging: 0 }
+    return { ...trip, items, leftOut, source: 'live' } as RouteCheckAnswer
 }

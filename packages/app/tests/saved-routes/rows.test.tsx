@@ -157,7 +157,7 @@ test('what is new and what has gone stays in the row until the route is opened',
 
     fireEvent.press(await row())
     await screen.findByText('Saved')
-    await waitFor(() => expect(screen.queryByText(/^New: /, { includeHiddenElements: true })).toBeNull())
+    await waitFor(() => expect(screen.queryAllByText(/^New: /, { includeHiddenElements: true }).length).toBe(0))
     expect(screen.getByText('Closure lifted: A 4 at Düren')).toBeOnTheScreen()
     await restartApp()
     await untilRowSays(/checked just now/)

@@ -63,7 +63,7 @@ export const routeEditorStrings = bilingual(
         locating: 'Standort wird ermittelt …',
         searching: 'Suche läuft …',
         suggestions: 'Vorschläge für {{field}}',
-        addStop: 'Zwischenstopp hinzufügen',
+        addStop: 'Stopp hinzufügen',
         stopLimit: 'Höchstens {{limit}} Zwischenstopps',
         swap: 'Start und Ziel tauschen',
         clear: '{{field}} leeren',

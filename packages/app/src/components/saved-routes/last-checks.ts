@@ -23,8 +23,8 @@ const MAX_REMEMBERED_ROUTES = 60
 const storedSeenSchema = seenWaySchema.extend({ about: z.string().describe('The way, vehicle, backend and source.') })
 
 interface WayState {
-    /** Whether the device's storage has been asked for the last check. */
-    isRestored?: boolean
+    /** The reading of the stored check, once begun. */
+    restoring?: Promise<void>
     check?: LastCheck
     seen?: z.infer<typeof storedSeenSchema>
     isChecking?: boolean
@@ -39,10 +39,14 @@ export const stateOf = ({ id }: SavedWay): WayState => useLastChecks.getState().
 export const amendWay = (way: SavedWay, change: WayState): void =>
     useLastChecks.setState(({ byWayId }) => ({ byWayId: { ...byWayId, [way.id]: { ...stateOf(way), ...change } } }))
 
-export const restoreLastCheck = async (way: SavedWay): Promise<void> => {
-    if (stateOf(way).isRestored === true) return
-    const check = await readPacked(`${CHECK_PREFIX}${way.id}`, lastCheckSchema)
-    if (stateOf(way).isRestored !== true) amendWay(way, { check, isRestored: true })
+export const restoreLastCheck = (way: SavedWay): Promise<void> => {
+    const begun = stateOf(way).restoring
+    if (begun !== undefined) return begun
+    const restoring = readPacked(`${CHECK_PREFIX}${way.id}`, lastCheckSchema).then((check) => {
+        if (check !== undefined && stateOf(way).check === undefined) amendWay(way, { check })
+    })
+    amendWay(way, { restoring })
+    return restoring
 }
 
 export const isCheckOf = (check: LastCheck, way: SavedWay, vehicle: Trip['vehicle']): boolean =>
@@ -84,7 +88,7 @@ export const noteAnswer = async (
     const staysUnseen = before !== undefined && openedForMs === undefined
     const seen = staysUnseen ? before : { ...seenOn(answer, departMs, before), about }
     const check = toLastCheck(way, vehicle, answer, seen)
-    amendWay(way, { check, seen, isRestored: true })
+    amendWay(way, { check, seen, restoring: Promise.resolve() })
     void storeLater(async () => {
         await writePacked(`${CHECK_PREFIX}${way.id}`, check)
         if (!staysUnseen) await writePacked(`${SEEN_PREFIX}${way.id}`, seen)

@@ -9,7 +9,7 @@ import type { UsualTrip } from './usual-trips'
 export const checkOf = (ways: readonly CheckedWay[], trip: UsualTrip | undefined): LastCheck | undefined =>
     (trip === undefined ? ways[0] : ways.find(({ way }) => way.id === trip.way.id))?.check
 
-export interface Standing {
+interface Standing {
     judged: RouteCheckAnswer
     /** The data is too old to speak of the present, so it is judged as of the time of the check. */
     isPast: boolean
@@ -26,7 +26,7 @@ export const standingOf = ({ answer }: LastCheck, trip: UsualTrip | undefined, n
     return { judged: judgeAgain(answer, checkedMs, trip?.departMs ?? checkedMs), isPast: true }
 }
 
-export interface ClosedTrip {
+interface ClosedTrip {
     trip: UsualTrip
     closure: Mention
 }

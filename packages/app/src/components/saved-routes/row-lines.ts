@@ -12,7 +12,7 @@ import { t } from 'i18next'
 import { dataTimeOf } from '../../lib/data-age'
 import { formatDuration, formatMoment, joinFacts } from '../../lib/format'
 import { failureMessage } from '../status/failure-message'
-import { closureHeadline, verdictHeadline } from '../verdict/verdict-sentence'
+import { closureHeadline, verdictHeadline, verdictStatements } from '../verdict/verdict-sentence'
 
 import type { LastCheck } from './last-check'
 import { checkOf, firstClosedTrip, standingOf } from './route-standing'
@@ -20,7 +20,7 @@ import { aboutTrip, goneSentences } from './route-words'
 import type { CheckedWay } from './use-checked-ways'
 import type { UsualTrip } from './usual-trips'
 
-export interface RowLines {
+interface RowLines {
     /** Set if the headline tells how things stand now. */
     verdict?: Verdict
     headline?: string
@@ -85,7 +85,7 @@ export const rowLines = (
 
     const { judged, isPast } = standingOf(check, next, nowMs)
     const { verdict, route } = judged
-    const words = isPast ? pastHeadline(judged, next) : verdictHeadline(verdict, next?.departMs ?? nowMs)
+    const words = isPast ? pastHeadline(judged, next) : verdictStatements(verdict, next?.departMs ?? nowMs)[0].sentence
     const isPresent = !isPast && !startsEarlier
     const dataTime = t('status:dataFrom', { time: formatMoment(dataTimeOf(check.answer), nowMs) })
     const isRecent = verdict.outdated.length === 0 && !isPast
@@ -96,7 +96,7 @@ export const rowLines = (
         changes: [...(isPresent ? newsOf(check, judged) : []), ...goneSentences(check.gone)],
         facts: joinFacts(
             startsEarlier && t('savedRoutes:earlierStart'),
-            isPresent && verdict.level !== 'closed' && formatDuration(route.durationTrafficS + verdict.breakS),
+            isPresent && formatDuration(route.durationTrafficS + verdict.breakS),
             !isRecent && dataTime,
             checking ?? (isRecent && ageOf(check, nowMs)),
             check.answer.usedSavedPosition && t('savedRoutes:fromSavedPosition'),

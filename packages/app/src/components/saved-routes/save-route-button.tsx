@@ -20,18 +20,16 @@ import { UpdateRouteForm } from './update-route-form'
 const OFFERED_ON_RESULT = ['usualTimes', 'rename'] as const
 
 interface SaveRouteButtonProps {
-    way?: Way
-    points?: Way['points']
+    way: Way
     /** The route that was opened, which the way may have been changed from. */
     savedRouteId?: string
     /** Whether this way's check succeeded. */
-    isChecked?: boolean
+    isChecked: boolean
     onSaved: (id: string) => void
 }
 
 /** Saves a new route, offers to store a change to the opened one, or says that it is saved and opens its options. */
-export const SaveRouteButton = (props: SaveRouteButtonProps): ReactElement => {
-    const { points = [], way = { points, through: [] }, savedRouteId, isChecked = false, onSaved } = props
+export const SaveRouteButton = ({ way, savedRouteId, isChecked, onSaved }: SaveRouteButtonProps): ReactElement => {
     const { t } = useTranslation('savedRoutes')
     const [saving, setSaving] = useState<'new' | 'update'>()
     const [action, setAction] = useState<DialogAction>()

@@ -4,7 +4,8 @@ export const savedRoutesStrings = bilingual(
     {
         newRoute: 'New route',
         empty: 'No saved routes yet',
-        emptyHint: 'Check a route and save it, to see at a glance how it stands before you leave.',
+        emptyHint:
+            'A saved route checks itself whenever you open the app. Add your usual times, and it warns of closures days ahead.',
         save: 'Save route',
         saved: 'Saved',
         savedAs: 'Saved as “{{name}}”. Options',
@@ -71,7 +72,7 @@ export const savedRoutesStrings = bilingual(
         newRoute: 'Neue Route',
         empty: 'Noch keine gespeicherten Routen',
         emptyHint:
-            'Route prüfen und speichern – dann zeigt ein Blick vor der Abfahrt, wie es auf der Strecke aussieht.',
+            'Gespeicherte Routen werden bei jedem Öffnen der App geprüft. Mit festen Fahrzeiten warnen sie schon Tage vorher vor Sperrungen.',
         save: 'Route speichern',
         saved: 'Gespeichert',
         savedAs: 'Gespeichert als „{{name}}“. Optionen',

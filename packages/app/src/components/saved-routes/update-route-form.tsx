@@ -7,8 +7,6 @@ import { Button } from '../ui/button'
 import { ErrorText } from '../ui/error-text'
 import { Text } from '../ui/primitives'
 
-import { routeLine } from './route-words'
-
 interface UpdateRouteFormProps {
     route: SavedRoute
     update: RouteChange
@@ -27,7 +25,7 @@ export const UpdateRouteForm = (props: UpdateRouteFormProps): ReactElement => {
     const effect =
         update.points === undefined
             ? t('wayEffect', { name })
-            : t('pointsEffect', { name, points: routeLine(update.points) })
+            : t('pointsEffect', { name, points: update.points.map(({ label }) => label).join(' → ') })
     return (
         <>
             <Text color="textSoft">{isChecked ? effect : t('updateNeedsCheck', { name })}</Text>

@@ -3,20 +3,15 @@ import Plus from 'lucide-react-native/icons/plus'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { formatWeekday } from '../../lib/format'
 import type { Direction } from '../../lib/saved-ways'
-import { Chip } from '../ui/chip'
 import { IconButton } from '../ui/icon-button'
 import { Box } from '../ui/primitives'
 import { TextField } from '../ui/text-field'
 
 import { clockText, readClockTime, stepClockTime } from './clock-time'
+import { WeekdayChoice } from './weekday-choice'
 
 const STEP_MINUTES = 15
-const MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0]
-
-// 7 January 2024 was a Sunday.
-const weekdayName = (day: number): string => formatWeekday(Date.UTC(2024, 0, 7 + day, 12))
 
 export interface TypedUsualTime {
     days: number[]
@@ -40,8 +35,6 @@ export const UsualTimeFields = ({ direction, place, value, error, onChange }: Us
         const read = readClockTime(time)
         if (read !== undefined) onChange({ days, time: clockText(stepClockTime(read, minutes)) })
     }
-    const toggle = (day: number): void =>
-        onChange({ time, days: days.includes(day) ? days.filter((other) => other !== day) : [...days, day] })
     return (
         <Box role="group" aria-label={label} gap="xs">
             <TextField
@@ -58,11 +51,7 @@ export const UsualTimeFields = ({ direction, place, value, error, onChange }: Us
                     </>
                 }
             />
-            <Box flexDirection="row" flexWrap="wrap" columnGap="xs">
-                {MONDAY_FIRST.map((day) => (
-                    <Chip key={day} label={weekdayName(day)} active={days.includes(day)} onPress={() => toggle(day)} />
-                ))}
-            </Box>
+            <WeekdayChoice days={days} onChange={(chosen) => onChange({ time, days: chosen })} />
         </Box>
     )
 }

@@ -39,12 +39,11 @@ const WeekOfTrips = ({ route, trip, onChoose }: UsualTripChoiceProps & { route: 
     const checked = useCheckedWays(ways)
     const trips = usualTrips(ways, nowMs)
     const closed = firstClosedTrip(checked, trips, nowMs)?.trip
-    const offered = trips
-        .filter((usual) => usual.departMs < nowMs + WEEK_MS || usual === closed)
-        .map((usual) => {
-            const check = checkOf(checked, usual)
-            return { usual, verdict: check && judgeClosures(check, usual, nowMs).verdict }
-        })
+    const week = trips.filter((usual) => usual.departMs < nowMs + WEEK_MS && usual !== closed)
+    const offered = (closed === undefined ? week : [closed, ...week]).map((usual) => {
+        const check = checkOf(checked, usual)
+        return { usual, verdict: check && judgeClosures(check, usual, nowMs).verdict }
+    })
 
     const checkWays = useEffectEvent(() => checkFirst(ways, trip.vehicle))
     const round = Math.floor(nowMs / MINUTE_MS)
@@ -90,7 +89,7 @@ const WeekOfTrips = ({ route, trip, onChoose }: UsualTripChoiceProps & { route: 
     )
 }
 
-/** The coming week's usual trips of a saved route, and the first later one that is closed. */
+/** The coming week's usual trips of a saved route. The first closed one leads, or it would be scrolled out of sight. */
 export const UsualTripChoice = (props: UsualTripChoiceProps): ReactElement | null => {
     const route = useSavedRoute(props.savedRouteId)
     return route === undefined || route.usualTimes === null ? null : <WeekOfTrips {...props} route={route} />

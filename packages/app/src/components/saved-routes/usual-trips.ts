@@ -4,6 +4,7 @@ import {
     MAX_DEPARTURE_DAYS,
     MINUTE_MS,
     toBerlinTime,
+    type WallTime,
     weekdayOf,
 } from '@motorway-traffic/shared'
 
@@ -20,15 +21,27 @@ export interface UsualTrip {
     departMs: number
 }
 
+// Converting German time is slow, most routes share their times, and rows ask at every render.
+let converted = { fromDay: '', byTime: new Map<string, number[]>() }
+
+const departuresFrom = (first: WallTime, usualTime: UsualTime): number[] => {
+    const { days, hour, minute } = usualTime
+    const [fromDay, time] = [[first.year, first.month, first.day].join(), JSON.stringify(usualTime)]
+    if (converted.fromDay !== fromDay) converted = { fromDay, byTime: new Map() }
+    const departures =
+        converted.byTime.get(time) ??
+        Array.from({ length: MAX_DEPARTURE_DAYS + 2 }, (_, ahead) => ({ ...first, day: first.day + ahead }))
+            .filter((day) => days.includes(weekdayOf(day)))
+            .map((day) => fromBerlinTime({ ...day, hour, minute }))
+    converted.byTime.set(time, departures)
+    return departures
+}
+
 /** As far ahead as the feed sees, in order. */
 export const usualDepartures = (usualTime: UsualTime | null, nowMs: number): number[] => {
     if (usualTime === null) return []
-    const { days, hour, minute } = usualTime
-    const first = toBerlinTime(nowMs - LATE_MS)
-    return Array.from({ length: MAX_DEPARTURE_DAYS + 2 }, (_, ahead) => ({ ...first, day: first.day + ahead }))
-        .filter((day) => days.includes(weekdayOf(day)))
-        .map((day) => fromBerlinTime({ ...day, hour, minute }))
-        .filter((departMs) => departMs > nowMs - LATE_MS && departMs <= nowMs + MAX_DEPARTURE_DAYS * DAY_MS)
+    const [fromMs, toMs] = [nowMs - LATE_MS, nowMs + MAX_DEPARTURE_DAYS * DAY_MS]
+    return departuresFrom(toBerlinTime(fromMs), usualTime).filter((departMs) => departMs > fromMs && departMs <= toMs)
 }
 
 export const usualTrips = (ways: readonly SavedWay[], nowMs: number): UsualTrip[] =>
