@@ -3,8 +3,7 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { formatClock, isSameDay } from '../../lib/format'
-import { Text } from '../ui/primitives'
-import { Tappable } from '../ui/tappable'
+import { OfferButton } from '../ui/offer-button'
 import { shortMoment, weekdayAndClock } from '../verdict/short-moment'
 
 import { type DepartureProps, toDepartAt } from './trip-times'
@@ -33,20 +32,11 @@ export const DepartureOffers = ({
         atMs === undefined ? (
             []
         ) : (
-            <Tappable
+            <OfferButton
                 key={words}
-                flexGrow={1}
-                flexBasis={0}
-                justifyContent="center"
-                paddingHorizontal="xs"
-                borderRadius="input"
-                backgroundColor="recessed"
+                label={atMs === nowMs ? t('now') : t(words, { time: timeOf(atMs) })}
                 onPress={() => onChange(toDepartAt(atMs, nowMs))}
-            >
-                <Text variant="detailStrong" color="routeLine" textAlign="center">
-                    {atMs === nowMs ? t('now') : t(words, { time: timeOf(atMs) })}
-                </Text>
-            </Tappable>
+            />
         )
     )
 }

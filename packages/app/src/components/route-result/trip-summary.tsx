@@ -79,16 +79,18 @@ export const TripSummary = (props: TripSummaryProps): ReactElement => {
                 </Box>
             )}
             <UsualTripChoice trip={trip} savedRouteId={savedRouteId} onChoose={onChange} />
-            <Box flexDirection="row" alignItems="center" gap="s">
+            <Box flexDirection="row" flexWrap="wrap" alignItems="center" columnGap="s">
                 {answer !== undefined && <WaysButton answer={answer} ways={ways} onChoose={chooseWay} />}
-                <DepartureButton departAt={trip.departAt} answer={answer} {...departure} />
-                <VehicleButton
-                    vehicle={trip.vehicle}
-                    onChange={(vehicle) => {
-                        void changeSetting('vehicle', vehicle)
-                        onChange({ vehicle })
-                    }}
-                />
+                <Box flexDirection="row" flexShrink={1} alignItems="center" gap="s">
+                    <DepartureButton departAt={trip.departAt} answer={answer} {...departure} />
+                    <VehicleButton
+                        vehicle={trip.vehicle}
+                        onChange={(vehicle) => {
+                            void changeSetting('vehicle', vehicle)
+                            onChange({ vehicle })
+                        }}
+                    />
+                </Box>
             </Box>
         </Box>
     )

@@ -1,6 +1,7 @@
 import type { RouteCheckAnswer, ThroughPoint } from '@motorway-traffic/shared'
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { useWindowDimensions } from 'react-native'
 
 import { formatDistance, formatDuration } from '../../lib/format'
 import { sizes } from '../../theme'
@@ -20,6 +21,7 @@ interface WaysButtonProps {
 /** The time and length of the way on show. It opens the comparison. */
 export const WaysButton = ({ answer, ways, onChoose }: WaysButtonProps): ReactElement => {
     const { t } = useTranslation('ways')
+    const { fontScale } = useWindowDimensions()
     const [open, setOpen] = useState(false)
     const [duration, distance] = [formatDuration(travelTimeOf(answer)), formatDistance(answer.route.distanceM)]
     const others = ways.all.length > 1 ? t('others', { count: ways.all.length - 1 }) : t('title')
@@ -29,8 +31,7 @@ export const WaysButton = ({ answer, ways, onChoose }: WaysButtonProps): ReactEl
                 aria-label={`${t('compare')}. ${duration}, ${distance}. ${others}`}
                 onPress={() => setOpen(true)}
                 flexGrow={1}
-                flexBasis={0}
-                minWidth={2 * sizes.touch}
+                flexBasis={2 * sizes.touch * fontScale}
                 justifyContent="center"
             >
                 <Box flexDirection="row" flexWrap="wrap" alignItems="baseline" columnGap="s">
