@@ -29,11 +29,12 @@ export const mapRoutes = ({ drawing, source, clock }: MapParts): Api =>
             responses: answers(mapTilesAnswerSchema),
         }),
         async (context) => {
+            const caller = context.get('caller')
             const tiles: MapTile[] = []
-            // One after another, so that clients take turns and one that has left causes no more work.
+            // One after another, so that a client that has left causes no more work.
             for (const address of context.req.valid('json').tiles) {
-                context.get('caller').signal.throwIfAborted()
-                tiles.push(await drawing.tile(address))
+                caller.signal.throwIfAborted()
+                tiles.push(await drawing.tile(address, caller))
             }
             return context.json({ ...answerStamp(source, clock()), tiles } satisfies MapTilesAnswer)
         }

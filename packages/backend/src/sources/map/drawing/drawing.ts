@@ -1,12 +1,13 @@
 import { dirname, join } from 'node:path'
+import { setTimeout } from 'node:timers/promises'
 
 import { type MapTile, mapTileSchema, OVERVIEW_TILE, type TileAddress, tileKey } from '@motorway-traffic/shared'
 import { LRUCache } from 'lru-cache'
-import PQueue from 'p-queue'
 
 import type { Caller } from '../../../common/caller.ts'
 import { readValid } from '../../../common/read-valid.ts'
 import { writeWhole } from '../../../common/write-whole.ts'
+import { createFairQueue } from '../routing/fair-queue.ts'
 import type { Router } from '../routing/router.ts'
 
 import { drawOverview, drawTile, type DrawingSources } from './draw-tile.ts'
@@ -14,12 +15,14 @@ import { drawOverview, drawTile, type DrawingSources } from './draw-tile.ts'
 /** Raise its number when the overview is drawn differently. */
 const OVERVIEW_FILE = 'overview-1.json'
 const TILES_KEPT = 1000
+// Joining a tile's roads takes the main thread. Back to back, that would hold up every route check.
+const MS_BETWEEN_TILES = 100
 
 /** A tile serves whoever asks next, so it is finished even if its first asker has left. */
 const EVERYONE: Caller = { client: 'drawing', signal: new AbortController().signal, charge: () => undefined }
 
 export interface Drawing {
-    tile: (address: TileAddress) => Promise<MapTile>
+    tile: (address: TileAddress, caller: Caller) => Promise<MapTile>
 }
 
 interface DrawingParts {
@@ -28,19 +31,19 @@ interface DrawingParts {
     tilesFile: string
 }
 
-/** Does nothing until it is asked, and then never takes more than one of the engine's threads. */
+/** Does nothing until it is asked. New tiles are drawn one at a time, and clients take turns. */
 export const openDrawing = ({ router, places, tilesFile }: DrawingParts): Drawing => {
-    const engine = router.engineFor(EVERYONE)
-    const oneAtATime = new PQueue({ concurrency: 1 })
-    const inTurn = <Result>(job: () => Promise<Result>): Promise<Result> =>
-        oneAtATime.add(job, { throwOnTimeout: true })
-    const sources: DrawingSources = {
-        places,
-        engine: {
-            tile: (query) => inTurn(() => engine.tile(query)),
-            locate: (query) => inTurn(() => engine.locate(query)),
-        },
-    }
+    const sources: DrawingSources = { places, engine: router.engineFor(EVERYONE) }
+    const inTurn = createFairQueue(1)
+    let rested = Promise.resolve()
+
+    const newTile = (address: TileAddress, { client, charge }: Caller): Promise<MapTile> =>
+        inTurn({ ...EVERYONE, client }, async () => {
+            await rested
+            rested = setTimeout(MS_BETWEEN_TILES)
+            const startedAt = performance.now()
+            return drawTile(sources, address).finally(() => charge(performance.now() - startedAt))
+        })
 
     // It takes a pass over every road of the map, so it is kept beside the map and goes with it.
     const keptOverview = async (): Promise<MapTile> => {
@@ -53,11 +56,11 @@ export const openDrawing = ({ router, places, tilesFile }: DrawingParts): Drawin
         return overview
     }
 
-    const tiles = new LRUCache<string, MapTile, TileAddress>({
+    const tiles = new LRUCache<string, MapTile, [TileAddress, Caller]>({
         max: TILES_KEPT,
         ignoreFetchAbort: true,
-        fetchMethod: (_key, _stale, { context: address }) =>
-            address.z === OVERVIEW_TILE.z ? keptOverview() : drawTile(sources, address),
+        fetchMethod: (_key, _stale, { context: [address, caller] }) =>
+            address.z === OVERVIEW_TILE.z ? keptOverview() : newTile(address, caller),
     })
-    return { tile: (address) => tiles.forceFetch(tileKey(address), { context: address }) }
+    return { tile: (address, caller) => tiles.forceFetch(tileKey(address), { context: [address, caller] }) }
 }
