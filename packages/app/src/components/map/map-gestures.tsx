@@ -25,16 +25,28 @@ export const MapGestures = ({ live, frame, onEnd, onTap, children }: MapGestures
         () => onEnd(live.get())
     )
 
+    // Marked, because the React Compiler moves callbacks to where Babel may not take them for worklets.
+    const end = (): void => {
+        'worklet'
+        scheduleOnRN(onEnd, live.get())
+    }
     const pan = Gesture.Pan()
         .averageTouches(true)
-        .onChange(({ changeX, changeY }) => live.set(panBy(live.get(), { x: changeX, y: changeY })))
-        .onEnd(() => scheduleOnRN(onEnd, live.get()))
+        .onChange(({ changeX, changeY }) => {
+            'worklet'
+            live.set(panBy(live.get(), { x: changeX, y: changeY }))
+        })
+        .onEnd(end)
     const pinch = Gesture.Pinch()
-        .onChange(({ scaleChange, focalX, focalY }) =>
+        .onChange(({ scaleChange, focalX, focalY }) => {
+            'worklet'
             live.set(zoomBy(live.get(), Math.log2(scaleChange), frame, { x: focalX, y: focalY }))
-        )
-        .onEnd(() => scheduleOnRN(onEnd, live.get()))
-    const tap = Gesture.Tap().onStart(({ x, y }) => scheduleOnRN(onTap, { x, y }))
+        })
+        .onEnd(end)
+    const tap = Gesture.Tap().onStart(({ x, y }) => {
+        'worklet'
+        scheduleOnRN(onTap, { x, y })
+    })
     return (
         <GestureDetector gesture={Gesture.Race(Gesture.Simultaneous(pan, pinch), tap)}>
             <View ref={view} collapsable={false} style={StyleSheet.absoluteFill}>
