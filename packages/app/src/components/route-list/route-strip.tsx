@@ -1,5 +1,5 @@
 import type { RouteResult } from '@motorway-traffic/shared'
-import type { ReactElement } from 'react'
+import { type ReactElement, useDeferredValue } from 'react'
 import { useTranslation } from 'react-i18next'
 import { type GestureResponderEvent, useWindowDimensions, View, type ViewStyle } from 'react-native'
 
@@ -15,6 +15,7 @@ import type { Finding } from './findings'
 import { markAt, type MarkLook, marksBetween, stripMarks } from './strip-marks'
 
 const { axis, line, low, mid, high, leastWidth, reach } = sizes.strip
+const NONE: readonly Finding[] = []
 const GUTTER = theme.spacing.l
 
 const bar = (height: number, colour: Colour, opacity = 1): ViewStyle => ({
@@ -45,7 +46,9 @@ interface RouteStripProps {
 export const RouteStrip = ({ findings, route: { distanceM, roads }, onChoose }: RouteStripProps): ReactElement => {
     const { t } = useTranslation('routeList')
     const width = useWindowDimensions().width - 2 * GUTTER
-    const marks = stripMarks(findings, distanceM, width, leastWidth)
+    // The rows are painted first. Marks take no room, so nothing moves when they follow.
+    const marked = useDeferredValue(findings, NONE)
+    const marks = stripMarks(marked, distanceM, width, leastWidth)
     const targetCount = Math.max(1, Math.floor(width / sizes.touch))
     const targetWidth = width / targetCount
 
