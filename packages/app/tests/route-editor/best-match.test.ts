@@ -52,6 +52,7 @@ test.each([
     ['Hauptstr. 12a', MAIN_STREETS, 'ambiguous'],
     ['Altstadt', [place('district', 'Altstadt', 'München'), place('district', 'Altstadt', 'Mainz')], 'ambiguous'],
     ['Paris', [place('street', 'Pariser Platz', 'Berlin')], 'ambiguous'],
+    ['Erlberg Förde', [place('street', 'Fördestraße', 'Erlberg')], 'ambiguous'],
     ['Munich', [place('town', 'München', '80331')], 'München'],
     ['duelmen', [place('town', 'Dülmen', '48249', 5.2)], 'Dülmen'],
     ['Wien', [place('town', 'Wienhausen', '29342', 4.2), place('town', 'Wien', 'Inzell', 2.4)], 'ambiguous'],

@@ -44,6 +44,7 @@ describe('towns', () => {
         ['Neu Ilmfurt', 'Neu-Ilmfurt'],
         ['Ilmfurt', 'Ilmfurt'],
         ['Ilmfurt Zentrum', 'Ilmfurt'],
+        ['Ilmfurt an der Saale', 'Ilmfurt'],
         ['Ilmfurt, DE', 'Ilmfurt'],
         ['Kreuz Ilmfurt-Ost', 'Ilmfurt'],
         ['Mühlbrück-Norderfeld', 'Norderfeld'],

@@ -23,6 +23,9 @@ describe('Germany', () => {
         ['town', 'Nürnberg', ['Nuremberg', 'Nürnburg']],
         ['town', 'Münster', ['Muenster', 'münster', 'Münster'.normalize('NFD'), 'Münster Westfalen']],
         ['town', 'Münster (Hessen)', ['Münster Hessen']],
+        ['town', 'Essen', ['Essen Ruhr', 'Essen (Ruhr)']],
+        ['town', 'Bonn', ['Bonn am Rhein']],
+        ['town', 'Hamm (Sieg)', ['Hamm Sieg']],
         ['town', 'Gießen', ['Giessen']],
         ['town', 'Soest', ['Soest']],
         ['town', 'Moers', ['Moers']],
@@ -45,6 +48,17 @@ describe('Germany', () => {
         ['coordinates', '50.94, 6.96', ['50.94, 6.96']],
     ])('the %s %s comes first', async (kind, label, queries) => {
         for (const query of queries) expect((await suggest(query))[0], query).toMatchObject({ kind, label })
+    })
+
+    test.each([
+        ['Friedberg Bayern', 'Friedberg', ['86316']],
+        ['Fürth Odenwald', 'Fürth', ['64658']],
+        ['Lichtenfels Hessen', 'Lichtenfels', ['35104']],
+    ])('%s leaves no namesake elsewhere', async (query, name, postcodes) => {
+        const towns = (await suggest(query)).filter(
+            ({ label, detail }) => label.startsWith(name) && /^\d{5}/.test(detail)
+        )
+        expect(towns.map(({ detail }) => detail.slice(0, 5))).toEqual(postcodes)
     })
 
     test.each([

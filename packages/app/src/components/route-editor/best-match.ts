@@ -8,6 +8,7 @@ const IMPORTANCE = { city: 5.5, town: 4 }
 const RIVAL_IMPORTANCE_GAP = 0.7
 /** Pieces of one street or town lie closer than this. */
 const SAME_PLACE_M = 3000
+const ENDING_LETTERS = 3
 const POSTCODE = /\b\d{5}\b/
 
 /** Every town has its Hauptstraße and its Altstadt. */
@@ -55,8 +56,19 @@ const isOutranked = (query: string, best: Place, other: Place): boolean => {
     return other.kind === 'town' && other.importance >= IMPORTANCE.town && isAsTyped(other) && !isAsTyped(best)
 }
 
-/** Not from part of its name ("Paris" is not Pariser Platz), nor among namesakes without a town. */
+const withShortEnding = (name: string): string =>
+    plainWords(name)
+        .join('')
+        .replace(/strasse/g, 'str')
+        .replace(/platz/g, 'pl')
+
+/** Not from part of its name ("Kiel Förde" is not Fördestraße), nor among namesakes without a town. */
 const isClearStreet = (query: string, street: Place, others: readonly Place[]): boolean => {
+    if (
+        street.kind === 'street' &&
+        !withShortEnding(query).includes(withShortEnding(street.label).slice(-ENDING_LETTERS))
+    )
+        return false
     // One letter more is a house number's, as in 12a.
     const needed =
         others.some(({ kind, label }) => kind === street.kind && label === street.label) && !POSTCODE.test(query)

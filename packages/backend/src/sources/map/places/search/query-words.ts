@@ -1,5 +1,7 @@
 import { isNumber, isSlight, spelledOut, withoutUmlauts, wordSet } from '../spelling.ts'
 
+import { isRegion } from './regions.ts'
+
 const MAX_WORDS = 12
 /** Each word that may go on makes the search slower. */
 const MAX_FULL_STOPS = 2
@@ -32,11 +34,11 @@ export const readWords = (query: string): QueryWord[] => {
     const spellings = found.map((word) => word.replace(/[ .]/, ''))
     const texts = spellings.map((spelled) => (isNumber(spelled) ? spelled : withoutUmlauts(spelled)))
     const words = texts.map((text, index) => {
-        const isQualifier = index > 0 && QUALIFIERS.has(text)
+        const isLast = index === found.length - 1
+        const isQualifier = index > 0 && (QUALIFIERS.has(text) || (isLast && isRegion(text)))
         const isInDoubleName = [texts[index - 1], texts[index + 1]].some(
             (next = '') => next !== text && QUALIFIERS.has(next)
         )
-        const isLast = index === found.length - 1
         const isOptional = isSlight(text) ? !isLast || isNumber(text) : isQualifier
         const mayGoOn = isLast || clipped.includes(index)
         return {
