@@ -35,6 +35,43 @@ describe('what is shut', () => {
         ['Stau wegen der Vollsperrung der A99', []],
         ['Stau. Ab Freitag wird die Brücke (BW 12) von 22 Uhr, auch samstags, gesperrt.', []],
         ['gesperrt für Gefahrguttransporte', []],
+        [
+            'linker, mittlerer und rechter Fahrstreifen gesperrt',
+            ['carriageway', 'left-lane', 'middle-lane', 'right-lane'],
+        ],
+        ['Unfall, sämtliche Fahrspuren blockiert', ['carriageway']],
+        ['Erdrutsch, nicht befahrbar', ['carriageway']],
+        ['Unfall, Verkehr wird angehalten, Rettungshubschrauber im Einsatz', ['carriageway']],
+        ['technische Störung, Tunnel geschlossen', ['carriageway']],
+        ['Fahrzeugbrand, Tunnelsperrung', ['carriageway']],
+        ['Unfall, Richtungsfahrbahn und Einfahrt gesperrt', ['carriageway', 'entry']],
+        ['Unfall, Hauptfahrstreifen gesperrt', ['right-lane']],
+        ['Unfall, Teilsperrung', ['lane']],
+        ['Sturm, gesperrt für leere LKW und PKW mit Anhänger', []],
+        ['Stau nach vorangegangener Vollsperrung', []],
+        ['Unfall, Richtungsfahrbahn war gesperrt, Stau löst sich auf', []],
+        ['Unfall, Richtungsfahrbahn gesperrt, Meldung aufgehoben', []],
+        ['Unfall, Richtungsfahrbahn gesperrt, Gegenrichtung wieder freigegeben', ['carriageway']],
+        ['Unfall, Vollsperrung noch nicht aufgehoben', ['carriageway']],
+        ['Unfall, Hauptfahrbahn gesperrt, Verkehr wird über die Parallelfahrbahn geleitet', ['lane']],
+        ['Unfall, Richtungsfahrbahn gesperrt, Verkehr kann nicht vorbeigeleitet werden', ['carriageway']],
+        ['Unfall, Vollsperrung möglich', []],
+        ['Stau, Umleitungsverkehr wegen Vollsperrung auf der B3', []],
+        ['Unfall, Autobahn wurde voll gesperrt', ['carriageway']],
+        ['Unfall, Fahrbahn wird für die Landung des Hubschraubers gesperrt', ['carriageway']],
+        ['Hochwasser, Fahrbahn nicht mehr befahrbar', ['carriageway']],
+        ['Unfall, gesperrt bis die Unfallstelle geräumt ist', ['carriageway']],
+        ['Unfall, Vollsperrung wird in Kürze aufgehoben', ['carriageway']],
+        ['Unfall, Vollsperrung der A7', ['carriageway']],
+        ['Unfall, Stau vor der Vollsperrung', ['carriageway']],
+        ['Unfall, gesperrt, für LKW keine Wendemöglichkeit', ['carriageway']],
+        ['Unfall, gesperrt, Verkehr fließt rückwärts ab', ['carriageway']],
+        ['Unfall, rechter Fahrstreifen der Richtungsfahrbahn Südheim gesperrt', ['right-lane']],
+        ['Unfall, Ausfahrt der Richtungsfahrbahn Südheim gesperrt', ['exit']],
+        ['Unfall, Richtungsfahrbahn bis zur Ausfahrt Erlenbach gesperrt', ['carriageway']],
+        ['Unfall, Rampe zur A2 gesperrt', ['side-road']],
+        ['Unfall, Ausfahrt nicht möglich', ['exit']],
+        ['Radweg gesperrt', []],
     ])('%s', (phrases, shut) => {
         expect(read(phrases)).toMatchObject({ kind: 'warning', shut, isBlocked: shut.includes('carriageway') })
     })
@@ -55,6 +92,14 @@ describe('what is shut', () => {
         expect(read('Unfall, gesperrt').place).toBe('Birkenau')
     })
 
+    it('places a shut ramp at the junction that is named, or else at the nearest', () => {
+        expect(read('Ausfahrt gesperrt').shutJunction).toEqual({ end: 'last', distanceM: 1200 })
+        expect(readLine('- Einfahrt gesperrt')).toMatchObject({
+            place: 'Birkenau',
+            shutJunction: { end: 'first', distanceM: 400 },
+        })
+    })
+
     it('reads the bullets of 2026 alike', () => {
         const bullets = (...facts) => readReport(rawWarning({ description: warningText('Unfall', ...facts) }))
         expect(bullets('Fahrbahn gesperrt', 'Im Stillstand')).toMatchObject({ isBlocked: true, hazard: 'accident' })
@@ -64,6 +109,9 @@ describe('what is shut', () => {
 
     it('tells both directions only of something shut', () => {
         expect(read('in beiden Richtungen Unfall, gesperrt').inBothDirections).toBe(true)
+        expect(read('beide Tunnelröhren gesperrt').inBothDirections).toBe(true)
+        expect(read('gesperrt, Gegenrichtung ebenfalls gesperrt').inBothDirections).toBe(true)
+        expect(read('gesperrt, Stau in beiden Richtungen').inBothDirections).toBe(false)
         expect(read('in beiden Richtungen Nebel').inBothDirections).toBe(false)
     })
 })
@@ -74,6 +122,9 @@ it.each([
     ['gesperrt für Fahrzeuge über 12 t', { bansTrucks: false, maxWeightT: 12 }],
     ['linker Fahrstreifen gesperrt für LKW über 7,5 t', { bansTrucks: false, maxWeightT: null }],
     ['Fahrbahn auf zwei Fahrstreifen verengt, maximale Breite von 5,25 m', { lanesLeft: 2, maxWidthM: 5.25 }],
+    ['LKW-Fahrverbot ab 12 t', { bansTrucks: true, maxWeightT: 12 }],
+    ['gesperrt für Fahrzeuge mit mehr als 3,5 t', { maxWeightT: 3.5 }],
+    ['Unfall, nur ein Fahrstreifen frei', { lanesLeft: 1 }],
     ['Stau, empfohlene Umleitungen: U7, U 9a', { diversion: 'U7, U9a' }],
 ])('reads the limit or diversion in "%s"', (phrases, expected) => {
     expect(read(phrases)).toMatchObject({ ...expected, isBlocked: false })
@@ -108,6 +159,20 @@ describe('times in the text of a warning that began on 10 March at 11:40', () =>
         ['voraussichtlich bis ca. 02:00 Uhr', BEGUN, '2027-03-11T01:00:00.000Z'],
         ['am 11.03.2027 von 22:00 Uhr bis 04:00 Uhr', '2027-03-11T21:00:00.000Z', '2027-03-12T03:00:00.000Z'],
         ['von 12.03.2027 09:00 bis 13.03.2027 15:00 Uhr', '2027-03-12T08:00:00.000Z', '2027-03-13T14:00:00.000Z'],
+        ['bis ca. 15 Uhr', BEGUN, '2027-03-10T14:00:00.000Z'],
+        ['bis voraussichtlich 14.30 Uhr', BEGUN, '2027-03-10T13:30:00.000Z'],
+        ['bis morgen 12 Uhr', BEGUN, '2027-03-11T11:00:00.000Z'],
+        ['bis Freitag, 18:00 Uhr', BEGUN, '2027-03-12T17:00:00.000Z'],
+        ['bis Donnerstag, 18.03.2027, 06:00 Uhr', BEGUN, '2027-03-18T05:00:00.000Z'],
+        ['bis zum 12.03. um 5 Uhr', BEGUN, '2027-03-12T04:00:00.000Z'],
+        ['bis 15. März', BEGUN, '2027-03-15T23:00:00.000Z'],
+        ['bis Mitternacht', BEGUN, '2027-03-10T23:00:00.000Z'],
+        ['von 20 bis 23 Uhr', '2027-03-10T19:00:00.000Z', '2027-03-10T22:00:00.000Z'],
+        ['von 20 bis 23 Uhr, Unfall', BEGUN, '2027-03-10T22:00:00.000Z'],
+        ['am 14.03.2027 zwischen 10:00 und 12:00 Uhr', '2027-03-14T09:00:00.000Z', '2027-03-14T11:00:00.000Z'],
+        ['ab morgen 6 Uhr', '2027-03-11T05:00:00.000Z', null],
+        ['von km 12.5 bis 14.8', BEGUN, null],
+        ['Stau bis 12 km', BEGUN, null],
         ['bis 10.03.2027 11:00 Uhr', BEGUN, null],
         ['bis 31.02.2027', BEGUN, null],
         ['bis auf weiteres', BEGUN, null],

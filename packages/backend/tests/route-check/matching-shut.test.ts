@@ -50,6 +50,17 @@ describe.each(['line', 'ends'])('a warning with its %s on the main carriageway',
     })
 
     test.each([
+        ['exit', north(1000, 2000), { end: 'last', distanceM: 3200 }, true],
+        ['entry', north(1000, 2000), { end: 'last', distanceM: 3200 }, true],
+        ['exit', north(5400, 9000), { end: 'first', distanceM: 200 }, true],
+        ['exit', north(3000, 4900), { end: 'last', distanceM: 6000 }, false],
+        ['exit', north(7000, 8000), { end: 'last', distanceM: 3000 }, false],
+    ])('finds the %s at the junction that its text places: %#', (part, corners, shutJunction, expected) => {
+        const entry = warning(corners, { extentKind, shut: [part], shutJunction })
+        expect(takesIt(part === 'exit' ? exiting : entering, entry)).toBe(expected)
+    })
+
+    test.each([
         [true, 'affects'],
         [false, 'other-direction'],
     ])('that shuts both directions (%s) is %s going the other way', (inBothDirections, relevance) => {

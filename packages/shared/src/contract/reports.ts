@@ -79,6 +79,10 @@ export const reportSchema = z.object({
         .describe('Filed as a full closure for over two weeks, yet its lane plan shows running lanes. Not blocked.'),
     hazard: hazardSchema.nullable().describe('The gravest thing that a warning names.'),
     shut: z.array(shutPartSchema).describe("What a warning's text says is shut, without what is lifted or passable."),
+    shutJunction: z
+        .object({ end: z.enum(['first', 'last']), distanceM: z.int() })
+        .optional()
+        .describe('Where the ramp in `shut` is: so far behind the first point, or ahead of the last.'),
     inBothDirections: z.boolean().describe('The text shuts the opposite carriageway too.'),
     lanesLeft: z.int().nullable().describe("How many lanes a warning's text says that the road narrows to."),
     bansTrucks: z.boolean().describe('Shut to trucks: all of them, or with maxWeightT those over that weight.'),

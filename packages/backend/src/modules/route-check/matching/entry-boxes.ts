@@ -16,6 +16,7 @@ import { type PathBox, boxesAlong, boxOf, courseIn, segmentsWithin, widened } fr
 import { NEARBY_M } from '../geometry/route-line.ts'
 
 import { REBUILT_M } from './shared-points.ts'
+import { JUNCTION_REACH_M, shutJunctionOf } from './shut-ramps.ts'
 
 const SEGMENTS_PER_BOX = 4
 // A line that we drive is this close to parallel somewhere, even on a loop.
@@ -55,16 +56,22 @@ export const boxesOf = (entry: FeedEntry): EntryBox[] => {
             isRoadside,
         }
     }
-    const beside = (point: LatLon): EntryBox => box(boxOf(pathThrough([point])), NEARBY_M, true)
+    const beside = (point: LatLon, marginM = NEARBY_M): EntryBox => box(boxOf(pathThrough([point])), marginM, true)
     if (report === null) return [beside(entry.item)]
 
     const last = report.extentCoords.at(-1) ?? report
+    const junction = shutJunctionOf(report)
+    const atJunction = report.shut.length === 0 ? [] : [beside(junction.end, junction.distanceM + JUNCTION_REACH_M)]
     // Between two bare end points, the road may swing wide of the straight line.
     if (extent === null)
-        return [box(boxOf(pathThrough([report, last])), NEARBY_M + distanceBetween(report, last) / 2, false)]
+        return [
+            box(boxOf(pathThrough([report, last])), NEARBY_M + distanceBetween(report, last) / 2, false),
+            ...atJunction,
+        ]
     return [
         beside(report),
         beside(last),
+        ...atJunction,
         ...boxesAlong(extent, SEGMENTS_PER_BOX).map((part) => box(part, REBUILT_M, false)),
     ]
 }

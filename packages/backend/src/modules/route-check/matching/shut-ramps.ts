@@ -1,6 +1,7 @@
 import {
     cosineBetween,
     distanceBetween,
+    type LatLon,
     positionAt,
     type Report,
     type ShutPart,
@@ -12,8 +13,8 @@ import type { RouteLine, Stretch } from '../geometry/route-line.ts'
 import { courseAt, sideByDirection, type TownFinder } from './by-direction.ts'
 import type { Encounter, Side } from './encounter.ts'
 
-// A warning's line is the queue before the place, and stops short of the junction.
-const JUNCTION_REACH_M = 1000
+// A junction's ramps fork and merge this far from the point that the operator measures to.
+export const JUNCTION_REACH_M = 1000
 
 interface TakenRamp extends Stretch {
     /** What a warning would call it. */
@@ -44,12 +45,25 @@ const sideOf = (line: RouteLine, atM: number, report: Report, findTown: TownFind
     return cosineBetween(vectorBetween(before, last), courseAt(line, atM, JUNCTION_REACH_M)) < 0 ? 'opposite' : 'ours'
 }
 
+/** Where the text does not place the junction, the warning is the queue before it. */
+export const shutJunctionOf = (report: Report): { end: LatLon; otherEnd: LatLon; distanceM: number } => {
+    const [first, last] = [report.extentCoords[0] ?? report, report.extentCoords.at(-1) ?? report]
+    const { end = 'last', distanceM = 0 } = report.shutJunction ?? {}
+    return end === 'first' ? { end: first, otherEnd: last, distanceM } : { end: last, otherEnd: first, distanceM }
+}
+
+const isAtShutJunction = (report: Report, position: LatLon): boolean => {
+    const { end, otherEnd, distanceM } = shutJunctionOf(report)
+    const fromEndM = distanceBetween(end, position)
+    const isOnThatSide = fromEndM <= Math.max(JUNCTION_REACH_M, distanceBetween(otherEnd, position))
+    return isOnThatSide && Math.abs(fromEndM - distanceM) <= JUNCTION_REACH_M
+}
+
 /** The exits, entries and links that the route takes although a warning on the main carriageway says they are shut. */
 export const shutRampsTaken = (line: RouteLine, report: Report, findTown: TownFinder): Encounter[] => {
-    const place = report.extentCoords.at(-1) ?? report
     return rampsOf(line, report.roadId)
         .filter(({ part }) => report.shut.includes(part))
-        .filter(({ onMotorwayM }) => distanceBetween(positionAt(line.track, onMotorwayM), place) <= JUNCTION_REACH_M)
+        .filter(({ onMotorwayM }) => isAtShutJunction(report, positionAt(line.track, onMotorwayM)))
         .map(({ startM, endM, onMotorwayM }) => ({
             startM,
             endM,

@@ -4,6 +4,8 @@ import { memoByValue } from '../../../common/memo-by-value.ts'
 
 export const DATE = String.raw`(\d{1,2}\.\d{1,2}\.(?:\d{4}|\d{2}))`
 export const TIME = String.raw`(\d{1,2}:\d{2})(?: Uhr)?`
+export const WEEKDAYS = ['Sonntag', 'Montag', 'Dienstag', 'Mittwoch', 'Donnerstag', 'Freitag', 'Samstag']
+export const MONTHS = 'Januar Februar März April Mai Juni Juli August September Oktober November Dezember'.split(' ')
 
 /** Readings of a German clock as milliseconds of a calendar with no time zone, so that days simply add up. */
 export interface WallSpan {

@@ -1,6 +1,6 @@
 import type { Report } from '@motorway-traffic/shared'
 
-import { firstMatch } from './clean-text.ts'
+import { firstMatch, toPositiveNumber } from './clean-text.ts'
 import type { RawItem } from './raw-item.ts'
 
 const ROAD = String.raw`[A-Z]{1,3} ?\d+[a-z]?`
@@ -15,7 +15,10 @@ const MAIN_LINE = new RegExp(`^${ROAD}: `)
 const RAMP_JUNCTION = new RegExp(`${RAMP} ${ROAD}[^:]{0,30}: (.+?)(?: \\((?:aus|in) Richtung | nach |$)`)
 const RAMP_OF_LESSER_ROAD = new RegExp(`${RAMP} ((?!A)${ROAD})`)
 const INTERCHANGE = new RegExp(`; in ${ROAD}: (.+?) auf die `)
-const BETWEEN = new RegExp(`(?:^|, )zwischen ${OFFSET}(.+?) und ${OFFSET}(.+?)(?: nach | Gefahr |[,;]|$)`)
+const between = (offset: string): RegExp =>
+    new RegExp(`(?:^|, )zwischen ${offset}(.+?) und ${offset}(.+?)(?: nach | Gefahr |[,;]|$)`)
+const BETWEEN = between(OFFSET)
+const BETWEEN_WITH_KM = between(String.raw`(?:([\d.,]+) km (?:vor|hinter) )?`)
 const NEAR = /, (?:[\d.,]+ km (?:vor|hinter)|in Höhe) (.+?)(?:, aus Richtung |$)/
 const KILOMETRES = /: (km -?[\d.]+) --> (km -?[\d.]+)$/
 const JUNCTION = /^A[SKD] |Kreuz\b|Dreieck\b/
@@ -47,6 +50,23 @@ const rampKindOf = (line: string): Report['rampKind'] => {
     const [, verb, road = ''] = new RegExp(`(${RAMP}) (${ROAD})`).exec(line) ?? []
     if (verb === undefined) return 'link'
     return verb.startsWith('Abfahrt') === road.startsWith('A') ? 'exit' : 'entry'
+}
+
+export interface JunctionAtEnd {
+    name: string
+    end: 'first' | 'last'
+    /** From that end of the report. */
+    distanceM: number
+}
+
+/** What the place line names behind the report's first point and ahead of its last. */
+export const junctionsAtEnds = (lines: readonly string[]): JunctionAtEnd[] => {
+    const [firstKm, first, lastKm, last] = firstMatch(lines.filter(isPlaceLine), BETWEEN_WITH_KM)
+    const at = (end: JunctionAtEnd['end'], name = '', km?: string): JunctionAtEnd[] =>
+        JUNCTION.test(name)
+            ? [{ name: toName(name), end, distanceM: Math.round((toPositiveNumber(km) ?? 0) * 1000) }]
+            : []
+    return [...at('last', last, lastKm), ...at('first', first, firstKm)]
 }
 
 type PlaceNames = Pick<Report, 'direction' | 'stretch' | 'place' | 'onRamp' | 'rampKind'>

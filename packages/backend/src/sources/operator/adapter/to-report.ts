@@ -10,7 +10,7 @@ import { readFigures } from './report-figures.ts'
 import { readReportTimes } from './report-times.ts'
 import { readKind, readSubtype } from './report-type.ts'
 import { readWarning } from './warning-text/read-warning.ts'
-import { shutJunctionOf } from './warning-text/shut-junction.ts'
+import { readShutJunction } from './warning-text/shut-junction.ts'
 
 // Warnings have "INRIX" or "undefined" in this place, which names no project.
 const PROJECT_NUMBER = /^(\d[\d-]{0,30}?)--/
@@ -56,7 +56,8 @@ export const toReport = (raw: RawItem, located: Located, list: ReportSection, ar
         projectId: PROJECT_NUMBER.exec(located.id)?.[1] ?? null,
         ...figures,
         fetchedAt: toInstant(arrivedMs),
-        ...(kind === 'warning' && readWarning(lines, times, raw.abnormalTrafficType !== '' || figures.delayS !== null)),
+        ...(kind === 'warning' &&
+            readWarning(lines, located.roadId, times, raw.abnormalTrafficType !== '' || figures.delayS !== null)),
     }
-    return { ...report, place: shutJunctionOf(report, lines), isFuture: isPlanned(report, arrivedMs) }
+    return { ...report, ...readShutJunction(report, lines), isFuture: isPlanned(report, arrivedMs) }
 }

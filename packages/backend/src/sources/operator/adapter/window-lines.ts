@@ -1,9 +1,8 @@
 import { DAY_MS } from '@motorway-traffic/shared'
 
-import { DATE, readDate, readTime, TIME, type WallSpan } from './calendar.ts'
+import { DATE, readDate, readTime, TIME, type WallSpan, WEEKDAYS } from './calendar.ts'
 
 const MAX_RECURRENCE_DAYS = 3 * 366
-const WEEKDAYS = ['Sonntag', 'Montag', 'Dienstag', 'Mittwoch', 'Donnerstag', 'Freitag', 'Samstag']
 
 const HOURS = `von ${TIME} bis ${TIME}`
 const ONE_DAY = new RegExp(`^${DATE} ${HOURS}\\.?$`)

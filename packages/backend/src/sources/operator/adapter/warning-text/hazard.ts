@@ -1,6 +1,6 @@
 import type { Hazard } from '@motorway-traffic/shared'
 
-import { LIFTED } from './phrases.ts'
+import { isLifted } from './phrases.ts'
 
 /** The gravest comes first. Whole words only, since the phrases hold place names such as Brandenburg and Feuerbach. */
 const HAZARD_WORDS: [RegExp, Hazard][] = [
@@ -23,6 +23,6 @@ const HAZARD_WORDS: [RegExp, Hazard][] = [
 ]
 
 export const readHazard = (phrases: readonly string[]): Hazard | null => {
-    const text = phrases.filter((phrase) => !LIFTED.test(phrase))
+    const text = phrases.filter((phrase) => !isLifted(phrase))
     return HAZARD_WORDS.find(([words]) => text.some((phrase) => words.test(phrase)))?.[1] ?? null
 }

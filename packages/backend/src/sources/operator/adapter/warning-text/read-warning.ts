@@ -27,8 +27,13 @@ const passingSubtype = (text: string, hazard: Hazard | null, isShut: boolean, is
 }
 
 /** Reads the free text of a warning. `times` are those of its formal lines. */
-export const readWarning = (lines: readonly string[], times: ReportTimes, isCongested: boolean): WarningFacts => {
-    const phrases = phrasesOf(lines)
+export const readWarning = (
+    lines: readonly string[],
+    roadId: string,
+    times: ReportTimes,
+    isCongested: boolean
+): WarningFacts => {
+    const phrases = phrasesOf(lines, roadId)
     const text = phrases.join('\n')
     const { shut, inBothDirections } = readShutParts(phrases)
     const isBlocked = shut.includes('carriageway')
@@ -46,6 +51,6 @@ export const readWarning = (lines: readonly string[], times: ReportTimes, isCong
         inBothDirections,
         isBlocked,
         ...limits,
-        ...withStatedTimes(times, lines, phrases),
+        ...withStatedTimes(times, lines, phrases, isCongested || hazard === 'accident'),
     }
 }

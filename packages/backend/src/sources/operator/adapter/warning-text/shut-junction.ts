@@ -1,6 +1,8 @@
-import type { Report } from '@motorway-traffic/shared'
+import type { Report, ShutPart } from '@motorway-traffic/shared'
 
+import { leastBy } from '../../../../common/collections.ts'
 import { firstMatch } from '../clean-text.ts'
+import { isPlaceLine, junctionsAtEnds } from '../place-names.ts'
 
 const AFTER_MARK = /(?:Ausfahrt|Einfahrt|Abfahrt|Auffahrt|Anschlussstelle|in Höhe) (?:AS )?(\p{Lu}.*)/u
 // The name runs into the first phrase with no comma, so only its first word is sure.
@@ -8,11 +10,26 @@ const FIRST_WORD = /^(?:Bad |Sankt )?[^\s,]+/
 
 const withSpaces = (name: string): string => name.replaceAll('-', ' ')
 
-/** The place of a warning is where its queue begins, but a shut exit or entry must be named by its own junction. */
-export const shutJunctionOf = ({ shut, stretch, place }: Report, lines: readonly string[]): string | null => {
-    if (shut.includes('carriageway') || !shut.some((part) => part === 'exit' || part === 'entry')) return place
-    const ends = stretch?.split(' – ') ?? []
-    const [text] = firstMatch(lines, AFTER_MARK)
-    if (text === undefined) return ends.at(-1) ?? place
-    return ends.find((name) => withSpaces(text).startsWith(withSpaces(name))) ?? FIRST_WORD.exec(text)?.[0] ?? place
+const isRamp = (part: ShutPart): boolean => part === 'exit' || part === 'entry' || part === 'side-road'
+
+/**
+ * A warning lies where its queue is, but a shut ramp is at a junction: the one that the text names, or else the
+ * nearest.
+ */
+export const readShutJunction = (
+    { shut, place }: Report,
+    lines: readonly string[]
+): Pick<Report, 'place' | 'shutJunction'> => {
+    if (shut.includes('carriageway') || !shut.some(isRamp)) return { place }
+    const junctions = junctionsAtEnds(lines)
+    const [text] = firstMatch(
+        lines.filter((line) => !isPlaceLine(line)),
+        AFTER_MARK
+    )
+    const junction =
+        text === undefined
+            ? leastBy(junctions, ({ distanceM }) => distanceM)
+            : junctions.find(({ name }) => withSpaces(text).startsWith(withSpaces(name)))
+    if (junction === undefined) return { place: FIRST_WORD.exec(text ?? '')?.[0] ?? place }
+    return { place: junction.name, shutJunction: { end: junction.end, distanceM: junction.distanceM } }
 }

@@ -1,97 +1,71 @@
 import { type Report, type ShutPart, shutPartSchema } from '@motorway-traffic/shared'
 
-import { LIFTED } from './phrases.ts'
+import { partsNamedIn, wholePlaceOf } from './named-parts.ts'
+import { anyOf, isLifted } from './phrases.ts'
 
-const SHUT =
-    /[Gg]esperrt|[Bb]lockiert|^Sperrung$|(?<!der |einer |nach |keine )\b(?:Voll|Komplett|Total|Strecken|\S*[Ff]ahr(?:bahn|streifen))sperr(?:e|ung)\b/
-const PART_SHUT = /^(?:\S+ )?Sperrung de[rs] |geschlossen$/
-const NOT_OUR_ROAD = /Gegen(?:fahrbahn|richtung)|Rettungsgasse|\b(?:nicht|droht|möglich|geplant)\b/
-const PASSABLE =
-    /vorbei(?:ge|ge?fahr|$)|Verkehr (?:fließt|läuft)|über die Gegenfahrbahn|passierbar|(?<!nicht )befahrbar/
+const SHUT = anyOf(
+    /[Gg]esperrt|[Bb]lockiert/,
+    /(?:Voll|Komplett|Total|Teil|Strecken|Tunnel|Brücken|bahn|streifen|[Ss]pur)sperr(?:e|ung)\b|^(?:\S+e |Dauer der )?Sperrung\b/,
+    /(?:nicht (?:mehr )?|[Uu]n)(?:befahrbar|passierbar)|[Kk]eine? Durch(?:fahrt|kommen)|fahrt nicht möglich/,
+    /Verkehr (?:wird )?(?:\S+ )?angehalten|(?:Tunnel|röhre|Brücke|Autobahn|[Ff]ahrbahn|Straße|Strecke) geschlossen/
+)
+/** A closure that is over, that may come, or that is elsewhere and only explains a jam. */
+const NOT_HERE_AND_NOW = anyOf(
+    /\b(?:(?<!Dauer |vor )der|einer|nach|[Kk]eine|[Dd]ie(?= Sperr)|vora\S+gegangenen?r?|vorherigen?r?) \S*[Ss]perr(?:e|ung)\b/,
+    /[Ss]perrung (?:auf |in )?der [ABL] ?\d/,
+    /\bnicht (?:\S+ )?(?:gesperrt|blockiert)|\b(?:war|waren|droht|geplant)\b|[Ss]perr\S* möglich/,
+    /Rettungsgasse|Radweg|Gehweg|Mittelstreifen|(?:Bundes|Landes|Kreis)straße (?:\S+ )?gesperrt|Umleitungsstrecke/
+)
+const OTHER_SIDE = /Gegen(?:fahrbahn|richtung)/
+const BOTH_SIDES = /[Bb]eiden? (?:(?:Fahrt)?[Rr]ichtung|Fahrbahnen|\S*[Rr]öhren)|beidseitig/
+const PASSABLE = anyOf(
+    /vorbei(?:ge|ge?fahr|$)|Verkehr (?:fließt|läuft)|\b(?:passierbar|befahrbar)/,
+    /Verkehr .*über (?:die Gegenfahrbahn|die Parallelfahrbahn|den Standstreifen|den Seitenstreifen)/
+)
+const NOT_PASSING = /\b(?:nicht|[Kk]ein\S*)\b|Umleitung|Rettungs| ab$/
 
 /** "gesperrt für LKW", but not "gesperrt für die Dauer der Löscharbeiten". */
 export const FOR_SOME_VEHICLES =
-    /\bfür (?:den |alle )?(?:LKW|Lkw|Last|Schwer|Gefahrgut|Gespanne|Wohn|Busse|Motorr|\S*(?:[Ff]ahrzeuge|Kfz|KFZ) (?:über|ab|mit))/
+    /\bfür (?:\p{Ll}+ )?(?:LKW|Lkw|Last\S*(?:wagen|verkehr|züge)\b|Schwer(?:last)?(?:verkehr|transport)|Gefahrgut|Gespanne|Wohn|Busse|Motorr|\S+ (?:über \d|ab [\d,.]+ ?[tTm]|mit (?:Anh|mehr|eine)))|(?:LKW|Lkw)-Sperr/u
 
-const SIDE_PLACE = '(?:Ausfahrt|Einfahrt|Anschlussstelle|Rastplatz|Raststätte|Parkplatz|AS)'
-// The first phrase begins with the place, whose "Ausfahrt" or "Rastplatz" only marks a spot on the carriageway.
-const PLACE_MARK = new RegExp(
-    `zwischen .+? und (?:${SIDE_PLACE} )?|(?:in Höhe|ab|vor|hinter) (?:de[mr] )?${SIDE_PLACE} `
-)
-
-const WHOLE_WIDTH =
-    /(?:Richtungs|Haupt)fahrbahn|(?:[Aa]lle[nr]?|[Bb]eider?) (?:\S+ )?(?:Fahrstreifen|Fahrspuren|Spuren)/
-const LANE = /Fahrstreifen|Fahrspur|Überholspur|\bSpur(?:en)?\b|\bFS\b|teilweise|halbseitig/
-const SHOULDER = /Stand(?:streifen|spur)|Seitenstreifen/
-const LANE_WORDS: [RegExp, ShutPart][] = [
-    [/\b[Ll]ink(?:e[rsn]?|s)\b|Überholspur/, 'left-lane'],
-    [/\b[Mm]ittlere/, 'middle-lane'],
-    [/\b[Rr]echt(?:e[rsn]?|s)\b/, 'right-lane'],
-]
-const REST_AREA = /Rastplatz|Raststätte|Rastanlage|Parkplatz|\bPP\b|\bPWC\b/
-const SIDE_ROAD = /Parallelfahrbahn|Nebenfahrbahn|Verteilerfahrbahn|Verbindungs(?:fahrbahn|rampe)|Überleitung|Tangente/
-const EXIT = /\b(?:Aus|Ab)(?:fahrt|- und)|Verzögerungsstreifen/
-const ENTRY = /\b(?:Ein|Auf|Zu)(?:fahrt|- und)|Beschleunigungsstreifen/
-const JUNCTION = /Anschlussstelle|\bAS\b/
-
-const sideRoadsIn = (phrase: string): ShutPart[] => {
-    if (REST_AREA.test(phrase)) return ['rest-area']
-    if (SIDE_ROAD.test(phrase)) return ['side-road']
-    const [isExit, isEntry] = [EXIT.test(phrase), ENTRY.test(phrase)]
-    if (isExit !== isEntry) return [isExit ? 'exit' : 'entry']
-    return isExit || JUNCTION.test(phrase) ? ['exit', 'entry'] : []
-}
-
-const lanesIn = (phrase: string): ShutPart[] => {
-    const shoulder: ShutPart[] = SHOULDER.test(phrase) ? ['shoulder'] : []
-    if (!LANE.test(phrase)) return shoulder
-    const named = LANE_WORDS.filter(([words]) => words.test(phrase)).map(([, lane]) => lane)
-    return named.length > 0 ? [...named, ...shoulder] : ['lane', ...shoulder]
-}
-
-const partsNamedIn = (phrase: string): ShutPart[] => {
-    if (WHOLE_WIDTH.test(phrase)) return ['carriageway']
-    const lanes = lanesIn(phrase)
-    return lanes.length > 0 ? lanes : sideRoadsIn(phrase)
-}
-
-/** A bare "gesperrt" shuts the place that the text begins with, which may itself be a slip road. */
-const wholePlaceOf = (phrases: readonly string[]): ShutPart[] => {
-    const place = phrases.find((phrase) => /^[^:]*\bRichtung /.test(phrase)) ?? ''
-    const sideRoads = /zwischen |in Höhe /.test(place) ? [] : sideRoadsIn(place.replace(/ Richtung \S+/, ''))
-    return sideRoads.length > 0 ? sideRoads : ['carriageway']
-}
+const NAMED_LANES: ShutPart[] = ['left-lane', 'middle-lane', 'right-lane']
 
 const partsShutBy = (phrase: string, wholePlace: ShutPart[]): ShutPart[] => {
-    if (FOR_SOME_VEHICLES.test(phrase) || NOT_OUR_ROAD.test(phrase)) return []
-    const named = partsNamedIn(phrase.replace(PLACE_MARK, ''))
-    if (SHUT.test(phrase)) return named.length > 0 ? named : wholePlace
-    return PART_SHUT.test(phrase) ? named : []
+    if (FOR_SOME_VEHICLES.test(phrase) || NOT_HERE_AND_NOW.test(phrase)) return []
+    const named = partsNamedIn(phrase)
+    if (OTHER_SIDE.test(phrase) && !/und (?:die )?Gegen/.test(phrase)) return []
+    if (named.length === 0) return SHUT.test(phrase) ? wholePlace : []
+    return SHUT.test(phrase) || phrase.endsWith('geschlossen') ? named : []
 }
 
-const partsOpenedBy = (phrase: string, wholePlace: ShutPart[]): ShutPart[] => {
-    const named = partsNamedIn(phrase.replace(PLACE_MARK, ''))
+const partsOpenedBy = (phrase: string, wholePlace: ShutPart[]): readonly ShutPart[] => {
+    if (/Meldung|Entwarnung|[Aa]lle Sperrungen/.test(phrase)) return shutPartSchema.options
+    if (OTHER_SIDE.test(phrase)) return []
+    const named = partsNamedIn(phrase)
     if (named.length > 0) return named
-    return /[Ss]perr|[Ff]ahrbahn|Strecke|^wieder /.test(phrase) ? wholePlace : []
+    return /[Ss]perr|[Ff]ahrbahn|Strecke|Tunnel|Autobahn|^wieder /.test(phrase) ? wholePlace : []
 }
+
+/** "in beiden Richtungen" often stands in the first phrase, with the place, and then holds for all that follows. */
+const saysBothSides = (phrase: string): boolean =>
+    BOTH_SIDES.test(phrase)
+        ? SHUT.test(phrase) || !/Stau|Behinderung/.test(phrase)
+        : OTHER_SIDE.test(phrase) && SHUT.test(phrase) && !NOT_HERE_AND_NOW.test(phrase)
 
 export const readShutParts = (phrases: readonly string[]): Pick<Report, 'shut' | 'inBothDirections'> => {
     const wholePlace = wholePlaceOf(phrases)
     const parts = new Set<ShutPart>()
     for (const phrase of phrases) {
-        if (LIFTED.test(phrase)) for (const part of partsOpenedBy(phrase, wholePlace)) parts.delete(part)
+        if (isLifted(phrase)) for (const part of partsOpenedBy(phrase, wholePlace)) parts.delete(part)
         else for (const part of partsShutBy(phrase, wholePlace)) parts.add(part)
     }
-    if (phrases.some((phrase) => PASSABLE.test(phrase) && !LIFTED.test(phrase)) && parts.delete('carriageway')) {
-        if (parts.size === 0) parts.add('lane')
-    }
+    if (NAMED_LANES.every((lane) => parts.has(lane))) parts.add('carriageway')
+
+    const inForce = phrases.filter((phrase) => !isLifted(phrase))
+    const isPassable = inForce.some((phrase) => PASSABLE.test(phrase) && !NOT_PASSING.test(phrase))
+    if (isPassable && parts.delete('carriageway') && parts.size === 0) parts.add('lane')
     return {
         shut: shutPartSchema.options.filter((part) => parts.has(part)),
-        inBothDirections:
-            parts.size > 0 && phrases.some((phrase) => /[Bb]eiden? (?:Fahrt)?[Rr]ichtung|beidseitig/.test(phrase)),
+        inBothDirections: parts.size > 0 && inForce.some(saysBothSides),
     }
 }
-
-/** Whether the phrase is about a lane or a slip road, so that its limit does not hold for the whole road. */
-export const namesOnlyAPart = (phrase: string): boolean =>
-    partsNamedIn(phrase.replace(PLACE_MARK, '')).some((part) => part !== 'carriageway')
