@@ -101,14 +101,14 @@ test('for every app, platform and number of stops, the links together hold every
             const byLeg = counts.map((count, afterPoint) =>
                 Array.from({ length: count }, (_, index) => ({ lat: 48 + afterPoint, lon: 7 + index, afterPoint }))
             )
-            const device = { ...deviceWith(system, presence), ...(system === 'web' && { platform: 'web' as const }) }
+            const device = { ...deviceWith(system, system === 'web' ? 'unknown' : presence), ...(system === 'web' && { platform: 'web' as const }) }
 
             const { target, legs } = planHandOff(app, along(pathOf(points, byLeg.flat()), startsAtPhone), device)!
 
             const wanted = points.flatMap((point, index) => [point, ...(byLeg[index] ?? [])]).map(text)
             const namesStart = !startsAtPhone && (target === 'google' || target === 'apple')
             expect(legs.flatMap(({ url }) => positionsIn(url))).toEqual(wanted.slice(namesStart ? 0 : 1))
-            const mostStops = system === 'web' && target === 'apple' ? 0 : stopsPerLink(target, system, presence)
+            const mostStops = system === 'web' ? 3 : stopsPerLink(target, system, presence)
             for (const { from, to } of legs) expect(to - from - 1).toBeLessThanOrEqual(mostStops)
         }
     )

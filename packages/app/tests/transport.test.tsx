@@ -26,7 +26,7 @@ test.each([
     ['release', ' https://backend.test/ '],
     ['development', 'http://backend.test:8787'],
 ])('a %s build calls %p', async (build, address) => {
-    await expect(searchIn(build, address)).resolves.toEqual([])
+    await expect(searchIn(build, address)).resolves.toMatchObject({ items: [] })
 })
 
 test('NetInfo’s own probe of another host is off', async () => {
