@@ -16,15 +16,15 @@ export const moreStrings = bilingual(
             },
             maps: {
                 title: 'Routes and maps',
-                text: 'Routes and place search: © OpenStreetMap contributors, under the Open Database Licence (ODbL), openstreetmap.org/copyright.\n\nThe map is drawn by Google Maps where the app was built with it. The simple map takes Germany’s outline from the world-countries data set (github.com/mledoze/countries), also under the ODbL.',
+                text: 'Routes, place search and the app’s own map: © OpenStreetMap contributors, under the Open Database Licence (ODbL), openstreetmap.org/copyright.\n\nThe map is drawn by Google Maps where the app was built with it. The app’s own map takes Germany’s outline from the world-countries data set (github.com/mledoze/countries), also under the ODbL.',
             },
             sent: {
                 title: 'What is sent',
-                text: 'The app’s server receives what you type into a place field, the points and departure time of a route to check it, and the motorway that you open. It stores none of these. Your position is one of those points only if the route has “My location” in it.\n\nFeedback is stored with its category and time, the app’s version, the name of the operating system and, if you give one, your reply address.\n\nWhere Google draws the map, Google learns which area you look at. A navigation app receives the points that you hand to it.',
+                text: 'The app’s server receives what you type into a place field, the points, departure time and vehicle of a route to check it, the motorway that you open, and the part of the app’s own map that you look at. It stores none of these. Saved routes are checked when the app opens. Your position and heading are sent only for “My location” and “Check from here”.\n\nFeedback is stored with its category and time, the app’s version, the name of the operating system and, if you give one, your reply address.\n\nWhere Google draws the map, Google learns which area you look at. A navigation app receives the points that you hand to it.',
             },
             kept: {
                 title: 'What stays on this device',
-                text: 'Your list of saved routes, their names and your settings. They are also left out of backups. There is no tracking, and no identifier for you or your device.',
+                text: 'Your list of saved routes, their names and usual times, your recent places and your settings. They are also left out of backups. There is no tracking, and no identifier for you or your device.',
             },
         },
     },
@@ -43,15 +43,15 @@ export const moreStrings = bilingual(
             },
             maps: {
                 title: 'Routen und Karten',
-                text: 'Routen und Ortssuche: © OpenStreetMap-Mitwirkende, unter der Open Database License (ODbL), openstreetmap.org/copyright.\n\nDie Karte stammt von Google Maps, sofern die App damit erstellt wurde. Die einfache Karte nutzt den Umriss Deutschlands aus dem Datensatz world-countries (github.com/mledoze/countries), ebenfalls unter der ODbL.',
+                text: 'Routen, Ortssuche und die eigene Karte der App: © OpenStreetMap-Mitwirkende, unter der Open Database License (ODbL), openstreetmap.org/copyright.\n\nDie Karte stammt von Google Maps, sofern die App damit erstellt wurde. Die eigene Karte nutzt den Umriss Deutschlands aus dem Datensatz world-countries (github.com/mledoze/countries), ebenfalls unter der ODbL.',
             },
             sent: {
                 title: 'Was gesendet wird',
-                text: 'Der Server der App erhält Eingaben in der Ortssuche, die Orte und die Abfahrtszeit einer Route zum Prüfen sowie die geöffnete Autobahn. Nichts davon wird dort gespeichert. Der Standort gehört nur dazu, wenn „Mein Standort“ Teil der Route ist.\n\nFeedback wird mit Kategorie, Zeitpunkt, App-Version, dem Namen des Betriebssystems und, falls angegeben, der Antwortadresse gespeichert.\n\nStammt die Karte von Google, erfährt Google den angezeigten Ausschnitt. Eine Navigations-App erhält die Orte, die an sie übergeben werden.',
+                text: 'Der Server der App erhält Eingaben in der Ortssuche, Orte, Abfahrtszeit und Fahrzeug einer Route zum Prüfen, die geöffnete Autobahn und den Ausschnitt der eigenen Karte. Nichts davon wird dort gespeichert. Gespeicherte Routen werden beim Öffnen der App geprüft. Standort und Fahrtrichtung werden nur für „Mein Standort“ und „Ab hier prüfen“ gesendet.\n\nFeedback wird mit Kategorie, Zeitpunkt, App-Version, dem Namen des Betriebssystems und, falls angegeben, der Antwortadresse gespeichert.\n\nStammt die Karte von Google, erfährt Google den angezeigten Ausschnitt. Eine Navigations-App erhält die Orte, die an sie übergeben werden.',
             },
             kept: {
                 title: 'Was auf dem Gerät bleibt',
-                text: 'Die Liste der gespeicherten Routen, ihre Namen und die Einstellungen. Sie sind auch von Backups ausgenommen. Es gibt kein Tracking und keine Kennung für Person oder Gerät.',
+                text: 'Die Liste der gespeicherten Routen, ihre Namen und üblichen Zeiten, die letzten Orte und die Einstellungen. Sie sind auch von Backups ausgenommen. Es gibt kein Tracking und keine Kennung für Person oder Gerät.',
             },
         },
     }
