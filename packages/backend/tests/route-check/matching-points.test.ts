@@ -111,3 +111,8 @@ test.each([
     const charger = { ...restAreaAt([x, 3000], { name, direction }), section: 'charging' }
     expect(match(northbound, charger)).toMatchObject([{ relevance, directionUnknown: false }])
 })
+
+test.each([-300, 300])('a charger in the town, %i m to the right, may be reached from our side', (x) => {
+    const charger = { ...restAreaAt([x, 3000], { name: 'Mühlweg 4', direction: '' }), section: 'charging' }
+    expect(match(northbound, charger)).toMatchObject([{ relevance: 'affects', directionUnknown: true }])
+})

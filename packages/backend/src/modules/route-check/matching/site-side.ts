@@ -10,6 +10,7 @@ type SiteEntry = Extract<FeedEntry, { section: 'parking' | 'charging' }>
 
 const ON_CARRIAGEWAY_M = 5
 const ACROSS_MEDIAN_M = 8
+const ROADSIDE_M = 150
 const COURSE_REACH_M = 3000
 
 // A charger's position is often that of its twin across the road. A rest area's is reliable.
@@ -44,8 +45,10 @@ export const encountersWithSite = (
     approachesAbreast(nearby, item, item.roadId).map((approach) => {
         const { line } = nearby
         const direction = item.direction === '' ? null : { from: '', to: item.direction }
+        // A charger in the town beside a junction is reached from either carriageway.
+        const mayBeOffRoad = section === 'charging' && direction === null && Math.abs(approach.rightM) > ROADSIDE_M
         const lead =
-            POSITION_WEIGHT[section] * VOTE[sideByPosition(approach)] +
+            (mayBeOffRoad ? 0 : POSITION_WEIGHT[section] * VOTE[sideByPosition(approach)]) +
             DIRECTION_WEIGHT * VOTE[sideByDirection(line, approach.alongM, direction, findTown)] +
             COMPASS_WEIGHT * compassVote(line, approach.alongM, item.name)
         if (Math.abs(lead) < MIN_LEAD) return encounterAt(approach.alongM, 'unknown')
