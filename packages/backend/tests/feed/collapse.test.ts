@@ -2,12 +2,15 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '@motorway-traffic/shared'
 import { expect, it } from 'vitest'
 
 import { mockOperatorForTest } from '../support/mock-operator.ts'
-import { rawClosure, worksText } from '../support/operator-items.ts'
+import { rawClosure, rawRoadworks, worksText } from '../support/operator-items.ts'
 
 import { backendOn, BRISK, checkTrip, eventually, ON_THE_TRIP, reportsOf } from './live-set-up.ts'
 
 const closures = (count: number, fields = {}) =>
     Array.from({ length: count }, (_, index) => rawClosure({ identifier: `closure-${index}`, ...fields }))
+
+const works = (count: number) =>
+    Array.from({ length: count }, (_, index) => rawRoadworks({ identifier: `works-${index}` }))
 
 const started = async (lists: Record<string, unknown[]>) => {
     const operator = await mockOperatorForTest({ roads: ['A1', 'A2', 'A3', 'A7', 'A9'], ...lists })
@@ -47,6 +50,49 @@ it('keeps a closed road closed when all lists turn empty, for weeks and across a
     operator.lists.set('A1/closure', closures(2)).set('A2/closure', closures(3))
     await eventually(() => closuresOf(again, 'A7')).toEqual([0, 'ok'])
     expect(await closuresOf(again, 'A9')).toEqual([0, 'ok'])
+})
+
+it.each([
+    ['roadworks on two roads', { 'A1/roadworks': works(15), 'A2/roadworks': works(15) }, 21 * DAY_MS],
+    ['the only roadworks', { 'A1/roadworks': works(25) }, 21 * DAY_MS],
+    ['one item of roadworks', { 'A1/roadworks': works(1) }, HOUR_MS],
+    ['the only other closure', { 'A1/closure': closures(1) }, HOUR_MS],
+])('keeps a closure that vanishes together with %s', async (_, others, laterMs) => {
+    const lists = { 'A7/closure': closures(1, ON_THE_TRIP), ...others }
+    const { operator, backend } = await started(lists)
+    for (const name of Object.keys(lists)) operator.lists.delete(name)
+    await eventually(() => closuresOf(backend, 'A7')).toEqual([1, 'stale'])
+
+    backend.clock.advance(laterMs)
+    await afterTwoMoreTries(operator, /A7\/closure/)
+    expect((await checkTrip(backend)).verdict.level).toBe('closed')
+
+    backend.clock.advance(4 * laterMs)
+    await eventually(() => closuresOf(backend, 'A7')).toEqual([0, 'ok'])
+})
+
+it('doubts for two hours that most lists have emptied, though one has not', async () => {
+    const { operator, backend } = await started({ ...SHORT_LISTS, 'A9/closure': closures(1) })
+    for (const name of Object.keys(SHORT_LISTS)) operator.lists.delete(name)
+    await afterTwoMoreTries(operator, /A7\/closure/)
+    expect(await closuresOf(backend, 'A7')).toEqual([1, 'stale'])
+
+    backend.clock.advance(2 * HOUR_MS + MINUTE_MS)
+    await eventually(() => closuresOf(backend, 'A7')).toEqual([0, 'ok'])
+})
+
+it('keeps the motorways when their list collapses', async () => {
+    const { operator, backend } = await started({ roads: Array.from({ length: 10 }, (_, index) => `A${index + 1}`) })
+    operator.lists.set('roads', ['A1'])
+    await afterTwoMoreTries(operator, /^roads$/)
+    expect((await backend.get('/roads')).body.items).toHaveLength(10)
+})
+
+it('believes at once that the only closure is lifted while the roadworks stay', async () => {
+    const { operator, backend } = await started({ 'A7/closure': closures(1), 'A1/roadworks': works(9) })
+    operator.lists.delete('A7/closure')
+    await eventually(() => closuresOf(backend, 'A7')).toEqual([0, 'ok'])
+    expect(backend.logs.join()).not.toContain('feed-list-failed')
 })
 
 it('believes at once that a short list has emptied while the others have not', async () => {

@@ -1,8 +1,8 @@
-import { MINUTE_MS } from '@motorway-traffic/shared'
+import { HOUR_MS, MINUTE_MS } from '@motorway-traffic/shared'
 import { describe, expect, it } from 'vitest'
 
 import { delayBy, hang, mockOperatorForTest, replyWith } from '../support/mock-operator.ts'
-import { rawClosure, rawWarning } from '../support/operator-items.ts'
+import { rawClosure, rawIncident, rawWarning } from '../support/operator-items.ts'
 
 import { backendOn, BRISK, checkTrip, eventually, everyMs, idsOf, reportsOf } from './live-set-up.ts'
 
@@ -24,6 +24,16 @@ it('refreshes in the background, with ETags', async () => {
     operator.lists.set('A7/warning', [rawWarning({ identifier: 'second' })]).set('roads', ['A7', 'A26'])
     await eventually(async () => idsOf(await reportsOf(backend))).toEqual(['second'])
     await eventually(async () => idsOf((await backend.get('/roads')).body)).toEqual(['A7', 'A26'])
+})
+
+it('keeps an incident that an unchanged list still holds after its estimated end', async () => {
+    const incident = rawIncident('Unfall, gesperrt, bis 10.03.2027 ca. 14:00 Uhr')
+    const operator = await mockOperatorForTest({ roads: ['A7'], 'A7/warning': [incident] })
+    const backend = await backendOn(operator.url, { pace: BRISK })
+    expect((await reportsOf(backend)).items).toMatchObject([{ endAt: '2027-03-10T13:00:00.000Z' }])
+
+    backend.clock.advance(3 * HOUR_MS)
+    await eventually(async () => (await reportsOf(backend)).items).toMatchObject([{ isBlocked: true, endAt: null }])
 })
 
 it('asks for each list once and six at a time, however many users ask', async () => {

@@ -18,10 +18,10 @@ import type { LastGoodReply } from './last-good-reply.ts'
 /** A list has collapsed when this share of its items, or less, is left. */
 const SHARE_LEFT = 1 / 5
 const LONG_LIST = 10
-/** A section with fewer items in the whole network can empty by chance. */
-const LEAST_NETWORK = 5
-/** The operator works if at least one list still answers with its items for so many that have collapsed. */
-const DOUBTS_PER_WITNESS = 3
+/** Fewer items than this can all go by chance. */
+const FEW_ITEMS = 5
+/** The operator works if one list still answers with its items for so many that have collapsed. */
+const DOUBTS_PER_WITNESS = { atFirst: 1, later: 3 }
 const WITNESSES_ASKED = 2
 /** A cache tells ages in whole seconds, and replies overtake each other. */
 const SLACK_MS = 2 * SECOND_MS
@@ -37,7 +37,11 @@ const LIST_DOUBT_MS: Record<Section, number> = {
 /** As long as the longest known run of empty replies. */
 const NETWORK_DOUBT_MS = 90 * DAY_MS
 
+/** These have turned empty together, so each speaks for the other where a section has no second list with items. */
+const KIN: Partial<Record<Section, Section>> = { closures: 'roadworks', roadworks: 'closures' }
+
 export interface GuardedList {
+    section: Section
     reply: LastGoodReply
     entries: () => ListEntries
 }
@@ -48,20 +52,33 @@ export interface CollapseGuard {
     /** After a good reply. */
     clear: (list: GuardedList) => void
     /** While the whole network has collapsed, the time up to which an empty list can be trusted. */
-    trustedUntilMs: () => number
+    trustedUntilMs: (section: Section) => number
+}
+
+const collapsedList = (held: number, size: number): Error =>
+    new Error(`The list has collapsed from ${held} items to ${size}`)
+
+/** Motorways do not vanish, and one that is no longer listed would no longer be polled after a restart. */
+export const checkRoadCount = (held: number, size: number): void => {
+    if (held >= LONG_LIST && size <= held * SHARE_LEFT) throw collapsedList(held, size)
 }
 
 const answeredMsOf = ({ reply }: GuardedList): number => reply.facts?.answeredMs ?? -Infinity
 
-/** The operator has sent empty lists for weeks on end. This tells that from roads that have cleared, in one section. */
+/** The operator has sent empty lists for weeks on end. This tells that from roads that have cleared. */
 export const guardAgainstCollapse = (
-    section: Section,
-    lists: () => GuardedList[],
+    listsIn: (section: Section) => GuardedList[],
     clock: SteadyClock
 ): CollapseGuard => {
     const doubtedSinceMs = new Map<GuardedList, number>()
-    const filled = (): GuardedList[] => lists().filter((list) => list.entries().size > 0)
-    const undoubted = (): GuardedList[] => filled().filter((list) => !doubtedSinceMs.has(list))
+    const isDoubted = (list: GuardedList): boolean => doubtedSinceMs.has(list)
+    const kinOf = (section: Section): GuardedList[] => (KIN[section] === undefined ? [] : listsIn(KIN[section]))
+    const filled = (lists: GuardedList[]): GuardedList[] => lists.filter((list) => list.entries().size > 0)
+
+    const networkOf = (section: Section): GuardedList[] => {
+        const own = filled(listsIn(section))
+        return own.length > 1 ? own : [...own, ...filled(kinOf(section))]
+    }
 
     const unendedIn = (list: GuardedList): number => {
         const nowMs = clock.toClock(clock.now())
@@ -69,45 +86,55 @@ export const guardAgainstCollapse = (
         return [...list.entries().values()].filter(goesOn).length
     }
 
-    const stillAnswers = async (witness: GuardedList, sinceMs: number): Promise<boolean> => {
-        const { body, ageMs } = await witness.reply.peek()
-        const isFilled = body === undefined || itemsOf(body, section).length > witness.entries().size * SHARE_LEFT
+    const stillAnswers = async ({ reply, section, entries }: GuardedList, sinceMs: number): Promise<boolean> => {
+        const { body, ageMs } = await reply.peek()
+        const isFilled = body === undefined || itemsOf(body, section).length > entries().size * SHARE_LEFT
         return isFilled && clock.now() - ageMs > sinceMs - SLACK_MS
     }
 
-    const operatorWorks = async (sinceMs: number): Promise<boolean> => {
-        const witnesses = undoubted().filter((list) => answeredMsOf(list) > sinceMs + SLACK_MS)
-        if (witnesses.length * DOUBTS_PER_WITNESS >= doubtedSinceMs.size) return true
-        if (doubtedSinceMs.size > DOUBTS_PER_WITNESS) return false
+    const operatorWorks = async (network: GuardedList[], sinceMs: number, perWitness: number): Promise<boolean> => {
+        const undoubted = network.filter((list) => !isDoubted(list))
+        const unheard = undoubted.filter((list) => answeredMsOf(list) <= sinceMs + SLACK_MS)
+        let missing = Math.ceil(network.filter(isDoubted).length / perWitness) - (undoubted.length - unheard.length)
+        if (missing > WITNESSES_ASKED) return false
         // Short lists empty all day long, and should not have to wait for the others' turn.
-        const longest = undoubted().sort((first, second) => second.entries().size - first.entries().size)
-        for (const witness of longest.slice(0, WITNESSES_ASKED)) {
-            if (await stillAnswers(witness, sinceMs).catch(() => false)) return true
+        unheard.sort((first, second) => second.entries().size - first.entries().size)
+        for (const witness of unheard.slice(0, WITNESSES_ASKED)) {
+            if (missing > 0 && (await stillAnswers(witness, sinceMs).catch(() => false))) missing -= 1
         }
-        return false
+        return missing <= 0
     }
 
     return {
         check: async (list, size, answeredMs) => {
+            const { section } = list
             const held = unendedIn(list)
             const ageMs = clock.now() - answeredMsOf(list)
             if (held === 0 || size > held * SHARE_LEFT || ageMs > NETWORK_DOUBT_MS) return
-            await Promise.all(lists().map(({ reply }) => reply.restore()))
-            if (sum(filled().map(unendedIn)) < LEAST_NETWORK) return
+            const related = [...listsIn(section), ...kinOf(section)]
+            await Promise.all(related.map(({ reply }) => reply.restore()))
+            const isRecent = ageMs <= LIST_DOUBT_MS[section]
+            // A lifted closure that lingers costs less than one that is missed.
+            if (sum(related.map(unendedIn)) < FEW_ITEMS && !(isRecent && section in KIN)) return
 
             const sinceMs = doubtedSinceMs.get(list) ?? answeredMs
             doubtedSinceMs.set(list, sinceMs)
-            const isAlone = filled().length === 1
-            if ((held >= LONG_LIST || isAlone) && ageMs <= LIST_DOUBT_MS[section]) {
-                throw new Error(`The list has collapsed from ${held} items to ${size}`)
+            if (isRecent && held >= (filled(listsIn(section)).length > 1 ? LONG_LIST : FEW_ITEMS)) {
+                throw collapsedList(held, size)
             }
-            if (!isAlone && !(await operatorWorks(sinceMs))) throw new Error(`The network's ${section} have collapsed`)
+            const network = networkOf(section)
+            const perWitness = DOUBTS_PER_WITNESS[isRecent ? 'atFirst' : 'later']
+            if (network.length > 1 && !(await operatorWorks(network, sinceMs, perWitness))) {
+                throw new Error(`The network's ${section} have collapsed`)
+            }
         },
         clear: (list) => doubtedSinceMs.delete(list),
-        trustedUntilMs: () => {
-            const hasCollapsed =
-                doubtedSinceMs.size > 1 && doubtedSinceMs.size > undoubted().length * DOUBTS_PER_WITNESS
-            return hasCollapsed ? Math.max(...[...doubtedSinceMs.keys()].map(answeredMsOf)) : Infinity
+        trustedUntilMs: (section) => {
+            if (doubtedSinceMs.size < 2) return Infinity
+            const network = networkOf(section)
+            const doubted = network.filter(isDoubted)
+            const hasCollapsed = doubted.length > (network.length - doubted.length) * DOUBTS_PER_WITNESS.later
+            return hasCollapsed && doubted.length > 1 ? Math.max(...doubted.map(answeredMsOf)) : Infinity
         },
     }
 }

@@ -12,6 +12,7 @@ import { type FeedHealth, feedHealth } from '../feed-health.ts'
 import type { Feed } from '../feed.ts'
 import { toRoads } from '../road-list.ts'
 
+import { checkRoadCount } from './collapse-guard.ts'
 import { type PollerOptions, startPoller } from './poller.ts'
 import { pollRoadLists } from './road-lists.ts'
 
@@ -32,7 +33,9 @@ export const openLiveFeed = (options: Omit<PollerOptions, 'clock'> & { clock: Cl
         patienceMs: pace.coldStartMs,
         keepsCopy: true,
         take: (body) => {
-            listedIds = new Set(readRoadIds(body))
+            const roadIds = new Set(readRoadIds(body))
+            checkRoadCount(listedIds.size, roadIds.size)
+            listedIds = roadIds
             listedIds.forEach(lists.of)
         },
     })

@@ -2,7 +2,7 @@ import { type Section, SECTIONS } from '@motorway-traffic/shared'
 
 import type { Logger } from '../../../common/logger.ts'
 import type { SteadyClock } from '../../../common/steady-clock.ts'
-import { readListInTurns } from '../adapter/read-list.ts'
+import { confirmList, readListInTurns } from '../adapter/read-list.ts'
 import type { EntryStore } from '../entry-store.ts'
 import { SERVICE_OF_SECTION } from '../services.ts'
 
@@ -43,10 +43,11 @@ const bySection = <Value>(create: (section: Section) => Value): Record<Section, 
 export const pollRoadLists = ({ poller, store, pace, clock, log, restoreRoads }: RoadListParts): RoadLists => {
     const roads = new Map<string, Record<Section, RoadList>>()
     const listsIn = (section: Section): RoadList[] => [...roads.values()].map((lists) => lists[section])
-    const guards = bySection((section) => guardAgainstCollapse(section, () => listsIn(section), clock))
+    const guard = guardAgainstCollapse(listsIn, clock)
     const silence = watchWarningSilence(() => [...roads].map(([id, { warnings }]) => [id, warnings]), clock.now, log)
 
     const subscribe = (roadId: string, section: Section): RoadList => {
+        const name = { roadId, section }
         const polled = poller.subscribe({
             name: `${roadId}.${SERVICE_OF_SECTION[section]}`,
             path: `${roadId}/services/${SERVICE_OF_SECTION[section]}`,
@@ -55,21 +56,23 @@ export const pollRoadLists = ({ poller, store, pace, clock, log, restoreRoads }:
             patienceMs: pace.coldStartMs,
             keepsCopy: true,
             take: async (body, arrivedMs) => {
-                const name = { roadId, section }
                 const read = await readListInTurns(body, name, clock.toClock(arrivedMs), list.entries())
                 if (list.reply.facts !== null) {
                     await restoreRoads()
-                    await guards[section].check(list, read.entries.size, arrivedMs)
+                    await guard.check(list, read.entries.size, arrivedMs)
                 }
                 await store.putInTurns(name, read)
                 if (section === 'warnings') silence.noteList(roadId, list.entries().size, arrivedMs)
             },
             onTried: (answeredMs) => {
-                if (answeredMs !== null) guards[section].clear(list)
                 silence.noteTry()
+                if (answeredMs === null) return
+                guard.clear(list)
+                // A reply that has not changed is not read again, yet says that its incidents last.
+                if (section === 'warnings') store.put(name, confirmList(list.entries(), clock.toClock(answeredMs)))
             },
         })
-        const list: RoadList = Object.assign(polled, { entries: () => store.listOf({ roadId, section }) })
+        const list: RoadList = Object.assign(polled, { section, entries: () => store.listOf(name) })
         return list
     }
 
@@ -84,7 +87,7 @@ export const pollRoadLists = ({ poller, store, pace, clock, log, restoreRoads }:
         roadIds: () => [...roads.keys()],
         statesOf: (roadIds, section) => {
             const isSilent = section === 'warnings' && silence.isTooLong()
-            const trustedUntilMs = guards[section].trustedUntilMs()
+            const trustedUntilMs = guard.trustedUntilMs(section)
             return roadIds.map((roadId) => {
                 const { status, reply, entries } = of(roadId)[section]
                 const answeredMs = reply.facts?.answeredMs ?? Infinity
