@@ -46,6 +46,10 @@ test('a body may name its charset and start with a byte order mark', async () =>
     expect(answer.status).toBe(201)
 })
 
+test.each(['application/json;', 'Application/JSON ; charset="UTF-8"'])('a body may be sent as %s', async (type) => {
+    expect((await post('/feedback', JSON.stringify(FEEDBACK), type)).status).toBe(201)
+})
+
 test('an unexpected error is logged without its message, and hidden from the client', async () => {
     const broken = await backendForTest()
     await writeFile(join(broken.dataDir, 'feedback'), 'a file where the folder belongs')

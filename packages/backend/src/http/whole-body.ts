@@ -6,7 +6,8 @@ import type { ApiEnv } from '../common/api.ts'
 import { ApiFailure } from '../common/errors.ts'
 
 export const MAX_BODY_BYTES = 64 * 1024
-const JSON_TYPE = /^application\/json\s*(;|$)/i
+const JSON_TYPE = 'application/json'
+const ANY_JSON_TYPE = /^application\/json\s*(;|$)/i
 
 const tooLarge = (): ApiFailure => new ApiFailure('body-too-large', `The body is over ${MAX_BODY_BYTES} bytes.`)
 
@@ -27,9 +28,12 @@ const receive = (incoming: IncomingMessage): Promise<Buffer> =>
 export const wholeBody: MiddlewareHandler<ApiEnv> = async (context, next) => {
     const { incoming } = context.env
     if (Number(incoming.headers['content-length']) > MAX_BODY_BYTES) throw tooLarge()
-    if (!JSON_TYPE.test(incoming.headers['content-type'] ?? '')) {
+    const type = incoming.headers['content-type'] ?? ''
+    if (!ANY_JSON_TYPE.test(type)) {
         throw new ApiFailure('invalid-request', 'Send the body as JSON, with Content-Type: application/json.')
     }
+    // Hono's validator refuses spellings that HTTP allows, such as a space before the semicolon.
+    if (type !== JSON_TYPE) context.req.raw.headers.set('Content-Type', JSON_TYPE)
     // Hono's Node adapter serves the body from here.
     Object.assign(incoming, { rawBody: await receive(incoming) })
     await next()
