@@ -43,13 +43,21 @@ test('the wait stays under a minute when the clock steps back', () => {
     expect(() => limiter.admit('a', 1)).not.toThrow()
 })
 
-test('a few heavy requests use up a minute, for their client alone', () => {
-    const limiter = createRateLimiter(1200, movableClock('2026-06-13T12:00:00Z'))
+test("a dozen phones' work is let in at once, and heavy work that goes on is held to one thread", () => {
+    const clock = movableClock('2026-06-13T12:00:00Z')
+    const limiter = createRateLimiter(1200, clock)
+    limiter.charge('a', 12 * 60 * 400)
+    expect(() => limiter.admit('a', 1)).not.toThrow()
+
+    limiter.charge('a', 22_000)
+    expect(() => limiter.admit('a', 1)).toThrow(expect.objectContaining({ code: 'rate-limited', retryAfterS: 10 }))
+    expect(() => limiter.admit('b', 1)).not.toThrow()
+
+    clock.advance(70_000)
     limiter.charge('a', 59_000)
     expect(() => limiter.admit('a', 1)).not.toThrow()
-    limiter.charge('a', 1000)
-    expect(() => limiter.admit('a', 1)).toThrow(expect.objectContaining({ code: 'rate-limited', retryAfterS: 60 }))
-    expect(() => limiter.admit('b', 1)).not.toThrow()
+    limiter.charge('a', 3600_000)
+    expect(() => limiter.admit('a', 1)).toThrow(expect.objectContaining({ retryAfterS: 60 }))
 })
 
 test('requests for the drawn map count as an eighth each', async () => {
