@@ -5,6 +5,7 @@ import type { Logger } from './common/logger.ts'
 import { admitClient, type RateLimit } from './http/admit-client.ts'
 import { answerFailure, failureResponse } from './http/failures.ts'
 import { inProgressLimit } from './http/in-progress-limit.ts'
+import { takeTurns } from './http/turns.ts'
 import { webBuild } from './http/web-build.ts'
 import { wholeBody } from './http/whole-body.ts'
 
@@ -20,7 +21,7 @@ const takesBody = ({ method }: { method: string }): boolean => method === 'POST'
 /** Each map gets an app of its own. The limits on clients are shared between them. */
 export const appBuilder = ({ webDir, limit, clock, log }: AppSettings): ((health: Api, modules: Api[]) => Api) => {
     const admit = admitClient(limit, clock)
-    const limitInProgress = inProgressLimit()
+    const queue = [inProgressLimit(), takeTurns()]
 
     return (health, modules) => {
         const app = createApi()
@@ -34,7 +35,7 @@ export const appBuilder = ({ webDir, limit, clock, log }: AppSettings): ((health
         for (const [path, method] of new Map(writes.map(({ path, method }) => [path, method]))) {
             app.on(method, path, wholeBody)
         }
-        app.use(limitInProgress)
+        app.use(...queue)
         for (const module of modules) app.route('/', module)
 
         app.notFound((context) =>

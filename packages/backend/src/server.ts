@@ -10,12 +10,15 @@ import compression from 'compression'
 import { limitConnections } from './http/connection-limit.ts'
 import { failureResponse } from './http/failures.ts'
 import { gracefulClose } from './http/graceful-close.ts'
+import { countConnections } from './http/turns.ts'
 import { refuseUnreadable, unreadableRequest } from './http/unreadable-requests.ts'
 
 const ARRIVAL_MS = 10 * SECOND_MS
 // Longer than the 60 s for which common proxies keep an idle connection, so that they close it first.
 const IDLE_MS = 65 * SECOND_MS
 const MAX_CONNECTIONS = 10_000
+// Past it the system drops connections in silence, and clients try again ever more slowly. Node's default is 511.
+const MAX_UNACCEPTED = 4096
 // A mobile network puts hundreds of phones behind one address.
 const CONNECTIONS_PER_CLIENT = 1000
 
@@ -67,10 +70,11 @@ export const serve = async (respond: Respond, endpoint: Endpoint): Promise<Runni
         tls === undefined ? createServer(limits) : createTlsServer({ ...limits, ...tls, handshakeTimeout: arrivalMs })
     server.maxConnections = MAX_CONNECTIONS
     limitConnections(server, connectionsPerClient, limit.trustedProxies)
+    countConnections(server)
     server.timeout = IDLE_MS
     server.on('request', listenerFor(respond)).on('clientError', refuseUnreadable)
     const close = gracefulClose(server)
-    await once(server.listen(port, host), 'listening')
+    await once(server.listen(port, host, MAX_UNACCEPTED), 'listening')
 
     const hostname = isIPv6(host) ? `[${host}]` : host
     return {
