@@ -82,4 +82,10 @@ export const checkFirst = (ways: readonly SavedWay[], vehicle: Trip['vehicle'], 
     startNext()
 }
 
+export const checkLast = (ways: readonly SavedWay[], vehicle: Trip['vehicle']): void => {
+    const jobs = ways.map((way) => ({ way, vehicle, isForced: false }))
+    useCheckQueue.setState(({ waiting }) => ({ waiting: [...waiting, ...jobs] }))
+    startNext()
+}
+
 export const dropWaitingChecks = (): void => useCheckQueue.setState({ waiting: [] })

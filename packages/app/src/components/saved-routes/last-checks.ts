@@ -3,6 +3,7 @@ import { create } from 'zustand'
 
 import type { RequestFailure } from '../../api/request-failure'
 import { type LocatedAnswer, routeCheckCall, routeCheckKeyPrefix } from '../../api/route-check'
+import { afterOpening } from '../../lib/after-opening'
 import { dropCachedAnswers } from '../../lib/answer-cache'
 import { isFromSource, useBackendClock } from '../../lib/backend-clock'
 import { readPacked, writePacked } from '../../lib/packed-record'
@@ -89,12 +90,14 @@ export const noteAnswer = async (
     const seen = staysUnseen ? before : { ...seenOn(answer, departMs, before), about }
     const check = toLastCheck(way, vehicle, answer, seen)
     amendWay(way, { check, seen, restoring: Promise.resolve() })
-    void storeLater(async () => {
+    const store = async (): Promise<void> => {
+        if (findSavedRoute(route.id) === undefined) return
         await writePacked(`${CHECK_PREFIX}${way.id}`, check)
         if (!staysUnseen) await writePacked(`${SEEN_PREFIX}${way.id}`, seen)
         if (before === undefined) await dropSurplus()
         if (route.lastCheckedAt !== answer.now) await markRouteChecked(route.id, answer.now)
-    })
+    }
+    void afterOpening().then(() => storeLater(store))
     return before ?? seen
 }
 

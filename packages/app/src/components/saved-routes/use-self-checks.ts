@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@motorway-traffic/shared'
+import { MINUTE_MS, SECOND_MS } from '@motorway-traffic/shared'
 import { useIsFocused } from '@react-navigation/native'
 import { useEffect, useEffectEvent, useState } from 'react'
 
@@ -8,10 +8,12 @@ import { waysOf } from '../../lib/saved-ways'
 import { useConnection } from '../../stores/connection'
 import { useSettings } from '../../stores/settings'
 
-import { checkFirst, dropWaitingChecks, useCheckQueue } from './check-queue'
+import { checkFirst, checkLast, dropWaitingChecks, useCheckQueue } from './check-queue'
 
 /** Routes further down are checked once they are scrolled to. */
 const MAX_ROUTES_UNSEEN = 30
+/** The rows in view have the thread to themselves for this long. */
+const HEAD_START_MS = SECOND_MS
 const FIRST_VIEW = { first: 0, last: 6 }
 
 interface SelfChecks {
@@ -33,18 +35,19 @@ export const useSelfChecks = (routes: readonly SavedRoute[]): SelfChecks => {
     const source = useBackendClock((clock) => clock.source)
     const refreshing = useCheckQueue(({ waiting, running }) => [...waiting, ...running].some((job) => job.isForced))
 
-    const checkAll = useEffectEvent(() => {
-        const others = offline ? [] : routes.slice(0, MAX_ROUTES_UNSEEN).filter((route) => !inView.includes(route))
-        checkFirst([...inView, ...others].flatMap(waysOf), vehicle)
-    })
-    useEffect(() => {
-        if (isShown) checkAll()
-        return dropWaitingChecks
-    }, [isShown, offline, vehicle])
-
     const checkInView = useEffectEvent(() => isShown && checkFirst(inView.flatMap(waysOf), vehicle))
     const version = versionOf(inView)
-    useEffect(() => void checkInView(), [version, minute, source])
+    useEffect(() => void checkInView(), [isShown, offline, vehicle, version, minute, source])
+
+    const checkOthers = useEffectEvent(() => {
+        const others = routes.slice(0, MAX_ROUTES_UNSEEN).filter((route) => !inView.includes(route))
+        checkLast(others.flatMap(waysOf), vehicle)
+    })
+    useEffect(() => {
+        const timer = isShown && !offline ? setTimeout(checkOthers, HEAD_START_MS) : undefined
+        return () => clearTimeout(timer)
+    }, [isShown, offline, vehicle])
+    useEffect(() => (isShown ? dropWaitingChecks : undefined), [isShown])
 
     return {
         refreshing,
