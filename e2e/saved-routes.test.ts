@@ -93,7 +93,7 @@ test('acceptance 10: in airplane mode a checked route shows its result under a b
 
     await page.route('**/route-check', (route) => route.abort())
     await storeRoutes(page, { Work: ['Köln', 'Berlin'], Unchecked: ['Köln', 'Aachen'] })
-    await page.getByText('The server cannot be reached.').waitFor()
+    await page.getByText('The server cannot be reached.').last().waitFor()
     await restartOffline(page)
     await page.unroute('**/route-check')
     await routeRow(page, 'Work').tap()
