@@ -71,9 +71,16 @@ it.each([
     await eventually(() => closuresOf(backend, 'A7')).toEqual([0, 'ok'])
 })
 
-it('doubts for two hours that most lists have emptied, though one has not', async () => {
-    const { operator, backend } = await started({ ...SHORT_LISTS, 'A9/closure': closures(1) })
-    for (const name of Object.keys(SHORT_LISTS)) operator.lists.delete(name)
+it.each([
+    ['most lists have emptied, though one has not', SHORT_LISTS, { 'A9/closure': closures(1) }],
+    [
+        'the last few closures have gone',
+        { 'A1/closure': closures(2), 'A7/closure': closures(1) },
+        { 'A1/roadworks': works(9) },
+    ],
+])('doubts for two hours that %s', async (_, emptied, kept) => {
+    const { operator, backend } = await started({ ...emptied, ...kept })
+    for (const name of Object.keys(emptied)) operator.lists.delete(name)
     await afterTwoMoreTries(operator, /A7\/closure/)
     expect(await closuresOf(backend, 'A7')).toEqual([1, 'stale'])
 

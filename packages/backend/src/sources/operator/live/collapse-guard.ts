@@ -122,7 +122,8 @@ export const guardAgainstCollapse = (
             if (isRecent && held >= (filled(listsIn(section)).length > 1 ? LONG_LIST : FEW_ITEMS)) {
                 throw collapsedList(held, size)
             }
-            const network = networkOf(section)
+            const hadFew = sum(listsIn(section).map(unendedIn)) < FEW_ITEMS
+            const network = hadFew && !isRecent ? filled(related) : networkOf(section)
             const perWitness = DOUBTS_PER_WITNESS[isRecent ? 'atFirst' : 'later']
             if (network.length > 1 && !(await operatorWorks(network, sinceMs, perWitness))) {
                 throw new Error(`The network's ${section} have collapsed`)
