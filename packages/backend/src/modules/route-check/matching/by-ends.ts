@@ -18,7 +18,7 @@ interface Ends {
     apartM: number
 }
 
-const endsOf = (report: Report): Ends => {
+export const endsOf = (report: Report): Ends => {
     const [first, last] = [report.extentCoords[0] ?? report, report.extentCoords.at(-1) ?? report]
     return { first, last, apartM: distanceBetween(first, last) }
 }

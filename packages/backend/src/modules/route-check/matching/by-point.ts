@@ -5,8 +5,8 @@ import { type Approach, approachesAbreast, approachesTo, type RouteNearby } from
 import { sideByDirection, type TownFinder } from './by-direction.ts'
 import { type Encounter, encounterAt, type Side } from './encounter.ts'
 
-const ON_CARRIAGEWAY_M = 5
-const ACROSS_MEDIAN_M = 8
+export const ON_CARRIAGEWAY_M = 5
+export const ACROSS_MEDIAN_M = 8
 const MOTORWAY_WIDTH_M = 60
 const SAME_JUNCTION_M = 150
 

@@ -1,6 +1,5 @@
 import {
     cosineBetween,
-    distanceBetween,
     type FeedEntry,
     headingOf,
     isReportEntry,
@@ -15,6 +14,7 @@ import {
 import { type PathBox, boxesAlong, boxOf, courseIn, segmentsWithin, widened } from '../geometry/bounds.ts'
 import { NEARBY_M } from '../geometry/route-line.ts'
 
+import { endsOf } from './by-ends.ts'
 import { REBUILT_M } from './shared-points.ts'
 import { JUNCTION_REACH_M, shutJunctionOf } from './shut-ramps.ts'
 
@@ -59,15 +59,11 @@ export const boxesOf = (entry: FeedEntry): EntryBox[] => {
     const beside = (point: LatLon, marginM = NEARBY_M): EntryBox => box(boxOf(pathThrough([point])), marginM, true)
     if (report === null) return [beside(entry.item)]
 
-    const last = report.extentCoords.at(-1) ?? report
+    const { last, apartM } = endsOf(report)
     const junction = shutJunctionOf(report)
     const atJunction = report.shut.length === 0 ? [] : [beside(junction.end, junction.distanceM + JUNCTION_REACH_M)]
     // Between two bare end points, the road may swing wide of the straight line.
-    if (extent === null)
-        return [
-            box(boxOf(pathThrough([report, last])), NEARBY_M + distanceBetween(report, last) / 2, false),
-            ...atJunction,
-        ]
+    if (extent === null) return [box(boxOf(pathThrough([report, last])), NEARBY_M + apartM / 2, false), ...atJunction]
     return [
         beside(report),
         beside(last),

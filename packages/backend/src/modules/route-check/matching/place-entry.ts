@@ -13,7 +13,10 @@ import type { Neighbour } from './entry-index.ts'
 import { shutRampsTaken } from './shut-ramps.ts'
 import { encountersWithSite } from './site-side.ts'
 
-const encountersWithReport = (
+const encountersWithoutLine = (nearby: RouteNearby, report: Report, findTown: TownFinder): Encounter[] =>
+    hasDistinctEnds(report) ? encountersByEnds(nearby, report) : encountersByPoint(nearby, report, findTown)
+
+const encountersAsFiled = (
     nearby: RouteNearby,
     report: Report,
     { extent, mayRunAlong }: Neighbour,
@@ -28,21 +31,20 @@ const encountersWithReport = (
         const along = report.kind !== 'closure' && hasDistinctEnds(report) ? encountersEndToEnd(nearby, report) : []
         return along.some(({ side }) => side === 'ours') ? along : encountersAtJunction(nearby, report)
     }
-    return hasDistinctEnds(report) ? encountersByEnds(nearby, report) : encountersByPoint(nearby, report, findTown)
+    return encountersWithoutLine(nearby, report, findTown)
 }
 
 /** The operator may file only one direction of a road that is shut in both. */
-const encountersOnBothSides = (
+const encountersWithReport = (
     nearby: RouteNearby,
     report: Report,
-    findTown: TownFinder,
-    ours: Encounter[]
+    neighbour: Neighbour,
+    findTown: TownFinder
 ): Encounter[] => {
-    const found = hasDistinctEnds(report)
-        ? encountersByEnds(nearby, report)
-        : encountersByPoint(nearby, report, findTown)
-    const opposite = found.filter(({ side }) => side === 'opposite')
-    return [...ours, ...opposite.map((encounter): Encounter => ({ ...encounter, side: 'ours' }))]
+    const asFiled = encountersAsFiled(nearby, report, neighbour, findTown)
+    if (!report.inBothDirections || !report.isBlocked || asFiled.length === 0) return asFiled
+    const opposite = encountersWithoutLine(nearby, report, findTown).filter(({ side }) => side === 'opposite')
+    return [...asFiled, ...opposite.map((encounter): Encounter => ({ ...encounter, side: 'ours' }))]
 }
 
 const drivenRoadAt = (line: RouteLine, atM: number, filedRoadId: string): string | null => {
@@ -73,13 +75,9 @@ export const placeEntry = (line: RouteLine, neighbour: Neighbour, findTown: Town
     const encounters = isReportEntry(entry)
         ? encountersWithReport(nearby, entry.item, neighbour, findTown)
         : encountersWithSite(nearby, entry, findTown)
-    let driven = encounters.filter(({ side }) => side !== 'opposite')
-    if (isReportEntry(entry) && entry.item.shut.length > 0) {
-        const { item } = entry
-        if (item.inBothDirections && item.isBlocked && encounters.length > 0) {
-            driven = encountersOnBothSides(nearby, item, findTown, driven)
-        }
-        const ramps = item.isBlocked && driven.length > 0 ? [] : shutRampsTaken(line, item, findTown)
+    const driven = encounters.filter(({ side }) => side !== 'opposite')
+    if (isReportEntry(entry) && entry.item.shut.length > 0 && !(entry.item.isBlocked && driven.length > 0)) {
+        const ramps = shutRampsTaken(line, entry.item, findTown)
         if (ramps.length > 0)
             return ramps.map((ramp) => ({ ...placed(line, entry, ramp, 'affects'), takesShutRamp: true }))
     }

@@ -11,6 +11,7 @@ import {
 import type { RouteLine, Stretch } from '../geometry/route-line.ts'
 
 import { courseAt, sideByDirection, type TownFinder } from './by-direction.ts'
+import { endsOf } from './by-ends.ts'
 import type { Encounter, Side } from './encounter.ts'
 
 // A junction's ramps fork and merge this far from the point that the operator measures to.
@@ -47,7 +48,7 @@ const sideOf = (line: RouteLine, atM: number, report: Report, findTown: TownFind
 
 /** Where the text does not place the junction, the warning is the queue before it. */
 export const shutJunctionOf = (report: Report): { end: LatLon; otherEnd: LatLon; distanceM: number } => {
-    const [first, last] = [report.extentCoords[0] ?? report, report.extentCoords.at(-1) ?? report]
+    const { first, last } = endsOf(report)
     const { end = 'last', distanceM = 0 } = report.shutJunction ?? {}
     return end === 'first' ? { end: first, otherEnd: last, distanceM } : { end: last, otherEnd: first, distanceM }
 }

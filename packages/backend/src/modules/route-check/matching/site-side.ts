@@ -4,12 +4,11 @@ import { type Approach, approachesAbreast, type RouteNearby } from '../geometry/
 import type { RouteLine } from '../geometry/route-line.ts'
 
 import { courseAt, sideByDirection, type TownFinder } from './by-direction.ts'
+import { ACROSS_MEDIAN_M, ON_CARRIAGEWAY_M } from './by-point.ts'
 import { type Encounter, encounterAt, type Side } from './encounter.ts'
 
 type SiteEntry = Extract<FeedEntry, { section: 'parking' | 'charging' }>
 
-const ON_CARRIAGEWAY_M = 5
-const ACROSS_MEDIAN_M = 8
 const ROADSIDE_M = 150
 const COURSE_REACH_M = 3000
 
