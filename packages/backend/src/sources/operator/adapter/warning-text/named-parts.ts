@@ -3,7 +3,7 @@ import type { ShutPart } from '@motorway-traffic/shared'
 const SIDE_PLACE = '(?:Ausfahrt|Einfahrt|Anschlussstelle|Rastplatz|Raststätte|Parkplatz|AS)'
 // The first phrase begins with the place, whose "Ausfahrt" or "Rastplatz" only marks a spot on the carriageway.
 const PLACE_MARK = new RegExp(
-    `zwischen \\D+? und (?:${SIDE_PLACE} )?|(?:in Höhe|ab|an|vor|hinter|bis) (?:de[mr] |zu[mr] )?${SIDE_PLACE} `
+    `zwischen .+? und (?:${SIDE_PLACE} )?|(?:in Höhe|ab|an|vor|hinter|bis) (?:de[mr] |zu[mr] )?${SIDE_PLACE} `
 )
 
 const CARRIAGEWAY = /(?:Richtungs|Haupt)fahrbahn/

@@ -11,8 +11,8 @@ const PLACE_LINE =
     /^(?:Von )?(?:Abfahrt von der |Auffahrt auf die )?[A-Z]{1,3} ?\d+[a-z]?: (?:km |A[SKD] |[^,]* -> )(?!.*gesperrt).*?(?=Gefahr durch|$)/
 // With another road's number it only explains a jam.
 const CLOSED_ROAD = /(?:Vollsperrung|Sperrung(?= der A ?\d+ in )) der (A ?\d+)/g
-// "ca." and initials end no sentence.
-const SENTENCE_END = /(?<=\p{L}{3}|\d{4}|\))[.!](?: |$)/u
+// "ca." and initials end no sentence. A remark may follow "gesperrt" with no mark at all.
+const SENTENCE_END = /(?<=\p{L}{3}|\d{4}|\))[.!](?: |$)|(?<=gesperrt|fahrbahn blockiert) (?=\p{Lu})/u
 // These belong to the phrase before them: ", für LKW", "Freitag, 18 Uhr" and "linker, mittlerer und rechter".
 const PHRASE_END = /(?<!\blinker|\brechter), (?!für (?!.*\bkein)|(?:ca\. )?[\d.:]+ Uhr|(?:den )?\d+\.\d+\.)|; | \(|\)/
 // Prose tells of what is planned, often on another road or day: "Ab Freitag wird die Brücke gesperrt".

@@ -4,7 +4,7 @@ import { MONTHS, readDate, WEEKDAYS } from '../calendar.ts'
 
 const WEEKDAY = `(${WEEKDAYS.join('|')})`
 const WEEKDAY_BEFORE_DATE = new RegExp(`${WEEKDAY},? (?:den )?(?=\\d+\\.(?:\\d+\\.| \\p{Lu}))`, 'gu')
-const WEEKDAY_ALONE = new RegExp(`\\b${WEEKDAY}\\b`, 'g')
+const WEEKDAY_ALONE = new RegExp(`\\b${WEEKDAY}(?:morgen|mittag|nachmittag|abend| früh)?\\b`, 'g')
 const NAMED_MONTH = new RegExp(`\\b(\\d{1,2})\\. (${MONTHS.join('|')})(?: (\\d{4}))?`, 'g')
 const WITHOUT_YEAR = /(?<![\d.]|km [\d.]+ bis )(\d{1,2}\.\d{1,2})(?:\.(?!\d)|$)/g
 const LOOSE_HOUR = /(?<![\d.:])(\d{1,2})(?:\.(\d\d))?(?=(?: (?:bis|und) [\d.:]+)? Uhr)/g
@@ -25,7 +25,7 @@ export const withPlainTimes = (phrase: string, today: number): string =>
     phrase
         .replace(/\b(?:[Vv]oraussichtlich(?:es)?|ca\.?|circa|etwa|gegen|mindestens|einschließlich|zum|um) /g, '')
         .replace(WEEKDAY_BEFORE_DATE, '')
-        .replace(WEEKDAY_ALONE, (name) => written(nextWeekday(name, today)))
+        .replace(WEEKDAY_ALONE, (_, name: string) => written(nextWeekday(name, today)))
         .replace(/\bheute(?: (?:Mittag|Nachmittag|Abend))?/g, written(today))
         .replace(/\bmorgen\b(?: früh)?/g, written(today + DAY_MS))
         .replace(
@@ -36,5 +36,6 @@ export const withPlainTimes = (phrase: string, today: number): string =>
         .replace(WITHOUT_YEAR, (_, dayAndMonth: string) => withYear(dayAndMonth, today))
         .replace('Mitternacht', '24:00')
         .replace(/zwischen (\d[\d.: ]+(?:Uhr )?)und /, 'von $1bis ')
-        .replace(/\bEnde: /, 'bis ')
+        .replace(/\b(?:Ende:|Freigabe) /, 'bis ')
+        .replace(/\bam (\S+) (?=(?:voll )?gesperrt)/, 'von $1 bis $1 ')
         .replace(/ Uhr|(?<=\d),(?= \d)/g, '')

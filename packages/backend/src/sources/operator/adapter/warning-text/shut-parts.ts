@@ -46,6 +46,13 @@ const partsOpenedBy = (phrase: string, wholePlace: ShutPart[]): readonly ShutPar
     return /[Ss]perr|[Ff]ahrbahn|Strecke|Tunnel|Autobahn|^wieder /.test(phrase) ? wholePlace : []
 }
 
+const letsTrafficPass = (phrase: string): boolean =>
+    isLifted(phrase)
+        ? !OTHER_SIDE.test(phrase) &&
+          /wieder/.test(phrase) &&
+          partsNamedIn(phrase).some((part) => part.endsWith('lane'))
+        : PASSABLE.test(phrase) && !NOT_PASSING.test(phrase)
+
 /** "in beiden Richtungen" often stands in the first phrase, with the place, and then holds for all that follows. */
 const saysBothSides = (phrase: string): boolean =>
     BOTH_SIDES.test(phrase)
@@ -61,11 +68,9 @@ export const readShutParts = (phrases: readonly string[]): Pick<Report, 'shut' |
     }
     if (NAMED_LANES.every((lane) => parts.has(lane))) parts.add('carriageway')
 
-    const inForce = phrases.filter((phrase) => !isLifted(phrase))
-    const isPassable = inForce.some((phrase) => PASSABLE.test(phrase) && !NOT_PASSING.test(phrase))
-    if (isPassable && parts.delete('carriageway') && parts.size === 0) parts.add('lane')
+    if (phrases.some(letsTrafficPass) && parts.delete('carriageway') && parts.size === 0) parts.add('lane')
     return {
         shut: shutPartSchema.options.filter((part) => parts.has(part)),
-        inBothDirections: parts.size > 0 && inForce.some(saysBothSides),
+        inBothDirections: parts.size > 0 && phrases.some((phrase) => !isLifted(phrase) && saysBothSides(phrase)),
     }
 }

@@ -13,7 +13,7 @@ const MOMENT = `(?=\\d+[.:]\\d+[.\\d])(?:${DATE} ?)?(?:${TIME})?`
 const START = new RegExp(`(?:${DATE} )?\\b(?:[Vv]o[nm]|[Aa]b) ${MOMENT}`)
 const END = new RegExp(`\\b[Bb]is ${MOMENT}`)
 const EVERY_DAY = new RegExp(`(?:täglich|jeweils|nachts) von ${TIME} bis ${TIME}`)
-const NAMES_A_BOUND = /\b(?:[Bb]is|[Vv]o[nm]|[Aa]b|Ende:|zwischen \d)/
+const NAMES_A_BOUND = /\b(?:[Bb]is|[Vv]o[nm]|[Aa]b|am|Ende:|Freigabe|zwischen \d)/
 
 const dayOf = (wall: number): number => wall - (wall % DAY_MS)
 
