@@ -32,10 +32,7 @@ export const mapRoutes = ({ drawing, source, clock }: MapParts): Api =>
             const caller = context.get('caller')
             const tiles: MapTile[] = []
             // One after another, so that a client that has left causes no more work.
-            for (const address of context.req.valid('json').tiles) {
-                caller.signal.throwIfAborted()
-                tiles.push(await drawing.tile(address, caller))
-            }
+            for (const address of context.req.valid('json').tiles) tiles.push(await drawing.tile(address, caller))
             return context.json({ ...answerStamp(source, clock()), tiles } satisfies MapTilesAnswer)
         }
     )

@@ -18,7 +18,7 @@ const TILES_KEPT = 1000
 // Joining a tile's roads takes the main thread. Back to back, that would hold up every route check.
 const MS_BETWEEN_TILES = 100
 
-/** A tile serves whoever asks next, so it is finished even if its first asker has left. */
+/** A tile serves whoever asks next, so one that is begun is finished even if its asker has left. */
 const EVERYONE: Caller = { client: 'drawing', signal: new AbortController().signal, charge: () => undefined }
 
 export interface Drawing {
@@ -37,30 +37,42 @@ export const openDrawing = ({ router, places, tilesFile }: DrawingParts): Drawin
     const inTurn = createFairQueue(1)
     let rested = Promise.resolve()
 
-    const newTile = (address: TileAddress, { client, charge }: Caller): Promise<MapTile> =>
-        inTurn({ ...EVERYONE, client }, async () => {
-            await rested
-            rested = setTimeout(MS_BETWEEN_TILES)
-            const startedAt = performance.now()
-            return drawTile(sources, address).finally(() => charge(performance.now() - startedAt))
-        })
+    const tiles = new LRUCache<string, MapTile>({ max: TILES_KEPT })
+    let overview: Promise<MapTile> | undefined
+
+    const newTile = async (address: TileAddress, { charge }: Caller): Promise<MapTile> => {
+        await rested
+        rested = setTimeout(MS_BETWEEN_TILES)
+        const startedAt = performance.now()
+        const tile = await drawTile(sources, address).finally(() => charge(performance.now() - startedAt))
+        tiles.set(tileKey(address), tile)
+        return tile
+    }
 
     // It takes a pass over every road of the map, so it is kept beside the map and goes with it.
     const keptOverview = async (): Promise<MapTile> => {
         const file = join(dirname(tilesFile), OVERVIEW_FILE)
         const kept = await readValid(file, mapTileSchema)
         if (kept !== null) return kept
-        const overview = await drawOverview(sources)
+        const drawn = await drawOverview(sources)
         // In a read-only folder, each start draws it again.
-        await writeWhole(file, JSON.stringify(overview)).catch(() => undefined)
-        return overview
+        await writeWhole(file, JSON.stringify(drawn)).catch(() => undefined)
+        return drawn
     }
 
-    const tiles = new LRUCache<string, MapTile, [TileAddress, Caller]>({
-        max: TILES_KEPT,
-        ignoreFetchAbort: true,
-        fetchMethod: (_key, _stale, { context: [address, caller] }) =>
-            address.z === OVERVIEW_TILE.z ? keptOverview() : newTile(address, caller),
-    })
-    return { tile: (address, caller) => tiles.forceFetch(tileKey(address), { context: [address, caller] }) }
+    return {
+        tile: async (address, caller) => {
+            if (address.z === OVERVIEW_TILE.z) {
+                overview ??= keptOverview().catch((error: unknown) => {
+                    overview = undefined
+                    throw error
+                })
+                return overview
+            }
+            // Each asker waits in their own turn, by which time another's may have drawn the tile.
+            const key = tileKey(address)
+            const unpaid = { ...caller, charge: EVERYONE.charge }
+            return tiles.get(key) ?? inTurn(unpaid, async () => tiles.get(key) ?? newTile(address, caller))
+        },
+    }
 }
