@@ -48,7 +48,7 @@ const ownTexts = (folder: string): string[] =>
 /** For a package that names its licence and ships no text. The holder is its author, or the one in its files' headers. */
 const standardText = (licence: string, { name, author }: Manifest, folder: string): string => {
     const files = filesUnder(folder)
-        .filter((file) => file.endsWith('.js'))
+        .filter((file) => /\.[jt]s$/.test(file))
         .sort()
     const inHeaders = files.flatMap((file) => /Copyright \(c\) (.+)/.exec(readFileSync(file, 'utf8'))?.[1] ?? [])
     const holder = (typeof author === 'object' ? author.name : author) ?? inHeaders[0]

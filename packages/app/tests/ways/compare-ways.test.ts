@@ -47,7 +47,7 @@ test('a way round is told from where it leaves to where it rejoins, with what is
     const answer = answerOf(70)
 
     expect(explanationOf({ through, option, answer }, avoidedBy(answer, answerOf(60, SHUT)))).toEqual([
-        'Leave the A 4 at Merzenich, take the B 264, join the A 4 near Langerwehe.',
+        'Leave the A 4 at Merzenich, take the B\u00a0264, join the A 4 near Langerwehe.',
         expect.stringMatching(/^14\skm are off the motorway and not checked/),
         expect.stringContaining('without the diverted traffic'),
         'Signed diversion: U24.',

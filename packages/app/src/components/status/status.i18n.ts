@@ -39,7 +39,7 @@ export const statusStrings = bilingual(
         and: 'und',
         source: {
             sample: 'Beispieldaten, kein echter Verkehr',
-            recorded: 'Aufzeichnung: unvollständig und nicht aktuell',
+            recorded: 'Aufzeichnung: lückenhaft, nicht aktuell',
         },
         savedPosition: 'Der Standort ist nicht verfügbar, daher gilt die gespeicherte Position.',
         locate: 'Standort verwenden',

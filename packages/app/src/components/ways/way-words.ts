@@ -28,6 +28,8 @@ export const suggestionOf = ({ reason, extraS }: Suggestion): string =>
 export const detailOf = ({ way, extraS }: Suggestion): string =>
     joinFacts(viaOf(way), extraS > 0 && `+${formatDuration(extraS)}`)
 
+const unbroken = (road: string): string => road.replace(' ', '\u00a0')
+
 const turningOf = (turn: 'leave' | 'rejoin', { name, isJunction, roadId }: Turning): string => {
     const place = name === null ? '' : t(isJunction ? 'ways:at' : 'ways:near', { name })
     return roadId === null
@@ -38,7 +40,7 @@ const turningOf = (turn: 'leave' | 'rejoin', { name, isJunction, roadId }: Turni
 const deviationOf = ({ leaves, roads, rejoins }: Deviation): string => {
     const steps = [
         turningOf('leave', leaves),
-        roads.length > 0 && t('ways:take', { roads: roads.join(', ') }),
+        roads.length > 0 && t('ways:take', { roads: roads.map(unbroken).join(', ') }),
         rejoins !== null && turningOf('rejoin', rejoins),
     ]
     return `${steps.filter((step) => step !== false).join(', ')}.`

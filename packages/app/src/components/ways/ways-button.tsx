@@ -12,6 +12,9 @@ import { travelTimeOf } from './compare-ways'
 import type { Ways } from './use-ways'
 import { WaysDialog } from './ways-dialog'
 
+// What "4 Std. 10 Min." takes on one line.
+const MIN_WIDTH = 2.5 * sizes.touch
+
 interface WaysButtonProps {
     answer: RouteCheckAnswer
     ways: Ways
@@ -31,7 +34,7 @@ export const WaysButton = ({ answer, ways, onChoose }: WaysButtonProps): ReactEl
                 aria-label={`${t('compare')}. ${duration}, ${distance}. ${others}`}
                 onPress={() => setOpen(true)}
                 flexGrow={1}
-                flexBasis={2 * sizes.touch * fontScale}
+                flexBasis={MIN_WIDTH * fontScale}
                 justifyContent="center"
             >
                 <Box flexDirection="row" flexWrap="wrap" alignItems="baseline" columnGap="s">
