@@ -178,6 +178,7 @@ describe('times in the text of a warning that began on 10 March at 11:40', () =>
         ['am 14.03.2027 zwischen 10:00 und 12:00 Uhr', '2027-03-14T09:00:00.000Z', '2027-03-14T11:00:00.000Z'],
         ['ab morgen 6 Uhr', '2027-03-11T05:00:00.000Z', null],
         ['von km 12.5 bis 14.8', BEGUN, null],
+        ['von Freitag (26. März) bis Ende Mai', BEGUN, null],
         ['Stau bis 12 km', BEGUN, null],
         ['bis 10.03.2027 11:00 Uhr', BEGUN, null],
         ['bis 31.02.2027', BEGUN, null],

@@ -4,7 +4,11 @@ import { MONTHS, readDate, WEEKDAYS } from '../calendar.ts'
 
 const WEEKDAY = `(${WEEKDAYS.join('|')})`
 const WEEKDAY_BEFORE_DATE = new RegExp(`${WEEKDAY},? (?:den )?(?=\\d+\\.(?:\\d+\\.| \\p{Lu}))`, 'gu')
-const WEEKDAY_ALONE = new RegExp(`\\b${WEEKDAY}(?:morgen|mittag|nachmittag|abend| früh)?\\b`, 'g')
+// Prose may mean another week's, so a start needs its hour as well.
+const WEEKDAY_ALONE = new RegExp(
+    `(?:(?<=[Bb]is )|(?=.* Uhr))\\b${WEEKDAY}(?:morgen|mittag|nachmittag|abend| früh)?\\b`,
+    'g'
+)
 const NAMED_MONTH = new RegExp(`\\b(\\d{1,2})\\. (${MONTHS.join('|')})(?: (\\d{4}))?`, 'g')
 const WITHOUT_YEAR = /(?<![\d.]|km [\d.]+ bis )(\d{1,2}\.\d{1,2})(?:\.(?!\d)|$)/g
 const LOOSE_HOUR = /(?<![\d.:])(\d{1,2})(?:\.(\d\d))?(?=(?: (?:bis|und) [\d.:]+)? Uhr)/g
