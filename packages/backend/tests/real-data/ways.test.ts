@@ -1,7 +1,8 @@
-import { expect, test } from 'vitest'
+import { expect, onTestFinished, test } from 'vitest'
 
 import { backendForFile } from '../support/index.ts'
 import { cityPairs, onRecording } from '../support/recordings.ts'
+import { startTestBackend } from '../support/test-backend.ts'
 
 import { checkBetween, checkPoints, pointsOf } from './trips.ts'
 
@@ -29,6 +30,40 @@ test('Hamburg to Köln on 20 June offers the way round Kamen and a different mot
 test('the way round the A 1 in Hamburg takes the A 7, which costs a minute more than the city streets', async () => {
     const [, round] = await optionsFor(await pointsOf(backend, ['Bremen', 'Hamburg']), { departAt: SATURDAY })
     expect(round).toMatchObject({ isWayRound: true, via: ['A 7'] })
+})
+
+test.each([
+    [
+        ['Köln', 'Düsseldorf'],
+        [['A 57'], ['A 59'], ['B 9']],
+    ],
+    [
+        ['Köln', 'Frankfurt am Main', 'Stuttgart', 'München'],
+        [
+            ['A 3', 'A 6'],
+            ['A 5', 'A 8'],
+            ['A 4', 'A 45'],
+        ],
+    ],
+])('%j has the ways %j', async (towns, names) => {
+    expect((await optionsFor(await pointsOf(backend, towns))).map(({ via }) => via)).toEqual(names)
+})
+
+test('a trip of seven points that passes over 50 closures gets its way round, and no closed way beside it', async () => {
+    const points = await pointsOf(backend, ['Köln', 'Lübeck', 'Aachen', 'Berlin', 'Oberhausen', 'Kiel', 'Saarbrücken'])
+    const { items } = await checkPoints(backend, points)
+    expect(items.filter(({ section }) => section === 'closures').length).toBeGreaterThan(50)
+    expect((await checkPoints(backend, points, { avoidClosures: true })).detour.status).toBe('found')
+    expect((await optionsFor(points)).map(({ verdict }) => verdict.level)).toEqual(['closed', 'restricted'])
+})
+
+test('Flensburg to Hannover in the jams of 1 June 2025 saves ten minutes by the B 77', async () => {
+    const jammed = await startTestBackend(onRecording('recorded-jams-2025'))
+    onTestFinished(jammed.close)
+    const points = await pointsOf(jammed, ['Flensburg', 'Hannover'])
+    const [usual, past] = (await jammed.post('/route-options', { points })).body.options
+    expect(past.via).toEqual(['B 77'])
+    expect(usual.durationTrafficS - past.durationTrafficS).toBeGreaterThan(600)
 })
 
 test.each(cityPairs().filter((_, index) => index % 40 === 7))(

@@ -5,31 +5,39 @@ import { afterAll, describe, expect, test } from 'vitest'
 
 import { emptyDir } from '../support/data-dirs.ts'
 import { backendForFile } from '../support/index.ts'
-import { rawClosure, rawRoadworks, worksText } from '../support/operator-items.ts'
+import { rawClosure, rawRoadworks, rawWarning, worksText } from '../support/operator-items.ts'
 
 import { DUAL, endsOf, saveTaggedRoads, TAGGED_ROADS } from './tagged-roads.ts'
 
 const { eastLat, westLat, junctions } = DUAL
 const CLOSURES = 72
 
-const eastFrom = (junction: number) => {
-    const [from, to] = [0.004, 0.016].map((step) => junctions[junction] + step)
+const after = (junction: number, lat = eastLat) => {
+    const [from, to] = [0.004, 0.016].map((step) => junctions[junction] + (lat === eastLat ? step : -step))
     return {
         identifier: `2027-${junction}--vi-fbm.de1`,
-        coordinate: { lat: eastLat, long: from },
-        extent: [eastLat, from, eastLat, to].join(),
-        geometry: { type: 'LineString', coordinates: [from, to].map((lon) => [lon, eastLat]) },
+        coordinate: { lat, long: from },
+        extent: [lat, from, lat, to].join(),
+        geometry: { type: 'LineString', coordinates: [from, to].map((lon) => [lon, lat]) },
     }
 }
 
 const dir = await emptyDir()
 afterAll(() => rm(dir, { recursive: true }))
 await mkdir(join(dir, 'feed/A904'), { recursive: true })
-const closure = Array.from({ length: CLOSURES }, (_, index) => rawClosure(eastFrom(5 + 2 * index)))
+const closure = Array.from({ length: CLOSURES }, (_, index) => rawClosure(after(5 + 2 * index)))
 const period = ['Beginn: 01.03.27 um 08:00 Uhr', 'Ende: 30.11.27 um 18:00 Uhr']
 const narrow = worksText(period, undefined, 'Länge: 0.8 km | Maximale Durchfahrtsbreite: 2.2 m')
-const roadworks = [rawRoadworks({ ...eastFrom(2), description: narrow })]
-for (const [name, list] of Object.entries({ closure, roadworks })) {
+const weak = worksText(period, undefined, 'Länge: 0.8 km | Zulässiges Gesamtgewicht: 7.5 t')
+const roadworks = [
+    rawRoadworks({ ...after(2), description: narrow }),
+    rawRoadworks({ ...after(10, westLat), description: weak }),
+]
+const warning = [
+    rawWarning({ ...after(100, westLat), delayTimeValue: '40' }),
+    rawWarning({ ...after(40, westLat), delayTimeValue: '4' }),
+]
+for (const [name, list] of Object.entries({ closure, roadworks, warning })) {
     await writeFile(join(dir, `feed/A904/${name}.json`), JSON.stringify({ [name]: list }))
 }
 
@@ -43,6 +51,7 @@ const check = async (points, request = {}) => (await backend.post('/route-check'
 const options = async (points, request = {}) =>
     (await backend.post('/route-options', { points, ...request })).body.options
 const eastbound = (...numbers: number[]) => numbers.map((at) => ({ lat: eastLat, lon: junctions[at] + 0.002 }))
+const westbound = (...numbers: number[]) => eastbound(...numbers).map(({ lon }) => ({ lat: westLat, lon }))
 
 test.each([
     ['unlimited', undefined, 130],
@@ -95,7 +104,7 @@ describe('a trip eastwards', () => {
     )
 })
 
-test.each([[[3, 149]], [[3, 50, 100, 149]]])(
+test.each([[[3, 149]], [[3, 26, 50, 76, 100, 126, 149]]])(
     'a trip over junctions %j gets round all of its many closures',
     async (stops) => {
         const points = eastbound(...stops).with(-1, { lat: 50.99, lon: junctions[149] })
@@ -124,4 +133,22 @@ test('a passage that is too narrow for the vehicle gets a way round, and says wh
         ],
     })
     expect(round.offMotorwayM).toBeCloseTo(1400, -2)
+})
+
+test.each([
+    [40, ['closed', 'clear']],
+    [7.5, ['restricted']],
+])('at a weight limit of 7.5 t, a truck of %d t with a stop has the ways %j', async (weightT, levels) => {
+    const ways = await options(westbound(18, 15, 1), { vehicle: { kind: 'truck', weightT } })
+    expect(ways.map(({ verdict }) => verdict.level)).toEqual(levels)
+})
+
+test('a long jam gets a way past it that leaves the motorway for no more than the jam, and a short one gets none', async () => {
+    const [usual, past] = await options(westbound(120, 80))
+    expect([usual.verdict.delayS, past.verdict.delayS]).toEqual([2400, 0])
+    expect(past).toMatchObject({
+        via: ['B 904'],
+        deviations: [{ leaves: { lon: junctions[100] }, rejoins: { lon: junctions[99] } }],
+    })
+    expect(await options(westbound(60, 20))).toMatchObject([{ verdict: { delayS: 240 } }])
 })

@@ -8,6 +8,7 @@ import { measureRoute, secondsAt } from '../../src/modules/route-check/geometry/
 import { findImportedMap } from '../../src/sources/map/import/map-folder.ts'
 import { engineConfig } from '../../src/sources/map/routing/engine-config.ts'
 import { searchBetween } from '../../src/sources/map/routing/find-leg.ts'
+import { toThroughLocation } from '../../src/sources/map/routing/locations.ts'
 import { joinLegs } from '../../src/sources/map/routing/route.ts'
 import { decodeShape, piecesOf } from '../../src/sources/map/routing/shape.ts'
 import { traceLeg } from '../../src/sources/map/routing/trace-leg.ts'
@@ -41,6 +42,12 @@ test('where walking stops short, only a short piece is snapped, and roads and ti
     for (const atM of [100_000, 400_000, whole.track.lengthM]) {
         expect(Math.abs(secondsAt(pieced, atM) - secondsAt(whole, atM))).toBeLessThan(30)
     }
+})
+
+test('a through point on the route leaves its line as it is, so that it is walked in one go', async () => {
+    const through = toThroughLocation(positionAt(shape.path, 123_456))
+    const [found] = await searchBetween(engine, [pointOf('Köln'), through, pointOf('Berlin')])
+    expect(found.shape.encoded).toBe(shape.encoded)
 })
 
 test('a route that cannot be traced to its end is a failure, not a shorter route', async () => {

@@ -1,7 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises'
 
-import { HOUR_MS, type PlacedEntry, sum } from '@motorway-traffic/shared'
-import { LRUCache } from 'lru-cache'
+import type { PlacedEntry } from '@motorway-traffic/shared'
 
 import type { Caller } from '../../common/caller.ts'
 import type { LegQuery } from '../../sources/map/routing/find-leg.ts'
@@ -15,6 +14,7 @@ import { measureRoute, type RouteLine } from './geometry/route-line.ts'
 import type { TownFinder } from './matching/by-direction.ts'
 import type { EntryIndex } from './matching/entry-index.ts'
 import { createRouteMatcher } from './matching/route-matcher.ts'
+import { recentOnes, remembering } from './recent-results.ts'
 import { type SignedStretch, signedStretches } from './ways/signs.ts'
 
 /** All of a route check that does not depend on the time. */
@@ -33,38 +33,6 @@ export interface RoutePlanner {
     findLeg: (leg: LegQuery) => Promise<FoundLeg[]>
     /** Null when there is no way. */
     plan: (legs: readonly LegQuery[], topSpeedKmh: number | undefined) => Promise<PlannedRoute | null>
-}
-
-// A route's memory grows with its length. This is room for about 300 long ones.
-const MAX_CACHED_KM = 150_000
-const OVERHEAD_KM = 50
-
-const recentOnes = <Value extends object>(legsOf: (value: Value) => FoundLeg[]): LRUCache<string, Value> =>
-    new LRUCache<string, Value>({
-        maxSize: MAX_CACHED_KM,
-        sizeCalculation: (value, key) =>
-            OVERHEAD_KM +
-            Math.round(key.length / 100 + sum(legsOf(value).map(({ shape }) => shape.path.lengthM / 1000))),
-        // Where someone drives is not kept for longer than a second look needs.
-        ttl: HOUR_MS,
-        ttlAutopurge: true,
-    })
-
-/** Results are shared with later requests. Work under way is not, since its caller may leave. */
-const remembering = <Value extends object>(
-    recent: LRUCache<string, Value>
-): (<Found extends Value | null>(question: unknown, find: () => Promise<Found>) => Promise<Value | Found>) => {
-    const underWay = new Map<string, Promise<Value | null>>()
-    return async <Found extends Value | null>(question: unknown, find: () => Promise<Found>) => {
-        const key = JSON.stringify(question)
-        const known = recent.get(key) ?? (underWay.get(key) as Promise<Found> | undefined)
-        if (known !== undefined) return known
-        const finding = find()
-        underWay.set(key, finding)
-        const found = await finding
-        if (found !== null) recent.set(key, found)
-        return found
-    }
 }
 
 export const createRoutePlanner = (

@@ -3,8 +3,9 @@ import { type LatLon, MAX_ROUTE_OPTIONS } from '@motorway-traffic/shared'
 import type { LegQuery } from '../../../sources/map/routing/find-leg.ts'
 import type { JudgedWay, TripChecker } from '../trip-checker.ts'
 
-import { differencesOf, totalM } from './differences.ts'
+import { differencesOf } from './differences.ts'
 import { passesAny } from './obstacles.ts'
+import { totalM } from './stretches.ts'
 import { legFollowing, type WantedLeg } from './through-points.ts'
 
 const COUNT = MAX_ROUTE_OPTIONS - 1
@@ -38,18 +39,20 @@ const alternativesFor = async (
     })
 }
 
-/** Those that keep off the places to avoid. The engine is asked again only if too few do. */
+/** Those that keep off the places to avoid. If too few do, those of a search that avoids them are added. */
 export const alternativesAvoiding = async (
     trip: TripChecker,
     plain: LegQuery,
     legIndex: number,
     avoid: readonly LatLon[]
 ): Promise<Alternative[]> => {
-    const open = (await alternativesFor(trip, plain, legIndex)).filter(({ line }) => !passesAny(line, avoid))
-    const more = avoid.length === 0 || open.length === COUNT ? [] : await alternativesFor(trip, plain, legIndex, avoid)
-    return [...open, ...more.filter(({ line }) => open.every((each) => each.line.lengthM !== line.lengthM))].map(
-        (alternative) => ({ ...alternative, accepts: (driven) => !passesAny(driven, avoid) })
-    )
+    const [any, avoiding] = await Promise.all([
+        alternativesFor(trip, plain, legIndex),
+        avoid.length === 0 ? [] : alternativesFor(trip, plain, legIndex, avoid),
+    ])
+    const open = any.filter(({ line }) => !passesAny(line, avoid))
+    const more = avoiding.filter(({ line }) => open.every((each) => each.line.lengthM !== line.lengthM))
+    return (open.length === COUNT ? open : [...open, ...more]).map((alternative) => ({ ...alternative, avoid }))
 }
 
 /** The best few, each put into the legs of `base`, for which a trip without stops need not wait. */

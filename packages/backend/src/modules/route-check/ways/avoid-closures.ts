@@ -5,7 +5,7 @@ import { type JudgedWay, secondsOf, type TripChecker } from '../trip-checker.ts'
 import { throughPointsOf } from '../trip-request.ts'
 
 import { differencesOf } from './differences.ts'
-import { closesOnArrival, passesAny } from './obstacles.ts'
+import { closesOnArrival } from './obstacles.ts'
 import { legFollowing, legThrough, type WantedLeg } from './through-points.ts'
 import { getRound } from './way-round.ts'
 
@@ -17,7 +17,7 @@ const withThroughPoints = async (trip: TripChecker, leg: LegQuery): Promise<LegQ
     if (usual === undefined || round === undefined) return leg
     const line = round.shape.path
     const stretches = differencesOf(line, usual.shape.path)
-    const wanted: WantedLeg = { plain, line, stretches, accepts: (driven) => !passesAny(driven, avoid) }
+    const wanted: WantedLeg = { plain, line, stretches, avoid }
     return (await legFollowing(trip, wanted)) ?? legThrough(wanted)
 }
 

@@ -1,11 +1,10 @@
-import { MAX_ROUTE_OPTIONS, sum, threatensTrip } from '@motorway-traffic/shared'
+import { MAX_ROUTE_OPTIONS, threatensTrip } from '@motorway-traffic/shared'
 
-import type { RouteLine, Stretch } from '../geometry/route-line.ts'
 import { type JudgedWay, secondsOf } from '../trip-checker.ts'
 
-import { differencesOf, totalM } from './differences.ts'
+import { differencesOf } from './differences.ts'
 import { closesOnArrival, obstaclesOn } from './obstacles.ts'
-import { overlapM } from './signs.ts'
+import { offMotorwayM, totalM } from './stretches.ts'
 
 export interface ChosenWay {
     way: JudgedWay
@@ -15,13 +14,10 @@ export interface ChosenWay {
 
 const SAME_WAY_M = 100
 const CLEARLY_DIFFERENT = { share: 0.15, alwaysM: 50_000 }
-const WORTH_SAVING_S = 300
+export const WORTH_SAVING_S = 300
 const SENSIBLE = { factor: 1.3, extraS: 300 }
 // Nothing is reported off the motorway, so a time there is the less certain.
 const OFF_MOTORWAY_S_PER_M = 0.03
-
-export const offMotorwayM = ({ roadways }: RouteLine, within: Stretch): number =>
-    sum(roadways.map((each) => (each.kind !== 'ramp' && each.roadIds.length === 0 ? overlapM(each, within) : 0)))
 
 const ownM = (way: JudgedWay, other: JudgedWay): number =>
     totalM(differencesOf(way.route.line.track, other.route.line.track))
@@ -30,8 +26,7 @@ const ownM = (way: JudgedWay, other: JudgedWay): number =>
 const hindrance = (way: JudgedWay): number =>
     Number(obstaclesOn(way, threatensTrip).length > 0) + Number(obstaclesOn(way, closesOnArrival).length > 0)
 
-const costOf = (way: JudgedWay): number =>
-    secondsOf(way) + OFF_MOTORWAY_S_PER_M * offMotorwayM(way.route.line, { startM: 0, endM: Infinity })
+const costOf = (way: JudgedWay): number => secondsOf(way) + OFF_MOTORWAY_S_PER_M * offMotorwayM(way.route.line)
 
 const addsSomethingTo = (way: JudgedWay, other: JudgedWay): boolean =>
     secondsOf(way) <= secondsOf(other) - WORTH_SAVING_S ||
@@ -48,6 +43,8 @@ export const chooseWays = (usual: JudgedWay, others: readonly JudgedWay[]): Chos
     const chosen: ChosenWay[] = [{ way: usual, isKept: false, isWayRound: false }]
     let slowestS = secondsOf(usual) * SENSIBLE.factor + SENSIBLE.extraS
     for (const way of bestFirst(others)) {
+        // Beside an open usual route, a closed way is worth knowing of. Beside a way round it is not.
+        if (way.verdict.level === 'closed' && chosen[1]?.isWayRound === true) break
         const isWayRound = chosen.length === 1 && hindrance(way) < hindrance(usual)
         if (isWayRound) slowestS = Math.max(slowestS, secondsOf(way) + SENSIBLE.extraS)
         if (secondsOf(way) <= slowestS && chosen.every((each) => addsSomethingTo(way, each.way))) {

@@ -14,12 +14,13 @@ import type { PlannedRoute } from '../route-planner.ts'
 import { type JudgedWay, secondsOf } from '../trip-checker.ts'
 import { throughPointsOf } from '../trip-request.ts'
 
-import { type ChosenWay, offMotorwayM } from './choose-ways.ts'
-import { type Difference, differencesOf, lengthM } from './differences.ts'
+import type { ChosenWay } from './choose-ways.ts'
+import { type Difference, differencesOf } from './differences.ts'
 import { nameWays } from './name-ways.ts'
 import { obstaclesOn } from './obstacles.ts'
 import { overviewLine } from './overview-line.ts'
 import { metresBySign } from './signs.ts'
+import { lengthM, offMotorwayM } from './stretches.ts'
 
 const MIN_DEVIATION_M = 100
 const JUNCTION_WITHIN_M = 1500

@@ -1,6 +1,8 @@
-import { distanceBetween, type Path, sum, type Track, vertexOf } from '@motorway-traffic/shared'
+import { distanceBetween, memoByIdentity, type Path, type Track, vertexOf } from '@motorway-traffic/shared'
 
 import type { Stretch } from '../geometry/route-line.ts'
+
+import { lengthM } from './stretches.ts'
 
 /** A stretch of a line that another line does not drive. */
 export interface Difference extends Stretch {
@@ -16,9 +18,7 @@ const CROSSING_M = 200
 const hashOf = ({ lats, lons }: Path, vertex: number): number =>
     ((((lats[vertex] ?? 0) * 1e6) & 0x7fff) << 15) | (((lons[vertex] ?? 0) * 1e6) & 0x7fff)
 
-/** Both lines must come from the same map, since they are compared by their vertices. */
-export const differencesOf = (line: Track, other: Track): Difference[] => {
-    if (line === other) return []
+const compare = (line: Track, other: Track): Difference[] => {
     const otherVertices = new Map<number, number>()
     for (let vertex = 0; vertex < other.lats.length; vertex += 1) otherVertices.set(hashOf(other, vertex), vertex)
 
@@ -27,7 +27,7 @@ export const differencesOf = (line: Track, other: Track): Difference[] => {
     const meetAt = (vertex: number, otherVertex: number): void => {
         const [startM, endM] = [line.verticesM[last] ?? 0, line.verticesM[vertex] ?? 0]
         const instead = { startM: other.verticesM[otherLast] ?? 0, endM: other.verticesM[otherVertex] ?? 0 }
-        // A through point adds vertices to a segment, but leaves it straight.
+        // A stop or a traced line can add a vertex to a segment, but leaves it straight.
         const isSame =
             (vertex === last + 1 && otherVertex === otherLast + 1) ||
             (otherVertex > otherLast &&
@@ -51,6 +51,8 @@ export const differencesOf = (line: Track, other: Track): Difference[] => {
     return differences
 }
 
-export const lengthM = ({ startM, endM }: Stretch): number => endM - startM
+const compared = memoByIdentity((line: Track) => memoByIdentity((other: Track) => compare(line, other)))
 
-export const totalM = (stretches: readonly Stretch[]): number => sum(stretches.map(lengthM))
+/** Both lines must come from the same map, since they are compared by their vertices. */
+export const differencesOf = (line: Track, other: Track): readonly Difference[] =>
+    line === other ? [] : compared(line)(other)

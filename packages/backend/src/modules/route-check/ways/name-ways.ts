@@ -4,24 +4,30 @@ import { leastBy } from '../../../common/collections.ts'
 import type { NearbyPlaces } from '../../../sources/map/places/nearby.ts'
 import type { PlannedRoute } from '../route-planner.ts'
 
-import { differencesOf, lengthM } from './differences.ts'
+import { differencesOf } from './differences.ts'
 import { metresBySign } from './signs.ts'
+import { lengthM } from './stretches.ts'
 
-const WHOLE = { startM: 0, endM: Infinity }
 const MIN_OWN_M = 1000
 const SECOND_NAME_SHARE = 0.4
 const MOTORWAY_WEIGHT = 3
 
 /** The one or two roads of which it drives the most that no other way does, in driving order. */
 const ownRoads = (route: PlannedRoute, others: readonly PlannedRoute[]): string[] => {
-    const othersM = others.map(({ signs }) => metresBySign(signs, WHOLE))
-    const roads = [...metresBySign(route.signs, WHOLE)].flatMap(([sign, drivenM]) => {
+    const othersM = others.map(({ signs }) => metresBySign(signs))
+    const roads = [...metresBySign(route.signs)].flatMap(([sign, drivenM]) => {
         const ownM = drivenM - Math.max(0, ...othersM.map((metres) => metres.get(sign) ?? 0))
         return ownM < MIN_OWN_M ? [] : { sign, weight: ownM * (sign.startsWith('A ') ? MOTORWAY_WEIGHT : 1) }
     })
     const [first = 0, second = 0] = roads.map(({ weight }) => weight).sort((a, b) => b - a)
     const least = Math.max(second, SECOND_NAME_SHARE * first)
     return roads.flatMap(({ sign, weight }) => (weight >= least ? sign : [])).slice(0, 2)
+}
+
+/** For a way that shares each of its roads with one or another, as on a trip with stops. */
+const roadsAgainstEach = (route: PlannedRoute, others: readonly PlannedRoute[]): string[] => {
+    const names = others.map((other) => ownRoads(route, [other])[0])
+    return [...metresBySign(route.signs).keys()].filter((sign) => names.includes(sign))
 }
 
 const ownTown = (
@@ -45,7 +51,7 @@ export const nameWays = (routes: readonly PlannedRoute[], places: NearbyPlaces):
         const taken = againstUsual.toSpliced(index, 1).flat()
         if (names.length > 0 && !names.some((name) => taken.includes(name))) return names
         const others = routes.toSpliced(index, 1)
-        const roads = ownRoads(route, others)
-        return roads.length > 0 ? roads : ownTown(route, others, places)
+        const roads = [ownRoads(route, others), roadsAgainstEach(route, others)].find(({ length }) => length > 0)
+        return roads ?? ownTown(route, others, places)
     })
 }

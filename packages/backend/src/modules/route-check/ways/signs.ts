@@ -1,6 +1,8 @@
 import type { RouteEdge } from '../../../sources/map/routing/route.ts'
 import type { RouteLine, Stretch } from '../geometry/route-line.ts'
 
+import { overlapM, WHOLE } from './stretches.ts'
+
 export interface SignedStretch extends Stretch {
     /** "A 7", "B 233" or a street's name. */
     sign: string
@@ -17,11 +19,8 @@ export const signedStretches = (edges: readonly RouteEdge[], { edgesM }: RouteLi
     return stretches
 }
 
-export const overlapM = (first: Stretch, second: Stretch): number =>
-    Math.max(0, Math.min(first.endM, second.endM) - Math.max(first.startM, second.startM))
-
 /** In driving order. */
-export const metresBySign = (signs: readonly SignedStretch[], within: Stretch): Map<string, number> => {
+export const metresBySign = (signs: readonly SignedStretch[], within = WHOLE): Map<string, number> => {
     const metres = new Map<string, number>()
     for (const stretch of signs) {
         const drivenM = overlapM(stretch, within)

@@ -1,4 +1,11 @@
-import { headingOf, intervalAt, MAX_THROUGH_POINTS, positionAt, type Track } from '@motorway-traffic/shared'
+import {
+    headingOf,
+    intervalAt,
+    type LatLon,
+    MAX_THROUGH_POINTS,
+    positionAt,
+    type Track,
+} from '@motorway-traffic/shared'
 
 import { leastBy } from '../../../common/collections.ts'
 import type { LegQuery } from '../../../sources/map/routing/find-leg.ts'
@@ -6,8 +13,9 @@ import type { Waypoint } from '../../../sources/map/routing/locations.ts'
 import type { Stretch } from '../geometry/route-line.ts'
 import type { TripChecker } from '../trip-checker.ts'
 
-import { differencesOf, lengthM, totalM } from './differences.ts'
-import { overlapM } from './signs.ts'
+import { differencesOf } from './differences.ts'
+import { passesAny } from './obstacles.ts'
+import { lengthM, overlapM, totalM } from './stretches.ts'
 
 const MAX_ROUNDS = 7
 // Over such a distance, a navigation app or a newer map may well choose otherwise before or after a single point.
@@ -21,8 +29,8 @@ export interface WantedLeg {
     line: Track
     /** The parts of the line that matter. */
     stretches: readonly Stretch[]
-    /** Whether a line that follows most of them will do. */
-    accepts?: (line: Track) => boolean
+    /** A line that follows most of the stretches will do, unless it passes one of these. */
+    avoid?: readonly LatLon[]
 }
 
 /** The middle of the longest straight nearby. That is on a main road, and clear of the junctions that mislead apps. */
@@ -59,7 +67,7 @@ export const legThrough = ({ plain, line, stretches }: WantedLeg): LegQuery => (
  * into every stretch that the engine still misses. Null if that does not succeed.
  */
 export const legFollowing = async (trip: TripChecker, wanted: WantedLeg): Promise<LegQuery | null> => {
-    const { plain, line, stretches, accepts = () => true } = wanted
+    const { plain, line, stretches, avoid = [] } = wanted
     let placesM: number[] = []
     for (let round = 0; round <= MAX_ROUNDS && placesM.length <= MAX_THROUGH_POINTS; round += 1) {
         const leg = { ...plain, through: placesM.map((atM) => waypointAt(line, atM)) }
@@ -67,7 +75,7 @@ export const legFollowing = async (trip: TripChecker, wanted: WantedLeg): Promis
         if (found === undefined) break
         const driven = found.shape.path
         const missed = differencesOf(line, driven).filter((each) => stretches.some((part) => overlapM(each, part) > 0))
-        if (totalM(missed) <= MISSED_SHARE * totalM(stretches) && accepts(driven)) return leg
+        if (totalM(missed) <= MISSED_SHARE * totalM(stretches) && !passesAny(driven, avoid)) return leg
         if (missed.length === 0) break
         placesM = [...placesM, ...missed.flatMap((stretch) => placesIn(line, stretch))].sort((a, b) => a - b)
     }

@@ -4,13 +4,13 @@ import type { LegQuery } from '../../../sources/map/routing/find-leg.ts'
 import { type JudgedWay, secondsOf, type TripChecker } from '../trip-checker.ts'
 import { throughPointsOf } from '../trip-request.ts'
 
+import { WORTH_SAVING_S } from './choose-ways.ts'
 import { differencesOf } from './differences.ts'
 import { closesOnArrival, type IsObstacle, obstaclesOn, passesAny, placesToAvoid } from './obstacles.ts'
 import { legFollowing } from './through-points.ts'
 
 const MAX_ROUNDS = 8
 const LONG_JAM_S = 600
-const WORTH_SAVING_S = 300
 
 /** Gives the leg that keeps off these places, or null. */
 type Reroute = (leg: LegQuery, avoid: LatLon[]) => Promise<LegQuery | null>
@@ -41,24 +41,25 @@ export const getRound = async (
 
 /** By through points, so that the way can be kept and handed over. It stays the usual route where nothing is in the way. */
 const byThroughPoints =
-    (trip: TripChecker): Reroute =>
+    (trip: TripChecker, prefersMotorways: boolean): Reroute =>
     async (plain, avoid) => {
         const [[usual], [round]] = await Promise.all([
             trip.findLeg(plain),
-            trip.findLeg({ ...plain, avoid, prefersMotorways: true }),
+            trip.findLeg({ ...plain, avoid, prefersMotorways }),
         ])
         if (usual === undefined || round === undefined) return null
         const [usualLine, line] = [usual.shape.path, round.shape.path]
         const stretches = differencesOf(line, usualLine).filter(({ instead }) => passesAny(usualLine, avoid, instead))
-        return legFollowing(trip, { plain, line, stretches, accepts: (driven) => !passesAny(driven, avoid) })
+        return legFollowing(trip, { plain, line, stretches, avoid })
     }
 
 const keepableWayRound = async (
     trip: TripChecker,
     usual: JudgedWay,
-    isObstacle: IsObstacle
+    isObstacle: IsObstacle,
+    { prefersMotorways = false } = {}
 ): Promise<JudgedWay | null> => {
-    const way = await getRound(trip, usual, isObstacle, byThroughPoints(trip))
+    const way = await getRound(trip, usual, isObstacle, byThroughPoints(trip, prefersMotorways))
     return way === null || way === usual || throughPointsOf(way.legs).length > MAX_THROUGH_POINTS ? null : way
 }
 
@@ -68,9 +69,9 @@ export const closuresToAvoid = ({ verdict }: JudgedWay): IsObstacle =>
 
 /** Null if the usual route is neither closed nor a close call, or if there is no way. */
 export const findWayRoundClosures = (trip: TripChecker, usual: JudgedWay): Promise<JudgedWay | null> =>
-    keepableWayRound(trip, usual, closuresToAvoid(usual))
+    keepableWayRound(trip, usual, closuresToAvoid(usual), { prefersMotorways: true })
 
-/** The engine knows no traffic, so its alternatives may all run into the same long jam. */
+/** The engine knows no traffic, so its alternatives may all run into the same long jam. Any road will do to pass it. */
 export const findWayPastJams = async (trip: TripChecker, usual: JudgedWay): Promise<JudgedWay | null> => {
     if (obstaclesOn(usual, threatensTrip).length > 0) return null
     const isLongJam: IsObstacle = ({ expectedDelayS }) => expectedDelayS >= LONG_JAM_S

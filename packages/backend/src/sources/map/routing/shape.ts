@@ -2,6 +2,10 @@ import polyline from '@mapbox/polyline'
 import { blankPath, measurePath, type Track } from '@motorway-traffic/shared'
 
 const PRECISION = 6
+// What rounding to that precision can move a vertex by.
+const ON_LINE_DEGREES = 1.5e-6
+
+type Pair = [lat: number, lon: number]
 
 /** A path together with the polyline that the engine knows it by. */
 export interface Shape {
@@ -9,14 +13,32 @@ export interface Shape {
     path: Track
 }
 
-export const decodeShape = (encoded: string): Shape => {
-    const pairs = polyline.decode(encoded, PRECISION)
+const toShape = (encoded: string, pairs: readonly Pair[]): Shape => {
     const path = blankPath(pairs.length)
     pairs.forEach((pair, vertex) => {
         path.lats[vertex] = pair[0]
         path.lons[vertex] = pair[1]
     })
     return { encoded, path: measurePath(path) }
+}
+
+export const decodeShape = (encoded: string): Shape => toShape(encoded, polyline.decode(encoded, PRECISION))
+
+const liesStraight = (pairs: readonly Pair[], vertex: number): boolean => {
+    const [before, at, after] = [pairs[vertex - 1], pairs[vertex], pairs[vertex + 1]]
+    if (before === undefined || at === undefined || after === undefined) return false
+    const [north, east] = [after[0] - before[0], after[1] - before[1]]
+    const aside = (at[0] - before[0]) * east - (at[1] - before[1]) * north
+    return Math.abs(aside) < ON_LINE_DEGREES * Math.hypot(north, east)
+}
+
+/** The engine adds a vertex at each through point, and then cannot walk its own line. One on a bend is the road's own. */
+export const shapeWithoutAdded = (encoded: string, pointVertices: readonly number[]): Shape => {
+    const pairs = polyline.decode(encoded, PRECISION)
+    const added = new Set(pointVertices.filter((vertex) => liesStraight(pairs, vertex)))
+    if (added.size === 0) return toShape(encoded, pairs)
+    const kept = pairs.filter((_, vertex) => !added.has(vertex))
+    return toShape(polyline.encode(kept, PRECISION), kept)
 }
 
 // A character below this ends a number, and a vertex is two numbers.
