@@ -21,16 +21,16 @@ export const recentOnes = <Value extends object>(legsOf: (value: Value) => Found
 /** Results are shared with later requests. Work under way is not, since its caller may leave. */
 export const remembering = <Value extends object>(
     recent: LRUCache<string, Value>
-): (<Found extends Value | null>(question: unknown, find: () => Promise<Found>) => Promise<Value | Found>) => {
-    const underWay = new Map<string, Promise<Value | null>>()
-    return async <Found extends Value | null>(question: unknown, find: () => Promise<Found>) => {
+): ((question: unknown, find: () => Promise<Value>) => Promise<Value>) => {
+    const underWay = new Map<string, Promise<Value>>()
+    return async (question, find) => {
         const key = JSON.stringify(question)
-        const known = recent.get(key) ?? (underWay.get(key) as Promise<Found> | undefined)
+        const known = recent.get(key) ?? underWay.get(key)
         if (known !== undefined) return known
         const finding = find()
         underWay.set(key, finding)
         const found = await finding
-        if (found !== null) recent.set(key, found)
+        recent.set(key, found)
         return found
     }
 }

@@ -1,8 +1,9 @@
 import { setImmediate as nextTurn } from 'node:timers/promises'
 
-import type { PlacedEntry } from '@motorway-traffic/shared'
+import { memoByIdentity, type PlacedEntry } from '@motorway-traffic/shared'
 
 import type { Caller } from '../../common/caller.ts'
+import { digestOf } from '../../common/digest.ts'
 import type { LegQuery } from '../../sources/map/routing/find-leg.ts'
 import type { FoundLeg } from '../../sources/map/routing/route-reader.ts'
 import { joinPaths, type Route } from '../../sources/map/routing/route.ts'
@@ -31,9 +32,11 @@ export interface PlannedRoute {
 export interface RoutePlanner {
     /** The best way first. Empty when there is none. */
     findLeg: (leg: LegQuery) => Promise<FoundLeg[]>
-    /** Null when there is no way. */
-    plan: (legs: readonly LegQuery[], topSpeedKmh: number | undefined) => Promise<PlannedRoute | null>
+    plan: (legs: FoundLeg[], topSpeedKmh: number | undefined) => Promise<PlannedRoute>
 }
+
+/** The same for whichever search found the leg. */
+const keyOf = memoByIdentity(({ shape, durationS }: FoundLeg) => digestOf(`${Math.round(durationS)} ${shape.encoded}`))
 
 export const createRoutePlanner = (
     router: Router,
@@ -61,12 +64,12 @@ export const createRoutePlanner = (
 
     return (caller) => {
         const [knownLeg, knownRoute] = [remembering(recentLegs), remembering(recentRoutes)]
-        const findLeg: RoutePlanner['findLeg'] = (leg) => knownLeg(leg, () => router.findLeg(leg, caller))
-        const plan: RoutePlanner['plan'] = (queries, topSpeedKmh) =>
-            knownRoute([queries, topSpeedKmh], async () => {
-                const legs = (await Promise.all(queries.map(findLeg))).flatMap(([best]) => best ?? [])
-                return legs.length < queries.length ? null : planOver(legs, router.trace(legs, topSpeedKmh, caller))
-            })
-        return { findLeg, plan }
+        return {
+            findLeg: (leg) => knownLeg(leg, () => router.findLeg(leg, caller)),
+            plan: (legs, topSpeedKmh) =>
+                knownRoute([legs.map(keyOf), topSpeedKmh], () =>
+                    planOver(legs, router.trace(legs, topSpeedKmh, caller))
+                ),
+        }
     }
 }

@@ -16,6 +16,7 @@ import { digestOf } from '../../common/digest.ts'
 import { nameByTown } from '../../sources/map/places/name-by-town.ts'
 import type { PlaceIndex } from '../../sources/map/places/place-index.ts'
 import type { LegQuery } from '../../sources/map/routing/find-leg.ts'
+import type { FoundLeg } from '../../sources/map/routing/route-reader.ts'
 import type { Router } from '../../sources/map/routing/router.ts'
 import { COLD_START_WAIT_MS, type Feed } from '../../sources/operator/feed.ts'
 
@@ -46,6 +47,8 @@ export interface TripChecker extends Pick<RoutePlanner, 'findLeg'> {
     legs: readonly LegQuery[]
     /** Null when there is no way. */
     judge: (legs: readonly LegQuery[]) => Promise<JudgedWay | null>
+    /** Does the work of judging a way of this one leg ahead of time. */
+    prepare: (leg: FoundLeg) => Promise<void>
     /** Says why there is no way. */
     refuse: () => Promise<never>
 }
@@ -71,8 +74,9 @@ export const createTripOpener = ({
         const { findLeg, plan } = plannerFor(caller)
 
         const judge: TripChecker['judge'] = async (legs) => {
-            const route = await plan(legs, topSpeedKmh)
-            if (route === null) return null
+            const found = (await Promise.all(legs.map(findLeg))).flatMap(([best]) => best ?? [])
+            if (found.length < legs.length) return null
+            const route = await plan(found, topSpeedKmh)
             const { roads } = route.line
             const sections = await feed.load(roads, SECTIONS, Math.max(0, deadlineMs - performance.now()))
             caller.signal.throwIfAborted()
@@ -89,6 +93,7 @@ export const createTripOpener = ({
             legs: legsToDrive(points, request),
             findLeg,
             judge,
+            prepare: async (leg) => void (await plan([leg], topSpeedKmh)).entries(),
             refuse: async () => {
                 throw noWayFailure(points, await router.findFault(points, caller))
             },

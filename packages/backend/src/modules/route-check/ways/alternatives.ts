@@ -1,6 +1,9 @@
+import { setImmediate as nextTurn } from 'node:timers/promises'
+
 import { type LatLon, MAX_ROUTE_OPTIONS } from '@motorway-traffic/shared'
 
 import type { LegQuery } from '../../../sources/map/routing/find-leg.ts'
+import type { FoundLeg } from '../../../sources/map/routing/route-reader.ts'
 import type { JudgedWay, TripChecker } from '../trip-checker.ts'
 
 import { differencesOf } from './differences.ts'
@@ -13,6 +16,7 @@ const SMALLEST_LOSS_S = 60
 
 /** The engine finds alternatives only between two points, so each changes one leg of the trip. */
 interface Alternative extends WantedLeg {
+    found: FoundLeg
     legIndex: number
     /** The time lost for each metre that is new. By time alone, a short leg's side streets would always win. */
     price: number
@@ -32,10 +36,11 @@ const alternativesFor = async (
         trip.findLeg(withAlternates({ ...plain, avoid })),
     ])
     if (usual === undefined) return []
-    return others.map(({ shape: { path: line }, durationS }) => {
+    return others.map((found) => {
+        const line = found.shape.path
         const stretches = differencesOf(line, usual.shape.path)
-        const price = Math.max(SMALLEST_LOSS_S, durationS - usual.durationS) / totalM(stretches)
-        return { legIndex, price, plain, line, stretches }
+        const price = Math.max(SMALLEST_LOSS_S, found.durationS - usual.durationS) / totalM(stretches)
+        return { found, legIndex, price, plain, line, stretches }
     })
 }
 
@@ -64,9 +69,14 @@ export const judgeAlternatives = async (
     const cheapest = alternatives.toSorted((first, second) => first.price - second.price).slice(0, COUNT)
     return Promise.all(
         cheapest.map(async (alternative) => {
-            const leg = await legFollowing(trip, alternative)
+            const hasStops = trip.legs.length > 1
+            const [leg] = await Promise.all([
+                legFollowing(trip, alternative),
+                // Its through points mostly give the very same line, so that is looked up while they are tried.
+                hasStops ? null : nextTurn().then(() => trip.prepare(alternative.found)),
+            ])
             if (leg === null) return null
-            return trip.judge(trip.legs.length === 1 ? [leg] : (await base()).legs.with(alternative.legIndex, leg))
+            return trip.judge(hasStops ? (await base()).legs.with(alternative.legIndex, leg) : [leg])
         })
     )
 }
