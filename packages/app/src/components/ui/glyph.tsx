@@ -3,7 +3,8 @@ import type { ReactElement } from 'react'
 
 import { type Colour, sizes, theme } from '../../theme'
 
-import { Box } from './primitives'
+// Not from a style sheet: on the web, Lucide's own classes would replace that one's.
+const RIGID = { flexShrink: 0 }
 
 interface GlyphProps {
     icon: LucideIcon
@@ -13,7 +14,5 @@ interface GlyphProps {
 
 /** Decoration only: the text beside it, or its control's label, carries the meaning. */
 export const Glyph = ({ icon: Icon, color = 'textSoft', size = 'regular' }: GlyphProps): ReactElement => (
-    <Box aria-hidden>
-        <Icon color={theme.colors[color]} size={sizes.glyph[size]} />
-    </Box>
+    <Icon aria-hidden color={theme.colors[color]} size={sizes.glyph[size]} style={RIGID} />
 )

@@ -1,17 +1,18 @@
-import { type BoxProps, createBox } from '@shopify/restyle'
+import type { BoxProps } from '@shopify/restyle'
 import { type ReactElement, type ReactNode, useState } from 'react'
 import { Pressable, type PressableProps, type ViewProps } from 'react-native'
 
 import { type Colour, PRESSED_OPACITY, sizes, type Theme } from '../../theme'
 
 import { noteTap } from './tap-shield'
+import { withBoxStyle } from './theme-props'
+
+const BUTTON = { role: 'button', minHeight: sizes.touch, minWidth: sizes.touch }
 
 type PlainPressableProps = Omit<PressableProps, 'style' | 'children'> & {
     style?: ViewProps['style']
     children?: ReactNode
 }
-
-const PressableBox = createBox<Theme, PlainPressableProps>(Pressable)
 
 export type TappableProps = BoxProps<Theme> & PlainPressableProps & { pressedColor?: Colour }
 
@@ -20,12 +21,8 @@ export const Tappable = ({ pressedColor, onPress, ...props }: TappableProps): Re
     const [pressed, setPressed] = useState(false)
     const pressedLook = pressedColor === undefined ? { opacity: PRESSED_OPACITY } : { backgroundColor: pressedColor }
     return (
-        <PressableBox
-            role="button"
-            minHeight={sizes.touch}
-            minWidth={sizes.touch}
-            {...props}
-            {...(pressed ? pressedLook : {})}
+        <Pressable
+            {...withBoxStyle({ ...BUTTON, ...props, ...(pressed ? pressedLook : {}) })}
             onPress={(event) => {
                 noteTap()
                 onPress?.(event)
