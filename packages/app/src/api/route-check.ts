@@ -2,10 +2,13 @@ import {
     type LatLon,
     latLonSchema,
     REPORTS_FRESH_MS,
+    reportSchema,
     type RouteCheckAnswer,
     routeCheckAnswerSchema,
     type RouteCheckRequest,
+    routeItemSchema,
     type RoutePoint,
+    routeResultSchema,
     type Vehicle,
 } from '@motorway-traffic/shared'
 import { z } from 'zod'
@@ -18,7 +21,26 @@ import { callBackend } from './client'
 
 const PATH = '/route-check'
 
-export const locatedAnswerSchema = routeCheckAnswerSchema.extend({
+const isPosition = (point: Partial<LatLon> | null): boolean =>
+    typeof point?.lat === 'number' &&
+    typeof point.lon === 'number' &&
+    Math.abs(point.lat) <= 90 &&
+    Math.abs(point.lon) <= 180
+
+// An answer's lines have thousands of points, and a schema for each point took most of the time to read it.
+const lineSchema = z.custom<LatLon[]>((line) => Array.isArray(line) && line.every(isPosition))
+const [reportEntrySchema, ...serviceEntrySchemas] = routeItemSchema.options
+const answerSchema = routeCheckAnswerSchema.extend({
+    route: routeResultSchema.extend({ polyline: lineSchema }),
+    items: z.array(
+        z.discriminatedUnion('section', [
+            reportEntrySchema.extend({ item: reportSchema.extend({ extentCoords: lineSchema }) }),
+            ...serviceEntrySchemas,
+        ])
+    ),
+})
+
+export const locatedAnswerSchema = answerSchema.extend({
     positions: z.array(latLonSchema).describe('The points as checked: "My location" is where the user was then.'),
     usedSavedPosition: z.boolean(),
 })
@@ -36,7 +58,7 @@ export const requestFor = ({ points, through, heading }: Way, vehicle: Vehicle |
 const check = async (way: Way, vehicle: Vehicle | null, nearby: boolean): Promise<LocatedAnswer> => {
     const { points, usedSavedPosition, heading = way.heading } = await locatePoints(way.points)
     const body = { ...requestFor({ ...way, points, heading }, vehicle), nearby }
-    const answer = await callBackend({ path: PATH, schema: routeCheckAnswerSchema, body })
+    const answer = await callBackend({ path: PATH, schema: answerSchema, body })
     return { ...answer, positions: positionsOf(points), usedSavedPosition }
 }
 
