@@ -10,6 +10,7 @@ import { isOlderThan } from '../lib/data-age'
 import { type AnswerState, isDue, openAnswer, refreshAnswer, useAnswers, watchAnswer } from '../stores/answers'
 import { useConnection } from '../stores/connection'
 
+import { useHandler } from './use-handler'
 import { useNow } from './use-now'
 
 export interface Resource<Result> {
@@ -56,11 +57,12 @@ export const useResource = <Result extends Answer>(call: CachedCall<Result>, ena
         if (due || fromOtherSource) renew()
     }, [due, fromOtherSource])
 
+    const refresh = useHandler(() => void refreshAnswer(call))
     return {
         data,
         failure,
         refreshing,
         isOld: data !== undefined && (offline || failure !== undefined || isOlderThan(call.freshMs, data, nowMs)),
-        refresh: () => void refreshAnswer(call),
+        refresh,
     }
 }

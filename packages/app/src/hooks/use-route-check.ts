@@ -1,5 +1,5 @@
 import { judgeAgain, type RouteCheckAnswer, type RoutePoint } from '@motorway-traffic/shared'
-import { useEffect, useEffectEvent } from 'react'
+import { useEffect, useEffectEvent, useMemo } from 'react'
 
 import { type LocatedAnswer, routeCheckCall } from '../api/route-check'
 import { unconfirmed } from '../lib/data-age'
@@ -36,10 +36,14 @@ export const useRouteCheck = (trip: Trip, { enabled = true, nearby = false } = {
     }, [key, followsUser])
 
     const cannotRenew = offline || failure !== undefined
-    const known = received !== undefined && cannotRenew ? unconfirmed(received) : received
+    // By hand: the compiler would judge again whenever a request starts or ends, and the whole screen would follow.
+    const data = useMemo(() => {
+        const known = received !== undefined && cannotRenew ? unconfirmed(received) : received
+        return known && judgeAgain({ ...known, departAt: departAt ?? known.now }, nowMs)
+    }, [received, cannotRenew, departAt, nowMs])
     return {
         ...resource,
-        data: known && judgeAgain({ ...known, departAt: departAt ?? known.now }, nowMs),
+        data,
         received,
         points: points.map((point, index) => ({ ...point, ...received?.positions[index] })),
         usedSavedPosition: received?.usedSavedPosition ?? false,

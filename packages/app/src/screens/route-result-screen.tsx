@@ -11,6 +11,7 @@ import { useChangeTrip } from '../components/route-result/use-change-trip'
 import { useRouteChanges } from '../components/saved-routes/use-route-changes'
 import { Box } from '../components/ui/primitives'
 import { useWays } from '../components/ways/use-ways'
+import { useHandler } from '../hooks/use-handler'
 import { useNow } from '../hooks/use-now'
 import { useRouteCheck } from '../hooks/use-route-check'
 import { waysOf } from '../lib/saved-ways'
@@ -33,13 +34,13 @@ export const RouteResultScreen = ({ navigation, route: { params } }: StackScreen
     const ways = useWays(trip, check)
     const { newIds, gone } = useRouteChanges(trip, savedRouteId, check.received)
     const change = useChangeTrip(navigation, trip)
-    const edit = (): void => navigation.navigate('RouteEditor', params)
+    const edit = useHandler(() => navigation.navigate('RouteEditor', params))
     const savedRoute = useSavedRoute(savedRouteId)
-    const reverse = (): void => {
+    const reverse = useHandler(() => {
         const back = wayBack(trip)
         const kept = savedRoute && waysOf(savedRoute).find(({ points }) => pointsKey(points) === pointsKey(back.points))
         change({ ...back, through: kept?.through ?? back.through })
-    }
+    })
     const barTop = insets.top + theme.spacing.m
     const shown = { trip, savedRouteId, check, onChange: change }
 

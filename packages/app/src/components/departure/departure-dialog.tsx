@@ -6,9 +6,10 @@ import {
     MINUTE_MS,
     type RouteCheckAnswer,
 } from '@motorway-traffic/shared'
-import { type ReactElement, useState } from 'react'
+import { type ReactElement, useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { useHandler } from '../../hooks/use-handler'
 import { joinFacts } from '../../lib/format'
 import { Button } from '../ui/button'
 import { Dialog } from '../ui/dialog'
@@ -59,11 +60,22 @@ export const DepartureDialog = (props: DepartureDialogProps): ReactElement => {
         onClose()
         if (chosen !== props.departAt) onChange(chosen)
     }
-    const judged = answer && judgeAgain(answer, nowMs, departMs)
+    const confirm = useHandler(() => closeWith(departAt))
+    const judged = useMemo(
+        () =>
+            answer === undefined || departMs === Date.parse(answer.departAt)
+                ? answer
+                : judgeAgain(answer, nowMs, departMs),
+        [answer, nowMs, departMs]
+    )
+    const chooseMode = useHandler((mode: Wish['mode']) =>
+        setWish({ mode, atMs: mode === 'arrive' && judged ? Date.parse(judged.verdict.arriveAt) : departMs })
+    )
+    const modes = MODES.map((value) => ({ value, label: t(`mode.${value}`) }))
     const arrival = judged === undefined ? '' : arrivalOf(judged)
 
     return (
-        <Dialog title={t('title')} onClose={() => closeWith(departAt)}>
+        <Dialog title={t('title')} onClose={confirm}>
             {answer !== undefined && judged !== undefined && (
                 <>
                     <OutlookChart
@@ -88,21 +100,14 @@ export const DepartureDialog = (props: DepartureDialogProps): ReactElement => {
                             </Text>
                         </Box>
                     </Box>
-                    <SegmentedControl
-                        label={t('modes')}
-                        options={MODES.map((value) => ({ value, label: t(`mode.${value}`) }))}
-                        value={wish.mode}
-                        onChange={(mode) =>
-                            setWish({ mode, atMs: mode === 'leave' ? departMs : Date.parse(judged.verdict.arriveAt) })
-                        }
-                    />
+                    <SegmentedControl label={t('modes')} options={modes} value={wish.mode} onChange={chooseMode} />
                 </>
             )}
             <TimeSteppers atMs={wish.atMs} onChange={(atMs) => choose(wish.mode, atMs)} />
             {wish.problem !== undefined && <ErrorText>{t(wish.problem, { time: arrival })}</ErrorText>}
             <Box flexDirection="row" flexWrap="wrap" gap="s">
                 <Button look="outlined" flexGrow={1} label={t('now')} onPress={() => closeWith(null)} />
-                <Button flexGrow={1} label={t('done')} onPress={() => closeWith(departAt)} />
+                <Button flexGrow={1} label={t('done')} onPress={confirm} />
             </Box>
         </Dialog>
     )

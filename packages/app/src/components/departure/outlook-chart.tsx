@@ -5,11 +5,32 @@ import { useTranslation } from 'react-i18next'
 import { maxTextGrowth, sizes } from '../../theme'
 import { Box, Text } from '../ui/primitives'
 
-import { outlookDays } from './outlook-days'
+import { type OutlookDay, outlookDays } from './outlook-days'
 import { OutlookWeek } from './outlook-week'
 import { StateBar } from './state-bar'
 
 const AXIS_HOURS = ['00', '06', '12', '18']
+
+const Legend = ({ days }: { days: readonly OutlookDay[] }): ReactElement => {
+    const { t } = useTranslation('departure')
+    const shown = DEPARTURE_STATES.filter((state) =>
+        days.some(({ parts }) => parts.some((part) => part.state === state))
+    )
+    return (
+        <Box aria-hidden flexDirection="row" flexWrap="wrap" columnGap="m">
+            {shown.map((state) => (
+                <Box key={state} flexDirection="row" alignItems="center" gap="xs">
+                    <Box width={sizes.outlook.swatch} height={sizes.outlook.swatch} backgroundColor="recessed">
+                        <StateBar state={state} />
+                    </Box>
+                    <Text variant="caption" color="textSoft">
+                        {t(`state.${state}`)}
+                    </Text>
+                </Box>
+            ))}
+        </Box>
+    )
+}
 
 interface OutlookChartProps {
     answer: RouteCheckAnswer
@@ -24,9 +45,6 @@ export const OutlookChart = ({ answer, nowMs, departMs, onPick }: OutlookChartPr
     const days = useMemo(() => outlookDays(outlookOf(answer, nowMs)), [answer, nowMs])
     const sureDays = days.filter(({ startMs }) => startMs <= nowMs + WORKS_HORIZON_MS).length
     const week = { nowMs, departMs, onPick }
-    const shown = DEPARTURE_STATES.filter((state) =>
-        days.some(({ parts }) => parts.some((part) => part.state === state))
-    )
     const { unchecked, noMotorway } = answer.verdict
     return (
         <Box gap="xs">
@@ -49,18 +67,7 @@ export const OutlookChart = ({ answer, nowMs, departMs, onPick }: OutlookChartPr
                 {t('lessCertain')}
             </Text>
             <OutlookWeek {...week} days={days.slice(sureDays)} label={t('lessCertain')} />
-            <Box aria-hidden flexDirection="row" flexWrap="wrap" columnGap="m">
-                {shown.map((state) => (
-                    <Box key={state} flexDirection="row" alignItems="center" gap="xs">
-                        <Box width={sizes.outlook.swatch} height={sizes.outlook.swatch} backgroundColor="recessed">
-                            <StateBar state={state} />
-                        </Box>
-                        <Text variant="caption" color="textSoft">
-                            {t(`state.${state}`)}
-                        </Text>
-                    </Box>
-                ))}
-            </Box>
+            <Legend days={days} />
         </Box>
     )
 }

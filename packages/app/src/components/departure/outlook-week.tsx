@@ -1,5 +1,5 @@
+import { t } from 'i18next'
 import { memo, type ReactElement, useRef } from 'react'
-import { useTranslation } from 'react-i18next'
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native'
 
 import { formatWeekday } from '../../lib/format'
@@ -19,18 +19,16 @@ interface DayRowProps {
 }
 
 const DayBar = ({ day, isToday, chosenMs }: DayRowProps): ReactElement => {
-    const { t } = useTranslation('departure')
     return (
         <Box accessible role="img" aria-label={spokenDay(day)} flexDirection="row" alignItems="center" height={row}>
-            <Box width={label}>
-                <Text
-                    variant={chosenMs === undefined ? 'caption' : 'captionStrong'}
-                    color={chosenMs === undefined ? 'textSoft' : 'text'}
-                    maxFontSizeMultiplier={maxTextGrowth.underGlyph}
-                >
-                    {isToday ? t('today') : `${formatWeekday(day.startMs)} ${day.dayOfMonth}`}
-                </Text>
-            </Box>
+            <Text
+                width={label}
+                variant={chosenMs === undefined ? 'caption' : 'captionStrong'}
+                color={chosenMs === undefined ? 'textSoft' : 'text'}
+                maxFontSizeMultiplier={maxTextGrowth.underGlyph}
+            >
+                {isToday ? t('departure:today') : `${formatWeekday(day.startMs)} ${day.dayOfMonth}`}
+            </Text>
             <Box flex={1} height={bar} backgroundColor="recessed">
                 {day.parts.map(({ state, startMs, endMs }) => (
                     <StateBar key={startMs} state={state} from={shareOfDay(day, startMs)} to={shareOfDay(day, endMs)} />

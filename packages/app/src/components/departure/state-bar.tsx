@@ -1,13 +1,13 @@
 import type { DepartureState } from '@motorway-traffic/shared'
 import type { ReactElement } from 'react'
-import { type DimensionValue, View, type ViewStyle } from 'react-native'
+import { type DimensionValue, StyleSheet, View, type ViewStyle } from 'react-native'
 
 import { sizes, theme } from '../../theme'
 
 const { colors } = theme
 
 // Each has a shape of its own: a line, a low block, a dashed box, a box, a full block.
-const SHAPES: Record<DepartureState, ViewStyle> = {
+const SHAPES = StyleSheet.create<Record<DepartureState, ViewStyle>>({
     open: { height: sizes.ring, backgroundColor: colors.free },
     narrowed: { height: '35%', backgroundColor: colors.works },
     banned: { height: '70%', borderWidth: sizes.hairline, borderStyle: 'dashed', borderColor: colors.textSoft },
@@ -18,7 +18,8 @@ const SHAPES: Record<DepartureState, ViewStyle> = {
         borderColor: colors.errorText,
         backgroundColor: colors.closed,
     },
-}
+})
+const styles = StyleSheet.create({ bar: { position: 'absolute', bottom: 0 } })
 
 export const percent = (share: number): DimensionValue => `${100 * share}%`
 
@@ -30,7 +31,5 @@ interface StateBarProps {
 }
 
 export const StateBar = ({ state, from = 0, to = 1 }: StateBarProps): ReactElement => (
-    <View
-        style={[SHAPES[state], { position: 'absolute', bottom: 0, left: percent(from), width: percent(to - from) }]}
-    />
+    <View style={[styles.bar, SHAPES[state], { left: percent(from), width: percent(to - from) }]} />
 )

@@ -5,6 +5,7 @@ import Plus from 'lucide-react-native/icons/plus'
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { useHandler } from '../../hooks/use-handler'
 import { formatClock, formatDayOfMonth, formatWeekday } from '../../lib/format'
 import { theme } from '../../theme'
 import { ErrorText } from '../ui/error-text'
@@ -36,6 +37,7 @@ export const TimeSteppers = ({ atMs, onChange }: TimeSteppersProps): ReactElemen
     }
     const leave = (): void =>
         setTyped(shown && atTypedClock(atMs, shown.text) === undefined ? { ...shown, isLeft: true } : undefined)
+    const move = useHandler((step: (fromMs: number) => number) => onChange(step(atMs)))
     return (
         <Box>
             <Box flexDirection="row" flexWrap="wrap">
@@ -43,7 +45,7 @@ export const TimeSteppers = ({ atMs, onChange }: TimeSteppersProps): ReactElemen
                     <IconButton
                         icon={ChevronLeft}
                         label={t('dayBefore')}
-                        onPress={() => onChange(daysLater(atMs, -1))}
+                        onPress={() => move((fromMs) => daysLater(fromMs, -1))}
                     />
                     <Box alignItems="center">
                         <Text variant="caption">{formatWeekday(atMs)}</Text>
@@ -52,11 +54,11 @@ export const TimeSteppers = ({ atMs, onChange }: TimeSteppersProps): ReactElemen
                     <IconButton
                         icon={ChevronRight}
                         label={t('dayAfter')}
-                        onPress={() => onChange(daysLater(atMs, 1))}
+                        onPress={() => move((fromMs) => daysLater(fromMs, 1))}
                     />
                 </Box>
                 <Box {...STEPPER}>
-                    <IconButton icon={Minus} label={t('earlier')} onPress={() => onChange(quarterBefore(atMs))} />
+                    <IconButton icon={Minus} label={t('earlier')} onPress={() => move(quarterBefore)} />
                     <TextField
                         hideLabel
                         label={t('clock')}
@@ -67,7 +69,7 @@ export const TimeSteppers = ({ atMs, onChange }: TimeSteppersProps): ReactElemen
                         onChangeText={type}
                         onBlur={leave}
                     />
-                    <IconButton icon={Plus} label={t('later')} onPress={() => onChange(quarterAfter(atMs))} />
+                    <IconButton icon={Plus} label={t('later')} onPress={() => move(quarterAfter)} />
                 </Box>
             </Box>
             {shown?.isLeft === true && <ErrorText>{t('clockUnread')}</ErrorText>}

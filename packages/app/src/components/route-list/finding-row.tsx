@@ -1,5 +1,5 @@
+import { t } from 'i18next'
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { useWindowDimensions } from 'react-native'
 
 import { formatClock, joinFacts } from '../../lib/format'
@@ -32,13 +32,12 @@ interface FindingRowProps {
 
 /** Effect and place open the detail. Kilometre and time, beside them, show it on the map. */
 export const FindingRow = ({ finding, selected, isNew, nowMs, onOpen, onShowOnMap }: FindingRowProps): ReactElement => {
-    const { t } = useTranslation('routeList')
     // Large text needs the whole width for the row's own words.
     const isBelow = useWindowDimensions().fontScale > maxTextGrowth.bar
     const { lead, parts, distinct, section, weight, period } = finding
     const [headline, place, remark] = [headlineOf(finding), placeOf(finding), remarkOf(finding, nowMs)]
     const [kilometre, time] = [kilometreText(parts[0].alongM), period === undefined && formatClock(parts[0].passAt)]
-    const flag = isNew ? t('new') : undefined
+    const flag = isNew ? t('routeList:new') : undefined
     const kind = unspokenKind(finding)
     const others = distinct.filter((part) => part !== lead)
     return (
@@ -74,7 +73,7 @@ export const FindingRow = ({ finding, selected, isNew, nowMs, onOpen, onShowOnMa
                 </Box>
             </Tappable>
             <Tappable
-                aria-label={t('showOnMap', { where: joinFacts(kilometre, time) })}
+                aria-label={t('routeList:showOnMap', { where: joinFacts(kilometre, time) })}
                 onPress={() => onShowOnMap(finding)}
                 paddingRight="l"
                 {...(isBelow ? BELOW : BESIDE)}

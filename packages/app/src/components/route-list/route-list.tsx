@@ -2,6 +2,7 @@ import type { FlashListRef } from '@shopify/flash-list'
 import { type ReactElement, useEffect, useEffectEvent, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { useHandler } from '../../hooks/use-handler'
 import { sizes } from '../../theme'
 import { PlaceholderRows } from '../ui/placeholder-rows'
 import { Box, Text } from '../ui/primitives'
@@ -18,8 +19,7 @@ import { useOpenDetail } from './use-open-detail'
 import type { RouteListModel } from './use-route-list'
 
 // A cell, because FlashList fills the whole view with rows below a header of its own, most of them out of sight.
-const HEADER = { type: 'header', key: 'header' } as const
-type Cell = ListRow | typeof HEADER
+type Cell = ListRow | { type: 'header'; key: 'header'; content: ReactElement }
 
 interface RouteListProps {
     list: RouteListModel
@@ -41,11 +41,24 @@ export const RouteList = ({
     onShowOnMap,
 }: RouteListProps): ReactElement => {
     const { t } = useTranslation('routeList')
-    const { wayId, answer, rows, findings, met, selectedKey, reveal, nowMs, newIds, nearby } = list
+    const { wayId, answer, rows, findings, met, selectedKey, reveal, nowMs, newIds } = list
+    const { failure, load } = list.nearby
     const { toggleFold, showOnMap, showInList } = list
     const openDetail = useOpenDetail(answer)
 
-    const cells = [HEADER, ...rows]
+    const content = (
+        <>
+            {header}
+            {answer !== undefined && (
+                <>
+                    <RouteStrip findings={findings} route={answer.route} onChoose={showInList} />
+                    <SectionChips answer={answer} met={met} />
+                </>
+            )}
+            {isLoading && <PlaceholderRows />}
+        </>
+    )
+    const cells: Cell[] = [{ type: 'header', key: 'header', content }, ...rows]
     const scroller = useRef<FlashListRef<Cell>>(null)
     const scrollTo = useEffectEvent((key: string) => {
         const index = cells.findIndex((row) => row.key === key)
@@ -58,25 +71,14 @@ export const RouteList = ({
     }, [reveal, isPending])
     useEffect(() => scroller.current?.scrollToOffset({ offset: 0 }), [wayId])
 
-    const focusOn = (finding: Finding): void => {
+    const focusOn = useHandler((finding: Finding) => {
         onShowOnMap()
         showOnMap(finding)
-    }
+    })
     const renderRow = ({ item: row }: { item: Cell }): ReactElement => {
         switch (row.type) {
             case 'header':
-                return (
-                    <>
-                        {header}
-                        {answer !== undefined && (
-                            <>
-                                <RouteStrip findings={findings} route={answer.route} onChoose={showInList} />
-                                <SectionChips answer={answer} met={met} />
-                            </>
-                        )}
-                        {isLoading && <PlaceholderRows />}
-                    </>
-                )
+                return row.content
             case 'finding':
                 return (
                     <FindingRow
@@ -97,11 +99,11 @@ export const RouteList = ({
                     </Text>
                 )
             case 'pending':
-                return nearby.failure === undefined ? (
+                return failure === undefined ? (
                     <PlaceholderRows />
                 ) : (
                     <Box paddingHorizontal="l" paddingBottom="m">
-                        <RetryCard message={nearby.failure} onRetry={nearby.load} />
+                        <RetryCard message={failure} onRetry={load} />
                     </Box>
                 )
         }

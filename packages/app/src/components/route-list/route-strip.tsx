@@ -1,6 +1,6 @@
 import type { RouteResult } from '@motorway-traffic/shared'
+import { t } from 'i18next'
 import { type ReactElement, useDeferredValue } from 'react'
-import { useTranslation } from 'react-i18next'
 import { type GestureResponderEvent, useWindowDimensions, View, type ViewStyle } from 'react-native'
 
 import { type Colour, FAINT_OPACITY, sizes, theme } from '../../theme'
@@ -44,7 +44,6 @@ interface RouteStripProps {
 
 /** The route from start to destination, over its motorways. It is cut into targets of a thumb's size, each named after its worst. */
 export const RouteStrip = ({ findings, route: { distanceM, roads }, onChoose }: RouteStripProps): ReactElement => {
-    const { t } = useTranslation('routeList')
     const width = useWindowDimensions().width - 2 * GUTTER
     // The rows are painted first. Marks take no room, so nothing moves when they follow.
     const marked = useDeferredValue(findings, NONE)
@@ -63,7 +62,7 @@ export const RouteStrip = ({ findings, route: { distanceM, roads }, onChoose }: 
             const x = nativeEvent.pageX - GUTTER
             onChoose(((x >= left && x <= right ? markAt(marks, x, reach) : undefined) ?? worst).finding.key)
         }
-        const label = describeFinding(worst.finding) + (more > 0 ? `, ${t('andMore', { count: more })}` : '')
+        const label = describeFinding(worst.finding) + (more > 0 ? `, ${t('routeList:andMore', { count: more })}` : '')
         return (
             <Tappable
                 key={index}
@@ -82,7 +81,7 @@ export const RouteStrip = ({ findings, route: { distanceM, roads }, onChoose }: 
     return (
         <Box
             role="group"
-            aria-label={t('strip')}
+            aria-label={t('routeList:strip')}
             minHeight={sizes.touch}
             marginHorizontal="l"
 

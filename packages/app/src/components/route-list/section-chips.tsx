@@ -1,6 +1,6 @@
 import { type RouteCheckAnswer, type Section, SECTIONS } from '@motorway-traffic/shared'
+import { t } from 'i18next'
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { useWindowDimensions } from 'react-native'
 
 import { changeSetting, useSettings } from '../../stores/settings'
@@ -27,13 +27,12 @@ const toggle = (section: Section): void => {
 }
 
 const SectionChip = ({ section, count }: { section: Section; count: number | null }): ReactElement => {
-    const { t } = useTranslation(['common', 'routeList'])
     const active = useSettings(({ shownSections }) => shownSections.includes(section))
     return (
         <Tappable
             role="checkbox"
             aria-checked={active}
-            aria-label={`${t(`section.${section}`)} ${count ?? t('routeList:notChecked')}`}
+            aria-label={`${t(`common:section.${section}`)} ${count ?? t('routeList:notChecked')}`}
             onPress={() => toggle(section)}
             flexGrow={1}
             alignItems="center"
@@ -48,7 +47,7 @@ const SectionChip = ({ section, count }: { section: Section; count: number | nul
                 <Text variant="detailStrong">{count ?? '?'}</Text>
             </Box>
             <Text variant="caption" color={active ? 'text' : 'textSoft'}>
-                {t(`section.${section}`)}
+                {t(`common:section.${section}`)}
             </Text>
         </Tappable>
     )
@@ -56,13 +55,12 @@ const SectionChip = ({ section, count }: { section: Section; count: number | nul
 
 /** Counts, filters and the map's legend in one. */
 export const SectionChips = ({ answer, met }: { answer: RouteCheckAnswer; met: readonly Finding[] }): ReactElement => {
-    const { t } = useTranslation('routeList')
     // The German words fit into one row only without the page's margins.
     const isNarrow = useWindowDimensions().width < sizes.narrowScreen
     return (
         <Box
             role="group"
-            aria-label={t('filters')}
+            aria-label={t('routeList:filters')}
             flexDirection="row"
             flexWrap="wrap"
             gap="xs"

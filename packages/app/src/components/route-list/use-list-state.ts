@@ -1,6 +1,8 @@
 import type { RouteItem } from '@motorway-traffic/shared'
 import { useState } from 'react'
 
+import { useHandler } from '../../hooks/use-handler'
+
 import type { Finding } from './findings'
 import type { Fold } from './list-rows'
 
@@ -34,9 +36,9 @@ export const useListState = (wayId: string, met: readonly Finding[]): [ListState
                 : { openFolds: [...open, fold], reveal: { key: fold } }
         )
     const showOnMap = ({ key, parts }: Finding): void => change(() => ({ selectedKey: key, focus: [...parts] }))
-    const showInList = (key: string): void => {
+    const showInList = useHandler((key: string) => {
         const isQuiet = met.some((finding) => finding.key === key && finding.weight === 'quiet')
         change((open) => ({ openFolds: isQuiet ? [...open, 'quiet'] : open, selectedKey: key, reveal: { key } }))
-    }
+    })
     return [state, { toggleFold, showOnMap, showInList }]
 }

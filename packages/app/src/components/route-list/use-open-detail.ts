@@ -1,6 +1,7 @@
 import { isReportEntry, type RouteCheckAnswer, type RouteItem, type RouteReport } from '@motorway-traffic/shared'
 import { useNavigation } from '@react-navigation/native'
 
+import { useHandler } from '../../hooks/use-handler'
 import { dataTimeOf } from '../../lib/data-age'
 import type { ReportPart } from '../reports/report-params'
 
@@ -11,7 +12,7 @@ export type OpenDetail = (entry: RouteItem, others?: readonly RouteItem[]) => vo
 
 export const useOpenDetail = (answer: RouteCheckAnswer | undefined): OpenDetail => {
     const navigation = useNavigation()
-    return (entry, others = []) => {
+    return useHandler((entry: RouteItem, others: readonly RouteItem[] = []) => {
         if (entry.section === 'parking') navigation.navigate('RestAreaDetail', { area: entry.item })
         else if (entry.section === 'charging') navigation.navigate('ChargingDetail', { station: entry.item })
         else if (answer !== undefined) {
@@ -21,5 +22,5 @@ export const useOpenDetail = (answer: RouteCheckAnswer | undefined): OpenDetail 
                 dataAt: new Date(dataTimeOf(answer, [entry.section])).toISOString(),
             })
         }
-    }
+    })
 }

@@ -41,7 +41,9 @@ export const ResultStage = (props: ResultStageProps): ReactElement => {
     const [stop, setStop] = useState<SheetStop>('half')
     const wayId = wayKey(trip)
     const list = useRouteList({ wayId, answer, nowMs, newIds: [...newIds], nearby: useNearby(trip) })
+    const { findings, focus, selectedKey, showInList } = list
     const showMap = (): void => setStop('half')
+    const hasAction = Boolean(action)
 
     const half = Math.round(height * HALF_SHARE)
     const heights = {
@@ -67,14 +69,14 @@ export const ResultStage = (props: ResultStageProps): ReactElement => {
                 otherWays={otherWays}
                 avoided={ways.avoided.map(({ item }) => item)}
                 position={check.usedSavedPosition ? undefined : points.find(isAtPhone)}
-                findings={list.findings}
-                hasAction={Boolean(action)}
+                findings={findings}
+                hasAction={hasAction}
                 frame={{ width, height, top, bottom }}
-                focus={list.focus}
-                selectedKey={list.selectedKey}
+                focus={focus}
+                selectedKey={selectedKey}
                 onSelect={(key) => {
                     showMap()
-                    list.showInList(key)
+                    showInList(key)
                 }}
             />
         ),

@@ -1,6 +1,7 @@
 import { CommonActions } from '@react-navigation/native'
 import { useEffect, useEffectEvent, useState } from 'react'
 
+import { useHandler } from '../../hooks/use-handler'
 import type { Trip } from '../../lib/trip'
 import type { StackScreen } from '../../navigation/screen-params'
 
@@ -16,5 +17,5 @@ export const useChangeTrip = (navigation: StackScreen<'RouteResult'>['navigation
         }
     })
     useEffect(() => () => handBack(), [])
-    return (change) => navigation.setParams({ trip: { ...trip, ...change } })
+    return useHandler((change) => navigation.setParams({ trip: { ...trip, ...change } }))
 }

@@ -1,7 +1,8 @@
 import type { RouteOption, RouteReport, ThroughPoint } from '@motorway-traffic/shared'
-import { useEffect, useState } from 'react'
+import { useEffect, useMemo, useState } from 'react'
 
 import { type HeldOptions, optionFor, routeOptionsCall, routeOptionsKeyPrefix } from '../../api/route-options'
+import { useHandler } from '../../hooks/use-handler'
 import { type Resource, useResource } from '../../hooks/use-resource'
 import { type RouteCheck, useRouteCheck } from '../../hooks/use-route-check'
 import { afterOpening } from '../../lib/after-opening'
@@ -39,48 +40,65 @@ const useLastOptions = (trip: Trip, { data }: Resource<HeldOptions>): HeldOption
     return data ?? (last.key === key ? last.data : undefined)
 }
 
-/** Each way is checked once and then judged on the device, so that switching and other departures work offline. */
-export const useWays = (trip: Trip, check: RouteCheck): Ways => {
-    const opened = useHasOpened(check.data !== undefined)
-    const isUsual = trip.through.length === 0
-    const usualCheck = useRouteCheck({ ...trip, through: USUAL }, { enabled: opened && !isUsual })
-    const usual = isUsual ? check.data : usualCheck.data
-
-    const located = { ...trip, points: check.points }
-    const closureIds = closuresOn(usual).map(({ item }) => item.id)
-    const options = useResource(routeOptionsCall(located, closureIds), opened && usual !== undefined)
-    const held = useLastOptions(located, options)
-
+const otherOptions = (held: HeldOptions | undefined, trip: Trip): RouteOption[] => {
     const own = held && optionFor(held, trip)
-    const shown = { through: trip.through, option: own, answer: check.data }
-    const isOther = (option: RouteOption): boolean => option !== own && throughKey(option.through) !== ''
-    const [first, second] = held?.options.filter(isOther) ?? []
-    const otherTrip = (option: RouteOption | undefined): Trip => ({
-        ...trip,
-        through: option?.through ?? USUAL,
-    })
-    const firstCheck = useRouteCheck(otherTrip(first), { enabled: first !== undefined })
-    const secondCheck = useRouteCheck(otherTrip(second), { enabled: second !== undefined })
+    return held?.options.filter((option) => option !== own && throughKey(option.through) !== '') ?? []
+}
 
+type Answers = Record<'own' | 'usual' | 'first' | 'second', ComparedWay['answer']>
+
+const compare = (trip: Trip, held: HeldOptions | undefined, answers: Answers): Omit<Ways, 'status' | 'retry'> => {
+    const isUsual = trip.through.length === 0
+    const [first, second] = otherOptions(held, trip)
+    const shown = { through: trip.through, option: held && optionFor(held, trip), answer: answers.own }
     const others = [
-        ...(isUsual ? [] : [{ through: USUAL, option: held?.options[0], answer: usual }]),
-        ...(first === undefined ? [] : [{ through: first.through, option: first, answer: firstCheck.data }]),
-        ...(second === undefined ? [] : [{ through: second.through, option: second, answer: secondCheck.data }]),
+        ...(isUsual ? [] : [{ through: USUAL, option: held?.options[0], answer: answers.usual }]),
+        ...(first === undefined ? [] : [{ through: first.through, option: first, answer: answers.first }]),
+        ...(second === undefined ? [] : [{ through: second.through, option: second, answer: answers.second }]),
     ]
     const placeOf = ({ through, option }: ComparedWay): number => {
         if (through.length === 0) return -1
         return option === undefined ? Number.MAX_SAFE_INTEGER : (held?.options.indexOf(option) ?? 0)
     }
-    const lacking = [options, usualCheck, firstCheck, secondCheck].filter(({ data }) => data === undefined)
-    const failed = lacking.filter(({ failure, refreshing }) => failure !== undefined && !refreshing)
-    const isDone = options.data !== undefined && others.every(({ answer }) => answer !== undefined)
-    const progress = isDone ? 'done' : 'searching'
     return {
         all: [shown, ...others].sort((one, another) => placeOf(one) - placeOf(another)),
         shown,
-        avoided: isUsual ? [] : avoidedBy(check.data, usual),
-        suggestion: check.data && suggestWay(check.data, others),
-        status: failed.length > 0 ? 'failed' : progress,
-        retry: () => failed.forEach(({ refresh }) => refresh()),
+        avoided: isUsual ? [] : avoidedBy(answers.own, answers.usual),
+        suggestion: answers.own && suggestWay(answers.own, others),
     }
+}
+
+const useOtherCheck = (trip: Trip, option: RouteOption | undefined): RouteCheck =>
+    useRouteCheck({ ...trip, through: option?.through ?? USUAL }, { enabled: option !== undefined })
+
+/** Each way is checked once and then judged on the device, so that switching and other departures work offline. */
+export const useWays = (trip: Trip, { data: own, points }: RouteCheck): Ways => {
+    const opened = useHasOpened(own !== undefined)
+    const isUsual = trip.through.length === 0
+    const usualCheck = useRouteCheck({ ...trip, through: USUAL }, { enabled: opened && !isUsual })
+    const usual = isUsual ? own : usualCheck.data
+
+    const located = { ...trip, points }
+    const closureIds = closuresOn(usual).map(({ item }) => item.id)
+    const options = useResource(routeOptionsCall(located, closureIds), opened && usual !== undefined)
+    const held = useLastOptions(located, options)
+
+    const [firstOption, secondOption] = otherOptions(held, trip)
+    const firstCheck = useOtherCheck(trip, firstOption)
+    const secondCheck = useOtherCheck(trip, secondOption)
+    const { data: first } = firstCheck
+    const { data: second } = secondCheck
+    // By hand: the compiler makes it anew with every render, and the summary and the map would follow.
+    const compared = useMemo(
+        () => compare(trip, held, { own, usual, first, second }),
+        [trip, held, own, usual, first, second]
+    )
+
+    const lacking = [options, usualCheck, firstCheck, secondCheck].filter(({ data }) => data === undefined)
+    const failed = lacking.filter(({ failure, refreshing }) => failure !== undefined && !refreshing)
+    const retry = useHandler(() => failed.forEach(({ refresh }) => refresh()))
+    const isDone =
+        options.data !== undefined && compared.all.every((way) => way === compared.shown || way.answer !== undefined)
+    const progress = isDone ? 'done' : 'searching'
+    return { ...compared, status: failed.length > 0 ? 'failed' : progress, retry }
 }
