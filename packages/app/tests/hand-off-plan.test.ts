@@ -1,4 +1,4 @@
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 
 import { pathOf, planHandOff, wholeRouteInstead } from '../src/components/hand-off/plan'
 import { type LinkTarget, NAVIGATION_APPS, type NavigationApp, type Presence } from '../src/lib/navigation-apps'
@@ -101,7 +101,10 @@ test('for every app, platform and number of stops, the links together hold every
             const byLeg = counts.map((count, afterPoint) =>
                 Array.from({ length: count }, (_, index) => ({ lat: 48 + afterPoint, lon: 7 + index, afterPoint }))
             )
-            const device = { ...deviceWith(system, system === 'web' ? 'unknown' : presence), ...(system === 'web' && { platform: 'web' as const }) }
+            const device = {
+                ...deviceWith(system, system === 'web' ? 'unknown' : presence),
+                ...(system === 'web' && { platform: 'web' as const }),
+            }
 
             const { target, legs } = planHandOff(app, along(pathOf(points, byLeg.flat()), startsAtPhone), device)!
 

@@ -42,7 +42,9 @@ export const VerdictLine = ({ answer, avoids = [], onOpen }: VerdictLineProps): 
                 >
                     <Disc {...verdictLook(answer.verdict)} />
                     <Box flex={1}>
-                        <Text variant={title.length > LONGEST_HEADING ? 'strong' : 'heading'}>{title}</Text>
+                        <Text role="heading" variant={title.length > LONGEST_HEADING ? 'strong' : 'heading'}>
+                            {title}
+                        </Text>
                         {detail !== '' && <Text variant="detail">{detail}</Text>}
                         {others.length > 0 && (
                             <Text variant="detail" color="text">
