@@ -1,4 +1,9 @@
-import { feedbackCategorySchema, feedbackLength, MAX_FEEDBACK_LENGTH, MIN_FEEDBACK_LENGTH } from '@motorway-traffic/shared'
+import {
+    feedbackCategorySchema,
+    feedbackLength,
+    MAX_FEEDBACK_LENGTH,
+    MIN_FEEDBACK_LENGTH,
+} from '@motorway-traffic/shared'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
