@@ -1,6 +1,5 @@
 import './i18n'
 
-import { ThemeProvider } from '@shopify/restyle'
 import type { ReactElement, ReactNode } from 'react'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
@@ -13,9 +12,7 @@ export const Providers = ({ children }: { children: ReactNode }): ReactElement =
     const restored = useDeviceState()
     return (
         <GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.colors.page }}>
-            <SafeAreaProvider>
-                <ThemeProvider theme={theme}>{restored && children}</ThemeProvider>
-            </SafeAreaProvider>
+            <SafeAreaProvider>{restored && children}</SafeAreaProvider>
             <TapShield />
         </GestureHandlerRootView>
     )
