@@ -18,6 +18,7 @@ export default defineConfig({
         env: { TZ: 'America/New_York' },
         // `npm test` runs three checks side by side.
         maxWorkers: Math.min(4, Math.ceil(availableParallelism() / 2)),
+        globalSetup: 'packages/backend/tests/support/global-set-up.ts',
         hookTimeout: 300_000,
         expect: { poll: { timeout: 15_000 } },
         projects: [

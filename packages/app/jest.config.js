@@ -24,5 +24,7 @@ const prebuild = { displayName: 'prebuild', roots: ['<rootDir>/tests/prebuild'] 
 module.exports = {
     projects: [project('ios', '*'), project('android', BY_PLATFORM), prebuild],
     maxWorkers: '50%',
+    // A worker grows with each file, and a large one can take longer to exit than the half second that Jest waits.
+    workerIdleMemoryLimit: '700MB',
     testTimeout: 60_000,
 }

@@ -12,4 +12,9 @@ console.error = (message: unknown, ...rest: unknown[]) => {
     print(message, ...rest)
 }
 
+// There is no native view for the editor's scrolling to attach to.
+const warn = console.warn
+console.warn = (...parts: unknown[]) =>
+    void (String(parts[0]).includes('animatedRef is not initialized') || warn(...parts))
+
 beforeEach(() => void (loggedErrors.length = 0))

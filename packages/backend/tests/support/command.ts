@@ -7,7 +7,8 @@ import { onTestFinished } from 'vitest'
 import { apiClient } from './api-client.ts'
 
 export const ROOT = resolve(import.meta.dirname, '../../../..')
-const FROM_SOURCE = [process.execPath, '--import', 'tsx', 'packages/backend/src/cli.ts']
+// Built before the run. It starts several times faster than the source does.
+const BUILT = [process.execPath, 'dist/server.mjs']
 
 interface CommandOptions extends Pick<SpawnOptions, 'cwd' | 'env'> {
     command?: string[]
@@ -19,7 +20,7 @@ const cleanEnvironment = Object.fromEntries(
 )
 
 /** The command as a process of its own, killed at the latest when the test ends. */
-const spawnCommand = (args: string[], { command = FROM_SOURCE, cwd = ROOT, env }: CommandOptions = {}) => {
+const spawnCommand = (args: string[], { command = BUILT, cwd = ROOT, env }: CommandOptions = {}) => {
     const [file, ...before] = command
     const child = spawn(file, [...before, ...args], { cwd, env: { ...cleanEnvironment, ...env } })
     const output = { stdout: '', stderr: '' }

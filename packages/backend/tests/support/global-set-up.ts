@@ -1,0 +1,1 @@
+export { buildBackend as setup } from '../../../../scripts/lib/build-backend.ts'
