@@ -1,6 +1,6 @@
 import { type RouteCheckAnswer, type Section, SECTIONS } from '@motorway-traffic/shared'
 import { t } from 'i18next'
-import type { ReactElement } from 'react'
+import { type ReactElement, useState } from 'react'
 import { useWindowDimensions } from 'react-native'
 
 import { changeSetting, useSettings } from '../../stores/settings'
@@ -18,22 +18,30 @@ const countOf = ({ sections, verdict }: RouteCheckAnswer, met: readonly Finding[
         ? null
         : met.filter((finding) => finding.section === section).length
 
-const toggle = (section: Section): void => {
+const show = (section: Section, isShown: boolean): void => {
     const shown = useSettings.getState().shownSections
     void changeSetting(
         'shownSections',
-        SECTIONS.filter((other) => shown.includes(other) !== (other === section))
+        SECTIONS.filter((other) => (other === section ? isShown : shown.includes(other)))
     )
 }
 
 const SectionChip = ({ section, count }: { section: Section; count: number | null }): ReactElement => {
-    const active = useSettings(({ shownSections }) => shownSections.includes(section))
+    const isShown = useSettings(({ shownSections }) => shownSections.includes(section))
+    const [wanted, setWanted] = useState<boolean>()
+    if (wanted === isShown) setWanted(undefined)
+    const active = wanted ?? isShown
+    // The chip is painted first, since the list and the map take several frames to follow.
+    const toggle = (): void => {
+        setWanted(!active)
+        requestAnimationFrame(() => setTimeout(() => show(section, !active)))
+    }
     return (
         <Tappable
             role="checkbox"
             aria-checked={active}
             aria-label={`${t(`common:section.${section}`)} ${count ?? t('routeList:notChecked')}`}
-            onPress={() => toggle(section)}
+            onPress={toggle}
             flexGrow={1}
             alignItems="center"
             justifyContent="center"
