@@ -34,25 +34,25 @@ export const VerdictLine = ({ answer, avoids = [], onOpen }: VerdictLineProps): 
     return (
         <Box flexDirection="row" alignItems="flex-start">
             <Box flex={1} role="status" aria-live="polite" testID={`verdict-${answer.verdict.level}`}>
-                <Tappable
-                    flexDirection="row"
-                    alignItems="center"
-                    gap="s"
-                    onPress={() => (named === undefined ? setDetailed(true) : onOpen(named))}
-                >
-                    <Disc {...verdictLook(answer.verdict)} />
-                    <Box flex={1}>
-                        <Text role="heading" variant={title.length > LONGEST_HEADING ? 'strong' : 'heading'}>
-                            {title}
-                        </Text>
-                        {detail !== '' && <Text variant="detail">{detail}</Text>}
-                        {others.length > 0 && (
-                            <Text variant="detail" color="text">
-                                {joinFacts(...others.map((other) => other.title))}
-                            </Text>
-                        )}
-                    </Box>
-                </Tappable>
+                <Box role="heading">
+                    <Tappable
+                        flexDirection="row"
+                        alignItems="center"
+                        gap="s"
+                        onPress={() => (named === undefined ? setDetailed(true) : onOpen(named))}
+                    >
+                        <Disc {...verdictLook(answer.verdict)} />
+                        <Box flex={1}>
+                            <Text variant={title.length > LONGEST_HEADING ? 'strong' : 'heading'}>{title}</Text>
+                            {detail !== '' && <Text variant="detail">{detail}</Text>}
+                            {others.length > 0 && (
+                                <Text variant="detail" color="text">
+                                    {joinFacts(...others.map((other) => other.title))}
+                                </Text>
+                            )}
+                        </Box>
+                    </Tappable>
+                </Box>
             </Box>
             <IconButton
                 quiet
