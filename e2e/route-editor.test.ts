@@ -114,7 +114,8 @@ test('on a small phone, the form scrolls while the fifth stop is dragged to the 
     await field(page, 'Destination').scrollIntoViewIfNeeded()
     const handle = page.getByRole('img', { name: 'Drag to move Stop 5' })
     const { y } = (await handle.boundingBox())!
-    await drag(handle, { dy: 50 - y }, 2000)
+    const isAtTop = async () => (await field(page, 'Start').boundingBox())!.y > 50
+    await drag(handle, { dy: 50 - y }, () => expect.poll(isAtTop).toBe(true))
     await expect.poll(() => field(page, 'Stop 1').inputValue()).toBe('Magdeburg')
 })
 

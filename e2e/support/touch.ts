@@ -14,7 +14,7 @@ const moveFinger = async (
     target: Locator,
     { dx = 0, dy = 0 }: Offset,
     holdMs: number,
-    restMs: number
+    untilLetGo?: () => Promise<unknown>
 ): Promise<void> => {
     await target.hover({ trial: true })
     const box = await target.boundingBox()
@@ -24,19 +24,22 @@ const moveFinger = async (
     const at = (share: number) => [{ x: box.x + box.width / 2 + dx * share, y: box.y + box.height / 2 + dy * share }]
 
     await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: at(0) })
-    await page.waitForTimeout(holdMs)
+    // On the page's own timers, which a busy machine holds up just as it does the app's.
+    const hold = () => page.evaluate(`new Promise((resolve) => setTimeout(resolve, ${holdMs}))`)
+    await hold()
     for (let step = 1; step <= STEPS; step++) {
         await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: at(step / STEPS) })
         await page.waitForTimeout(FRAME_MS)
     }
-    await page.waitForTimeout(restMs)
+    await untilLetGo?.()
+    await hold()
     await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] })
     await session.detach()
 }
 
 /** A quick move from the element's centre. */
-export const swipe = (target: Locator, offset: Offset): Promise<void> => moveFinger(target, offset, 0, 0)
+export const swipe = (target: Locator, offset: Offset): Promise<void> => moveFinger(target, offset, 0)
 
 /** Hold, move, rest and let go. */
-export const drag = (target: Locator, offset: Offset, restMs = LONG_PRESS_MS): Promise<void> =>
-    moveFinger(target, offset, LONG_PRESS_MS, restMs)
+export const drag = (target: Locator, offset: Offset, untilLetGo?: () => Promise<unknown>): Promise<void> =>
+    moveFinger(target, offset, LONG_PRESS_MS, untilLetGo)
