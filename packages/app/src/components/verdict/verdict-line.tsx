@@ -34,7 +34,7 @@ export const VerdictLine = ({ answer, avoids = [], onOpen }: VerdictLineProps): 
     return (
         <Box flexDirection="row" alignItems="flex-start">
             <Box flex={1} role="status" aria-live="polite" testID={`verdict-${answer.verdict.level}`}>
-                <Box role="heading">
+                <Box role="heading" aria-level={1}>
                     <Tappable
                         flexDirection="row"
                         alignItems="center"
