@@ -44,7 +44,6 @@ export const sizes = {
 export const maxTextGrowth = { underGlyph: 1.1, bar: 1.3 }
 
 export const PRESSED_OPACITY = 0.6
-export const DISABLED_OPACITY = 0.3
 export const FAINT_OPACITY = 0.4
 
 export const theme = createTheme({

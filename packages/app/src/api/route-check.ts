@@ -66,7 +66,7 @@ const check = async (way: Way, vehicle: Vehicle | null, nearby: boolean): Promis
 const SAME_WAY_M = 200
 
 /** Items are placed by their distance along the line, so they carry over only to the same line. */
-export const takesSameWay = ({ route: first }: RouteCheckAnswer, { route: second }: RouteCheckAnswer): boolean =>
+const takesSameWay = ({ route: first }: RouteCheckAnswer, { route: second }: RouteCheckAnswer): boolean =>
     Math.abs(first.distanceM - second.distanceM) <= SAME_WAY_M && first.roads.join() === second.roads.join()
 
 /** Begins the key of every check of these points, for any way and vehicle. */
