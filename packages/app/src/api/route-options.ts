@@ -1,7 +1,7 @@
-import { REPORTS_FRESH_MS, type RouteOption, routeOptionsAnswerSchema } from '@motorway-traffic/shared'
+import { REPORTS_FRESH_MS, type RouteOption, routeOptionsAnswerSchema, type RoutePoint } from '@motorway-traffic/shared'
 import { z } from 'zod'
 
-import { throughKey, type Trip, vehicleKey } from '../lib/trip'
+import { pointsKey, throughKey, type Trip, vehicleKey } from '../lib/trip'
 
 import { type CachedCall, cacheKey } from './cached-call'
 import { callBackend } from './client'
@@ -20,18 +20,26 @@ export const optionFor = ({ options, keptKey }: HeldOptions, { through }: Trip):
     options.find(({ isKept }) => isKept && keptKey === throughKey(through))
 
 // About a hundred metres, so that a phone's wandering position asks nothing new.
-const roughKey = ({ points }: Trip): string =>
+const roughKey = (points: readonly RoutePoint[]): string =>
     points.map(({ lat, lon }) => `${lat.toFixed(3)},${lon.toFixed(3)}`).join(';')
 
-export const routeOptionsKeyPrefix = (trip: Trip): string =>
-    cacheKey(PATH, roughKey(trip), vehicleKey(trip.vehicle), '')
+/** Begins the key of all options between these points, wherever the user was. */
+export const routeOptionsKeyPrefix = (points: readonly RoutePoint[]): string => cacheKey(PATH, pointsKey(points), '')
+
+/** `located` are the trip's points as they were checked. */
+export const locatedOptionsKey = ({ points, vehicle }: Trip, located: RoutePoint[]): string =>
+    `${routeOptionsKeyPrefix(points)}${roughKey(located)}|${vehicleKey(vehicle)}|`
 
 /** The same ways serve every departure that meets the same closures on the usual route. */
-export const routeOptionsCall = (trip: Trip, closureIds: readonly string[]): CachedCall<HeldOptions> => ({
-    key: `${routeOptionsKeyPrefix(trip)}${closureIds.join()}`,
+export const routeOptionsCall = (
+    trip: Trip,
+    located: RoutePoint[],
+    closureIds: readonly string[]
+): CachedCall<HeldOptions> => ({
+    key: `${locatedOptionsKey(trip, located)}${closureIds.join()}`,
     schema: heldOptionsSchema,
     ask: async () => {
-        const body = { ...requestFor(trip, trip.vehicle), departAt: trip.departAt }
+        const body = { ...requestFor({ ...trip, points: located }, trip.vehicle), departAt: trip.departAt }
         const answer = await callBackend({ path: PATH, schema: routeOptionsAnswerSchema, body })
         return { ...answer, keptKey: throughKey(trip.through) }
     },

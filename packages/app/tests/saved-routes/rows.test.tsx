@@ -1,9 +1,12 @@
 import type { RoutePoint } from '@motorway-traffic/shared'
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 
+import { routeOptionsCall } from '../../src/api/route-options'
+import { cacheAnswer } from '../../src/lib/answer-cache'
 import { currentPosition } from '../../src/lib/location'
 import { MY_LOCATION_ID } from '../../src/lib/my-location'
-import { updateRoute } from '../../src/stores/saved-routes'
+import { tripOn } from '../../src/lib/trip'
+import { useSavedRoutes, updateRoute } from '../../src/stores/saved-routes'
 import { changeSetting } from '../../src/stores/settings'
 import { press, pull, untilCached } from '../support/actions'
 import { backend, refusal } from '../support/fake-backend'
@@ -233,6 +236,9 @@ describe('screen-reader actions', () => {
     })
 
     test('delete asks first, and takes the cached results along', async () => {
+        const trip = tripOn(useSavedRoutes.getState().routes[0]!, null)
+        const elsewhere = trip.points.map((point) => ({ ...point, lat: point.lat + 1 }))
+        await cacheAnswer(routeOptionsCall(trip, elsewhere, []).key, 'other ways', new Set())
         await perform('delete')
         expect(await storedUnder('route:')).not.toEqual({})
         await press('Delete')

@@ -3,6 +3,7 @@ import { create } from 'zustand'
 
 import type { RequestFailure } from '../../api/request-failure'
 import { type LocatedAnswer, routeCheckCall, routeCheckKeyPrefix } from '../../api/route-check'
+import { routeOptionsKeyPrefix } from '../../api/route-options'
 import { afterOpening } from '../../lib/after-opening'
 import { dropCachedAnswers } from '../../lib/answer-cache'
 import { isFromSource, useBackendClock } from '../../lib/backend-clock'
@@ -102,7 +103,7 @@ export const noteAnswer = async (
 }
 
 const answerPrefixes = (route: SavedRoute): string[] =>
-    [route, ...waysOf(route)].map(({ points }) => routeCheckKeyPrefix(points))
+    [route, ...waysOf(route)].flatMap(({ points }) => [routeCheckKeyPrefix(points), routeOptionsKeyPrefix(points)])
 
 /** For a deleted route. Its answers stay only if another saved route has the same points. */
 export const forgetChecksOf = async (route: SavedRoute): Promise<void> => {

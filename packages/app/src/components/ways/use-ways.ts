@@ -1,7 +1,7 @@
 import type { RouteOption, RouteReport, ThroughPoint } from '@motorway-traffic/shared'
 import { useEffect, useMemo, useState } from 'react'
 
-import { type HeldOptions, optionFor, routeOptionsCall, routeOptionsKeyPrefix } from '../../api/route-options'
+import { type HeldOptions, locatedOptionsKey, optionFor, routeOptionsCall } from '../../api/route-options'
 import { useHandler } from '../../hooks/use-handler'
 import { type Resource, useResource } from '../../hooks/use-resource'
 import { type RouteCheck, useRouteCheck } from '../../hooks/use-route-check'
@@ -33,8 +33,7 @@ const useHasOpened = (hasAnswer: boolean): boolean => {
 }
 
 /** While those for a departure with other closures are on their way, or cannot be had, the last ones stay. */
-const useLastOptions = (trip: Trip, { data }: Resource<HeldOptions>): HeldOptions | undefined => {
-    const key = routeOptionsKeyPrefix(trip)
+const useLastOptions = (key: string, { data }: Resource<HeldOptions>): HeldOptions | undefined => {
     const [last, setLast] = useState({ key, data })
     if (data !== undefined && data !== last.data) setLast({ key, data })
     return data ?? (last.key === key ? last.data : undefined)
@@ -78,10 +77,9 @@ export const useWays = (trip: Trip, { data: own, points }: RouteCheck): Ways => 
     const usualCheck = useRouteCheck({ ...trip, through: USUAL }, { enabled: opened && !isUsual })
     const usual = isUsual ? own : usualCheck.data
 
-    const located = { ...trip, points }
     const closureIds = closuresOn(usual).map(({ item }) => item.id)
-    const options = useResource(routeOptionsCall(located, closureIds), opened && usual !== undefined)
-    const held = useLastOptions(located, options)
+    const options = useResource(routeOptionsCall(trip, points, closureIds), opened && usual !== undefined)
+    const held = useLastOptions(locatedOptionsKey(trip, points), options)
 
     const [firstOption, secondOption] = otherOptions(held, trip)
     const firstCheck = useOtherCheck(trip, firstOption)
