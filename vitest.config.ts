@@ -16,7 +16,9 @@ export default defineConfig({
     test: {
         // Neither UTC nor Berlin, so that code that leans on the machine's zone fails.
         env: { TZ: 'America/New_York' },
-        // `npm test` runs three checks side by side.
+        // A worker loads the backend once, and not for each file. So no test may mock a module.
+        isolate: false,
+        // `npm test` runs several checks side by side.
         maxWorkers: Math.min(4, Math.ceil(availableParallelism() / 2)),
         globalSetup: 'packages/backend/tests/support/global-set-up.ts',
         hookTimeout: 300_000,

@@ -1,10 +1,14 @@
+import { availableParallelism } from 'node:os'
 import { text } from 'node:stream/consumers'
 
-import { buildBackend } from './lib/build-backend.ts'
-import { type Check, LANES } from './lib/checks.ts'
+import PQueue from 'p-queue'
+
+import { type Check, CHECKS } from './lib/checks.ts'
 import { exitCodeOf, launch } from './lib/processes.ts'
 
 const SKIPPED = 77
+/** A check takes up to 3 GB of memory. */
+const MOST_AT_ONCE = 4
 const isCi = !['', '0', 'false'].includes(process.env.CI ?? '')
 
 const runHere = async ({ needs = [], passes }: Check): Promise<number> => {
@@ -29,25 +33,19 @@ const runApart = async ({ name }: Check): Promise<string> => {
     return `${name.padEnd(18)}${String(Math.round((performance.now() - startMs) / 1000)).padStart(4)} s  ${outcome}`
 }
 
-const runLane = async (checks: Check[]): Promise<string[]> => {
-    const summary = []
-    for (const check of checks) summary.push(await runApart(check))
-    return summary
-}
-
 const wanted = process.argv.slice(2)
-const names = LANES.flat().map(({ name }) => name)
+const names = CHECKS.map(({ name }) => name)
 if (!wanted.every((name) => names.includes(name))) {
     console.error(`The checks are: ${names.join(', ')}.`)
     process.exit(1)
 }
 
-const lanes = LANES.map((lane) => lane.filter(({ name }) => wanted.length === 0 || wanted.includes(name)))
-const [first, ...others] = lanes.flat()
+const checks = CHECKS.filter(({ name }) => wanted.length === 0 || wanted.includes(name))
+const [first, ...others] = checks
 if (first !== undefined && others.length === 0) {
     process.exitCode = await runHere(first)
 } else {
-    // Once, before two lanes could both set about it.
-    await buildBackend()
-    console.log(`\n${(await Promise.all(lanes.map(runLane))).flat().join('\n')}`)
+    const queue = new PQueue({ concurrency: Math.min(availableParallelism(), MOST_AT_ONCE) })
+    const summary = await Promise.all(checks.map((check) => queue.add(() => runApart(check))))
+    console.log(`\n${summary.join('\n')}`)
 }

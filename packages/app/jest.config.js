@@ -10,6 +10,9 @@ const BY_PLATFORM = '{every-screen,feedback,google-map,hand-off,location,share,t
 const project = (os, names) => ({
     displayName: os,
     preset: `jest-expo/${os}`,
+    // It names the folder of compiled files, which the two share.
+    id: 'phone',
+    transform: { '\\.[jt]sx?$': ['<rootDir>/tests/support/transformer.js', { platform: os }] },
     roots: ['<rootDir>/src', '<rootDir>/tests'],
     testMatch: [`<rootDir>/tests/**/${names}.test.ts?(x)`],
     testPathIgnorePatterns: ['<rootDir>/tests/prebuild/'],
@@ -23,8 +26,7 @@ const prebuild = { displayName: 'prebuild', roots: ['<rootDir>/tests/prebuild'] 
 
 module.exports = {
     projects: [project('ios', '*'), project('android', BY_PLATFORM), prebuild],
-    maxWorkers: '50%',
-    // A worker grows with each file, and a large one can take longer to exit than the half second that Jest waits.
-    workerIdleMemoryLimit: '700MB',
+    // Workers would each compile the same libraries, and a busy one exits later than Jest waits for.
+    maxWorkers: 1,
     testTimeout: 60_000,
 }

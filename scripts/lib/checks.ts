@@ -1,9 +1,11 @@
+import { join } from 'node:path'
+
 import { buildWeb } from './build-web.ts'
 import { checkLicenceList } from './licence-list.ts'
 import { browser, data, type Need } from './needs.ts'
-import { APP_DIR, tool } from './paths.ts'
+import { APP_DIR, ROOT, tool } from './paths.ts'
 import { checkPhoneBundles } from './phone-bundles.ts'
-import { succeeds } from './processes.ts'
+import { toolSucceeds } from './processes.ts'
 
 export interface Check {
     name: string
@@ -11,11 +13,13 @@ export interface Check {
     passes: () => Promise<boolean>
 }
 
+// TypeScript 7 is several times as fast, but ESLint and Expo need the API of 6, whose command has the same name.
+const TSC = join(ROOT, 'node_modules/typescript-native/bin/tsc')
 const TYPE_PROJECTS = ['.', 'packages/shared', 'packages/backend', 'packages/app']
 
 const typesHold = async (): Promise<boolean> => {
     const results = []
-    for (const project of TYPE_PROJECTS) results.push(await succeeds(tool('tsc'), ['--project', project]))
+    for (const project of TYPE_PROJECTS) results.push(await toolSucceeds(TSC, ['--project', project]))
     return results.every(Boolean)
 }
 
@@ -24,24 +28,22 @@ const suite = (name: string, needs: Need[] = []): Check => ({
     needs,
     passes: async () => {
         if (needs.includes(browser)) await buildWeb()
-        return succeeds(tool('vitest'), ['run', '--project', name])
+        return toolSucceeds(tool('vitest'), ['run', '--project', name])
     },
 })
 
-/** The lanes run side by side, and the checks of each in turn. All that needs the web build is in one. */
-export const LANES: Check[][] = [
-    [
-        suite('browser', [browser]),
-        suite('browser-real-data', [browser, data]),
-        { name: 'licences', passes: checkLicenceList },
-        { name: 'phone-bundles', passes: checkPhoneBundles },
-        suite('installed'),
-    ],
-    [suite('real-data', [data]), suite('shared'), suite('backend')],
-    [
-        { name: 'format', passes: () => succeeds(tool('prettier'), ['--check', '.']) },
-        { name: 'types', passes: typesHold },
-        { name: 'lint', passes: () => succeeds(tool('eslint'), ['--max-warnings', '0', '.']) },
-        { name: 'app', passes: () => succeeds(tool('jest'), [], { cwd: APP_DIR }) },
-    ],
+/** In the order in which they start: the longest first, and last those that only wait for a build. */
+export const CHECKS: Check[] = [
+    suite('browser', [browser]),
+    { name: 'phone-bundles', passes: checkPhoneBundles },
+    { name: 'app', passes: () => toolSucceeds(tool('jest'), [], { cwd: APP_DIR }) },
+    suite('real-data', [data]),
+    suite('backend'),
+    { name: 'lint', passes: () => toolSucceeds(tool('eslint'), ['--max-warnings', '0', '.']) },
+    suite('browser-real-data', [browser, data]),
+    suite('installed'),
+    { name: 'format', passes: () => toolSucceeds(tool('prettier'), ['--check', '.']) },
+    { name: 'types', passes: typesHold },
+    suite('shared'),
+    { name: 'licences', passes: checkLicenceList },
 ]

@@ -2,7 +2,7 @@ import { mkdirSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'nod
 import { join } from 'node:path'
 
 import { APP_DIR, CACHE_DIR, tool } from './paths.ts'
-import { succeeds } from './processes.ts'
+import { toolSucceeds } from './processes.ts'
 
 export const EXPO_ENV = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' }
 
@@ -18,11 +18,15 @@ export const sourcesOf = (outputDir: string): string[] => readFileSync(sourcesFi
 export const exportApp = async (outputDir: string, flags: string[], backendAddress?: string): Promise<void> => {
     const cacheDir = join(CACHE_DIR, 'metro')
     mkdirSync(cacheDir, { recursive: true })
-    const isExported = await succeeds(tool('expo'), ['export', ...flags, '--source-maps', '--output-dir', outputDir], {
-        cwd: APP_DIR,
-        env: { ...EXPO_ENV, TMPDIR: cacheDir, EXPO_NO_DOTENV: '1', EXPO_PUBLIC_API_URL: backendAddress },
-        stdio: ['ignore', 2, 2],
-    })
+    const isExported = await toolSucceeds(
+        tool('expo'),
+        ['export', ...flags, '--source-maps', '--output-dir', outputDir],
+        {
+            cwd: APP_DIR,
+            env: { ...EXPO_ENV, TMPDIR: cacheDir, EXPO_NO_DOTENV: '1', EXPO_PUBLIC_API_URL: backendAddress },
+            stdio: ['ignore', 2, 2],
+        }
+    )
     if (!isExported) throw new Error('The export of the app failed.')
 
     const maps = filesUnder(outputDir).filter((file) => file.endsWith('.map'))

@@ -1,7 +1,8 @@
 import { createHash } from 'node:crypto'
 import { existsSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs'
-import { join } from 'node:path'
+import { basename, join } from 'node:path'
 
+import { exclusively } from './exclusively.ts'
 import { ROOT } from './paths.ts'
 
 const COMMON_SOURCES = ['package.json', 'package-lock.json', 'scripts/lib', 'packages/shared/src']
@@ -20,9 +21,11 @@ export const whenChanged = async (output: string, sources: string[], build: () =
     }
     const digest = hash.digest('hex')
     const stamp = `${output}.stamp`
-    if (existsSync(output) && existsSync(stamp) && readFileSync(stamp, 'utf8') === digest) return
 
-    rmSync(stamp, { force: true })
-    await build()
-    writeFileSync(stamp, digest)
+    await exclusively(basename(output), async () => {
+        if (existsSync(output) && existsSync(stamp) && readFileSync(stamp, 'utf8') === digest) return
+        rmSync(stamp, { force: true })
+        await build()
+        writeFileSync(stamp, digest)
+    })
 }

@@ -35,6 +35,9 @@ jest.mock('../../src/components/ui/tap-shield', () => ({
 jest.mock('../../src/lib/after-opening', () => ({ afterOpening: jest.fn(async () => {}) }))
 jest.mock('zustand', () => require('./restartable-zustand').zustand)
 
+// React records a stack for every element, and Jest would make it a hundred frames deep.
+Error.stackTraceLimit = 10
+
 setUpTests()
 configure({ asyncUtilTimeout: 10_000 })
 

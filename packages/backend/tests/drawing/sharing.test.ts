@@ -1,14 +1,11 @@
-import { expect, test, vi } from 'vitest'
+import { expect, test } from 'vitest'
 
 import { openDrawing } from '../../src/sources/map/drawing/drawing.ts'
 
-const drawn = vi.hoisted(() => [])
-vi.mock('../../src/sources/map/drawing/draw-tile.ts', () => ({
-    drawTile: async (_, address) => (drawn.push(address.x), address),
-}))
-
 test("a tile that a flood has asked for is drawn in its next asker's turn, and the rest not once the flood has left", async () => {
-    const drawing = openDrawing({ router: { engineFor: () => ({}) }, places: {}, tilesFile: '' })
+    const drawn = []
+    const engine = { tile: async ({ tile }) => (drawn.push(tile.x), Buffer.alloc(0)) }
+    const drawing = openDrawing({ router: { engineFor: () => engine }, places: { townsIn: () => [] }, tilesFile: '' })
     const ask = (x, client, { signal } = new AbortController()) =>
         drawing.tile({ z: 9, x, y: 0 }, { client, signal, charge: () => {} })
     const leaving = new AbortController()

@@ -2,7 +2,7 @@ import { rm } from 'node:fs/promises'
 import { join } from 'node:path'
 
 import { SECTIONS } from '@motorway-traffic/shared'
-import { afterAll, expect } from 'vitest'
+import { expect } from 'vitest'
 
 import type { Pace } from '../../src/sources/operator/index.ts'
 import { DEFAULT_PACE } from '../../src/sources/operator/live/pace.ts'
@@ -20,7 +20,6 @@ import {
 import { NOW } from './read-item.ts'
 
 const mapDir = await emptyDir()
-afterAll(() => rm(mapDir, { recursive: true }))
 
 /** One carriageway of an A 7, southwards. The invented items lie further north, so a trip along it is clear. */
 const MAP = join(mapDir, 'one-motorway.osm.pbf')
@@ -30,6 +29,7 @@ await writeOsmPbf(MAP, {
     ways: [{ id: 1, refs: nodes.map(({ id }) => id), tags: { highway: 'motorway', oneway: 'yes', ref: 'A 7' } }],
 })
 await cachedMap(MAP)
+await rm(mapDir, { recursive: true })
 
 export const everyMs = (ms: number) =>
     Object.fromEntries([...SECTIONS, 'roads', 'counts'].map((name) => [name, ms])) as Pace['refreshMs']

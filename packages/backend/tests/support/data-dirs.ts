@@ -1,33 +1,33 @@
 import { cpSync } from 'node:fs'
 import { mkdir, mkdtemp, symlink } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
-import { basename, join, resolve } from 'node:path'
+import { basename, join } from 'node:path'
 
-import { lock } from 'proper-lockfile'
-
+import { exclusively } from '../../../../scripts/lib/exclusively.ts'
+import { CACHE_DIR } from '../../../../scripts/lib/paths.ts'
 import { createLogger } from '../../src/common/logger.ts'
+import { memoByValue } from '../../src/common/memo-by-value.ts'
 import { importMap } from '../../src/sources/map/import/import-map.ts'
 import { type ImportedMap, mapDirIn } from '../../src/sources/map/import/map-folder.ts'
 import { openStandIn } from '../../src/sources/stand-in/stand-in.ts'
 
-const CACHE = resolve(import.meta.dirname, '../../../../node_modules/.cache/motorway-traffic')
-
 export const ignore = (): void => {}
 
 /** Parallel workers wait for the one that imports. */
-const inCache = async <Result>(name: string, use: (dir: string) => Promise<Result>): Promise<Result> => {
-    const dir = join(CACHE, name)
-    await mkdir(dir, { recursive: true })
-    const release = await lock(dir, { stale: 60_000, retries: { retries: 6000, factor: 1, minTimeout: 100 } })
-    return use(dir).finally(release)
-}
+const inCache = <Result>(name: string, use: (dir: string) => Promise<Result>): Promise<Result> =>
+    exclusively(name, async () => {
+        const dir = join(CACHE_DIR, name)
+        await mkdir(dir, { recursive: true })
+        return use(dir)
+    })
 
 /** Imports the file once for all tests. Read it only. */
-export const cachedMap = (file: string): Promise<ImportedMap & { mapDir: string }> =>
+export const cachedMap = memoByValue((file: string): Promise<ImportedMap & { mapDir: string }> =>
     inCache(basename(file), async (mapDir) => ({
         ...(await importMap({ source: file, mapDir, onProgress: ignore })),
         mapDir,
     }))
+)
 
 export const emptyDir = (): Promise<string> => mkdtemp(join(tmpdir(), 'motorway-traffic-'))
 

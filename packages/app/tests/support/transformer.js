@@ -1,0 +1,16 @@
+// eslint-disable-next-line @typescript-eslint/no-require-imports -- Jest loads this as CommonJS
+const { createTransformer } = require('babel-jest')
+
+const babelFor = (platform) => createTransformer({ caller: { name: 'metro', bundler: 'jest', platform } })
+
+/** Expo's Babel. Outside a release it writes the platform only in place of EXPO_OS, so other files are compiled once. */
+exports.createTransformer = ({ platform }) => {
+    const [own, common] = [babelFor(platform), babelFor('ios')]
+    const choose = (source) => (source.includes('EXPO_OS') ? own : common)
+    return {
+        canInstrument: true,
+        getCacheKey: (source, path, options) =>
+            choose(source).getCacheKey(source, path, { ...options, configString: '' }),
+        process: (source, path, options) => choose(source).process(source, path, options),
+    }
+}
