@@ -2,7 +2,7 @@ import { HOUR_MS, MINUTE_MS } from '@motorway-traffic/shared'
 import { describe, expect, it } from 'vitest'
 
 import { delayBy, hang, mockOperatorForTest, replyWith } from '../support/mock-operator.ts'
-import { rawClosure, rawIncident, rawWarning } from '../support/operator-items.ts'
+import { rawClosure, rawIncident, rawRoadworks, rawWarning } from '../support/operator-items.ts'
 
 import { backendOn, BRISK, checkTrip, eventually, everyMs, idsOf, reportsOf } from './live-set-up.ts'
 
@@ -156,4 +156,28 @@ it('counts warnings as failed once every road has been without one for an hour',
 
     operator.lists.set('A2/warning', [rawWarning()])
     await eventually(() => checkTrip(backend)).toMatchObject({ verdict: { level: 'clear' } })
+})
+
+it('stops believing a large network that has had no closures or roadworks since the first start', async () => {
+    const operator = await mockOperatorForTest({ roads: MANY_ROADS, 'A2/warning': [rawWarning()] })
+    const backend = await backendOn(operator.url, { pace: { refreshMs: everyMs(1000) } })
+    const after = async (minutes: number) => {
+        backend.clock.advance(minutes * MINUTE_MS)
+        const fresh = { fetchedAt: new Date(backend.clock()).toISOString() }
+        for (const roadId of MANY_ROADS) {
+            await eventually(() => reportsOf(backend, roadId)).toMatchObject({
+                sections: { warnings: fresh, closures: fresh, roadworks: fresh },
+            })
+        }
+        const { sections, verdict } = await checkTrip(backend)
+        const { ok } = (await backend.get('/health')).body
+        return [sections.closures.status, sections.roadworks.status, verdict.level, ok]
+    }
+    expect(await after(0)).toEqual(['ok', 'ok', 'clear', true])
+    expect(await after(61)).toEqual(['failed', 'failed', 'unknown', false])
+
+    operator.lists.set('A2/roadworks', [rawRoadworks()])
+    expect(await after(1)).toEqual(['failed', 'ok', 'unknown', false])
+    operator.lists.set('A2/closure', [rawClosure()])
+    expect(await after(1)).toEqual(['ok', 'ok', 'clear', true])
 })

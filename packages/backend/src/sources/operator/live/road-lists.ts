@@ -9,7 +9,7 @@ import { SERVICE_OF_SECTION } from '../services.ts'
 import { guardAgainstCollapse, type GuardedList } from './collapse-guard.ts'
 import { type Pace, rankOf } from './pace.ts'
 import type { Polled, Poller } from './poller.ts'
-import { watchWarningSilence } from './warning-silence.ts'
+import { watchSilence } from './silence.ts'
 
 export type RoadList = Polled & GuardedList
 
@@ -44,7 +44,9 @@ export const pollRoadLists = ({ poller, store, pace, clock, log, restoreRoads }:
     const roads = new Map<string, Record<Section, RoadList>>()
     const listsIn = (section: Section): RoadList[] => [...roads.values()].map((lists) => lists[section])
     const guard = guardAgainstCollapse(listsIn, clock)
-    const silence = watchWarningSilence(() => [...roads].map(([id, { warnings }]) => [id, warnings]), clock.now, log)
+    const silences = bySection((section) =>
+        watchSilence(section, () => [...roads].map(([id, lists]) => [id, lists[section]]), clock.now, log)
+    )
 
     const subscribe = (roadId: string, section: Section): RoadList => {
         const name = { roadId, section }
@@ -62,10 +64,10 @@ export const pollRoadLists = ({ poller, store, pace, clock, log, restoreRoads }:
                     await guard.check(list, read.entries.size, arrivedMs)
                 }
                 await store.putInTurns(name, read)
-                if (section === 'warnings') silence.noteList(roadId, list.entries().size, arrivedMs)
+                silences[section].noteList(roadId, list.entries().size, arrivedMs)
             },
             onTried: (answeredMs) => {
-                silence.noteTry()
+                silences[section].noteTry()
                 if (answeredMs === null) return
                 guard.clear(list)
                 // A reply that has not changed is not read again, yet says that its incidents last.
@@ -86,7 +88,7 @@ export const pollRoadLists = ({ poller, store, pace, clock, log, restoreRoads }:
         of,
         roadIds: () => [...roads.keys()],
         statesOf: (roadIds, section) => {
-            const isSilent = section === 'warnings' && silence.isTooLong()
+            const isSilent = silences[section].isTooLong()
             const trustedUntilMs = guard.trustedUntilMs(section)
             return roadIds.map((roadId) => {
                 const { status, reply, entries } = of(roadId)[section]

@@ -1,22 +1,26 @@
-import { HOUR_MS } from '@motorway-traffic/shared'
+import { HOUR_MS, type Section } from '@motorway-traffic/shared'
 
 import type { Clock } from '../../../common/clock.ts'
 import type { Logger } from '../../../common/logger.ts'
 
 import type { Polled } from './poller.ts'
 
-interface WarningSilence {
+/** A network of so many roads is never without such an item for long. */
+const LEAST_ROADS: Partial<Record<Section, number>> = { warnings: 1, closures: 40, roadworks: 40 }
+
+interface Silence {
     noteList: (roadId: string, size: number, arrivedMs: number) => void
     noteTry: () => void
     isTooLong: () => boolean
 }
 
-/** Germany is never without a warning for long, but the operator has sent empty lists for weeks on end. */
-export const watchWarningSilence = (
+/** The operator has sent empty lists for weeks on end. This notices that with no earlier reply to compare. */
+export const watchSilence = (
+    section: Section,
     listsByRoad: () => [string, Polled][],
     clock: Clock,
     log: Logger
-): WarningSilence => {
+): Silence => {
     const emptySinceMs = new Map<string, number>()
     let silentSinceMs: number | undefined
     let wasTooLong = false
@@ -28,7 +32,7 @@ export const watchWarningSilence = (
         const answeredMs = ([, { reply }]: [string, Polled]): number => reply.facts?.answeredMs ?? -Infinity
         const newestMs = Math.max(...lists.map(answeredMs))
         const current = lists.filter((list) => newestMs - answeredMs(list) <= HOUR_MS)
-        if (current.length === 0) return Infinity
+        if (current.length < (LEAST_ROADS[section] ?? Infinity)) return Infinity
         return Math.max(...current.map(([roadId]) => emptySinceMs.get(roadId) ?? Infinity))
     }
 
@@ -46,7 +50,7 @@ export const watchWarningSilence = (
         isTooLong: () => {
             silentSinceMs ??= findSilentSinceMs()
             const isTooLong = clock() - silentSinceMs > HOUR_MS
-            if (isTooLong && !wasTooLong) log.warn('feed-warnings-silent')
+            if (isTooLong && !wasTooLong) log.warn(`feed-${section}-silent`)
             wasTooLong = isTooLong
             return isTooLong
         },
