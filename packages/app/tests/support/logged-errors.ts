@@ -1,5 +1,6 @@
 // These libraries set state from timers of their own, which can fire between two steps of any test.
-const SELF_UPDATING = ['BottomTabView', 'ViewHolderCollection', 'ForwardRef(FlashList)']
+// The saved routes hear from such a timer which of their rows are in view.
+const SELF_UPDATING = ['BottomTabView', 'ViewHolderCollection', 'ForwardRef(FlashList)', 'SavedRoutesScreen']
 
 const print = console.error
 

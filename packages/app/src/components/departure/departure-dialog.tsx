@@ -75,7 +75,16 @@ export const DepartureDialog = (props: DepartureDialogProps): ReactElement => {
     const arrival = judged === undefined ? '' : arrivalOf(judged)
 
     return (
-        <Dialog title={t('title')} onClose={confirm}>
+        <Dialog
+            title={t('title')}
+            onClose={confirm}
+            actions={
+                <Box flexDirection="row" flexWrap="wrap" gap="s">
+                    <Button look="outlined" flexGrow={1} label={t('now')} onPress={() => closeWith(null)} />
+                    <Button flexGrow={1} label={t('done')} onPress={confirm} />
+                </Box>
+            }
+        >
             {answer !== undefined && judged !== undefined && (
                 <>
                     <OutlookChart
@@ -105,10 +114,6 @@ export const DepartureDialog = (props: DepartureDialogProps): ReactElement => {
             )}
             <TimeSteppers atMs={wish.atMs} onChange={(atMs) => choose(wish.mode, atMs)} />
             {wish.problem !== undefined && <ErrorText>{t(wish.problem, { time: arrival })}</ErrorText>}
-            <Box flexDirection="row" flexWrap="wrap" gap="s">
-                <Button look="outlined" flexGrow={1} label={t('now')} onPress={() => closeWith(null)} />
-                <Button flexGrow={1} label={t('done')} onPress={confirm} />
-            </Box>
         </Dialog>
     )
 }

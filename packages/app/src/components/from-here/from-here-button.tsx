@@ -8,7 +8,6 @@ import { type LocationProblem, precisePosition } from '../../lib/location'
 import { type Trip, tripOn } from '../../lib/trip'
 import { startFrom } from '../../stores/answers'
 import { MapButton } from '../map/map-buttons'
-import { Button } from '../ui/button'
 import { Dialog } from '../ui/dialog'
 import { Text } from '../ui/primitives'
 
@@ -40,7 +39,6 @@ export const FromHereButton = ({ trip, answer, onRest }: FromHereButtonProps): R
             {problem !== undefined && (
                 <Dialog title={t('fromHere.check')} onClose={close}>
                     <Text>{t(`fromHere.${problem}`)}</Text>
-                    <Button look="plain" label={t('common:close')} onPress={close} />
                 </Dialog>
             )}
         </>

@@ -22,7 +22,11 @@ export const ClosedQuestion = ({ closure, onHandOver, onClose }: ClosedQuestionP
     const { t } = useTranslation(['handOff', 'common'])
     const wayRound = closure?.wayRound
     return (
-        <Dialog title={t('closed')} onClose={onClose}>
+        <Dialog
+            title={t('closed')}
+            onClose={onClose}
+            actions={<Button look="plain" label={t('common:cancel')} onPress={onClose} />}
+        >
             <Text>{closure?.sentence}</Text>
             {wayRound !== undefined && (
                 <Button
@@ -31,7 +35,6 @@ export const ClosedQuestion = ({ closure, onHandOver, onClose }: ClosedQuestionP
                 />
             )}
             <Button look="outlined" label={t('openAnyway')} onPress={() => onHandOver()} />
-            <Button look="plain" label={t('common:cancel')} onPress={onClose} />
         </Dialog>
     )
 }

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { appsOn, type NavigationApp } from '../../lib/navigation-apps'
-import { Button } from '../ui/button'
 import { Chip } from '../ui/chip'
 import { Dialog } from '../ui/dialog'
 import { ErrorText } from '../ui/error-text'
@@ -50,7 +49,6 @@ export const HandOffDialog = ({ session, onSwitchApp, onOpen, onClose }: HandOff
             ) : (
                 <PlanButtons session={session} plan={plan} onOpen={onOpen} />
             )}
-            <Button look="plain" label={t('common:close')} onPress={onClose} />
         </Dialog>
     )
 }

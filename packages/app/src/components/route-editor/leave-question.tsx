@@ -30,9 +30,14 @@ export const LeaveQuestion = ({ store }: { store: StoreApi<RouteDraft> }): React
         navigation.dispatch(heldBack)
     }
     return (
-        <Dialog title={t('discardTitle')} onClose={stay}>
+        <Dialog
+            title={t('discardTitle')}
+            onClose={stay}
+            actions={
+                <ConfirmButtons label={t('discard')} cancelLabel={t('keepEditing')} onConfirm={leave} onCancel={stay} />
+            }
+        >
             <Text color="textSoft">{t('discardText')}</Text>
-            <ConfirmButtons label={t('discard')} cancelLabel={t('keepEditing')} onConfirm={leave} onCancel={stay} />
         </Dialog>
     )
 }

@@ -34,7 +34,7 @@ export const RouteDialog = <Offered extends NamedAction>(props: RouteDialogProps
     const labelOf = (name: NamedAction): string => t(name)
     const rename = (name: string): Promise<void> => updateRoute(route.id, { name })
     return (
-        <Dialog title={titles[action]} onClose={onClose}>
+        <Dialog title={titles[action]} onClose={onClose} actions={null}>
             {action === 'usualTimes' && <UsualTimesForm route={route} onClose={onClose} />}
             {action === 'rename' && <RouteNameForm initialName={route.name} onSave={rename} onClose={onClose} />}
             {action === 'delete' && <DeleteRouteForm route={route} onClose={onClose} />}

@@ -60,7 +60,7 @@ export const SaveRouteButton = ({ way, savedRouteId, isChecked, onSaved }: SaveR
                 </Text>
             </Tappable>
             {saving !== undefined && (
-                <Dialog title={t('save')} onClose={close}>
+                <Dialog title={t('save')} onClose={close} actions={null}>
                     {saving === 'new' && (
                         <RouteNameForm
                             initialName={suggestedName(way.points)}

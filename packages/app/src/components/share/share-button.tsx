@@ -5,7 +5,6 @@ import { type ReactElement, useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { maxTextGrowth } from '../../theme'
-import { Button } from '../ui/button'
 import { Dialog } from '../ui/dialog'
 import { Glyph } from '../ui/glyph'
 import { Text } from '../ui/primitives'
@@ -54,7 +53,6 @@ export const ShareButton = ({ points, answer }: ShareButtonProps): ReactElement 
                     <Text variant="detail" selectable>
                         {shareText(points, answer)}
                     </Text>
-                    <Button look="outlined" label={t('common:close')} onPress={close} />
                 </Dialog>
             )}
         </>

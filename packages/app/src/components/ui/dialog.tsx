@@ -1,9 +1,11 @@
 import type { ReactElement, ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native'
 import { SafeAreaView } from 'react-native-safe-area-context'
 
 import { floatingShadow, sizes, theme } from '../../theme'
 
+import { Button } from './button'
 import { Box, Text } from './primitives'
 import { TapShield, useShieldOnChange } from './tap-shield'
 
@@ -11,10 +13,13 @@ interface DialogProps {
     title: string
     onClose: () => void
     children: ReactNode
+    /** They stay in view while the rest scrolls. "Close" by default, and null where a form brings its own. */
+    actions?: ReactElement | null
 }
 
 /** Open for as long as it is rendered. `Alert.alert` does nothing on the web, so questions are asked with this. */
-export const Dialog = ({ title, onClose, children }: DialogProps): ReactElement => {
+export const Dialog = ({ title, onClose, children, actions }: DialogProps): ReactElement => {
+    const { t } = useTranslation('common')
     useShieldOnChange()
     return (
         <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
@@ -35,13 +40,18 @@ export const Dialog = ({ title, onClose, children }: DialogProps): ReactElement 
                         style={floatingShadow}
                     >
                         <ScrollView keyboardShouldPersistTaps="handled">
-                            <Box padding="l" gap="m">
+                            <Box padding="l" paddingBottom={actions === null ? 'l' : 'xs'} gap="m">
                                 <Text variant="heading" role="heading">
                                     {title}
                                 </Text>
                                 {children}
                             </Box>
                         </ScrollView>
+                        {actions !== null && (
+                            <Box padding="l" paddingTop="s">
+                                {actions ?? <Button look="outlined" label={t('close')} onPress={onClose} />}
+                            </Box>
+                        )}
                     </Box>
                 </SafeAreaView>
             </KeyboardAvoidingView>

@@ -27,7 +27,11 @@ export const VehicleDialog = ({ vehicle, onSave, onClose }: VehicleDialogProps):
     const read = readVehicle(kind, texts)
     const save = (): void => (Object.keys(read.errors).length === 0 ? onSave(read.vehicle) : setRefused(true))
     return (
-        <Dialog title={t('title')} onClose={onClose}>
+        <Dialog
+            title={t('title')}
+            onClose={onClose}
+            actions={<ConfirmButtons label={t('save')} onConfirm={save} onCancel={onClose} />}
+        >
             <SegmentedControl
                 label={t('title')}
                 options={vehicleKindSchema.options.map((value) => ({ value, label: t(`kind.${value}`) }))}
@@ -48,7 +52,6 @@ export const VehicleDialog = ({ vehicle, onSave, onClose }: VehicleDialogProps):
             ))}
             {kind === 'truck' && <Text variant="detail">{t('truckRules')}</Text>}
             <Text variant="detail">{t('notChecked')}</Text>
-            <ConfirmButtons label={t('save')} onConfirm={save} onCancel={onClose} />
         </Dialog>
     )
 }

@@ -2,7 +2,6 @@ import type { RouteCheckAnswer, RouteItem } from '@motorway-traffic/shared'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { Button } from '../ui/button'
 import { Dialog } from '../ui/dialog'
 import { Box, Text } from '../ui/primitives'
 
@@ -41,7 +40,6 @@ export const VerdictDetails = ({ answer, statements, onOpen, onClose }: VerdictD
                     </Text>
                 ))}
             </Box>
-            <Button look="outlined" label={t('common:close')} onPress={onClose} />
         </Dialog>
     )
 }

@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next'
 import { formatDistance, formatDuration, joinFacts } from '../../lib/format'
 import { throughKey } from '../../lib/trip'
 import { sizes } from '../../theme'
-import { Button } from '../ui/button'
 import { Dialog } from '../ui/dialog'
 import { Disc } from '../ui/disc'
 import { Glyph } from '../ui/glyph'
@@ -91,7 +90,6 @@ export const WaysDialog = ({ ways, onChoose, onClose }: WaysDialogProps): ReactE
             {status === 'searching' && <Text variant="detail">{t('searching')}</Text>}
             {status === 'failed' && <RetryCard message={t('failed')} onRetry={retry} />}
             {status === 'done' && all.length === 1 && <Text variant="detail">{t('none')}</Text>}
-            <Button look="plain" label={t('common:close')} onPress={onClose} />
         </Dialog>
     )
 }
