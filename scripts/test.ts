@@ -24,7 +24,10 @@ const runHere = async ({ needs = [], passes }: Check): Promise<number> => {
 /** In a process of its own, so that its output is printed in one piece. Gives its line of the summary. */
 const runApart = async ({ name }: Check): Promise<string> => {
     const startMs = performance.now()
-    const child = launch(process.execPath, ['scripts/run.js', 'test', name], { stdio: ['ignore', 'pipe', 'pipe'] })
+    const child = launch(process.execPath, ['scripts/run.js', 'test', name], {
+        env: { ...process.env, MOTORWAY_CORES_ARE_BUSY: '1' },
+        stdio: ['ignore', 'pipe', 'pipe'],
+    })
     const printed = [child.stderr, child.stdout].flatMap((stream) => (stream === null ? [] : text(stream)))
     const [code, ...output] = await Promise.all([exitCodeOf(child), ...printed])
     console.log(`\n=== ${name}\n${output.join('')}`)

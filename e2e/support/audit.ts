@@ -22,7 +22,11 @@ const faultyControls = (page: Page) =>
 
 /** What axe finds on the page, and every control without a name or too small for a thumb. */
 export const accessibilityFaults = async (page: Page): Promise<string[]> => {
-    const { violations } = await new AxeBuilder({ page }).analyze()
+    // The other mode opens a second page for each audit, to reach frames of other origins. The app has no frames.
+    const { violations } = await new AxeBuilder({ page })
+        .setLegacyMode()
+        .options({ resultTypes: ['violations'] })
+        .analyze()
     const broken = violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`))
     return [...broken, ...(await faultyControls(page))]
 }

@@ -1,7 +1,6 @@
 import { join } from 'node:path'
 
 import { buildWeb } from './build-web.ts'
-import { checkLicenceList } from './licence-list.ts'
 import { browser, data, type Need } from './needs.ts'
 import { APP_DIR, ROOT, tool } from './paths.ts'
 import { checkPhoneBundles } from './phone-bundles.ts'
@@ -45,5 +44,5 @@ export const CHECKS: Check[] = [
     { name: 'format', passes: () => toolSucceeds(tool('prettier'), ['--check', '.']) },
     { name: 'types', passes: typesHold },
     suite('shared'),
-    { name: 'licences', passes: checkLicenceList },
+    { name: 'licences', passes: async () => (await import('./licence-list.ts')).checkLicenceList() },
 ]

@@ -6,6 +6,9 @@ import { toolSucceeds } from './processes.ts'
 
 export const EXPO_ENV = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' }
 
+// Each worker would warm up a Babel of its own, which pays only where cores are idle.
+const WORKERS = process.env.MOTORWAY_CORES_ARE_BUSY === undefined ? [] : ['--max-workers', '1']
+
 export const filesUnder = (dir: string): string[] =>
     readdirSync(dir, { recursive: true, encoding: 'utf8' }).map((name) => join(dir, name))
 
@@ -20,7 +23,7 @@ export const exportApp = async (outputDir: string, flags: string[], backendAddre
     mkdirSync(cacheDir, { recursive: true })
     const isExported = await toolSucceeds(
         tool('expo'),
-        ['export', ...flags, '--source-maps', '--output-dir', outputDir],
+        ['export', ...flags, ...WORKERS, '--source-maps', '--output-dir', outputDir],
         {
             cwd: APP_DIR,
             env: { ...EXPO_ENV, TMPDIR: cacheDir, EXPO_NO_DOTENV: '1', EXPO_PUBLIC_API_URL: backendAddress },

@@ -12,14 +12,11 @@ export const PHONES_DIR = join(CACHE_DIR, 'phones')
 // Hermes' compiler has no build for Linux on Arm, where the script is measured instead.
 const FORMAT = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : []
 
-// The other checks have the other cores, and each worker would warm up a Babel of its own.
-const ONE_PROCESS = ['--max-workers', '1']
-
 export const buildPhoneBundles = (): Promise<void> =>
     whenChanged(PHONES_DIR, ['packages/app'], () =>
         exportApp(
             PHONES_DIR,
-            [...PLATFORMS.flatMap((platform) => ['--platform', platform]), ...FORMAT, ...ONE_PROCESS],
+            [...PLATFORMS.flatMap((platform) => ['--platform', platform]), ...FORMAT],
             'https://backend.example'
         )
     )
