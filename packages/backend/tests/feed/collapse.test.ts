@@ -81,6 +81,8 @@ it.each([
 ])('doubts for two hours that %s', async (_, emptied, kept) => {
     const { operator, backend } = await started({ ...emptied, ...kept })
     for (const name of Object.keys(emptied)) operator.lists.delete(name)
+    // Other lists ask for this one as their witness, so its requests do not show that it has had its own turn.
+    await eventually(() => closuresOf(backend, 'A7')).toEqual([1, 'stale'])
     await afterTwoMoreTries(operator, /A7\/closure/)
     expect(await closuresOf(backend, 'A7')).toEqual([1, 'stale'])
 
