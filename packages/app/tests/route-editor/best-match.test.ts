@@ -23,6 +23,8 @@ const TWINS = [
 ]
 const SPAS = [place('town', 'Quellheim', '66424', 5.2), place('town', 'Bad Quellheim v. d. Höhe', '61348', 5.3)]
 const CHURCH_STREETS = ['Baden-Baden · Oos', 'Rheinfelden (Baden)'].map((town) => place('street', 'Kirchweg', town))
+const QUELLS = [place('district', 'Quell', 'Erlberg', 3.3), place('town', 'Quell-Au', '76530', 5.3)]
+const MAIN_STATIONS = [place('station', 'Erlberg Hbf', 'Erlberg'), { ...place('station', 'Kiel Hbf', 'Kiel'), lat: 54 }]
 const MILL_LANES = ['Neustadt in Holstein', 'Neustadt (Dosse)'].map((town) => place('street', 'Mühlweg', town))
 
 test.each([
@@ -47,6 +49,9 @@ test.each([
     ['Münster', [place('town', 'Münster', '48143'), place('town', 'Münster', '86692', 3.7)], 'Münster'],
     ['Frankf', [place('town', 'Frankfurt am Main', '60311')], 'Frankfurt am Main'],
     ['Deutz', [place('district', 'Deutz', 'Köln')], 'Deutz, Köln'],
+    ['Quell', QUELLS, 'ambiguous'],
+    ['Quell Erlberg', QUELLS, 'Quell, Erlberg'],
+    ['Hessen', [place('town', 'Erlberg (Hessen)', '61169', 5)], 'ambiguous'],
     ['Domstr. 12', [place('street', 'Domstraße', 'Köln')], 'Domstraße, Köln'],
     ['hauptstrasse berlin', MAIN_STREETS, 'Hauptstraße, Berlin'],
     ['Hauptstr. 12a', MAIN_STREETS, 'ambiguous'],
@@ -62,6 +67,10 @@ test.each([
     ['Innsbruck', [place('station', 'Innsbrucker Platz', 'Berlin')], 'ambiguous'],
     ['Cologne central station', [place('station', 'Köln Hbf', 'Köln')], 'Köln Hbf'],
     ['FRA', [place('airport', 'Flughafen Frankfurt', 'FRA · Frankfurt')], 'Flughafen Frankfurt'],
+    ['Hauptbahnhof', MAIN_STATIONS, 'ambiguous'],
+    ['Hbf Bayern', MAIN_STATIONS, 'ambiguous'],
+    ['Erlberg Hbf', MAIN_STATIONS, 'Erlberg Hbf'],
+    ['Erlau', [place('town', 'Erlau (Ries)', '86655', 4.3), place('district', 'Erlau', 'Kiel', 3.8)], 'ambiguous'],
     ['Atlantis', [], 'noMatch'],
 ])('%s, typed without picking', (query, places, expected) => {
     const match = matchTypedName(query, { items: places })

@@ -25,7 +25,7 @@ describe('Germany', () => {
         ['town', 'Münster (Hessen)', ['Münster Hessen']],
         ['town', 'Essen', ['Essen Ruhr', 'Essen (Ruhr)']],
         ['town', 'Bonn', ['Bonn am Rhein']],
-        ['town', 'Hamm (Sieg)', ['Hamm Sieg']],
+        ['town', 'Hamm (Sieg)', ['Hamm Sieg', 'Bahnhofstraße Hamm Sieg']],
         ['town', 'Gießen', ['Giessen']],
         ['town', 'Soest', ['Soest']],
         ['town', 'Moers', ['Moers']],
@@ -52,6 +52,7 @@ describe('Germany', () => {
 
     test.each([
         ['Friedberg Bayern', 'Friedberg', ['86316']],
+        ['Hauptstraße Friedberg Bayern', 'Friedberg', ['86316']],
         ['Fürth Odenwald', 'Fürth', ['64658']],
         ['Lichtenfels Hessen', 'Lichtenfels', ['35104']],
     ])('%s leaves no namesake elsewhere', async (query, name, postcodes) => {
@@ -62,11 +63,22 @@ describe('Germany', () => {
     })
 
     test.each([
+        ['Freiburg Schweiz', 'CH'],
+        ['Schweiz Schönwald', undefined],
+        ['Pottenstein Fränkische Schweiz', undefined],
+    ])('%s is abroad in: %s', async (query, country) => {
+        const { body } = await germany.backend.get(`/places?q=${encodeURIComponent(query)}`)
+        expect(body.abroad?.country).toBe(country)
+    })
+
+    test.each([
         ['Domstr. 12 Köln', 'Domstraße', 'Köln'],
         ['Domstraße 12, 50668', 'Domstraße', 'Köln'],
         ['Köln, Aachener Straße', 'Aachener Straße', 'Köln'],
         ['Hauptstraße 5, Baden-Baden', 'Hauptstraße', 'Baden-Baden'],
         ['Hauptstraße Brandenburg', 'Hauptstraße', 'Brandenburg an der Havel'],
+        ['Bahnhofstraße Hamm Westfalen', 'Bahnhofstraße', 'Hamm'],
+        ['Domstraße Köln Bayern', 'Domstraße', 'Köln'],
         ['Hauptstr. 5 Hamm', 'Hauptstraße', 'Hamm'],
         ['Straße des 17. Juni 135 Berlin', 'Straße des 17. Juni', 'Berlin'],
     ])('%s gives its street', async (query, label, town) => {

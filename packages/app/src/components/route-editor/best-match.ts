@@ -8,6 +8,8 @@ const IMPORTANCE = { city: 5.5, town: 4 }
 const RIVAL_IMPORTANCE_GAP = 0.7
 /** Pieces of one street or town lie closer than this. */
 const SAME_PLACE_M = 3000
+const OTHER_CITY_M = 50_000
+const IN_ANY_CITY = ['airport', 'bahnhof', 'flughafen', 'flugplatz', 'hauptbahnhof', 'hbf']
 const ENDING_LETTERS = 3
 const POSTCODE = /\b\d{5}\b/
 
@@ -30,9 +32,22 @@ const nameOf = ({ kind, label }: Place): string => (kind === 'town' ? calledName
 
 const townOf = ({ detail }: Place): string => detail.split(' · ')[0] ?? ''
 
+const isSettlement = ({ kind }: Place): boolean => kind === 'town' || kind === 'district'
+
+/** As far as the typed words go, so "Hauptbahnhof" alone makes those of all cities namesakes. */
+const areNamesakes = (typed: string[], best: Place, other: Place): boolean => {
+    if (best.kind !== other.kind && !(isSettlement(best) && isSettlement(other))) return false
+    if (nameOf(other) === nameOf(best)) return true
+    return (
+        (best.kind === 'station' || best.kind === 'airport') &&
+        !typed.some((word) => wordsOf(best).includes(word)) &&
+        distanceBetween(other, best) > OTHER_CITY_M
+    )
+}
+
 /** Another place of the same name, about as likely, that nothing typed rules out. */
 const isRival = (query: string, best: Place, other: Place): boolean => {
-    const typed = plainWords(query)
+    const typed = plainWords(query).filter((word) => !IN_ANY_CITY.includes(word))
     const has = (place: Place, word: string): boolean => wordsOf(place).some((each) => each.startsWith(word))
     const isInTypedTown = (place: Place): boolean =>
         plainWords(calledName(townOf(place).replace(POSTCODE, ''))).every((word) => typed.includes(word))
@@ -42,8 +57,7 @@ const isRival = (query: string, best: Place, other: Place): boolean => {
         typed.some((word) => word.length > 2 && has(best, word) && !has(other, word)) ||
         (needsItsTown(best) && isInTypedTown(best) && !isInTypedTown(other))
     return (
-        other.kind === best.kind &&
-        nameOf(other) === nameOf(best) &&
+        areNamesakes(typed, best, other) &&
         other.importance > best.importance - RIVAL_IMPORTANCE_GAP &&
         distanceBetween(other, best) > SAME_PLACE_M &&
         !isRuledOut
@@ -55,6 +69,13 @@ const isOutranked = (query: string, best: Place, other: Place): boolean => {
     const isAsTyped = (place: Place): boolean => nameOf(place).toLowerCase() === query.trim().toLowerCase()
     return other.kind === 'town' && other.importance >= IMPORTANCE.town && isAsTyped(other) && !isAsTyped(best)
 }
+
+/** "Baden" is a district's whole name, and yet as likely short for Baden-Baden. */
+const isOvershadowed = (query: string, best: Place, other: Place): boolean =>
+    best.kind === 'district' &&
+    other.kind === 'town' &&
+    other.importance >= IMPORTANCE.town &&
+    plainWords(query).every((word) => plainWords(nameOf(other)).includes(word))
 
 const withShortEnding = (name: string): string =>
     plainWords(name)
@@ -85,7 +106,11 @@ const isClearName = (query: string, place: Place): boolean => {
     const typed = plainWords(query)
     const knownWords = typed.filter((word) => wordsOf(place).includes(word)).length
     if (place.kind !== 'town') return knownWords > 0 || typed.length > 1
-    return place.importance >= IMPORTANCE.city || knownWords >= (place.importance >= IMPORTANCE.town ? 1 : 2)
+    if (place.importance >= IMPORTANCE.city) return true
+    // "Holstein" is not Reinfeld (Holstein).
+    const addition = plainWords(place.label).filter((word) => !plainWords(nameOf(place)).includes(word))
+    if (typed.every((word) => addition.includes(word))) return false
+    return knownWords >= (place.importance >= IMPORTANCE.town ? 1 : 2)
 }
 
 /** The place that a typed name means when no suggestion was picked. */
@@ -97,9 +122,10 @@ export const matchTypedName = (
     if (best === undefined) return 'noMatch'
     if (best.kind === 'coordinates') return best
     const isClear = needsItsTown(best) ? isClearStreet(query, best, others) : isClearName(query, best)
-    return isClear && !others.some((other) => isRival(query, best, other) || isOutranked(query, best, other))
-        ? best
-        : 'ambiguous'
+    const isInDoubt = others.some((other) =>
+        [isRival, isOutranked, isOvershadowed].some((is) => is(query, best, other))
+    )
+    return isClear && !isInDoubt ? best : 'ambiguous'
 }
 
 /** The name to show where the detail line is not, as on the result and in the saved routes. */

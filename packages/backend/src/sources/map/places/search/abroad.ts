@@ -1,7 +1,7 @@
 import type { PlaceAbroad } from '@motorway-traffic/shared'
 
 import { keyAbroadOneSlipFrom, placeAbroadNamed } from '../abroad-names.ts'
-import { WELL_KNOWN_IMPORTANCE } from '../entry.ts'
+import { VILLAGE_IMPORTANCE, WELL_KNOWN_IMPORTANCE } from '../entry.ts'
 import type { IndexReader } from '../index-reader.ts'
 import { isPostcode, isSlight, longFormOf, spelledOut, wordSet } from '../spelling.ts'
 import type { Vocabulary } from '../vocabulary.ts'
@@ -13,6 +13,8 @@ const MAX_WORDS_IN_NAME = 3
 /** A shorter word is one slip from too much. */
 const MIN_LETTERS_FOR_SLIP = 7
 const IN_ANY_CITY = wordSet('bahnhof hauptbahnhof flughafen flugplatz')
+/** The Sächsische Schweiz and its like are in Germany. */
+const OF_A_GERMAN_REGION = /ischen?$/
 
 interface NameInQuery {
     place: PlaceAbroad
@@ -38,7 +40,8 @@ const namesAbroadIn = (words: QueryWord[], vocabulary: Vocabulary): NameInQuery[
         texts.slice(start, start + MAX_WORDS_IN_NAME).flatMap((_last, index) => {
             const name = texts.slice(start, start + index + 1)
             const place = placeAbroadNamed(name.join(''))
-            if (place === undefined) return []
+            if (place === undefined || (place.label === 'Schweiz' && OF_A_GERMAN_REGION.test(texts[start - 1] ?? '')))
+                return []
             const others = texts.filter((text) => !name.includes(text) && !isSlight(text) && !IN_ANY_CITY.has(text))
             const hasOtherUmlaut = words
                 .slice(start, start + name.length)
@@ -61,6 +64,9 @@ const isMeant = ({ entry, isFromPart }: Hit, { name, others, isLast, hasOtherUml
         // A sizeable namesake, or the very place on a map that reaches so far.
         if (entry.names.some((words) => words.join('') === name.join(''))) return true
     }
+    // "Freiburg Schweiz" is not the hamlet of that name near our Freiburg.
+    if (isLast && entry.kind === 'town' && entry.importance < VILLAGE_IMPORTANCE && !entry.names.some(holdsOther))
+        return false
     // "Linz am Rhein", or "Linz Bonn".
     return all.some((words) => holdsName(words) && holdsOther(words)) || (all.some(holdsName) && areas.some(holdsOther))
 }

@@ -63,7 +63,7 @@ const lookUpWholeName = (index: IndexReader, part: QueryWord[], postcodeTowns: s
 }
 
 /** "Hotel Adler Köln" and "Kreuz Köln-Ost" hold a whole name among words that the map does not have. */
-const lookUpPart = (index: IndexReader, words: QueryWord[], postcodeTowns: string[]): Hit[] => {
+export const lookUpPart = (index: IndexReader, words: QueryWord[], postcodeTowns: string[]): Hit[] => {
     for (let dropped = 1; dropped <= MAX_WORDS_DROPPED && dropped < words.length; dropped++) {
         const parts = Array.from({ length: dropped + 1 }, (_, start) =>
             words.slice(start, start + words.length - dropped)
@@ -104,7 +104,7 @@ const lookUpAnyhow = (index: IndexReader, words: QueryWord[]): Hit[] => {
 }
 
 /** Every town has its Hauptstraße, so one whose town was not typed is no more than a guess. */
-const isPinnedDown = ({ entry }: Hit, words: QueryWord[]): boolean =>
+export const isPinnedDown = ({ entry }: Hit, words: QueryWord[]): boolean =>
     (entry.kind !== 'street' && entry.kind !== 'district') ||
     [...entry.towns, ...entry.surroundings].some((area) =>
         words.some(({ text, isOptional }) => !isOptional && area.includes(text))

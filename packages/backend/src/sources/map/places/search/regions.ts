@@ -1,5 +1,3 @@
-import type { Entry } from '../entry.ts'
-
 /**
  * What people put after a town's name, with the first digits of the postcodes there. A state goes by the last word of
  * its name, and a zone on a border is on both sides.
@@ -27,8 +25,6 @@ const ZONES = new Map(
 
 export const isRegion = (word: string): boolean => ZONES.has(word)
 
-/** A map names no regions, so a town is placed by its postcode. Undefined for what has none. */
-export const liesInRegion = ({ kind, detail }: Entry, region: string): boolean | undefined =>
-    kind === 'town' && /^\d{5}/.test(detail)
-        ? ZONES.get(region)?.some(([from = '', to = from]) => detail >= from && detail.slice(0, to.length) <= to)
-        : undefined
+/** A map names no regions, so a place is put in one by its postcode. */
+export const liesInRegion = (postcode: string, region: string): boolean =>
+    (ZONES.get(region) ?? []).some(([from = '', to = from]) => postcode >= from && postcode.slice(0, to.length) <= to)

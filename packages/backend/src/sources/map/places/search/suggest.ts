@@ -16,7 +16,7 @@ import { findAbroad } from './abroad.ts'
 import { readCoordinates } from './coordinates.ts'
 import { findHits, type Hit } from './find-hits.ts'
 import { type QueryWord, readWords } from './query-words.ts'
-import { liesInRegion } from './regions.ts'
+import { withinTypedRegion } from './typed-region.ts'
 
 const MAX_SUGGESTIONS = 8
 const NAMESAKES = { favoured: 3, costOfOthers: 1.4 }
@@ -91,14 +91,6 @@ const ranked = (index: IndexReader, query: string, words: QueryWord[], hits: Hit
     return distinct(scored.sort(bestFirst).map(({ suggestion }) => suggestion))
 }
 
-/** "Friedberg Bayern" rules out the one in Hessen. */
-const withinTypedRegion = (hits: Hit[], words: QueryWord[]): Hit[] => {
-    const last = words.at(-1)
-    if (last?.isOptional !== true) return hits
-    const fits = ({ entry }: Hit): boolean | undefined => liesInRegion(entry, last.text)
-    return hits.some((hit) => hit.isWholeName && fits(hit) === true) ? hits.filter((hit) => fits(hit) !== false) : hits
-}
-
 /** An id is made of what the place is, not of its row, so that it outlasts the next import. */
 const withId = (place: Suggestion): Place => ({
     placeId: `${place.kind}:${positionKey(place)}:${place.label}`.slice(0, MAX_POINT_LABEL_LENGTH),
@@ -113,6 +105,6 @@ export const suggestPlaces = (index: IndexReader, query: string): Suggestions =>
     }
     if ((query.match(/[\p{L}\d]/gu)?.length ?? 0) < MIN_PLACE_QUERY_LENGTH) return { items: [] }
     const words = readWords(query)
-    const hits = withinTypedRegion(findHits(index, words), words)
+    const hits = withinTypedRegion(index, words, findHits(index, words))
     return { items: ranked(index, query, words, hits).map(withId), abroad: findAbroad(index, words, hits) }
 }
