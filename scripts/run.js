@@ -13,7 +13,9 @@ const isMissing = ([path, { version, optional }]) => path !== '' && !optional &&
 if (Object.entries(packagesIn(new URL('package-lock.json', root))).some(isMissing)) {
     const command = existsSync(record) ? 'install' : 'ci'
     const flags = '--include=dev --ignore-scripts --global=false --no-audit --no-fund'
-    const { status } = spawnSync(`npm ${command} ${flags}`, { cwd: root, shell: true, stdio: ['ignore', 2, 2] })
+    // With Node's small default, npm loses a tenth of its time to short-lived garbage.
+    const env = { NODE_OPTIONS: '--max-semi-space-size=64', ...process.env }
+    const { status } = spawnSync(`npm ${command} ${flags}`, { cwd: root, env, shell: true, stdio: ['ignore', 2, 2] })
     if (status !== 0) process.exit(1)
 }
 

@@ -12,9 +12,8 @@ const MOST_AT_ONCE = 4
 const isCi = !['', '0', 'false'].includes(process.env.CI ?? '')
 
 const runHere = async ({ needs = [], passes }: Check): Promise<number> => {
-    for (const need of needs) {
-        const missing = await need()
-        if (missing === null) continue
+    const missing = (await Promise.all(needs.map((need) => need()))).find((each) => each !== null)
+    if (missing !== undefined) {
         console.log(isCi ? `CI skips nothing, and there is ${missing}.` : `Skipped: ${missing}.`)
         return isCi ? 1 : SKIPPED
     }

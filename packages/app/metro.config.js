@@ -13,4 +13,7 @@ config.resolver.resolveRequest = (context, name, platform) =>
 // The address is written into the files that Metro keeps, and is no part of their keys.
 config.cacheVersion = `${config.cacheVersion} ${process.env.EXPO_PUBLIC_API_URL ?? ''}`
 
+if (process.env.MOTORWAY_CORES_ARE_BUSY !== undefined)
+    config.transformerPath = require.resolve('./tests/support/metro-transformer')
+
 module.exports = config

@@ -1,7 +1,6 @@
 import { join } from 'node:path'
 
-import { buildWeb } from './build-web.ts'
-import { browser, data, type Need } from './needs.ts'
+import { browser, data, type Need, webBuild } from './needs.ts'
 import { APP_DIR, ROOT, tool } from './paths.ts'
 import { checkPhoneBundles } from './phone-bundles.ts'
 import { toolSucceeds } from './processes.ts'
@@ -25,21 +24,18 @@ const typesHold = async (): Promise<boolean> => {
 const suite = (name: string, needs: Need[] = []): Check => ({
     name,
     needs,
-    passes: async () => {
-        if (needs.includes(browser)) await buildWeb()
-        return toolSucceeds(tool('vitest'), ['run', '--project', name])
-    },
+    passes: () => toolSucceeds(tool('vitest'), ['run', '--project', name]),
 })
 
 /** In the order in which they start: the longest first, and last those that only wait for a build. */
 export const CHECKS: Check[] = [
-    suite('browser', [browser]),
+    suite('browser', [browser, webBuild]),
     { name: 'phone-bundles', passes: checkPhoneBundles },
     { name: 'app', passes: () => toolSucceeds(tool('jest'), [], { cwd: APP_DIR }) },
     suite('real-data', [data]),
     suite('backend'),
     { name: 'lint', passes: () => toolSucceeds(tool('eslint'), ['--max-warnings', '0', '.']) },
-    suite('browser-real-data', [browser, data]),
+    suite('browser-real-data', [browser, webBuild, data]),
     suite('installed'),
     { name: 'format', passes: () => toolSucceeds(tool('prettier'), ['--check', '.']) },
     { name: 'types', passes: typesHold },
