@@ -97,3 +97,13 @@ test('a point off the map is named, and leads back to the editor', async () => {
     await button(page, 'Edit route').tap()
     await button(page, 'Check route').waitFor()
 })
+
+test('on a small phone, a chosen departure and Done are in view without scrolling', async () => {
+    const page = await checkRoute(await openApp({ viewport: { width: 320, height: 640 } }), 'Köln', 'Berlin')
+    await verdict(page).waitFor()
+    await button(page, /^Change departure/).tap()
+    for (const part of [page.getByRole('dialog').getByRole('status'), button(page, 'Done')]) {
+        const { y, height } = await part.boundingBox()
+        expect(y + height).toBeLessThan(640)
+    }
+})

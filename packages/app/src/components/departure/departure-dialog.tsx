@@ -74,46 +74,49 @@ export const DepartureDialog = (props: DepartureDialogProps): ReactElement => {
     const modes = MODES.map((value) => ({ value, label: t(`mode.${value}`) }))
     const arrival = judged === undefined ? '' : arrivalOf(judged)
 
-    return (
-        <Dialog
-            title={t('title')}
-            onClose={confirm}
-            actions={
-                <Box flexDirection="row" flexWrap="wrap" gap="s">
-                    <Button look="outlined" flexGrow={1} label={t('now')} onPress={() => closeWith(null)} />
-                    <Button flexGrow={1} label={t('done')} onPress={confirm} />
-                </Box>
-            }
-        >
-            {answer !== undefined && judged !== undefined && (
-                <>
-                    <OutlookChart
-                        departMs={departMs}
-                        answer={answer}
-                        nowMs={nowMs}
-                        onPick={(atMs) => choose('leave', Math.min(Math.max(atMs, nowMs), lastMs))}
-                    />
-                    <Box
-                        flexDirection="row"
-                        alignItems="center"
-                        gap="s"
-                        role="status"
-                        aria-live="polite"
-                        testID={`choice-${judged.verdict.level}`}
-                    >
-                        <Disc {...verdictLook(judged.verdict)} />
-                        <Box flex={1}>
-                            <Text variant="detailStrong">{verdictHeadline(judged.verdict, departMs)}</Text>
-                            <Text variant="detail">
-                                {joinFacts(leavingText(departAt, nowMs), t('arrive', { time: arrival }))}
-                            </Text>
-                        </Box>
+    // What Done will take stays in view with it.
+    const outcome = (
+        <Box gap="m">
+            {judged !== undefined && (
+                <Box
+                    flexDirection="row"
+                    alignItems="center"
+                    gap="s"
+                    role="status"
+                    aria-live="polite"
+                    testID={`choice-${judged.verdict.level}`}
+                >
+                    <Disc {...verdictLook(judged.verdict)} />
+                    <Box flex={1}>
+                        <Text variant="detailStrong">{verdictHeadline(judged.verdict, departMs)}</Text>
+                        <Text variant="detail">
+                            {joinFacts(leavingText(departAt, nowMs), t('arrive', { time: arrival }))}
+                        </Text>
                     </Box>
-                    <SegmentedControl label={t('modes')} options={modes} value={wish.mode} onChange={chooseMode} />
-                </>
+                </Box>
+            )}
+            {wish.problem !== undefined && <ErrorText>{t(wish.problem, { time: arrival })}</ErrorText>}
+            <Box flexDirection="row" flexWrap="wrap" gap="s">
+                <Button look="outlined" flexGrow={1} label={t('now')} onPress={() => closeWith(null)} />
+                <Button flexGrow={1} label={t('done')} onPress={confirm} />
+            </Box>
+        </Box>
+    )
+
+    return (
+        <Dialog title={t('title')} onClose={confirm} actions={outcome}>
+            {answer !== undefined && (
+                <SegmentedControl label={t('modes')} options={modes} value={wish.mode} onChange={chooseMode} />
             )}
             <TimeSteppers atMs={wish.atMs} onChange={(atMs) => choose(wish.mode, atMs)} />
-            {wish.problem !== undefined && <ErrorText>{t(wish.problem, { time: arrival })}</ErrorText>}
+            {answer !== undefined && (
+                <OutlookChart
+                    departMs={departMs}
+                    answer={answer}
+                    nowMs={nowMs}
+                    onPick={(atMs) => choose('leave', Math.min(Math.max(atMs, nowMs), lastMs))}
+                />
+            )}
         </Dialog>
     )
 }
