@@ -20,8 +20,6 @@ export default defineConfig({
         isolate: false,
         // `npm test` runs several checks side by side.
         maxWorkers: Math.min(4, Math.ceil(availableParallelism() / 2)),
-        // Fewer collections of short-lived garbage.
-        execArgv: ['--min-semi-space-size=32', '--max-semi-space-size=32'],
         globalSetup: 'packages/backend/tests/support/global-set-up.ts',
         hookTimeout: 300_000,
         expect: { poll: { timeout: 15_000 } },
