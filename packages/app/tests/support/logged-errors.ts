@@ -1,6 +1,5 @@
 // These libraries set state from timers of their own, which can fire between two steps of any test.
-// The saved routes hear from such a timer which of their rows are in view.
-const SELF_UPDATING = ['BottomTabView', 'ViewHolderCollection', 'ForwardRef(FlashList)', 'SavedRoutesScreen']
+const SELF_UPDATING = ['BottomTabView', 'ViewHolderCollection', 'ForwardRef(FlashList)']
 
 const print = console.error
 
