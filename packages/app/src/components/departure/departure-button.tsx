@@ -2,8 +2,8 @@ import type { RouteCheckAnswer } from '@motorway-traffic/shared'
 import CalendarClock from 'lucide-react-native/icons/calendar-clock'
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useWindowDimensions } from 'react-native'
 
+import { useIsNarrow } from '../../hooks/use-is-narrow'
 import { sizes } from '../../theme'
 import { Glyph } from '../ui/glyph'
 import { Box, Text } from '../ui/primitives'
@@ -11,8 +11,6 @@ import { Tappable } from '../ui/tappable'
 
 import { DepartureDialog } from './departure-dialog'
 import { arrivalOf, type DepartureProps, leavingText } from './trip-times'
-
-const ROOM_FOR_GLYPH = 360
 
 interface DepartureButtonProps extends DepartureProps {
     departAt: string | null
@@ -23,7 +21,7 @@ export const DepartureButton = (props: DepartureButtonProps): ReactElement => {
     const { departAt, answer, nowMs } = props
     const { t } = useTranslation('departure')
     const [open, setOpen] = useState(false)
-    const hasRoom = useWindowDimensions().width >= ROOM_FOR_GLYPH
+    const hasRoom = !useIsNarrow()
     const leaving = leavingText(departAt, nowMs)
     const arriving = answer === undefined ? '' : t('arrive', { time: arrivalOf(answer) })
     return (

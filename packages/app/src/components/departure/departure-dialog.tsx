@@ -11,7 +11,7 @@ import { useTranslation } from 'react-i18next'
 
 import { useHandler } from '../../hooks/use-handler'
 import { joinFacts } from '../../lib/format'
-import { Button } from '../ui/button'
+import { ConfirmButtons } from '../ui/confirm-buttons'
 import { Dialog } from '../ui/dialog'
 import { Disc } from '../ui/disc'
 import { ErrorText } from '../ui/error-text'
@@ -96,10 +96,12 @@ export const DepartureDialog = (props: DepartureDialogProps): ReactElement => {
                 </Box>
             )}
             {wish.problem !== undefined && <ErrorText>{t(wish.problem, { time: arrival })}</ErrorText>}
-            <Box flexDirection="row" flexWrap="wrap" gap="s">
-                <Button look="outlined" flexGrow={1} label={t('now')} onPress={() => closeWith(null)} />
-                <Button flexGrow={1} label={t('done')} onPress={confirm} />
-            </Box>
+            <ConfirmButtons
+                label={t('done')}
+                cancelLabel={t('now')}
+                onConfirm={confirm}
+                onCancel={() => closeWith(null)}
+            />
         </Box>
     )
 

@@ -1,8 +1,8 @@
 import { type RouteCheckAnswer, type Section, SECTIONS } from '@motorway-traffic/shared'
 import { t } from 'i18next'
 import { type ReactElement, useState } from 'react'
-import { useWindowDimensions } from 'react-native'
 
+import { useIsNarrow } from '../../hooks/use-is-narrow'
 import { changeSetting, useSettings } from '../../stores/settings'
 import { sizes } from '../../theme'
 import { SECTION_LOOKS } from '../roads/section-looks'
@@ -64,7 +64,7 @@ const SectionChip = ({ section, count }: { section: Section; count: number | nul
 /** Counts, filters and the map's legend in one. */
 export const SectionChips = ({ answer, met }: { answer: RouteCheckAnswer; met: readonly Finding[] }): ReactElement => {
     // The German words fit into one row only without the page's margins.
-    const isNarrow = useWindowDimensions().width < sizes.narrowScreen
+    const isNarrow = useIsNarrow()
     return (
         <Box
             role="group"

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react'
-import { ScrollView, useWindowDimensions } from 'react-native'
+import { ScrollView } from 'react-native'
 
+import { useIsNarrow } from '../../hooks/use-is-narrow'
 import { type Colour, maxTextGrowth, sizes } from '../../theme'
 
 import type { ChoiceProps } from './choice'
@@ -14,7 +15,7 @@ interface UnderlinedTabsProps<Value extends string> extends ChoiceProps<Value> {
 /** They share the width, and scroll sideways once large text makes them wider than the screen. */
 export const UnderlinedTabs = <Value extends string>(props: UnderlinedTabsProps<Value>): ReactElement => {
     // Capitals are wider.
-    const variant = useWindowDimensions().width < sizes.narrowScreen ? 'detailStrong' : 'label'
+    const variant = useIsNarrow() ? 'detailStrong' : 'label'
     return (
         <Box borderBottomWidth={sizes.hairline} borderColor="hairline">
             <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={{ flexGrow: 1 }}>
