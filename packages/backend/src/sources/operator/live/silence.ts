@@ -27,12 +27,14 @@ export const watchSilence = (
 
     // A list that has been stuck for an hour proves nothing, whatever it holds.
     const findSilentSinceMs = (): number => {
+        const leastRoads = LEAST_ROADS[section]
+        if (leastRoads === undefined) return Infinity
         const lists = listsByRoad()
         if (lists.some(([, { reply, isTried }]) => !isTried && reply.facts === null)) return Infinity
         const answeredMs = ([, { reply }]: [string, Polled]): number => reply.facts?.answeredMs ?? -Infinity
         const newestMs = Math.max(...lists.map(answeredMs))
         const current = lists.filter((list) => newestMs - answeredMs(list) <= HOUR_MS)
-        if (current.length < (LEAST_ROADS[section] ?? Infinity)) return Infinity
+        if (current.length < leastRoads) return Infinity
         return Math.max(...current.map(([roadId]) => emptySinceMs.get(roadId) ?? Infinity))
     }
 

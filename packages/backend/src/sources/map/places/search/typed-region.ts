@@ -28,9 +28,10 @@ export const withinTypedRegion = (index: IndexReader, words: QueryWord[], hits: 
         if (entry.kind === 'town') return postcodeOfTown(entry)
         // In "Hamm Sieg" the word may be the start of Siegfriedstraße.
         if (!isPinnedDown(hit, words) || entry.names.flat().some((word) => word.startsWith(region))) return undefined
+        if (entry.postcode !== undefined) return entry.postcode
         const typed = entry.towns.flat().filter((word) => words.some((each) => !each.isOptional && each.text === word))
         const town = leastBy(typed.flatMap(townsWith), (each) => kmBetween(each, entry))
-        return entry.postcode ?? (town && kmBetween(town, entry) <= TOWN_REACH_KM ? postcodeOfTown(town) : undefined)
+        return town && kmBetween(town, entry) <= TOWN_REACH_KM ? postcodeOfTown(town) : undefined
     }
     const fits = memoByIdentity((hit: Hit) => {
         const postcode = postcodeOf(hit)
