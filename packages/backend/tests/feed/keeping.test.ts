@@ -133,17 +133,21 @@ describe('after failures', () => {
     })
 })
 
+const pollAfter = async (backend, roadIds: string[], minutes: number) => {
+    backend.clock.advance(minutes * MINUTE_MS)
+    const fresh = { fetchedAt: new Date(backend.clock()).toISOString() }
+    for (const roadId of roadIds) {
+        await eventually(() => reportsOf(backend, roadId)).toMatchObject({
+            sections: { warnings: fresh, closures: fresh, roadworks: fresh },
+        })
+    }
+}
+
 it('counts warnings as failed once every road has been without one for an hour', async () => {
     const operator = await mockOperatorForTest({ roads: ['A2', 'A7'], 'A2/warning': [rawWarning()] })
     const backend = await backendOn(operator.url, { pace: BRISK })
     const after = async (minutes: number) => {
-        backend.clock.advance(minutes * MINUTE_MS)
-        for (const roadId of ['A2', 'A7']) {
-            const fresh = { fetchedAt: new Date(backend.clock()).toISOString() }
-            await eventually(() => reportsOf(backend, roadId)).toMatchObject({
-                sections: { warnings: fresh, closures: fresh, roadworks: fresh },
-            })
-        }
+        await pollAfter(backend, ['A2', 'A7'], minutes)
         const { sections, verdict } = await checkTrip(backend)
         return [sections.warnings.status, verdict.level]
     }
@@ -162,13 +166,7 @@ it('stops believing a large network that has had no closures or roadworks since 
     const operator = await mockOperatorForTest({ roads: MANY_ROADS, 'A2/warning': [rawWarning()] })
     const backend = await backendOn(operator.url, { pace: { refreshMs: everyMs(1000) } })
     const after = async (minutes: number) => {
-        backend.clock.advance(minutes * MINUTE_MS)
-        const fresh = { fetchedAt: new Date(backend.clock()).toISOString() }
-        for (const roadId of MANY_ROADS) {
-            await eventually(() => reportsOf(backend, roadId)).toMatchObject({
-                sections: { warnings: fresh, closures: fresh, roadworks: fresh },
-            })
-        }
+        await pollAfter(backend, MANY_ROADS, minutes)
         const { sections, verdict } = await checkTrip(backend)
         const { ok } = (await backend.get('/health')).body
         return [sections.closures.status, sections.roadworks.status, verdict.level, ok]
