@@ -2,7 +2,7 @@ import { readFileSync, writeFileSync } from 'node:fs'
 import { join } from 'node:path'
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib'
 
-import { exportApp, filesUnder } from './expo.ts'
+import { exportApp, filesUnder, minified } from './expo.ts'
 import { DIST_DIR } from './paths.ts'
 import { whenChanged } from './when-changed.ts'
 
@@ -17,6 +17,7 @@ export const buildWeb = (beforeBuilding?: () => Promise<void>): Promise<void> =>
         console.error('Building the web app. The first time, this takes about a minute.')
         await exportApp(WEB_DIR, ['--platform', 'web'])
         for (const file of filesUnder(WEB_DIR).filter((name) => COMPRESSIBLE.test(name))) {
+            if (file.endsWith('.js')) writeFileSync(file, await minified(file))
             const content = readFileSync(file)
             writeFileSync(`${file}.gz`, gzipSync(content, { level: 9 }))
             writeFileSync(`${file}.br`, brotliCompressSync(content, BROTLI))

@@ -1,6 +1,8 @@
 import { mkdirSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs'
 import { join } from 'node:path'
 
+import { transform } from 'esbuild'
+
 import { APP_DIR, CACHE_DIR, tool } from './paths.ts'
 import { toolSucceeds } from './processes.ts'
 
@@ -17,13 +19,17 @@ const sourcesFileOf = (outputDir: string): string => `${outputDir}.sources`
 
 export const sourcesOf = (outputDir: string): string[] => readFileSync(sourcesFileOf(outputDir), 'utf8').split('\n')
 
-/** It prints to stderr, since stdout is where `npm pack` names its file. */
+/** Metro's own minifier would take longer than the rest of the export, for a script that is 3 % smaller. */
+export const minified = async (script: string): Promise<string> =>
+    (await transform(readFileSync(script), { minify: true, target: 'es2022' })).code
+
+/** Its scripts are not minified. It prints to stderr, since stdout is where `npm pack` names its file. */
 export const exportApp = async (outputDir: string, flags: string[], backendAddress?: string): Promise<void> => {
     const cacheDir = join(CACHE_DIR, 'metro')
     mkdirSync(cacheDir, { recursive: true })
     const isExported = await toolSucceeds(
         tool('expo'),
-        ['export', ...flags, ...WORKERS, '--source-maps', '--output-dir', outputDir],
+        ['export', ...flags, ...WORKERS, '--no-minify', '--source-maps', '--output-dir', outputDir],
         {
             cwd: APP_DIR,
             env: { ...EXPO_ENV, TMPDIR: cacheDir, EXPO_NO_DOTENV: '1', EXPO_PUBLIC_API_URL: backendAddress },

@@ -1,35 +1,40 @@
-import { statSync } from 'node:fs'
-import { join } from 'node:path'
+import { basename, dirname, join } from 'node:path'
 
-import { exportApp, filesUnder } from './expo.ts'
-import { CACHE_DIR } from './paths.ts'
+import { exportApp, filesUnder, minified } from './expo.ts'
+import { CACHE_DIR, ROOT } from './paths.ts'
+import { succeeds } from './processes.ts'
 import { whenChanged } from './when-changed.ts'
 
 const PLATFORMS = ['android', 'ios']
-const MAX_BYTES = 6_000_000
+const MAX_BYTES = 5_000_000
 export const PHONES_DIR = join(CACHE_DIR, 'phones')
 
-// Hermes' compiler has no build for Linux on Arm, where the script is measured instead.
-const FORMAT = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : []
+const HERMES_BUILD = process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin'
+const HERMES = join(ROOT, 'node_modules/hermes-compiler/hermesc', HERMES_BUILD, 'hermesc')
+const hasHermes = process.platform === 'darwin' || process.arch === 'x64'
 
 export const buildPhoneBundles = (): Promise<void> =>
     whenChanged(PHONES_DIR, ['packages/app'], () =>
         exportApp(
             PHONES_DIR,
-            [...PLATFORMS.flatMap((platform) => ['--platform', platform]), ...FORMAT],
+            [...PLATFORMS.flatMap((platform) => ['--platform', platform]), '--no-bytecode'],
             'https://backend.example'
         )
     )
 
-const isSmallEnough = (platform: string): boolean => {
-    const files = filesUnder(join(PHONES_DIR, '_expo/static/js', platform))
-    const bytes = files.reduce((total, file) => total + statSync(file).size, 0)
-    console.log(`${platform}: ${bytes} bytes, of at most ${MAX_BYTES}`)
-    return bytes < MAX_BYTES
+/** Expo would have Hermes optimise too, which takes five times as long. */
+const hermesCompiles = (script: string): Promise<boolean> =>
+    succeeds(HERMES, ['-O0', '-w', '-emit-binary', script], { stdio: ['ignore', 'ignore', 'inherit'] })
+
+const isFit = async (script: string): Promise<boolean> => {
+    const bytes = Buffer.byteLength(await minified(script))
+    console.log(`${basename(dirname(script))}: ${bytes} bytes when minified, of at most ${MAX_BYTES}`)
+    return bytes < MAX_BYTES && (!hasHermes || hermesCompiles(script))
 }
 
-/** Catches imports that only the web accepts, and an import that drags in a whole library. */
+/** Catches imports that only the web accepts, syntax that Hermes lacks, and an import that drags in a whole library. */
 export const checkPhoneBundles = async (): Promise<boolean> => {
     await buildPhoneBundles()
-    return PLATFORMS.map(isSmallEnough).every(Boolean)
+    const scripts = PLATFORMS.flatMap((platform) => filesUnder(join(PHONES_DIR, '_expo/static/js', platform)))
+    return (await Promise.all(scripts.map(isFit))).every(Boolean)
 }
