@@ -15,8 +15,11 @@ if (Object.entries(packagesIn(new URL('package-lock.json', root))).some(isMissin
     const flags = '--include=dev --ignore-scripts --global=false --no-audit --no-fund'
     // With Node's small default, npm loses a tenth of its time to short-lived garbage.
     const env = { NODE_OPTIONS: '--max-semi-space-size=64', ...process.env }
-    const { status } = spawnSync(`npm ${command} ${flags}`, { cwd: root, env, shell: true, stdio: ['ignore', 2, 2] })
-    if (status !== 0) process.exit(1)
+    const installs = (cache) =>
+        spawnSync(`npm ${command} ${flags} ${cache}`, { cwd: root, env, shell: true, stdio: ['ignore', 2, 2] })
+            .status === 0
+    // Asking the registry about every cached package takes a third of the time, and helps only if a version is newer than the cache.
+    if (!['--prefer-offline', '--prefer-online'].some(installs)) process.exit(1)
 }
 
 const [name] = process.argv.splice(2, 1)
