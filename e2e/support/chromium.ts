@@ -10,6 +10,8 @@ const QUIET = ['--disable-background-networking', '--disable-component-update', 
 const FEATURES_OFF = [
     // Each new window would load two pages for its address bar, which cost half as much as the app's first route check.
     ...['WebUIOmniboxPopup', 'WebUIOmniboxAimPopup'],
+    // Each test would leave a process that was started in advance and never used.
+    'SpareRendererForSitePerProcess',
     // This list replaces Playwright's, in which these keep the browser from calling out or holding back input.
     ...['AimEnabled', 'MediaRouter', 'NetworkTimeServiceQuerying', 'OptimizationHints', 'PreconnectToSearch'],
     ...['HttpsUpgrades', 'PaintHolding'],

@@ -4,12 +4,12 @@ import { join } from 'node:path'
 import { transform } from 'esbuild'
 
 import { APP_DIR, CACHE_DIR, tool } from './paths.ts'
-import { toolSucceeds } from './processes.ts'
+import { areCoresBusy, toolSucceeds } from './processes.ts'
 
 export const EXPO_ENV = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' }
 
 // Each worker would warm up a Babel of its own, which pays only where cores are idle.
-const WORKERS = process.env.MOTORWAY_CORES_ARE_BUSY === undefined ? [] : ['--max-workers', '1']
+const WORKERS = areCoresBusy ? ['--max-workers', '1'] : []
 
 export const filesUnder = (dir: string): string[] =>
     readdirSync(dir, { recursive: true, encoding: 'utf8' }).map((name) => join(dir, name))

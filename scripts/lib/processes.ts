@@ -3,6 +3,9 @@ import { once } from 'node:events'
 
 import { ROOT } from './paths.ts'
 
+/** Other checks are running beside this one. */
+export const areCoresBusy = process.env.MOTORWAY_CORES_ARE_BUSY !== undefined
+
 const running = new Set<ChildProcess>()
 
 const stop = (signal: NodeJS.Signals): void => {
@@ -30,5 +33,8 @@ export const succeeds = async (command: string, args: string[], options?: SpawnO
 // With Node's small default, compilers and linters spend a seventh of their time on short-lived garbage.
 const ROOMY_HEAP = ['--min-semi-space-size=64', '--max-semi-space-size=64']
 
+// V8's helper threads and inlining shorten a run on idle cores, for a tenth more work.
+const THRIFTY = areCoresBusy ? ['--single-threaded', '--no-turbo-inlining'] : []
+
 export const toolSucceeds = (script: string, args: string[], options?: SpawnOptions): Promise<boolean> =>
-    succeeds(process.execPath, [...ROOMY_HEAP, script, ...args], options)
+    succeeds(process.execPath, [...ROOMY_HEAP, ...THRIFTY, script, ...args], options)
