@@ -73,9 +73,9 @@ test.each([
     ['whose index lacks a page', (_, { placesFile }) => cutOff(placesFile, 4096)],
     ['that lost its index', (_, { placesFile }) => rm(placesFile)],
 ])('a map %s is refused, and importing its file again mends it', async (_, spoil) => {
-    const { mapDir, run, fileWith, townInUse } = await setUpImports()
+    const { mapDir, run, startWith, fileWith, townInUse } = await setUpImports()
     const file = await fileWith('Erstedt')
-    await spoil(join(mapDir, 'imported-map.json'), await run(file))
+    await spoil(join(mapDir, 'imported-map.json'), await startWith(file))
 
     await expect(findImportedMap(mapDir)).rejects.toThrow(SetupFailure)
     await run(file)
@@ -83,8 +83,8 @@ test.each([
 })
 
 test('a damaged map gives way to the one before, which the next import then keeps', async () => {
-    const { mapDir, run, fileWith, townInUse } = await setUpImports()
-    const first = await run(await fileWith('Erstedt'))
+    const { mapDir, run, startWith, fileWith, townInUse } = await setUpImports()
+    const first = await startWith(await fileWith('Erstedt'))
     await cutOff((await run(await fileWith('Zweitau'))).tilesFile, 1)
 
     expect((await findImportedMap(mapDir)).notice).toMatch(/tiles\.tar is cut off.+The map before it is served/)

@@ -15,15 +15,15 @@ const ENDS = [8, 8.05].map((lon) => ({ lat: 50, lon }))
 
 /** Two maps with one road between the same ends: 3.6 km straight on the first, 5.7 km by a bend on the second. */
 const withFirstMap = async () => {
-    const { dir, run } = await setUpImports()
+    const { dir, run, startWith } = await setUpImports()
     const save = (town: string, bendLat: number) => {
         const { node, way, save } = drawMap()
         node([50, 8], { place: 'town', name: town })
         way([node([50, 8]), node([bendLat, 8.025]), node([50, 8.05])], { highway: 'primary', name: 'Dorfstraße' })
-        return save(join(dir, `${town}.osm.pbf`))
+        return save(join(dir, `road-of-${town}.osm.pbf`))
     }
     await writeFile(join(dir, 'roads.json'), '{"roads":["A1"]}')
-    await run(await save('Erstedt', 50))
+    await startWith(await save('Erstedt', 50))
     return { dir, run, second: await save('Zweitau', 50.02), flags: ['--data-dir', dir, '--feed', dir] }
 }
 

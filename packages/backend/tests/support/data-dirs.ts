@@ -29,6 +29,13 @@ export const cachedMap = memoByValue((file: string): Promise<ImportedMap & { map
     }))
 )
 
+/** Saves a test the second that even the smallest import takes. The file's name stands for its content. */
+export const copyImportOf = (file: string, target: string): Promise<void> =>
+    inCache(basename(file), async (mapDir) => {
+        await importMap({ source: file, mapDir, onProgress: ignore })
+        cpSync(mapDir, target, { recursive: true })
+    })
+
 export const emptyDir = (): Promise<string> => mkdtemp(join(tmpdir(), 'motorway-traffic-'))
 
 let standInImported: Promise<void> | undefined
