@@ -25,7 +25,6 @@ const lengthOf = ({ extentCoords }) => measurePath(pathThrough(extentCoords)).le
 
 test.each(recordingsAtHand(RECORDINGS))(
     'a trip from the first point of a report to its last meets it: $name',
-    { timeout: 120_000 },
     async ({ settings, isOwn }) => {
         const backend = await backendForTest(settings)
         const reports = (await allReports(backend)).filter((report) => lengthOf(report) > 50)

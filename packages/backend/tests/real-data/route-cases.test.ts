@@ -23,7 +23,7 @@ test.each(readCases('route-checks'))('$name at $departAt has every label', async
     }
 })
 
-test('95 % of the undisputed road distances are met within 10 %', { timeout: 180_000 }, async () => {
+test('95 % of the undisputed road distances are met within 10 %', async () => {
     const pairs = cityPairs().filter(({ disputed }) => !disputed)
     let met = 0
     for (const { points, km } of pairs) {
