@@ -161,12 +161,22 @@ test('a row that was swiped, scrolled away and back opens on a tap', async () =>
     await verdict(page).waitFor()
 })
 
-test('on the web, sharing copies the result', async () => {
+test('on the web, sharing copies the result, or shows it where the browser refuses', async () => {
     const page = await openApp({ permissions: ['clipboard-read', 'clipboard-write'] })
     await checkRoute(page, 'Köln', 'Berlin')
     await button(page, 'Share').tap()
     await button(page, 'Copied').waitFor()
     expect(await page.evaluate(() => navigator.clipboard.readText())).toMatch(/^Köln → Berlin\nLeaving [^]*Data from/)
+
+    await page.evaluate(() => {
+        navigator.clipboard.writeText = () => Promise.reject(new Error('Not allowed'))
+        document.execCommand = () => false
+    })
+    await button(page, /^(Copied|Share)$/).tap()
+    await page
+        .getByRole('dialog')
+        .getByText(/^Köln → Berlin\sLeaving/)
+        .waitFor()
 })
 
 test('no German tab label is cut at 320 points', async () => {

@@ -1,6 +1,7 @@
-import { setStringAsync } from 'expo-clipboard'
+// Expo's clipboard reports success when the browser has refused.
+import copy from 'clipboard-copy'
 
 export const handOverText = async (message: string): Promise<'shared' | 'copied'> => {
-    if (!(await setStringAsync(message))) throw new Error('The clipboard refused the text.')
+    await copy(message)
     return 'copied'
 }
