@@ -1,4 +1,4 @@
-import { distanceBetween, type Place, type PlacesAnswer } from '@motorway-traffic/shared'
+import { distanceBetween, type Place, type PlacesAnswer, REGION_NAMES } from '@motorway-traffic/shared'
 
 import { plainWords } from '../../lib/plain-words'
 
@@ -10,6 +10,7 @@ const RIVAL_IMPORTANCE_GAP = 0.7
 const SAME_PLACE_M = 3000
 const OTHER_CITY_M = 50_000
 const IN_ANY_CITY = ['airport', 'bahnhof', 'flughafen', 'flugplatz', 'hauptbahnhof', 'hbf']
+const REGIONS = new Set(REGION_NAMES.map((name) => plainWords(name).join()))
 const ENDING_LETTERS = 3
 const POSTCODE = /\b\d{5}\b/
 
@@ -121,6 +122,8 @@ export const matchTypedName = (
     if (abroad !== undefined) return 'abroad'
     if (best === undefined) return 'noMatch'
     if (best.kind === 'coordinates') return best
+    // There is a Sauerland in Wiesbaden and a Sachsen near Ansbach.
+    if (REGIONS.has(plainWords(query).join())) return 'ambiguous'
     const isClear = needsItsTown(best) ? isClearStreet(query, best, others) : isClearName(query, best)
     const isInDoubt = others.some((other) =>
         [isRival, isOutranked, isOvershadowed].some((is) => is(query, best, other))

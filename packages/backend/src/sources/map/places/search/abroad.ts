@@ -3,16 +3,15 @@ import type { PlaceAbroad } from '@motorway-traffic/shared'
 import { keyAbroadOneSlipFrom, placeAbroadNamed } from '../abroad-names.ts'
 import { VILLAGE_IMPORTANCE, WELL_KNOWN_IMPORTANCE } from '../entry.ts'
 import type { IndexReader } from '../index-reader.ts'
-import { isPostcode, isSlight, longFormOf, spelledOut, wordSet } from '../spelling.ts'
+import { isPostcode, isSlight, longFormOf, spelledOut } from '../spelling.ts'
 import type { Vocabulary } from '../vocabulary.ts'
 
 import { areasOfPostcode, type Hit } from './find-hits.ts'
-import type { QueryWord } from './query-words.ts'
+import { IN_ANY_CITY, type QueryWord } from './query-words.ts'
 
 const MAX_WORDS_IN_NAME = 3
 /** A shorter word is one slip from too much. */
 const MIN_LETTERS_FOR_SLIP = 7
-const IN_ANY_CITY = wordSet('bahnhof hauptbahnhof flughafen flugplatz')
 /** The Sächsische Schweiz and its like are in Germany. */
 const OF_A_GERMAN_REGION = /ischen?$/
 

@@ -53,7 +53,7 @@ const standsAlone = ({ kind, importance }: Entry): boolean =>
 const tellsWhere = ({ text, isOptional }: QueryWord): boolean =>
     !isOptional && !isStreetWord(longFormOf(text)) && !INTERCHANGE_WORDS.has(text)
 
-const lookUpWholeName = (index: IndexReader, part: QueryWord[], postcodeTowns: string[]): Hit[] => {
+export const lookUpWholeName = (index: IndexReader, part: QueryWord[], postcodeTowns: string[]): Hit[] => {
     const tellingWords = part.filter(tellsWhere).length
     if (tellingWords === 0) return []
     const readings = [...asFinished(plainReadings(part, index.vocabulary)), ...postcodeReadings(part, postcodeTowns)]
@@ -63,7 +63,7 @@ const lookUpWholeName = (index: IndexReader, part: QueryWord[], postcodeTowns: s
 }
 
 /** "Hotel Adler Köln" and "Kreuz Köln-Ost" hold a whole name among words that the map does not have. */
-export const lookUpPart = (index: IndexReader, words: QueryWord[], postcodeTowns: string[]): Hit[] => {
+const lookUpPart = (index: IndexReader, words: QueryWord[], postcodeTowns: string[]): Hit[] => {
     for (let dropped = 1; dropped <= MAX_WORDS_DROPPED && dropped < words.length; dropped++) {
         const parts = Array.from({ length: dropped + 1 }, (_, start) =>
             words.slice(start, start + words.length - dropped)

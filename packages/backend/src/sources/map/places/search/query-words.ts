@@ -1,6 +1,6 @@
-import { isNumber, isSlight, spelledOut, withoutUmlauts, wordSet } from '../spelling.ts'
+import { isRegion } from '@motorway-traffic/shared'
 
-import { isRegion } from './regions.ts'
+import { isNumber, isSlight, spelledOut, withoutUmlauts, wordSet } from '../spelling.ts'
 
 const MAX_WORDS = 12
 /** Each word that may go on makes the search slower. */
@@ -16,6 +16,8 @@ const QUALIFIERS = wordSet(
         'nrw oberbayern oberpfalz ostfriesland pfalz rheinland saarland sachsen schleswig thuringen vorpommern ' +
         'westf westfalen wurttemberg center centre stadtzentrum zentrum'
 )
+
+export const IN_ANY_CITY = wordSet('bahnhof hauptbahnhof flughafen flugplatz')
 
 export interface QueryWord {
     text: string

@@ -1,4 +1,4 @@
-import { memoByIdentity } from '@motorway-traffic/shared'
+import { isRegion, liesInRegion, memoByIdentity } from '@motorway-traffic/shared'
 
 import { leastBy } from '../../../../common/collections.ts'
 import { memoByValue } from '../../../../common/memo-by-value.ts'
@@ -6,19 +6,30 @@ import type { Entry } from '../entry.ts'
 import { kmBetween } from '../geometry.ts'
 import type { IndexReader } from '../index-reader.ts'
 
-import { type Hit, isPinnedDown, lookUpPart } from './find-hits.ts'
-import type { QueryWord } from './query-words.ts'
-import { isRegion, liesInRegion } from './regions.ts'
+import { type Hit, isPinnedDown, lookUpWholeName } from './find-hits.ts'
+import { IN_ANY_CITY, type QueryWord } from './query-words.ts'
 
 const TOWN_REACH_KM = 30
 
 const postcodeOfTown = ({ kind, detail }: Entry): string | undefined =>
     kind === 'town' ? /^\d{5}/.exec(detail)?.[0] : undefined
 
+const typedTown = ({ entry }: Hit, words: QueryWord[]): QueryWord[] =>
+    words.filter(
+        ({ text, isOptional }) =>
+            !isOptional &&
+            !IN_ANY_CITY.has(text) &&
+            [...entry.towns, ...entry.surroundings].some((area) => area.includes(text))
+    )
+
+/** Nobody types the railway's addition in "Münster (b Dieburg)". */
+const isNamed = ({ isWholeName, entry }: Hit): boolean => isWholeName || entry.kind === 'station'
+
 /** "Friedberg Bayern" rules out the one in Hessen, and so its streets and stations. */
 export const withinTypedRegion = (index: IndexReader, words: QueryWord[], hits: Hit[]): Hit[] => {
-    const { text: region = '', isOptional = false } = words.at(-1) ?? {}
-    if (!isOptional || !isRegion(region)) return hits
+    const isFromPart = hits.every((hit) => hit.isFromPart)
+    const region = words.slice(1).findLast(({ text, isOptional }) => (isOptional || isFromPart) && isRegion(text))?.text
+    if (region === undefined) return hits
 
     const townsWith = memoByValue((word: string) =>
         index.find([`"${word}"`]).filter((entry) => postcodeOfTown(entry) !== undefined)
@@ -26,24 +37,28 @@ export const withinTypedRegion = (index: IndexReader, words: QueryWord[], hits: 
     const postcodeOf = (hit: Hit): string | undefined => {
         const { entry } = hit
         if (entry.kind === 'town') return postcodeOfTown(entry)
-        // In "Hamm Sieg" the word may be the start of Siegfriedstraße.
-        if (!isPinnedDown(hit, words) || entry.names.flat().some((word) => word.startsWith(region))) return undefined
         if (entry.postcode !== undefined) return entry.postcode
-        const typed = entry.towns.flat().filter((word) => words.some((each) => !each.isOptional && each.text === word))
-        const town = leastBy(typed.flatMap(townsWith), (each) => kmBetween(each, entry))
+        const towns = typedTown(hit, words).flatMap(({ text }) => townsWith(text))
+        const town = leastBy(towns, (each) => kmBetween(each, entry))
         return town && kmBetween(town, entry) <= TOWN_REACH_KM ? postcodeOfTown(town) : undefined
     }
-    const fits = memoByIdentity((hit: Hit) => {
+    /** Null where it cannot be told, as for a hamlet without a postcode. */
+    const fits = memoByIdentity((hit: Hit): boolean | null => {
+        const isTown = hit.entry.kind === 'town'
+        // In "Hamm Sieg" the word may be the start of Siegfriedstraße.
+        const isInName = !isTown && hit.entry.names.flat().some((word) => word.startsWith(region))
+        if (isInName || !isPinnedDown(hit, words)) return null
         const postcode = postcodeOf(hit)
-        return postcode === undefined ? null : liesInRegion(postcode, region)
+        if (postcode === undefined) return isTown ? null : false
+        return liesInRegion(postcode, region)
     })
     const narrowed = (some: Hit[]): Hit[] | undefined =>
-        some.some((hit) => hit.isWholeName && fits(hit) === true)
-            ? some.filter((hit) => fits(hit) !== false)
-            : undefined
+        some.some((hit) => isNamed(hit) && fits(hit) === true) ? some.filter((hit) => fits(hit) !== false) : undefined
 
     // Where the right town has no such street, the town itself is nearer than its namesake's street.
-    const isElsewhere =
-        hits.every((hit) => !hit.isWholeName || fits(hit) === false) && hits.some((hit) => hit.isWholeName)
-    return narrowed(isElsewhere ? lookUpPart(index, words, []) : hits) ?? hits
+    const rightTowns = (): Hit[] | undefined => {
+        const best = leastBy(hits, ({ score }) => -score)
+        return best && fits(best) === false ? narrowed(lookUpWholeName(index, typedTown(best, words), [])) : undefined
+    }
+    return narrowed(hits) ?? rightTowns() ?? hits
 }
