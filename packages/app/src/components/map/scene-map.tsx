@@ -2,6 +2,7 @@ import { toWorld } from '@motorway-traffic/shared'
 import RefreshCw from 'lucide-react-native/icons/refresh-cw'
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { Platform, type ViewStyle } from 'react-native'
 
 import { useConnection } from '../../stores/connection'
 import { mapNameShadow, maxTextGrowth, sizes, theme } from '../../theme'
@@ -22,6 +23,8 @@ import { useCamera } from './use-camera'
 // A place with no line is shown from further out, among its towns.
 const CLOSEST_FIT = { line: 13, place: 11 }
 const OPENING_LEVELS = 1.5
+// A browser scrolls what is only hidden, to show something in focus, and the map would stay askew.
+const CUT_OFF = (Platform.OS === 'web' ? 'clip' : 'hidden') as ViewStyle['overflow']
 
 interface SceneMapProps {
     scene: MapScene
@@ -55,7 +58,7 @@ export const SceneMap = ({ scene, frame, hasAction, focus, selectedKey, onSelect
     const surface = { ...view, scene, clusters: clusterMarkers(scene, view, selectedKey), controls }
 
     return (
-        <Box flex={1} overflow="hidden" backgroundColor="map" role="group" aria-label={t('map')}>
+        <Box flex={1} overflow={CUT_OFF} backgroundColor="map" role="group" aria-label={t('map')}>
             {usesGoogle ? <GoogleMap {...surface} onFail={() => setGoogleFailed(true)} /> : <DrawnMap {...surface} />}
             {controls !== undefined && (
                 <Box position="absolute" right={BUTTONS_INSET.right} bottom={frame.bottom + BUTTONS_INSET.bottom}>
