@@ -1,5 +1,9 @@
-// eslint-disable-next-line @typescript-eslint/no-require-imports -- Jest loads this as CommonJS
+/* eslint-disable @typescript-eslint/no-require-imports -- Jest loads this as CommonJS */
 const { createTransformer } = require('babel-jest')
+const { transformSync } = require('esbuild')
+
+// These come compiled but for their imports and JSX, and would take a third of Babel's time.
+const COMPILED = /node_modules\/(@react-navigation\/[\w-]+|react-native-(reanimated|screens|svg))\/lib\/.*\.js$/
 
 const babelFor = (platform) => createTransformer({ caller: { name: 'metro', bundler: 'jest', platform } })
 
@@ -11,6 +15,9 @@ exports.createTransformer = ({ platform }) => {
         canInstrument: true,
         getCacheKey: (source, path, options) =>
             choose(source).getCacheKey(source, path, { ...options, configString: '' }),
-        process: (source, path, options) => choose(source).process(source, path, options),
+        process: (source, path, options) =>
+            COMPILED.test(path)
+                ? transformSync(source, { format: 'cjs', loader: 'jsx', jsx: 'automatic' })
+                : choose(source).process(source, path, options),
     }
 }
