@@ -27,14 +27,14 @@ const suite = (name: string, needs: Need[] = []): Check => ({
     passes: () => toolSucceeds(tool('vitest'), ['run', '--project', name]),
 })
 
-/** In the order in which they start: the longest first, and last those that only wait for a build. */
+/** In the order in which they start: first the longest and those on one core, last those that only wait for a build. */
 export const CHECKS: Check[] = [
     suite('browser', [browser, webBuild]),
     { name: 'phone-bundles', passes: checkPhoneBundles },
     { name: 'app', passes: () => toolSucceeds(tool('jest'), [], { cwd: APP_DIR }) },
     suite('real-data', [data]),
-    suite('backend'),
     { name: 'lint', passes: () => toolSucceeds(tool('eslint'), ['--max-warnings', '0', '.']) },
+    suite('backend'),
     suite('browser-real-data', [browser, webBuild, data]),
     suite('installed'),
     { name: 'format', passes: () => toolSucceeds(tool('prettier'), ['--check', '.']) },
