@@ -30,6 +30,9 @@ describe('Germany', () => {
         ['town', 'Neustadt in Sachsen', ['Neustadt Sachsen Schulstraße']],
         ['station', 'Fürth (Odenw)', ['Fürth Bahnhof Odenwald', 'Bahnhof Fürth Odenwald']],
         ['station', 'Oldenburg (Holst)', ['Oldenburg Holstein Bahnhof', 'Oldenburg Hbf Holstein']],
+        ['town', 'Usingen', ['Bahnhof Usingen', 'Usingen Hbf Hessen']],
+        ['town', 'Kehl', ['Flughafen Kehl']],
+        ['town', 'Rottenburg am Neckar', ['Flugplatz Rottenburg']],
         ['town', 'Gießen', ['Giessen']],
         ['town', 'Soest', ['Soest']],
         ['town', 'Moers', ['Moers']],
@@ -58,6 +61,7 @@ describe('Germany', () => {
         ['Friedberg Bayern', 'Friedberg', ['86316']],
         ['Hauptstraße Friedberg Bayern', 'Friedberg', ['86316']],
         ['Fürth Odenwald', 'Fürth', ['64658']],
+        ['Fürth Odenwald Schulstraße', 'Fürth', ['64658']],
         ['Lichtenfels Hessen', 'Lichtenfels', ['35104']],
     ])('%s leaves no namesake elsewhere', async (query, name, postcodes) => {
         const towns = (await suggest(query)).filter(

@@ -1,4 +1,6 @@
-import { type Entry, VILLAGE_IMPORTANCE, WELL_KNOWN_IMPORTANCE } from '../entry.ts'
+import { isRegion } from '@motorway-traffic/shared'
+
+import { type Entry, TOWN_IMPORTANCE, VILLAGE_IMPORTANCE, WELL_KNOWN_IMPORTANCE } from '../entry.ts'
 import { kmBetween } from '../geometry.ts'
 import type { IndexReader } from '../index-reader.ts'
 import { isPostcode, isStreetWord, longFormOf, wordSet } from '../spelling.ts'
@@ -13,6 +15,7 @@ import { townTypoReadings, typoReadings } from './typos.ts'
 const DOUBTFUL_SCORE = { whole: 5.4, begun: 4.2 }
 /** Villages bear these names too. */
 const INTERCHANGE_WORDS = wordSet('kreuz dreieck')
+export const TOWN_REACH_KM = 30
 const MAX_WORDS_DROPPED = 3
 const MAX_TOWNS_OF_POSTCODE = 8
 const DISTANCE_COST = { perKm: 0.1, most: 1.5 }
@@ -32,20 +35,6 @@ const hitsAmong = (entries: Entry[], words: QueryWord[], readings: Reading[]): H
 const lookUp = (index: IndexReader, words: QueryWord[], readings: Reading[]): Hit[] =>
     hitsAmong(index.find(expressionsFor(words, readings, index.vocabulary)), words, readings)
 
-const isConvincing = ({ score, isWholeName }: Hit): boolean => score >= DOUBTFUL_SCORE[isWholeName ? 'whole' : 'begun']
-
-const lookUpWithTypos = (index: IndexReader, words: QueryWord[], postcodeTowns: string[]): Hit[] => {
-    const readings = [...plainReadings(words, index.vocabulary), ...postcodeReadings(words, postcodeTowns)]
-    const hits = lookUp(index, words, readings)
-    if (hits.length === 0) {
-        const typos = typoReadings(words, readings, index.vocabulary)
-        return typos.length === 0 ? [] : lookUp(index, words, [...readings, ...typos])
-    }
-    const [word] = words
-    if (word === undefined || words.length > 1 || hits.some(isConvincing)) return hits
-    return [...hits, ...lookUp(index, words, townTypoReadings(word, index.vocabulary))]
-}
-
 /** One word out of several is too little to go on for anything smaller than a village. */
 const standsAlone = ({ kind, importance }: Entry): boolean =>
     kind === 'postcode' || (kind === 'town' && importance >= VILLAGE_IMPORTANCE)
@@ -62,13 +51,46 @@ export const lookUpWholeName = (index: IndexReader, part: QueryWord[], postcodeT
     )
 }
 
+const isConvincing = ({ score, isWholeName }: Hit): boolean => score >= DOUBTFUL_SCORE[isWholeName ? 'whole' : 'begun']
+
+const isNearAny = (towns: Hit[], { entry }: Hit): boolean =>
+    towns.some((town) => kmBetween(town.entry, entry) <= TOWN_REACH_KM)
+
+/** A town's name is no slip for a place far away: "Bahnhof Usingen" is not in Uhingen, even if Usingen has no station. */
+const lookUpCorrected = (index: IndexReader, words: QueryWord[], readings: Reading[]): Hit[] => {
+    const typos = typoReadings(words, readings, index.vocabulary)
+    const hits = typos.length === 0 ? [] : lookUp(index, words, [...readings, ...typos])
+    if (hits.length === 0) return []
+    const townsByWord = words.map((word) =>
+        lookUpWholeName(index, [word], []).filter(({ entry }) => entry.importance >= TOWN_IMPORTANCE)
+    )
+    const towns = townsByWord.flat()
+    const keepsTowns = ({ start, end }: Reading): boolean => townsByWord.slice(start, end).flat().length === 0
+    const withTownsKept = [...readings, ...typos.filter(keepsTowns)]
+    return hits.filter((hit) => isNearAny(towns, hit) || matchEntry(hit.entry, words, withTownsKept) !== null)
+}
+
+const lookUpWithTypos = (index: IndexReader, words: QueryWord[], postcodeTowns: string[]): Hit[] => {
+    const readings = [...plainReadings(words, index.vocabulary), ...postcodeReadings(words, postcodeTowns)]
+    const hits = lookUp(index, words, readings)
+    if (hits.length === 0) return lookUpCorrected(index, words, readings)
+    const [word] = words
+    if (word === undefined || words.length > 1 || hits.some(isConvincing)) return hits
+    return [...hits, ...lookUp(index, words, townTypoReadings(word, index.vocabulary))]
+}
+
+/** Without its first word, "Fürth Odenwald Schulstraße" would be in Buchen (Odenwald). */
+const beginsWithRegion = ([first]: QueryWord[]): boolean => first?.mayBeTown === false && isRegion(first.text)
+
 /** "Hotel Adler Köln" and "Kreuz Köln-Ost" hold a whole name among words that the map does not have. */
 const lookUpPart = (index: IndexReader, words: QueryWord[], postcodeTowns: string[]): Hit[] => {
     for (let dropped = 1; dropped <= MAX_WORDS_DROPPED && dropped < words.length; dropped++) {
         const parts = Array.from({ length: dropped + 1 }, (_, start) =>
             words.slice(start, start + words.length - dropped)
         )
-        const hits = parts.flatMap((part) => lookUpWholeName(index, part, postcodeTowns))
+        const hits = parts
+            .filter((part, start) => start === 0 || !beginsWithRegion(part))
+            .flatMap((part) => lookUpWholeName(index, part, postcodeTowns))
         if (hits.length > 0) return hits.map((hit) => ({ ...hit, isFromPart: true }))
     }
     return []

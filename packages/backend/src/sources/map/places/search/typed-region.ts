@@ -6,10 +6,8 @@ import type { Entry } from '../entry.ts'
 import { kmBetween } from '../geometry.ts'
 import type { IndexReader } from '../index-reader.ts'
 
-import { type Hit, isPinnedDown, lookUpWholeName } from './find-hits.ts'
+import { type Hit, isPinnedDown, lookUpWholeName, TOWN_REACH_KM } from './find-hits.ts'
 import { IN_ANY_CITY, type QueryWord } from './query-words.ts'
-
-const TOWN_REACH_KM = 30
 
 const postcodeOfTown = ({ kind, detail }: Entry): string | undefined =>
     kind === 'town' ? /^\d{5}/.exec(detail)?.[0] : undefined
