@@ -20,6 +20,8 @@ export default defineConfig({
         isolate: false,
         // `npm test` runs several checks side by side.
         maxWorkers: Math.min(4, Math.ceil(availableParallelism() / 2)),
+        // Workers would not get the V8 flags that `npm test` sets.
+        execArgv: process.execArgv,
         globalSetup: 'packages/backend/tests/support/global-set-up.ts',
         hookTimeout: 300_000,
         expect: { poll: { timeout: 15_000 } },

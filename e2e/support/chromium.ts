@@ -17,6 +17,12 @@ const FEATURES_OFF = [
     ...['HttpsUpgrades', 'PaintHolding'],
 ]
 
+// A test's page is closed before optimising its code has paid off.
+const THRIFTY =
+    process.env.MOTORWAY_CORES_ARE_BUSY === undefined
+        ? []
+        : ['--js-flags=--no-turbofan --no-maglev --single-threaded-gc']
+
 export const findChromium = (): string | undefined =>
     process.env.MOTORWAY_TEST_BROWSER ??
     NAMES.flatMap((name) => (process.env.PATH ?? '').split(delimiter).map((dir) => join(dir, name))).find(existsSync)
@@ -27,6 +33,6 @@ export const launchChromium = async (): Promise<Browser> => {
     const { chromium } = await import('playwright-core')
     return chromium.launch({
         executablePath,
-        args: ['--disable-gpu', '--no-first-run', ...QUIET, `--disable-features=${FEATURES_OFF.join()}`],
+        args: ['--disable-gpu', '--no-first-run', ...QUIET, ...THRIFTY, `--disable-features=${FEATURES_OFF.join()}`],
     })
 }
