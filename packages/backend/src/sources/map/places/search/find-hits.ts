@@ -125,12 +125,14 @@ const lookUpAnyhow = (index: IndexReader, words: QueryWord[]): Hit[] => {
     return orElse(lookUpWithTypos(index, words, []), () => lookUpPart(index, words, []))
 }
 
+export const wordsForArea = ({ entry }: Hit, words: QueryWord[]): QueryWord[] => {
+    const areas = [...entry.towns, ...entry.surroundings]
+    return words.filter(({ text, isOptional }) => !isOptional && areas.some((area) => area.includes(text)))
+}
+
 /** Every town has its Hauptstraße, so one whose town was not typed is no more than a guess. */
-export const isPinnedDown = ({ entry }: Hit, words: QueryWord[]): boolean =>
-    (entry.kind !== 'street' && entry.kind !== 'district') ||
-    [...entry.towns, ...entry.surroundings].some((area) =>
-        words.some(({ text, isOptional }) => !isOptional && area.includes(text))
-    )
+export const isPinnedDown = (hit: Hit, words: QueryWord[]): boolean =>
+    (hit.entry.kind !== 'street' && hit.entry.kind !== 'district') || wordsForArea(hit, words).length > 0
 
 /** A region's name may be left out, but not where it could be the only town that was typed. */
 export const findHits = (index: IndexReader, words: QueryWord[]): Hit[] => {

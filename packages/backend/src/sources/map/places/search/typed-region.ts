@@ -6,19 +6,14 @@ import type { Entry } from '../entry.ts'
 import { kmBetween } from '../geometry.ts'
 import type { IndexReader } from '../index-reader.ts'
 
-import { type Hit, isPinnedDown, lookUpWholeName, TOWN_REACH_KM } from './find-hits.ts'
+import { type Hit, isPinnedDown, lookUpWholeName, TOWN_REACH_KM, wordsForArea } from './find-hits.ts'
 import { IN_ANY_CITY, type QueryWord } from './query-words.ts'
 
 const postcodeOfTown = ({ kind, detail }: Entry): string | undefined =>
     kind === 'town' ? /^\d{5}/.exec(detail)?.[0] : undefined
 
-const typedTown = ({ entry }: Hit, words: QueryWord[]): QueryWord[] =>
-    words.filter(
-        ({ text, isOptional }) =>
-            !isOptional &&
-            !IN_ANY_CITY.has(text) &&
-            [...entry.towns, ...entry.surroundings].some((area) => area.includes(text))
-    )
+const typedTown = (hit: Hit, words: QueryWord[]): QueryWord[] =>
+    wordsForArea(hit, words).filter(({ text }) => !IN_ANY_CITY.has(text))
 
 /** Nobody types the railway's addition in "Münster (b Dieburg)". */
 const isNamed = ({ isWholeName, entry }: Hit): boolean => isWholeName || entry.kind === 'station'
