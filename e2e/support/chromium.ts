@@ -3,6 +3,8 @@ import { delimiter, join } from 'node:path'
 
 import type { Browser } from 'playwright-core'
 
+import { areCoresBusy } from '../../scripts/lib/cores.ts'
+
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome']
 
 const QUIET = ['--disable-background-networking', '--disable-component-update', '--disable-sync', '--disable-quic']
@@ -18,10 +20,7 @@ const FEATURES_OFF = [
 ]
 
 // A test's page is closed before optimising its code has paid off.
-const THRIFTY =
-    process.env.MOTORWAY_CORES_ARE_BUSY === undefined
-        ? []
-        : ['--js-flags=--no-turbofan --no-maglev --single-threaded-gc']
+const THRIFTY = areCoresBusy ? ['--js-flags=--no-turbofan --no-maglev --single-threaded-gc'] : []
 
 export const findChromium = (): string | undefined =>
     process.env.MOTORWAY_TEST_BROWSER ??

@@ -3,8 +3,9 @@ import { join } from 'node:path'
 
 import { transform } from 'esbuild'
 
+import { areCoresBusy } from './cores.ts'
 import { APP_DIR, CACHE_DIR, tool } from './paths.ts'
-import { areCoresBusy, toolSucceeds } from './processes.ts'
+import { toolSucceeds } from './processes.ts'
 
 export const EXPO_ENV = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' }
 

@@ -1,10 +1,8 @@
 import { type ChildProcess, spawn, type SpawnOptions } from 'node:child_process'
 import { once } from 'node:events'
 
+import { areCoresBusy } from './cores.ts'
 import { ROOT } from './paths.ts'
-
-/** Other checks are running beside this one. */
-export const areCoresBusy = process.env.MOTORWAY_CORES_ARE_BUSY !== undefined
 
 const running = new Set<ChildProcess>()
 
