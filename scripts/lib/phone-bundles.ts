@@ -1,4 +1,4 @@
-import { basename, dirname, join } from 'node:path'
+import { join } from 'node:path'
 
 import { exportApp, filesUnder, minified } from './expo.ts'
 import { CACHE_DIR, ROOT } from './paths.ts'
@@ -26,15 +26,15 @@ export const buildPhoneBundles = (): Promise<void> =>
 const hermesCompiles = (script: string): Promise<boolean> =>
     succeeds(HERMES, ['-O0', '-w', '-emit-binary', script], { stdio: ['ignore', 'ignore', 'inherit'] })
 
-const isFit = async (script: string): Promise<boolean> => {
-    const bytes = Buffer.byteLength(await minified(script))
-    console.log(`${basename(dirname(script))}: ${bytes} bytes when minified, of at most ${MAX_BYTES}`)
-    return bytes < MAX_BYTES && (!hasHermes || hermesCompiles(script))
+const isFit = async (platform: string): Promise<boolean> => {
+    const scripts = filesUnder(join(PHONES_DIR, '_expo/static/js', platform))
+    const bytes = Buffer.byteLength((await Promise.all(scripts.map(minified))).join(''))
+    console.log(`${platform}: ${bytes} bytes when minified, of at most ${MAX_BYTES}`)
+    return bytes < MAX_BYTES && (!hasHermes || (await Promise.all(scripts.map(hermesCompiles))).every(Boolean))
 }
 
 /** Catches imports that only the web accepts, syntax that Hermes lacks, and an import that drags in a whole library. */
 export const checkPhoneBundles = async (): Promise<boolean> => {
     await buildPhoneBundles()
-    const scripts = PLATFORMS.flatMap((platform) => filesUnder(join(PHONES_DIR, '_expo/static/js', platform)))
-    return (await Promise.all(scripts.map(isFit))).every(Boolean)
+    return (await Promise.all(PLATFORMS.map(isFit))).every(Boolean)
 }
