@@ -55,6 +55,7 @@ test.each([
     ['Sauerland Erlberg', [place('district', 'Sauerland', 'Erlberg')], 'Sauerland, Erlberg'],
     ['Schleswig-Holstein', [place('town', 'Schleswig', '24837', 5)], 'ambiguous'],
     ['Hessen', [place('town', 'Erlberg (Hessen)', '61169', 5)], 'ambiguous'],
+    ['Efze', [place('town', 'Erlberg (Efze)', '34576', 5)], 'ambiguous'],
     ['Domstr. 12', [place('street', 'Domstraße', 'Köln')], 'Domstraße, Köln'],
     ['hauptstrasse berlin', MAIN_STREETS, 'Hauptstraße, Berlin'],
     ['Hauptstr. 12a', MAIN_STREETS, 'ambiguous'],
